@@ -1,0 +1,43 @@
+import { format } from "date-fns/format";
+
+/** A calendar date, `YYYY-MM-DD`. It has no time zone, so its arithmetic never meets a clock change. */
+export type Day = string;
+
+const MS_PER_DAY = 86_400_000;
+
+/** The date written in a timestamp, wherever the phone is now. */
+export const dayOf = (timestamp: string): Day => timestamp.slice(0, 10);
+
+/** The `HH:mm` written in a timestamp. */
+export const clockTimeOf = (timestamp: string) => timestamp.slice(11, 16);
+
+/** The `+HH:mm` written in a timestamp. */
+export const offsetOf = (timestamp: string) => (timestamp.endsWith("Z") ? "+00:00" : timestamp.slice(-6));
+
+/** A moment as the device's clock shows it, with the offset in force at that moment. */
+export const localTimestamp = (moment: Date) => format(moment, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+
+export const localDay = (moment: Date): Day => dayOf(localTimestamp(moment));
+
+/** Days since 1970-01-01. */
+export const dayNumber = (day: Day) => Date.parse(day) / MS_PER_DAY;
+
+export const dayFromNumber = (number: number): Day => dayOf(new Date(number * MS_PER_DAY).toISOString());
+
+export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
+
+export const daysBetween = (from: Day, to: Day) => dayNumber(to) - dayNumber(from);
+
+/** Every day from `from` to `to`, both included. */
+export function eachDay(from: Day, to: Day): Day[] {
+  const first = dayNumber(from);
+  return Array.from({ length: dayNumber(to) - first + 1 }, (_, step) => dayFromNumber(first + step));
+}
+
+/** The Monday of the day's week. */
+export const weekStart = (day: Day): Day => addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+
+export const monthStart = (day: Day): Day => `${day.slice(0, 7)}-01`;
+
+/** The first day of a period of `length` days that ends today: "7 days" is today and the six before. */
+export const periodStart = (today: Day, length: number): Day => addDays(today, 1 - length);

@@ -1,0 +1,2 @@
+/** Counts code points, so that an emoji is one character and not two. */
+export const characterCount = (text: string) => [...text].length;
