@@ -1,0 +1,31 @@
+import backup from "./backup.json";
+import briefs from "./briefs.json";
+import common from "./common.json";
+import sharing from "./sharing.json";
+import forecast from "./forecast.json";
+import history from "./history.json";
+import home from "./home.json";
+import insights from "./insights.json";
+import log from "./log.json";
+import map from "./map.json";
+import onboarding from "./onboarding.json";
+import places from "./places.json";
+import privacy from "./privacy.json";
+import settings from "./settings.json";
+
+export const es = {
+  backup,
+  briefs,
+  common,
+  sharing,
+  forecast,
+  history,
+  home,
+  insights,
+  log,
+  map,
+  onboarding,
+  places,
+  privacy,
+  settings,
+};
