@@ -1,0 +1,20 @@
+const USAGE = `Usage:
+  diary analyse FILE...
+  diary export --format csv|text|html [--language de] [--no-notes] FILE`;
+
+const commands = new Map([
+  ["analyse", () => import("./analyse")],
+  ["export", () => import("./export")],
+]);
+
+const [name = "", ...args] = process.argv.slice(2);
+try {
+  const command = await commands.get(name)?.();
+  if (!command) throw new Error(USAGE);
+  await command.run(args);
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
+
+export {};
