@@ -1,0 +1,42 @@
+import type { Day } from "../calendar";
+import { type DiaryDay, summariseDays } from "../diary-days";
+import type { Conditions, Diary } from "../records";
+import { conditionsByDay } from "../whereabouts";
+import type { Steps } from "./steps";
+
+export interface History {
+  /** The logged days, oldest first. */
+  days: DiaryDay[];
+  conditions: Map<Day, Conditions>;
+}
+
+const RECORDS_PER_STEP = 2000;
+
+function* byMonth<Item>(items: readonly Item[], dateOf: (item: Item) => string): Steps<Map<string, Item[]>> {
+  const months = new Map<string, Item[]>();
+  let seen = 0;
+  for (const item of items) {
+    const month = dateOf(item).slice(0, 7);
+    const known = months.get(month);
+    if (known) known.push(item);
+    else months.set(month, [item]);
+    if (++seen % RECORDS_PER_STEP === 0) yield;
+  }
+  return months;
+}
+
+/** Works a month at a time, so that no step grows with the diary. */
+export function* readHistory(diary: Diary): Steps<History> {
+  const entries = yield* byMonth(diary.entries, (entry) => entry.loggedAt);
+  const stored = yield* byMonth(diary.conditions, (conditions) => conditions.date);
+  const history: History = { days: [], conditions: new Map() };
+  for (const month of [...new Set([...entries.keys(), ...stored.keys()])].sort()) {
+    const days = summariseDays(entries.get(month) ?? []);
+    history.days.push(...days);
+    conditionsByDay(diary.profile, days, stored.get(month) ?? []).forEach((conditions, day) =>
+      history.conditions.set(day, conditions),
+    );
+    yield;
+  }
+  return history;
+}

@@ -1,0 +1,6 @@
+export * from "./analyse";
+export * from "./factors";
+export * from "./results";
+export { RULE } from "./rule";
+export * from "./steps";
+export * from "./unlock";

@@ -1,0 +1,39 @@
+import { dayOf } from "@allergy-diary/domain";
+import { type Analysis, analyse, type Finding } from "@allergy-diary/domain/analysis";
+import { readBackupFile } from "./backup-file";
+
+const toHundredth = (value: number) => Math.round(value * 100) / 100;
+
+const findingLine = (finding: Finding) => ({
+  kind: finding.kind,
+  factor: finding.factor,
+  effect: toHundredth(finding.effect),
+  daysWith: finding.daysWith,
+  daysWithout: finding.daysWithout,
+  evidence: finding.evidence,
+  meanWith: toHundredth(finding.meanWith),
+  meanWithout: toHundredth(finding.meanWithout),
+  estimated: finding.estimated,
+});
+
+const analysisLine = ({ unlocked, outlook, findings, betterDays }: Analysis) => ({
+  unlocked,
+  outlook: outlook[0]?.severity ?? null,
+  findings: findings.map(findingLine),
+  betterDays: betterDays.map(findingLine),
+});
+
+/** Prints a line of JSON for each file. A bad file is reported, and the files after it are still read. */
+export async function run(files: string[]) {
+  if (files.length === 0) throw new Error("Name at least one backup file: diary analyse FILE...");
+  for (const file of files) {
+    try {
+      const backup = await readBackupFile(file);
+      console.log(JSON.stringify(analysisLine(analyse(backup, dayOf(backup.exportedAt)))));
+    } catch (error) {
+      const cause = error instanceof Error ? error.message : String(error);
+      console.error(cause.startsWith(file) ? cause : `${file}: ${cause}`);
+      process.exitCode = 1;
+    }
+  }
+}
