@@ -1,0 +1,35 @@
+import { createInstance } from "i18next";
+import de from "../de/report.json";
+import en from "../en/report.json";
+import es from "../es/report.json";
+import fr from "../fr/report.json";
+import pt from "../pt/report.json";
+import ru from "../ru/report.json";
+import { formatsFor } from "../formats";
+import { appResources } from "../index";
+
+const reports = { en, es, pt, fr, de, ru };
+
+/** The report's words in any of the six languages, whatever the app's. `locale` sets how dates and numbers look. */
+export function reportWording(language: keyof typeof reports, locale: string = language === "en" ? "en-GB" : language) {
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    resources: { [language]: { ...appResources[language], report: reports[language] } },
+    defaultNS: "report",
+    initAsync: false,
+    // Each format escapes text in its own way.
+    interpolation: { escapeValue: false },
+  });
+  const translate = translator.t as (key: string, values?: object) => string;
+
+  // A long diary asks for the same few words thousands of times.
+  const plain = new Map<string, string>();
+  function t(key: string, values?: Record<string, string | number>) {
+    if (values) return translate(key, { count: values.count, replace: values });
+    const text = plain.get(key) ?? translate(key);
+    plain.set(key, text);
+    return text;
+  }
+  return { language, t, ...formatsFor(locale) };
+}
