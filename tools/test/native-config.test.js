@@ -1,0 +1,116 @@
+import { execFileSync } from "node:child_process";
+import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import withBlankRecents from "../../apps/mobile/plugins/with-blank-recents";
+import withNoSystemBackup from "../../apps/mobile/plugins/with-no-system-backup";
+
+const app = fileURLToPath(new URL("../../apps/mobile/", import.meta.url));
+const resolve = createRequire(app).resolve;
+const run = (script, ...args) =>
+  JSON.parse(
+    execFileSync(process.execPath, [resolve(script), ...args, "--json"], {
+      cwd: app,
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    }),
+  );
+
+let config, android, ios, manifest, application, linked;
+beforeAll(() => {
+  config = run("expo/bin/cli", "config", "--type", "introspect");
+  ({ android, ios } = config._internal.modResults);
+  manifest = android.manifest.manifest;
+  application = manifest.application[0];
+  linked = run("expo/bin/autolinking", "search", "--platform", "android");
+});
+
+const metaData = () =>
+  Object.fromEntries(application["meta-data"].map(({ $ }) => [$["android:name"], $["android:value"]]));
+
+describe("Android", () => {
+  test("asks for coarse location and notifications, and nothing that it does not use", () => {
+    const fromLibraries = Object.values(linked)
+      .map(({ path }) => join(path, "android/src/main/AndroidManifest.xml"))
+      .filter(existsSync)
+      .flatMap((file) => [...readFileSync(file, "utf8").matchAll(/<uses-permission[^>]*?name="([^"]+)"/g)])
+      .map(([, name]) => name);
+    const asked = new Set(fromLibraries);
+    for (const { $ } of manifest["uses-permission"])
+      asked[$["tools:node"] === "remove" ? "delete" : "add"]($["android:name"]);
+
+    expect([...asked].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+    ]);
+  });
+
+  test("is left out of cloud backups and transfers to a new phone", async () => {
+    expect(application.$["android:allowBackup"]).toBe("false");
+
+    const platformProjectRoot = mkdtempSync(join(tmpdir(), "native-config-"));
+    onTestFinished(() => rmSync(platformProjectRoot, { recursive: true }));
+    await withNoSystemBackup({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
+    const resource = application.$["android:dataExtractionRules"].slice(1);
+    const rules = readFileSync(join(platformProjectRoot, `app/src/main/res/${resource}.xml`), "utf8");
+
+    expect(rules).not.toContain("<include");
+    for (const route of ["cloud-backup", "device-transfer"])
+      for (const domain of ["root", "file", "database", "sharedpref", "external"])
+        expect(rules.split(route)[1]).toContain(`<exclude domain="${domain}" path="." />`);
+  });
+
+  test("gives the app switcher no picture", async () => {
+    const activity = "package/android/app/src/main/java/com/helloworld/MainActivity.kt";
+    const template = join(resolve("expo/package.json"), "../template.tgz");
+    const contents = execFileSync("tar", ["-xzOf", template, activity], { encoding: "utf8" });
+    const change = withBlankRecents({}).mods.android.mainActivity;
+    const { modResults } = await change({ modRequest: {}, modResults: { contents } });
+
+    expect(modResults.contents).toMatch(/super\.onCreate\([^}]*setRecentsScreenshotEnabled\(false\)[^}]*FLAG_SECURE/);
+    expect(config.plugins).toContain("./plugins/with-blank-recents.ts");
+  });
+
+  test("keeps Firebase asleep, and plain HTTP off", () => {
+    expect(config.android.googleServicesFile).toBeUndefined();
+    expect(metaData().firebase_messaging_auto_init_enabled).toBe("false");
+    expect(application.$["android:usesCleartextTraffic"]).toBeUndefined();
+  });
+});
+
+describe("iOS", () => {
+  test("asks for reduced, foreground location and Face ID, in six languages", () => {
+    // The development launcher adds the local network's key, and strips it from a release build.
+    const asked = Object.keys(ios.infoPlist).filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key));
+    expect(asked.sort()).toEqual(["NSFaceIDUsageDescription", "NSLocationWhenInUseUsageDescription"]);
+    expect(ios.infoPlist.NSLocationDefaultAccuracyReduced).toBe(true);
+    for (const key of asked) expect(new Set(Object.values(config.locales).map(({ ios }) => ios[key])).size).toBe(6);
+  });
+
+  test("has no push, iCloud, file sharing, background location or plain HTTP to the internet", () => {
+    expect(ios.entitlements).toEqual({});
+    expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(["fetch", "processing"]);
+    expect(ios.infoPlist.UIFileSharingEnabled).toBeFalsy();
+    expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+  });
+});
+
+test("both builds link SQLCipher", () => {
+  expect(ios.podfileProperties["expo.sqlite.useSQLCipher"]).toBe("true");
+  expect(android.gradleProperties).toContainEqual({ type: "property", key: "expo.sqlite.useSQLCipher", value: "true" });
+});
+
+test("neither build takes updates over the air, or links analytics or crash reporting", () => {
+  expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  expect(metaData()["expo.modules.updates.ENABLED"]).toBe("false");
+  const hosted = /^expo-(updates|insights|observe)$|sentry|firebase|analytics|crashlytics|bugsnag|posthog|amplitude/;
+  expect(Object.keys(linked).filter((name) => hosted.test(name))).toEqual([]);
+});
