@@ -1,0 +1,133 @@
+import { dayNumber } from "@allergy-diary/domain";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import pg from "pg";
+import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { cellAt, openStore, pollenIndex, rankOf } from "../../src/store";
+
+const POSTGRES = process.env.TEST_DATABASE_URL;
+const BERN = { lat: 46.9, lon: 7.4 };
+
+async function scratchSqlite() {
+  const dataDir = mkdtempSync(join(tmpdir(), "cells-"));
+  return { settings: { dataDir }, remove: () => rmSync(dataDir, { recursive: true }) };
+}
+
+async function scratchPostgres() {
+  const name = `cells_${crypto.randomUUID().replaceAll("-", "")}`;
+  const admin = new pg.Client(POSTGRES);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  const url = new URL(POSTGRES);
+  url.pathname = name;
+  const remove = () => admin.query(`drop database ${name}`).finally(() => admin.end());
+  return { settings: { dataDir: "", databaseUrl: url.href }, remove };
+}
+
+function row(point, date, values, provenance) {
+  const rank = rankOf({ measured: false, wholeDay: true, distanceKm: 0, ...provenance });
+  return { cell: cellAt(point), day: dayNumber(date), values, ranks: values.map(() => rank) };
+}
+
+function storeTests(scratch) {
+  let place, store;
+  beforeEach(async () => {
+    place = await scratch();
+    store = await openStore(place.settings);
+  });
+  afterEach(async () => {
+    await store.close();
+    await place.remove();
+  });
+  const mayDay = async (point = BERN) => (await store.readDays(point, "2026-05-01", 1))[0];
+
+  test("gives a point's days in order, with gaps, and tells zero from missing", async () => {
+    await store.write(["grass", "tempMinC"], [row(BERN, "2026-05-01", [0, -3.5]), row(BERN, "2026-05-03", [20, NaN])]);
+    const [first, second, third] = await store.readDays({ lat: 46.94, lon: 7.44 }, "2026-05-01", 3);
+    expect(first).toMatchObject({ pollen: { grass: 0, tree: null }, tempMinC: -3.5, aqi: null });
+    expect(second).toBeUndefined();
+    expect(third).toMatchObject({ pollen: { grass: 6 }, counts: { grass: 20 }, tempMinC: null });
+    expect(third.source).toEqual({ pollen: "forecast", weather: null, air: null });
+  });
+
+  test("keeps measured over forecast field by field, and names a group's weakest source", async () => {
+    await store.write(["grass", "aqi"], [row(BERN, "2026-05-01", [50, 30], { measured: true })]);
+    await store.write(["tree", "grass", "aqi"], [row(BERN, "2026-05-01", [15, 5, 90])]);
+    expect(await mayDay()).toMatchObject({
+      counts: { tree: 15, grass: 50 },
+      aqi: 30,
+      source: { pollen: "forecast", air: "measured" },
+    });
+  });
+
+  test("takes a later forecast, but not one of a few hours, and counts only real changes", async () => {
+    const write = (count, provenance) => store.write(["tree"], [row(BERN, "2026-05-01", [count], provenance)]);
+    expect([await write(1), await write(2), await write(2), await write(3, { wholeDay: false })]).toEqual([1, 1, 0, 0]);
+    expect((await mayDay()).counts.tree).toBe(2);
+  });
+
+  test("keeps the nearest station's value in whatever order they come", async () => {
+    const stations = [12, 3, 20].map((km) => row(BERN, "2026-05-01", [km], { measured: true, distanceKm: km }));
+    await store.write(["weed"], stations);
+    expect((await mayDay()).counts.weed).toBe(3);
+  });
+
+  test("stores nothing of a write that fails late", async () => {
+    function* failing() {
+      for (let step = 0; step < 1200; step++) yield row({ lat: BERN.lat, lon: step / 10 }, "2026-05-01", [1]);
+      throw new Error("bad line");
+    }
+    await expect(store.write(["tree"], failing())).rejects.toThrow("bad line");
+    expect(await store.readCells([BERN], "2026-05-01")).toEqual([undefined]);
+  });
+
+  test("reads cells across the date line, with the humidity of the two days before", async () => {
+    const points = Array.from({ length: 600 }, (_, step) => ({ lat: -17, lon: 150 + step / 10 }));
+    const east = { lat: -17, lon: -179.9 };
+    const humidities = { "2026-04-29": 61, "2026-04-30": 62, "2026-05-01": 63 };
+    await store.write(
+      ["humidityPct"],
+      Object.entries(humidities).map(([date, humidity]) => row(east, date, [humidity])),
+    );
+    const cells = await store.readCells(points, "2026-05-01");
+    expect(cells.filter(Boolean)).toHaveLength(1);
+    expect(cells[301]).toMatchObject({ humidityPct: 63, humidityBefore: [61, 62] });
+  });
+
+  test("averages a month's daily indexes over the years", async () => {
+    const measured = { measured: true };
+    await store.write(["grass"], [row(BERN, "1995-06-30", [5], measured), row(BERN, "2026-06-01", [200], measured)]);
+    const months = await store.readMonths(BERN);
+    expect(months[5]).toEqual({
+      tree: null,
+      grass: { mean: 5.5, days: 2, source: "measured" },
+      weed: null,
+      mould: null,
+    });
+    expect(months[6].grass).toBeNull();
+  });
+
+  test("shows one copy's writes to another, and prunes old days", async () => {
+    const other = await openStore(place.settings);
+    await other.write(["aqi"], [row(BERN, "2026-04-30", [10]), row(BERN, "2026-05-01", [20])]);
+    expect(await other.prune("2026-05-01")).toBe(1);
+    await other.close();
+    expect((await store.readDays(BERN, "2026-04-30", 2)).map((day) => day?.aqi)).toEqual([undefined, 20]);
+  });
+}
+
+describe("on SQLite", () => storeTests(scratchSqlite));
+if (!POSTGRES) console.warn("The store's PostgreSQL tests are left out: TEST_DATABASE_URL is not set.");
+describe.skipIf(!POSTGRES)("on PostgreSQL", () => storeTests(scratchPostgres));
+
+test.each([
+  ["tree", [0, 7.5, 15, 90, 1500, 7500, 1e6]],
+  ["grass", [0, 2.5, 5, 20, 200, 1000, 1e6]],
+  ["weed", [0, 5, 10, 50, 500, 2500, 1e6]],
+  ["mould", [0, 3250, 6500, 13_000, 50_000, 250_000, 1e6]],
+])("%s counts meet the index at the band edges", (type, counts) => {
+  expect(counts.map((count) => pollenIndex(type, count))).toEqual([0, 1.5, 3, 6, 8, 10, 10]);
+});
+
+test("the index is logarithmic between edges", () => expect(pollenIndex("grass", 10)).toBe(4.5));
