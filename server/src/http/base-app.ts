@@ -1,0 +1,26 @@
+import cors from "@fastify/cors";
+import Fastify, { type FastifyServerOptions } from "fastify";
+import type { Settings } from "../settings";
+import { answerError, answerUnknownAddress } from "./problems";
+import { strictValidator } from "./validation";
+import { addBrowserBuild } from "./web";
+
+interface Options extends FastifyServerOptions {
+  corsOrigins?: Settings["corsOrigins"];
+}
+
+/** The Fastify instance that the server and its stand-in share: strict validation, problem replies, CORS and /health. */
+export async function createBaseApp({ corsOrigins, ...options }: Options = {}) {
+  const app = Fastify({ frameworkErrors: answerError, ...options });
+  app.setValidatorCompiler(strictValidator());
+  app.setErrorHandler(answerError);
+  await app.register(cors, { origin: corsOrigins ?? "*", methods: ["GET", "POST"], maxAge: 86_400 });
+  app.get("/health", (_request, reply) => reply.header("cache-control", "no-store").send({ status: "ok" }));
+  return app;
+}
+
+/** Gives every other address to the browser build, when there is one. */
+export async function addFallback(app: Awaited<ReturnType<typeof createBaseApp>>, webRoot?: string) {
+  if (webRoot) await addBrowserBuild(app, webRoot);
+  else app.setNotFoundHandler(answerUnknownAddress);
+}

@@ -1,0 +1,2 @@
+export { startServer } from "./server";
+export { readSettings, type Settings } from "./settings";
