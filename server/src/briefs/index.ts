@@ -1,7 +1,5 @@
 import type { Api } from "@allergy-diary/contract";
-import { riskScore } from "@allergy-diary/domain";
-import { formatsFor } from "@allergy-diary/locales/formats";
-import { phrasesIn } from "@allergy-diary/locales/phrases";
+import { draftBrief, textOf } from "./phrases";
 
 export interface BriefOptions {
   dataDir: string;
@@ -14,22 +12,14 @@ export interface BriefOptions {
 }
 
 export interface BriefService {
-  write(request: Api["BriefRequest"]): Promise<Api["BriefText"]>;
+  write(request: Api["BriefRequest"], signal?: AbortSignal): Promise<Api["BriefText"]>;
   close(): Promise<void>;
 }
 
 export function createBriefService({ report }: BriefOptions): BriefService {
   report?.("Briefs come from the phrase writer.");
   return {
-    async write({ language, days, sensitivities }) {
-      const say = phrasesIn(language);
-      const today = days.find(({ offset }) => offset === 0)?.conditions;
-      const risk = today && riskScore({ aqi: null, dustMiteRisk: null, ...today }, sensitivities);
-      const text = risk
-        ? say("morning.risk", { band: say(`band.${risk.band}`), score: formatsFor(language).number(risk.score, 1) })
-        : say("morning.noRisk");
-      return { text, writer: "phrases" };
-    },
+    write: async (request) => ({ text: textOf(draftBrief(request)), writer: "phrases" }),
     async close() {},
   };
 }

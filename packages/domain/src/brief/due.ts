@@ -1,0 +1,19 @@
+import { addDays, clockTimeOf, type Day, localDay, localTimestamp, weekStart } from "../calendar";
+import type { Brief, Profile } from "../records";
+
+export type BriefPeriod = Pick<Brief, "kind" | "periodStart">;
+
+/** The day that a brief's offsets count from: its own morning, or the Monday after its week. */
+export const dayWrittenFor = ({ kind, periodStart }: BriefPeriod): Day =>
+  kind === "morning" ? periodStart : addDays(periodStart, 7);
+
+/** Today's brief, from `briefTime` on the device's clock. */
+export function dueMorning({ briefTime }: Pick<Profile, "briefTime">, now: Date): BriefPeriod | null {
+  return clockTimeOf(localTimestamp(now)) >= briefTime ? { kind: "morning", periodStart: localDay(now) } : null;
+}
+
+/** Last Monday to Sunday, unless the diary began after it. */
+export function dueWeekly(diaryBegan: Day, now: Date): BriefPeriod | null {
+  const monday = weekStart(localDay(now));
+  return diaryBegan < monday ? { kind: "weekly", periodStart: addDays(monday, -7) } : null;
+}

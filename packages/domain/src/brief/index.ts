@@ -1,0 +1,3 @@
+export * from "./due";
+export * from "./input";
+export * from "./placeholders";

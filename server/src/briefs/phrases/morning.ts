@@ -1,0 +1,34 @@
+import type { MorningFacts } from "../facts/morning";
+import type { Statement, Wording } from "./wording";
+
+export function* morningStatements(facts: MorningFacts, wording: Wording): Generator<Statement> {
+  const { say, tenths } = wording;
+  const { risk, outlook, latest, pattern } = facts;
+
+  if (risk) {
+    const values = { band: say(`band.${risk.band}`), score: tenths(risk.score) };
+    yield { text: say(risk.estimated ? "morning.estimatedRisk" : "morning.risk", values) };
+  } else yield { text: say("morning.noRisk") };
+  yield* wording.levels("morning.levels", facts.levels);
+  yield* wording.levels("morning.typicalLevels", facts.typicalLevels);
+  if (risk?.missing.length) yield { text: say("morning.missing", { allergens: wording.allergens(risk.missing) }) };
+  if (facts.poorAir !== null) yield { text: say("morning.poorAir", { aqi: String(Math.round(facts.poorAir)) }) };
+  if (facts.weather) yield { text: say(`morning.${facts.weather}`), optional: true };
+
+  if (outlook !== null) yield { text: say("morning.outlook", { severity: tenths(outlook) }) };
+  else if (latest) {
+    const key = latest.offset === -1 ? "morning.yesterday" : "morning.latest";
+    yield { text: say(key, { severity: String(latest.severity) }), optional: true };
+  }
+  if (pattern) {
+    const key = `pattern.${pattern.side}${pattern.today ? "Today" : ""}`;
+    yield { text: say(key, { days: wording.daysWith(pattern.factors) }), optional: true };
+  }
+
+  if (risk?.band === "high" || risk?.band === "veryHigh") {
+    const source = risk.driver === "mould" || risk.driver === "dustMite" ? risk.driver : "pollen";
+    yield { text: say(`tip.${source}`), optional: true };
+  }
+  if (facts.tomorrow) yield { text: say("morning.tomorrow", { band: say(`band.${facts.tomorrow}`) }), optional: true };
+  if (!facts.usesDiary) yield { text: say("conditionsOnly") };
+}
