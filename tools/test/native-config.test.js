@@ -24,7 +24,9 @@ beforeAll(() => {
   ({ android, ios } = config._internal.modResults);
   manifest = android.manifest.manifest;
   application = manifest.application[0];
-  linked = run("expo/bin/autolinking", "search", "--platform", "android");
+  const expoModules = run("expo/bin/autolinking", "search", "--platform", "android");
+  const { dependencies } = run("expo/bin/autolinking", "react-native-config", "--platform", "android");
+  linked = { ...expoModules, ...dependencies };
 });
 
 const metaData = () =>
@@ -33,7 +35,7 @@ const metaData = () =>
 describe("Android", () => {
   test("asks for coarse location and notifications, and nothing that it does not use", () => {
     const fromLibraries = Object.values(linked)
-      .map(({ path }) => join(path, "android/src/main/AndroidManifest.xml"))
+      .map(({ path, root }) => join(path ?? root, "android/src/main/AndroidManifest.xml"))
       .filter(existsSync)
       .flatMap((file) => [...readFileSync(file, "utf8").matchAll(/<uses-permission[^>]*?name="([^"]+)"/g)])
       .map(([, name]) => name);

@@ -1,1 +1,11 @@
+export * from "./backup-error";
 export * from "./document";
+export * from "./file";
+export {
+  type Locking,
+  MIN_PASSPHRASE_LENGTH,
+  type OnProgress,
+  type PassphraseProblem,
+  passphraseProblem,
+} from "./lock";
+export * from "./merge";

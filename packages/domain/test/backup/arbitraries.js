@@ -1,0 +1,104 @@
+import fc from "fast-check";
+import { addDays, LANGUAGES, labelKey, SENSITIVITIES, SOURCES, SYMPTOMS } from "../../src";
+import { backupSchema } from "../../src/backup";
+
+const record = (shape, constraints) => fc.record(shape, { noNullPrototype: true, ...constraints });
+const orNull = (arbitrary) => fc.option(arbitrary);
+const tenths = (min, max) => fc.integer({ min: min * 10, max: max * 10 }).map((value) => value / 10);
+const awkward = fc.constantFrom('"', "\\", "}", "'", "\n", "\0", "\u2028", "\ud83e", "🤧", "ё");
+const text = (maxLength) =>
+  fc.string({ unit: fc.oneof(fc.string({ unit: "binary", minLength: 1, maxLength: 1 }), awkward), maxLength });
+const id = (prefix) => fc.nat(30).map((number) => `${prefix}${number}`);
+const day = (span) => fc.nat(span).map((offset) => addDays("2016-01-01", offset));
+const timestamp = fc
+  .tuple(day(4000), fc.constantFrom("00:00:00", "12:30:15.250", "23:59:59"), fc.constantFrom("Z", "+14:00", "-09:30"))
+  .map(([date, time, offset]) => `${date}T${time}${offset}`);
+const point = record({ lat: tenths(-90, 90), lon: tenths(-180, 180) });
+const index = orNull(tenths(0, 10));
+const source = orNull(fc.constantFrom(...SOURCES));
+
+const profile = record({
+  id: id("p"),
+  sensitivities: fc.subarray([...SENSITIVITIES]),
+  homeLat: tenths(-90, 90),
+  homeLon: tenths(-180, 180),
+  homeName: text(20),
+  pastHomes: fc.array(record({ until: day(4000), lat: tenths(-90, 90), lon: tenths(-180, 180) }), { maxLength: 2 }),
+  language: fc.constantFrom(...LANGUAGES),
+  briefTime: fc.constantFrom("00:00", "07:00", "23:59"),
+  notifyBrief: fc.boolean(),
+  notifyInsights: fc.boolean(),
+  diaryInBriefs: fc.boolean(),
+  disclaimerAcceptedAt: timestamp,
+});
+
+const label = fc.oneof(
+  fc.constantFrom("Cat", "cat", "Mowing", "Кошка"),
+  text(29).map((rest) => `#${rest}`),
+);
+const tags = fc
+  .uniqueArray(record({ id: id("t"), label, isDefault: fc.constant(false), removed: fc.boolean() }), {
+    selector: (tag) => tag.id,
+    maxLength: 6,
+  })
+  .filter((list) => new Set(list.map((tag) => labelKey(tag.label))).size === list.length);
+
+const entry = (tagIds) =>
+  fc
+    .tuple(
+      record({
+        id: id("e"),
+        loggedAt: timestamp,
+        severity: fc.nat(5),
+        symptoms: record(Object.fromEntries(SYMPTOMS.map((code) => [code, fc.nat(3)])), { requiredKeys: [] }),
+        triggerTags: fc.subarray(tagIds),
+        medication: fc.boolean(),
+        note: text(280),
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }),
+      orNull(point),
+    )
+    .map(([fields, place]) => ({ ...fields, ...place }));
+
+const conditions = record({
+  date: day(5),
+  lat: fc.constantFrom(49.6, -33.9),
+  lon: fc.constant(6.1),
+  pollen: record({ tree: index, grass: index, weed: index, mould: index }),
+  aqi: orNull(fc.nat(500)),
+  tempMaxC: orNull(tenths(-40, 50)),
+  dustMiteRisk: index,
+  source: record({ pollen: source, weather: source, air: source }),
+  fetchedAt: timestamp,
+});
+
+const place = record({
+  id: id("s"),
+  name: text(20),
+  lat: tenths(-90, 90),
+  lon: tenths(-180, 180),
+  providerId: id("g"),
+  createdAt: timestamp,
+});
+
+const brief = record({
+  id: id("b"),
+  kind: fc.constantFrom("morning", "weekly"),
+  periodStart: day(5),
+  text: text(100),
+  status: fc.constant("ready"),
+  createdAt: timestamp,
+});
+
+/** Any diary that the app could hold. Ids, labels and days come from small sets, so that two diaries overlap. */
+export const anyBackup = tags.chain((ownTags) =>
+  record({
+    exportedAt: timestamp,
+    profile,
+    entries: fc.uniqueArray(entry(ownTags.map((tag) => tag.id)), { selector: (item) => item.id }),
+    conditions: fc.uniqueArray(conditions, { selector: ({ date, lat }) => date + lat }),
+    places: fc.uniqueArray(place, { selector: (item) => item.providerId, maxLength: 10 }),
+    briefs: fc.uniqueArray(brief, { selector: ({ kind, periodStart }) => kind + periodStart }),
+  }).map((rest) => backupSchema.parse({ format: "allergy-diary", version: 1, tags: ownTags, ...rest })),
+);

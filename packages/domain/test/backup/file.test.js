@@ -1,0 +1,147 @@
+import fc from "fast-check";
+import { randomBytes, scryptSync } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { describe, expect, test } from "vitest";
+import { isLocked, passphraseProblem, readBackup, summariseBackup, unlockBackup, writeBackup } from "../../src/backup";
+import { anyBackup } from "./arbitraries";
+import { backupOf, entry, tag } from "./examples";
+
+const PASSPHRASE = "birch café meadow";
+const locking = { passphrase: PASSPHRASE, randomBytes, cost: 1024 };
+const diary = backupOf({
+  tags: [tag("t1", "Кошка")],
+  entries: [entry({ note: 'Grün "}" \\ 🤧', triggerTags: ["t1"] })],
+});
+
+const read = (content) => readBackup(Buffer.from(typeof content === "string" ? content : JSON.stringify(content)));
+function failureOf(work) {
+  try {
+    work();
+  } catch ({ reason, message }) {
+    return { reason, message };
+  }
+}
+
+describe("reading", () => {
+  test("any diary comes back from its file, locked or not", () =>
+    fc.assert(
+      fc.asyncProperty(anyBackup, fc.string({ unit: "grapheme" }), async (backup, passphrase) => {
+        expect(read(await writeBackup(backup, null))).toEqual(backup);
+        const locked = read(await writeBackup(backup, { ...locking, passphrase }));
+        expect(await unlockBackup(locked, passphrase)).toEqual(backup);
+      }),
+      { seed: 1, numRuns: 40 },
+    ));
+
+  test.each(["\n", "\r\n", "\r"])("a byte-order mark and %j line ends make no difference", async (end) => {
+    const resave = (document) => `\ufeff${JSON.stringify(document, null, 2).replaceAll("\n", end)}${end}`;
+    expect(read(resave(diary))).toEqual(diary);
+    const locked = read(resave(JSON.parse(await writeBackup(diary, locking))));
+    expect(await unlockBackup(locked, PASSPHRASE)).toEqual(diary);
+  });
+
+  test("fields that it does not know are ignored", () => {
+    const entries = [{ ...diary.entries[0], mood: 2, symptoms: { headache: 3 } }];
+    expect(read({ ...diary, entries, locked: false, doctor: {} })).toStrictEqual(diary);
+  });
+
+  test("a file cut at any byte is called cut off", async () => {
+    for (const text of [JSON.stringify(diary, null, 2), await writeBackup(diary, locking)]) {
+      const bytes = Buffer.from(text);
+      for (let length = 0; length < bytes.length; length++)
+        expect(failureOf(() => readBackup(bytes.subarray(0, length))).reason).toBe("cutOff");
+    }
+  });
+
+  test.each([
+    ["a spreadsheet", "date,severity\n2026-06-19,3", "foreign", "not an Allergy Diary backup"],
+    ["another app's JSON", { format: "pollen-log", version: 9 }, "foreign", "not an Allergy Diary backup"],
+    ["JSON that is no object", "null", "foreign", "not an Allergy Diary backup"],
+    ["a newer version", { format: "allergy-diary", version: 2 }, "newer", "version 2"],
+    ["broken JSON", JSON.stringify(diary).replace(',"tags"', '"tags"'), "damaged", "JSON"],
+    ["an impossible value", { ...diary, entries: [entry(), entry({ severity: 9 })] }, "damaged", "entries[1].severity"],
+    ["an impossible day", { ...diary, entries: [entry({ loggedAt: "2026-02-30T10:00:00Z" })] }, "damaged", "loggedAt"],
+  ])("%s is refused by name", (_, content, reason, words) => {
+    expect(failureOf(() => read(content))).toEqual({ reason, message: expect.stringContaining(words) });
+  });
+
+  test("another encoding is refused, not misread", () => {
+    expect(failureOf(() => readBackup(Buffer.from(JSON.stringify(diary), "latin1"))).reason).toBe("notUtf8");
+  });
+
+  test("a file over 50 MB is neither read nor written", async () => {
+    expect(failureOf(() => readBackup(new Uint8Array(50_000_001))).reason).toBe("tooLarge");
+    const huge = { ...diary, profile: { ...diary.profile, homeName: "ё".repeat(25_000_000) } };
+    await expect(writeBackup(huge, null)).rejects.toMatchObject({ reason: "tooLarge" });
+  });
+
+  test("the summary counts what the file holds", () => {
+    const entries = [entry(), entry({ id: "e2", loggedAt: "2019-01-01T00:30:00+08:00" })];
+    const tags = [tag("t1", "Cat"), tag("pets", "Pets", { isDefault: true })];
+    expect(summariseBackup(backupOf({ entries, tags }))).toMatchObject({
+      madeOn: "2026-06-20",
+      entries: 2,
+      span: { first: "2019-01-01", last: "2026-06-19" },
+      ownTags: 1,
+    });
+  });
+});
+
+describe("locking", () => {
+  test("a locked file shows nothing but its lock, and no two are alike", async () => {
+    const [first, second] = [
+      JSON.parse(await writeBackup(diary, locking)),
+      JSON.parse(await writeBackup(diary, locking)),
+    ];
+    expect(Object.keys(first)).toEqual(["format", "version", "locked"]);
+    expect(Buffer.from(first.locked.data, "base64").includes("severity")).toBe(false);
+    for (const field of ["salt", "nonce", "check", "data"]) expect(first.locked[field]).not.toBe(second.locked[field]);
+  });
+
+  test("by default the key is scrypt's with N = 32768, as Node derives it, and progress runs to 1", async () => {
+    const shares = [];
+    const text = await writeBackup(diary, {
+      passphrase: PASSPHRASE,
+      randomBytes,
+      onProgress: (share) => shares.push(share),
+    });
+    const { salt, check } = JSON.parse(text).locked;
+    const derived = scryptSync(PASSPHRASE, Buffer.from(salt, "base64"), 48, { N: 32768, maxmem: 2 ** 26 });
+    expect(check).toBe(derived.subarray(32).toString("base64"));
+    expect([shares[0] < 0.01, shares.at(-1)]).toEqual([true, 1]);
+  });
+
+  test("a file locked by version 1 still opens", async () => {
+    const file = readBackup(readFileSync(new URL("locked-version-1.json", import.meta.url)));
+    expect(isLocked(file)).toBe(true);
+    expect((await unlockBackup(file, PASSPHRASE)).entries).toMatchObject([{ severity: 3, note: "Grün" }]);
+  });
+
+  test("a wrong passphrase and altered data are told apart", async () => {
+    const { locked } = read(await writeBackup(diary, locking));
+    await expect(unlockBackup({ locked }, "Birch café meadow")).rejects.toMatchObject({ reason: "wrongPassphrase" });
+    for (const data of [`AAAA${locked.data.slice(4)}`, locked.data.slice(0, -8), "not base64"])
+      await expect(unlockBackup({ locked: { ...locked, data } }, PASSPHRASE)).rejects.toMatchObject({
+        reason: "damaged",
+      });
+  });
+
+  test("another keyboard's accents and trailing space still unlock", async () => {
+    const locked = read(await writeBackup(diary, locking));
+    expect(await unlockBackup(locked, `${PASSPHRASE.normalize("NFD")} `)).toEqual(diary);
+  });
+
+  test("a file cannot ask for more memory than a phone has", async () => {
+    const file = JSON.parse(await writeBackup(diary, locking));
+    expect(failureOf(() => read({ ...file, locked: { ...file.locked, N: 2 ** 24 } })).message).toContain("locked.N");
+  });
+
+  test.each([
+    ["too short", "too short", "tooShort"],
+    ["a           ", "a           ", "tooShort"],
+    [PASSPHRASE, "birch cafe meadow", "mismatch"],
+    [PASSPHRASE, `${PASSPHRASE} `, null],
+  ])("choosing %j and %j gives %s", (passphrase, repeated, problem) => {
+    expect(passphraseProblem(passphrase, repeated)).toBe(problem);
+  });
+});
