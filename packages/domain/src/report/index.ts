@@ -1,4 +1,6 @@
-export { csvRows, renderCsv } from "./csv";
-export { buildReport, type Report, type ReportOptions } from "./model";
+export { csvRows } from "./csv";
+export { renderReport, REPORT_FORMATS, type ReportFormat } from "./formats";
+export { PAGE_WIDTH } from "./html/styles";
+export { buildReport, type Findings, type Report, type ReportOptions } from "./model";
 export { type Period, recentPeriod } from "./period";
-export type { Wording } from "./wording";
+export { fileNameOf, type Wording } from "./wording";

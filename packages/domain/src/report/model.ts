@@ -1,3 +1,4 @@
+import type { Analysis } from "../analysis";
 import { addDays, clockTimeOf, type Day, dayOf, monthStart, offsetOf } from "../calendar";
 import { compareEntries, type DiaryDay, hasOnlySeverity, summariseDays } from "../diary-days";
 import type { Conditions, Diary, Entry, Tag } from "../records";
@@ -31,6 +32,8 @@ export interface Month extends Figures {
   levels: Record<Sensitivity, Level | null>;
 }
 
+export type Findings = Pick<Analysis, "unlocked" | "span" | "findings" | "betterDays">;
+
 /** Everything that the three formats show. */
 export interface Report {
   period: Period;
@@ -48,12 +51,15 @@ export interface Report {
   tags: { tag: Tag; days: number }[];
   /** The period's days by where their levels came from. */
   sources: Record<"pollen" | "dustMite", Record<Source | "none", number>>;
+  /** Of the whole diary, whatever the period, so that they are the ones that Insights shows. */
+  analysis: Findings;
 }
 
 export interface ReportOptions {
   period: Period;
   today: Day;
   withNotes: boolean;
+  analysis: Findings;
 }
 
 /** Dust mite risk is worked out from the weather, so it has the weather's source. */
@@ -90,7 +96,7 @@ function monthsOf(days: readonly DiaryDay[], conditions: readonly Conditions[], 
 }
 
 /** Null when the period has no entry. */
-export function buildReport(diary: Diary, { period, today, withNotes }: ReportOptions): Report | null {
+export function buildReport(diary: Diary, { period, today, withNotes, analysis }: ReportOptions): Report | null {
   const entries = diary.entries.filter(({ loggedAt }) => isWithin(period, dayOf(loggedAt))).sort(compareEntries);
   if (entries.length === 0) return null;
 
@@ -129,5 +135,6 @@ export function buildReport(diary: Diary, { period, today, withNotes }: ReportOp
       pollen: countSources(daily, POLLEN_TYPES, period),
       dustMite: countSources(daily, ["dustMite"], period),
     },
+    analysis,
   };
 }

@@ -1,0 +1,89 @@
+import type { DiaryDay } from "../../diary-days";
+import { SENSITIVITIES } from "../../vocabulary";
+import type { Report } from "../model";
+import { lengthOf, type Period } from "../period";
+import type { Wording } from "../wording";
+import { type Lane, levelLane, markLane, severityLane, weekLane } from "./chart-lanes";
+import { slotsOf } from "./chart-slots";
+import { markup } from "./markup";
+import { CONTENT_WIDTH } from "./styles";
+import { ticksOf, timeAxis } from "./time-axis";
+
+const LABEL_WIDTH = 114;
+const SCALE_WIDTH = 12;
+const AXIS_HEIGHT = 14;
+const GROUP_GAP = 5;
+
+/** Past this, a day is thinner than a printer's line: page one then shows weeks, and each year gets a daily chart. */
+export const isDrawnByWeek = (period: Period) => lengthOf(period) > 400;
+
+interface Layout {
+  period: Period;
+  title: string;
+  /** Severity takes what the other lanes leave of this. */
+  height: number;
+  levelHeight: number;
+  withWeeks: boolean;
+}
+
+const wheezed = ({ symptoms }: DiaryDay) => (Object.keys(symptoms).length === 0 ? null : Boolean(symptoms.wheeze));
+
+/** Severity, medication, wheeze and each allergen's level, one above the other on one time axis. */
+export function chart(report: Report, wording: Wording, { period, title, height, levelHeight, withWeeks }: Layout) {
+  const { t } = wording;
+  const axis = timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - SCALE_WIDTH);
+  const weeks = isDrawnByWeek(period) ? report.pattern.weeks : undefined;
+  const days = slotsOf(report.days, ({ day }) => day, axis, weeks);
+  const conditions = slotsOf([...report.conditions.values()], ({ date }) => date, axis, weeks);
+
+  const marks = [
+    markLane(t("medication"), days, axis, ({ medication }) => medication, wording),
+    markLane(t("common:symptom.wheeze"), days, axis, wheezed, wording),
+    ...(withWeeks ? [weekLane(report.pattern.weeks, axis, wording)] : []),
+  ];
+  const levels = SENSITIVITIES.map((type) => ({
+    ...levelLane(type, conditions, axis, levelHeight, wording),
+    strong: report.sensitivities.includes(type),
+  }));
+  const bottom = height - AXIS_HEIGHT;
+  const taken = [...marks, ...levels].reduce((sum, lane) => sum + lane.height, GROUP_GAP);
+
+  let base = 0;
+  function place(lane: Lane) {
+    base += lane.height + (lane === levels[0] ? GROUP_GAP : 0);
+    return markup`<g transform="translate(0 ${base})"><text class="${lane.strong && "strong"}" y="${3.5 - lane.height / 2}">${lane.label}</text>${lane.drawing}<path class="base" d="M${axis.left} 0H${axis.right}"/></g>`;
+  }
+  const ticks = ticksOf(axis, wording).map(({ x, label, centred }) => [
+    !centred && markup`<path class="grid" d="M${x} 6V${bottom + (label ? 11 : 0)}"/>`,
+    label &&
+      markup`<text class="tick" x="${centred ? x : x + 2.5}" y="${height - 3}" text-anchor="${centred ? "middle" : "start"}">${label}</text>`,
+  ]);
+  const lanes = [severityLane(days, axis, bottom - taken, wording), ...marks, ...levels].map(place);
+  return markup`<svg role="img" aria-label="${title}" width="${CONTENT_WIDTH}" height="${height}">${ticks}${lanes}</svg>`;
+}
+
+const SWATCHES = {
+  bar: "M0 8V0h7V8z",
+  zero: "M0 8V5.5h7V8z",
+  line: "M0 4h11",
+};
+
+/** Names only the marks that this report's charts use. */
+export function legend({ sources, figures, sensitivities }: Report, { t }: Wording, byWeek: boolean) {
+  const key = (style: string, shape: keyof typeof SWATCHES, text: string) =>
+    markup`<span><svg width="${shape === "line" ? 11 : 7}" height="8"><path class="${style}" d="${SWATCHES[shape]}"/></svg>${text}</span>`;
+  const source = (kind: "measured" | "forecast" | "estimate") =>
+    sources.pollen[kind] + sources.dustMite[kind] > 0 &&
+    key(kind, kind === "estimate" ? "line" : "bar", t(`common:source.${kind}`));
+  const keys = [
+    key("ink", "bar", t(byWeek ? "chart.weekMean" : "chart.dayWorst")),
+    byWeek && key("pale", "bar", t("chart.weekWorst")),
+    !byWeek && figures.daysAtSeverity[0] > 0 && key("zero", "zero", t("chart.zero")),
+    markup`<span>${t("chart.blank")}</span>`,
+    source("measured"),
+    source("forecast"),
+    source("estimate"),
+    sensitivities.length > 0 && markup`<span>${t("chart.stated")}</span>`,
+  ];
+  return markup`<p class="legend">${keys}</p>`;
+}
