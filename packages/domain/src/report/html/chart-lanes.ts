@@ -6,7 +6,7 @@ import { meanLevel } from "../model";
 import { lengthOf } from "../period";
 import { FREQUENT_DAYS, type Week } from "../weeks";
 import type { Wording } from "../wording";
-import { bar, disc, line, type Slot } from "./chart-slots";
+import { bar, disc, line, type Slot, THIN } from "./chart-slots";
 import { type Content, markup } from "./markup";
 import type { TimeAxis } from "./time-axis";
 
@@ -21,7 +21,7 @@ export interface Lane {
 const MARK_HEIGHT = 14;
 const HIGH_LEVEL = 6;
 /** Days this wide have room for their level as a number. */
-const NUMBERED_WIDTH = 18;
+const NUMBERED_WIDTH = 36;
 const NUMBER_HEIGHT = 8;
 
 const path = (style: string, data: string) => data && markup`<path class="${style}" d="${data}"/>`;
@@ -51,7 +51,7 @@ export function severityLane(slots: Slot<DiaryDay>[], axis: TimeAxis, height: nu
     ),
     // A day without symptoms must not look like a day without an entry.
     path(
-      axis.dayWidth < 3 ? "ink" : "zero",
+      axis.dayWidth < THIN ? "ink" : "zero",
       bars(({ worst }) => (worst === 0 ? 2.5 : 0)),
     ),
   ];
@@ -66,13 +66,16 @@ export function markLane(
   happened: (day: DiaryDay) => boolean | null,
   { t }: Wording,
 ): Lane {
-  const known = slots.some(({ items }) => items.some((day) => happened(day) !== null));
+  const silent = slots.filter(({ items }) => items.every((day) => happened(day) === null));
+  if (silent.length === slots.length) return { label, height: MARK_HEIGHT, drawing: remark(axis, t("notRecorded")) };
+
+  const dashes = axis.dayWidth < THIN ? [] : silent.map((slot) => bar(slot, -MARK_HEIGHT / 2 + 0.5, 1));
   const marks = slots.map((slot) => {
     const share = slot.items.filter(happened).length / Math.round(slot.width / axis.dayWidth);
     if (share === 0) return "";
-    return axis.dayWidth >= 4 ? disc(slot, -MARK_HEIGHT / 2, 3) : bar(slot, -2.5, 2 + 5.5 * share);
+    return axis.dayWidth >= THIN ? disc(slot, -MARK_HEIGHT / 2, 3) : bar(slot, -2.5, 2 + 5.5 * share);
   });
-  return { label, height: MARK_HEIGHT, drawing: known ? path("ink", marks.join("")) : remark(axis, t("notRecorded")) };
+  return { label, height: MARK_HEIGHT, drawing: [path("ink", marks.join("")), path("unknown", dashes.join(""))] };
 }
 
 /** Each week's symptom days as a number where there is room, else as a bar. Frequent weeks are dark, so runs show. */

@@ -32,13 +32,15 @@ export function slotsOf<Item>(
   });
 }
 
+/** Below this width, a day has room for nothing but a plain bar. */
+export const THIN = 4;
 const WIDEST_BAR = 26;
 
 const rounded = (value: number) => Math.round(value * 100) / 100;
 
 /** Path data for a bar that stands on `base`. Narrow bars touch, since a gap between them would print as grey. */
 export function bar({ x, width }: Slot<unknown>, base: number, height: number) {
-  const drawn = rounded(width < 3 ? width : Math.min(WIDEST_BAR, width * 0.78));
+  const drawn = rounded(width < THIN ? width : Math.min(WIDEST_BAR, width * 0.72));
   return height > 0
     ? `M${rounded(x + (width - drawn) / 2)} ${rounded(base)}v${-rounded(height)}h${drawn}V${rounded(base)}z`
     : "";

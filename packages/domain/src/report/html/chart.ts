@@ -1,7 +1,7 @@
 import type { DiaryDay } from "../../diary-days";
 import { SENSITIVITIES } from "../../vocabulary";
 import type { Report } from "../model";
-import { lengthOf, type Period } from "../period";
+import { lengthOf, overlap, type Period } from "../period";
 import type { Wording } from "../wording";
 import { type Lane, levelLane, markLane, severityLane, weekLane } from "./chart-lanes";
 import { slotsOf } from "./chart-slots";
@@ -17,6 +17,8 @@ const GROUP_GAP = 5;
 /** Past this, a day is thinner than a printer's line: page one then shows weeks, and each year gets a daily chart. */
 export const isDrawnByWeek = (period: Period) => lengthOf(period) > 400;
 
+export const axisOf = (period: Period) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - SCALE_WIDTH);
+
 interface Layout {
   period: Period;
   title: string;
@@ -31,7 +33,7 @@ const wheezed = ({ symptoms }: DiaryDay) => (Object.keys(symptoms).length === 0 
 /** Severity, medication, wheeze and each allergen's level, one above the other on one time axis. */
 export function chart(report: Report, wording: Wording, { period, title, height, levelHeight, withWeeks }: Layout) {
   const { t } = wording;
-  const axis = timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - SCALE_WIDTH);
+  const axis = axisOf(period);
   const weeks = isDrawnByWeek(period) ? report.pattern.weeks : undefined;
   const days = slotsOf(report.days, ({ day }) => day, axis, weeks);
   const conditions = slotsOf([...report.conditions.values()], ({ date }) => date, axis, weeks);
@@ -58,32 +60,10 @@ export function chart(report: Report, wording: Wording, { period, title, height,
     label &&
       markup`<text class="tick" x="${centred ? x : x + 2.5}" y="${height - 3}" text-anchor="${centred ? "middle" : "start"}">${label}</text>`,
   ]);
+  const covered = overlap(period, report.period);
+  const wash = (from: number, to: number) =>
+    to - from > 0.01 && markup`<path class="outside" d="M${from} 6H${to}V${bottom}H${from}z"/>`;
+  const outside = [wash(axis.left, axis.x(covered.from)), wash(axis.x(covered.to) + axis.dayWidth, axis.right)];
   const lanes = [severityLane(days, axis, bottom - taken, wording), ...marks, ...levels].map(place);
-  return markup`<svg role="img" aria-label="${title}" width="${CONTENT_WIDTH}" height="${height}">${ticks}${lanes}</svg>`;
-}
-
-const SWATCHES = {
-  bar: "M0 8V0h7V8z",
-  zero: "M0 8V5.5h7V8z",
-  line: "M0 4h11",
-};
-
-/** Names only the marks that this report's charts use. */
-export function legend({ sources, figures, sensitivities }: Report, { t }: Wording, byWeek: boolean) {
-  const key = (style: string, shape: keyof typeof SWATCHES, text: string) =>
-    markup`<span><svg width="${shape === "line" ? 11 : 7}" height="8"><path class="${style}" d="${SWATCHES[shape]}"/></svg>${text}</span>`;
-  const source = (kind: "measured" | "forecast" | "estimate") =>
-    sources.pollen[kind] + sources.dustMite[kind] > 0 &&
-    key(kind, kind === "estimate" ? "line" : "bar", t(`common:source.${kind}`));
-  const keys = [
-    key("ink", "bar", t(byWeek ? "chart.weekMean" : "chart.dayWorst")),
-    byWeek && key("pale", "bar", t("chart.weekWorst")),
-    !byWeek && figures.daysAtSeverity[0] > 0 && key("zero", "zero", t("chart.zero")),
-    markup`<span>${t("chart.blank")}</span>`,
-    source("measured"),
-    source("forecast"),
-    source("estimate"),
-    sensitivities.length > 0 && markup`<span>${t("chart.stated")}</span>`,
-  ];
-  return markup`<p class="legend">${keys}</p>`;
+  return markup`<svg role="img" aria-label="${title}" width="${CONTENT_WIDTH}" height="${height}">${outside}${ticks}${lanes}</svg>`;
 }

@@ -1,7 +1,8 @@
 import { basisOf, caveatsOf, splitFindings } from "../findings";
 import type { Report } from "../model";
 import { fileNameOf, spanOf, type Wording } from "../wording";
-import { chart, isDrawnByWeek, legend } from "./chart";
+import { chart, isDrawnByWeek } from "./chart";
+import { legend } from "./chart-legend";
 import { entriesSection } from "./entries-section";
 import { findingRows, findingsTable } from "./findings-table";
 import { type Content, markup } from "./markup";
@@ -27,11 +28,13 @@ function furtherFindings({ analysis }: Report, wording: Wording): Section {
   };
 }
 
+const wholeYear = (year: string) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
 /** Each from January to December, so that the seasons line up down the page. */
 function yearCharts(report: Report, wording: Wording): Section {
   const years = isDrawnByWeek(report.period) ? new Set(report.months.map(({ span }) => span.from.slice(0, 4))) : [];
   const rows = [...years].map((year) => {
-    const period = { from: `${year}-01-01`, to: `${year}-12-31` };
+    const period = wholeYear(year);
     const drawn = chart(report, wording, {
       period,
       title: year,
@@ -48,7 +51,7 @@ function yearCharts(report: Report, wording: Wording): Section {
     title: wording.t("years"),
     aside: wording.t("chart.scale"),
     rows,
-    frame: (charts) => markup`${charts}${legend(report, wording, false)}`,
+    frame: (charts) => markup`${charts}${legend(report, wording, wholeYear(report.period.to.slice(0, 4)))}`,
     frameHeight: REMARK_HEIGHT,
   };
 }

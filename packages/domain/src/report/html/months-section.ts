@@ -10,7 +10,7 @@ import { ROW_HEIGHT } from "./styles";
 
 const HEAD_HEIGHT = 38;
 const COUNTS = ["worstSeverity", "symptomDays", "medicationDays", "wheezeDays"];
-const WIDTHS = [70, 54, 0, ...COUNTS.map(() => 56), ...SENSITIVITIES.map(() => 54)];
+const WIDTHS = [74, 54, 0, ...COUNTS.map(() => 58), ...SENSITIVITIES.map(() => 52)];
 
 function levelCell({ number }: Wording, level: Level | null) {
   if (!level) return markup`<td class="rating">–</td>`;
@@ -30,7 +30,7 @@ function monthRow(wording: Wording, month: Month) {
 
 export function monthsSection({ months, period }: Report, wording: Wording): Section {
   const { t } = wording;
-  const labels = ["daysLogged", "meanSeverity", ...COUNTS, ...SENSITIVITIES.map((type) => `level.${type}`)];
+  const labels = ["daysLogged", "meanSeverity", ...COUNTS, ...SENSITIVITIES.map((type) => `months.${type}`)];
   const head = [
     markup`<th style="height:${HEAD_HEIGHT}px">${t("months.month")}</th>`,
     labels.map((key) => markup`<th class="stacked">${t(key)}</th>`),

@@ -81,7 +81,7 @@ thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom
 .wraps { white-space: normal; overflow: hidden; padding: 2px 0 1px 8px }
 .upright { position: relative; height: ${UPRIGHT_HEAD_HEIGHT}px }
 .upright span { position: absolute; left: 50%; bottom: -2px; line-height: 12px; transform: rotate(-90deg); transform-origin: 0 50% }
-.stacked { white-space: normal; line-height: 11px; font-size: 9px; text-align: center; padding: 0 1px 2px }
+.stacked { white-space: normal; overflow-wrap: normal; line-height: 11px; font-size: 9px; text-align: center; padding: 0 1px 2px }
 .bar { display: inline-block; height: 7px; background: #333 }
 .dot { display: inline-block; width: 7px; height: 7px; margin-right: 2px; border: 1px solid #000; border-radius: 50% }
 .dot.on { background: #000 }
@@ -96,7 +96,9 @@ svg .strong { font-weight: 700 }
 svg .reversed { fill: #fff }
 .legend { display: flex; flex-wrap: wrap; gap: 0 12px; margin-top: 3px; font-size: 9px; line-height: 12px; color: #555 }
 .legend svg { display: inline-block; margin-right: 4px }
-.ink { fill: #111 }
+.ink { fill: #222 }
+.unknown { fill: #999 }
+.outside { fill: #f0f0f0 }
 .pale { fill: #ccc }
 .dark { fill: #555 }
 .faint { fill: #e6e6e6 }

@@ -3,7 +3,8 @@ import { type Fact, factLine, type Facts, factsOf, sourcesSentence, tagCounts, v
 import { basisOf, caveatsOf, splitFindings, whyNoFindings } from "../findings";
 import type { Report } from "../model";
 import { labelled, spanOf, type Wording } from "../wording";
-import { chart, isDrawnByWeek, legend } from "./chart";
+import { chart, isDrawnByWeek } from "./chart";
+import { legend } from "./chart-legend";
 import { findingRows, findingsTable } from "./findings-table";
 import { lineCount } from "./line-count";
 import { markup } from "./markup";
@@ -95,13 +96,12 @@ export function summaryPage(report: Report, wording: Wording) {
   const noFindings = whyNoFindings(wording, analysis);
   const overleaf = further.length > 0 && t("findings.overleaf", { more: further.length });
 
-  const byWeek = isDrawnByWeek(period);
-  const title = t(byWeek ? "chart.weekly" : "chart.daily");
+  const title = t(isDrawnByWeek(period) ? "chart.weekly" : "chart.daily");
   const spare = ROW_HEIGHT * (MOST_FINDING_ROWS - rows.length - (noFindings ? 1 : 0));
   const layout = { period, title, height: CHART_HEIGHT + spare, levelHeight: 29 + spare / 9, withWeeks: true };
 
   return markup`${masthead(report, facts, wording)}${tiles(report, facts, wording)}
-<section>${heading(title, t("chart.scale"))}${chart(report, wording, layout)}${legend(report, wording, byWeek)}</section>
+<section>${heading(title, t("chart.scale"))}${chart(report, wording, layout)}${legend(report, wording, period)}</section>
 <div class="columns">${severityDays(report, wording)}${symptomDays(report, facts, wording)}${weeks(facts, wording)}</div>
 ${tagLine(report, wording)}
 <section>${heading(t("findings.title"), basisOf(wording, analysis))}
