@@ -5,4 +5,5 @@ const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import
 
 export const CONTRACT_FILE = fromRoot("packages/contract/openapi.yaml");
 export const WEB_BUILD = fromRoot("apps/mobile/dist/web");
-export const CACHE_DIR = fromRoot("server/.cache");
+/** The number in its name goes up whenever its contents change. */
+export const ATLAS_FILE = fromRoot("server/.cache/atlas-1.sqlite");

@@ -1,9 +1,47 @@
-import { addFallback, createBaseApp } from "./http";
+import type { FastifyInstance } from "fastify";
+import { ensureAtlas, openAtlas } from "./atlas";
+import { createBriefService } from "./briefs";
+import type { Services } from "./http";
+import { createPublicApp } from "./http/public-app";
+import { cellsIn } from "./services/cells";
+import { conditionsAt } from "./services/conditions";
+import { seasonOf } from "./services/season";
 import type { Settings } from "./settings";
+import { openStore } from "./store";
 
-export async function startServer(settings: Settings, { webRoot }: { webRoot?: string } = {}) {
-  const app = await createBaseApp({ corsOrigins: settings.corsOrigins });
-  await addFallback(app, webRoot);
+export interface ServerOptions {
+  /** A browser build to serve beside the API. */
+  webRoot?: string | undefined;
+  log?: (message: string) => void;
+  now?: () => Date;
+}
+
+const SHUTDOWN_GRACE_MS = 8000;
+
+/** Lets the requests under way finish, without waiting for connections that are merely kept alive. */
+async function drain(app: FastifyInstance) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function startServer(settings: Settings, options: ServerOptions = {}) {
+  const { webRoot, log = console.log, now = () => new Date() } = options;
+  await ensureAtlas(log);
+  const sources = { atlas: openAtlas(), store: await openStore(settings), now };
+  const briefs = createBriefService({ ...settings, report: log });
+  const services: Services = {
+    conditions: (point, days, start) => conditionsAt(sources, point, days, start),
+    cells: (box, date) => cellsIn(sources, box, date),
+    search: sources.atlas.search,
+    season: (providerId) => seasonOf(sources, providerId),
+    brief: (request, hungUp) => briefs.write(request, hungUp),
+  };
+
+  const app = await createPublicApp(services, { settings, webRoot, log });
+  app.addHook("onClose", () => Promise.all([briefs.close(), sources.store.close(), sources.atlas.close()]));
   const url = await app.listen({ port: settings.port, host: settings.host });
-  return { url, close: () => app.close() };
+  return { url, close: () => drain(app) };
 }

@@ -1,24 +1,23 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 import { z } from "zod";
-
-const whole = (least: number, fallback: number) => z.coerce.number().int().min(least).default(fallback);
 
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   HOST: z.string().default("127.0.0.1"),
   DATA_DIR: z.string().default("data"),
+  INBOX_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "expected an address that starts with postgres://")
     .optional(),
-  RATE_LIMIT: whole(0, 6000),
-  BRIEF_RATE_LIMIT: whole(0, 120),
-  BODY_LIMIT_KB: whole(1, 128),
-  TRUSTED_PROXIES: z.string().optional(),
+  RATE_LIMIT: z.coerce.number().int().min(0).optional(),
+  BRIEF_RATE_LIMIT: z.coerce.number().int().min(0).optional(),
+  BODY_LIMIT_KB: z.coerce.number().int().min(1).default(128),
+  TRUSTED_PROXIES: z.string().default("loopback"),
   CORS_ORIGINS: z.string().optional(),
   MODEL_PATH: z.string().optional(),
   MODEL_THREADS: z.coerce.number().int().min(1).optional(),
-  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  LOG_REQUESTS: z.stringbool().default(false),
 });
 
 export class SettingsError extends Error {}
@@ -34,6 +33,7 @@ export function readSettings(variables: Record<string, string | undefined> = pro
     port: values.PORT,
     host: values.HOST,
     dataDir: resolve(values.DATA_DIR),
+    inboxDir: resolve(values.INBOX_DIR ?? join(values.DATA_DIR, "inbox")),
     databaseUrl: values.DATABASE_URL,
     /** Requests a minute from one address; 0 lifts the limit. */
     rateLimit: values.RATE_LIMIT,
@@ -44,7 +44,7 @@ export function readSettings(variables: Record<string, string | undefined> = pro
     corsOrigins: values.CORS_ORIGINS?.split(",").map((origin) => origin.trim()),
     modelPath: values.MODEL_PATH,
     modelThreads: values.MODEL_THREADS,
-    logLevel: values.LOG_LEVEL,
+    logRequests: values.LOG_REQUESTS,
   };
 }
 

@@ -1,16 +1,19 @@
 import cors from "@fastify/cors";
 import Fastify, { type FastifyServerOptions } from "fastify";
 import type { Settings } from "../settings";
-import { answerError, answerUnknownAddress } from "./problems";
+import { answerUnknownAddress, errorAnswerer } from "./problems";
 import { strictValidator } from "./validation";
 import { addBrowserBuild } from "./web";
 
 interface Options extends FastifyServerOptions {
   corsOrigins?: Settings["corsOrigins"];
+  log?: (message: string) => void;
 }
 
 /** The Fastify instance that the server and its stand-in share: strict validation, problem replies, CORS and /health. */
-export async function createBaseApp({ corsOrigins, ...options }: Options = {}) {
+export async function createBaseApp({ corsOrigins, log = console.error, ...options }: Options = {}) {
+  const answerError = errorAnswerer(log);
+  // Fastify's own logger stays off: it writes addresses and URLs.
   const app = Fastify({ frameworkErrors: answerError, ...options });
   app.setValidatorCompiler(strictValidator());
   app.setErrorHandler(answerError);

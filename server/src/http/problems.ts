@@ -19,13 +19,15 @@ export function sendProblem(reply: FastifyReply, status: number, detail: string)
   return reply.code(status).type("application/problem+json").header("cache-control", "no-store").send(problem);
 }
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const status = error.statusCode ?? 500;
-  if (status < 500 || error instanceof Problem) return sendProblem(reply, status, error.message);
-  // A message can quote what was asked, so the log gets only the kind of fault and where it arose.
-  const frames = error.stack?.split("\n").filter((line) => line.startsWith("    at "));
-  request.log.error({ route: request.routeOptions.url, fault: error.name, code: error.code, frames }, "request failed");
-  return sendProblem(reply, 500, "The server could not answer. Try again.");
+export function errorAnswerer(log: (message: string) => void) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const status = error.statusCode ?? 500;
+    if (status < 500) return sendProblem(reply, status, error.message);
+    // A message can quote what was asked, so the log gets only the kind of fault and where it arose.
+    const frames = error.stack?.replace(error.message, "").match(/^ {4}at .*/gm) ?? [];
+    log([`${request.routeOptions.url} failed: ${error.code ?? error.name}`, ...frames].join("\n"));
+    return sendProblem(reply, 500, "The server could not answer. Try again.");
+  };
 }
 
 export const answerUnknownAddress = (_request: FastifyRequest, reply: FastifyReply) =>

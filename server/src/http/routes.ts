@@ -18,7 +18,7 @@ export interface Services {
 }
 
 type JsonBody = { content: { "application/json": { schema: object } } };
-type Operation = keyof operations;
+export type Operation = keyof operations;
 type Call<Name extends Operation> = FastifyRequest<{
   Querystring: operations[Name]["parameters"]["query"];
   Params: operations[Name]["parameters"]["path"];

@@ -1,0 +1,20 @@
+import type { Day, Point } from "@allergy-diary/domain";
+import lookUpZone from "@photostructure/tz-lookup";
+
+/** Every zone's midnight falls on a quarter of an hour, so no date changes within one. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+const latest = new Map<string, { quarter: number; day: Day }>();
+
+export const timeZoneAt = ({ lat, lon }: Point): string => lookUpZone(lat, lon);
+
+export function todayIn(timeZone: string, now: Date): Day {
+  const quarter = Math.floor(now.getTime() / QUARTER_HOUR_MS);
+  let known = latest.get(timeZone);
+  if (known?.quarter !== quarter) {
+    // Swedish writes dates as YYYY-MM-DD.
+    known = { quarter, day: now.toLocaleDateString("sv", { timeZone }) };
+    latest.set(timeZone, known);
+  }
+  return known.day;
+}
