@@ -1,0 +1,48 @@
+import { spawnSync } from "node:child_process";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, expect, test } from "vitest";
+import { simulateDiary } from "../src/simulation";
+
+const folder = mkdtempSync(join(tmpdir(), "diary-export-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const diary = simulateDiary({ days: 400, entries: 625 });
+diary.entries[0] = { ...diary.entries[0], loggedAt: "2025-05-01T00:30:00+08:00", note: "zebrafinch" };
+
+function exportDiary(args, backup = diary) {
+  const file = join(folder, "backup.json");
+  writeFileSync(file, JSON.stringify(backup));
+  const main = join(import.meta.dirname, "../src/diary/main.ts");
+  const env = { ...process.env, TZ: "America/Los_Angeles" };
+  return spawnSync(process.execPath, ["--import", "tsx", main, "export", ...args, file], { encoding: "utf8", env });
+}
+
+test("writes the whole diary with its notes, each entry on the day it was logged", () => {
+  const { stdout, status } = exportDiary(["--format", "csv"]);
+  const lines = stdout.trimEnd().split("\r\n");
+  expect([status, lines.length]).toEqual([0, 626]);
+  expect(lines[1]).toMatch(/^2025-05-01,00:30,UTC\+08:00,.*zebrafinch/);
+});
+
+test("takes a language, and leaves notes out when asked", () => {
+  const { stdout } = exportDiary(["--format", "html", "--language", "ru", "--no-notes"]);
+  expect(stdout).toMatch(/^<!doctype html>\n<html lang="ru">.*Записи \(625\).*<\/html>\n$/s);
+  expect(stdout).not.toContain("zebrafinch");
+});
+
+test("writes in the diary's own language by default, with its findings", () => {
+  const { stdout } = exportDiary(["--format", "text"], { ...diary, profile: { ...diary.profile, language: "de" } });
+  expect(stdout).toMatch(/^Bericht über Allergiesymptome.*Cat \(Stichwort\): \+1,\d/s);
+});
+
+test.each([
+  [["--format", "pdf"], diary, '--format must be one of html, text, csv, not "pdf".'],
+  [["--format", "csv", "--language", "it"], diary, "--language must be one of"],
+  [["--format", "csv"], { ...diary, entries: [] }, "has no entries"],
+])("refuses %j by naming the cause", (args, backup, message) => {
+  const { stdout, stderr, status } = exportDiary(args, backup);
+  expect([status, stdout]).toEqual([1, ""]);
+  expect(stderr).toContain(message);
+});
