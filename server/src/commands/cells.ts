@@ -1,0 +1,80 @@
+import { basename } from "node:path";
+import { z } from "zod";
+import { type ImportSummary, loadFile } from "../import/load-file";
+import { parseImportArguments, STATION_RADIUS_KM } from "../import/options";
+import { Refusal, REFUSED } from "../import/refusal";
+import { readSettings } from "../settings";
+import { openStore, type Store } from "../store";
+
+const USAGE = `Usage: cells import [OPTION...] FILE...   load CSV or NetCDF files
+       cells prune YYYY-MM-DD             delete every day before this one
+
+  --lat DEGREES --lon DEGREES   a station's position, for a file without one
+  --source measured|forecast    for rows that do not say (forecast)
+  --radius KM                   how far a station serves (${STATION_RADIUS_KM})
+  --station NAME                one station of a file that holds several
+  --column NAME=MEANING         what a column, taxon or variable holds: grass, tempMaxC, date, ignore...
+  --date-order dmy|mdy          for dates such as 03/04/2026
+  --decimal point|comma         for numbers such as 1,234
+  --utc                         hourly times without an offset are UTC, not the place's own`;
+
+const FAILED = 2;
+
+const counted = (count: number, noun: string) => `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
+
+function describe(name: string, { fields, cells, days, firstDay, lastDay, changed, notes }: ImportSummary) {
+  const change = changed === 0 ? "nothing changed" : `${counted(changed, "cell-day")} changed`;
+  const extent = `${counted(cells, "cell")} and ${counted(days, "day")}, ${firstDay} to ${lastDay}`;
+  return [`${name}: loaded ${fields.join(", ")} for ${extent}; ${change}.`, ...notes].join("\n  ");
+}
+
+/** Says how far a load has come, once it has taken long enough for anyone to wonder. */
+function progressOf(name: string) {
+  let shownAt = Date.now();
+  return (share: number) => {
+    if (Date.now() - shownAt < 2000) return;
+    shownAt = Date.now();
+    console.error(`${name}: ${Math.floor(share * 100)}%`);
+  };
+}
+
+async function withStore(work: (store: Store) => Promise<void>) {
+  const store = await openStore(readSettings());
+  await work(store).finally(store.close);
+}
+
+async function importFiles(args: string[]) {
+  const { files, options } = parseImportArguments(args);
+  if (files.length === 0) throw new Refusal(USAGE);
+  await withStore(async (store) => {
+    for (const file of files) {
+      const name = basename(file);
+      try {
+        console.log(describe(name, await loadFile(store, file, options, progressOf(name))));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        console.error(`${name}: refused, and nothing of it was stored. ${error.message}`);
+        process.exitCode = REFUSED;
+      }
+    }
+  });
+}
+
+async function prune(args: string[]) {
+  const date = z.tuple([z.iso.date()]).safeParse(args).data?.[0];
+  if (!date) throw new Refusal(USAGE);
+  await withStore(async (store) => console.log(`Deleted ${counted(await store.prune(date), "cell-day")}.`));
+}
+
+const [command, ...args] = process.argv.slice(2);
+try {
+  if ([command, ...args].includes("--help")) console.log(USAGE);
+  else if (command === "import") await importFiles(args);
+  else if (command === "prune") await prune(args);
+  else throw new Refusal(USAGE);
+} catch (error) {
+  // A refused connection is an AggregateError, which has a code and no message.
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(message || code);
+  process.exitCode = error instanceof Refusal ? REFUSED : FAILED;
+}

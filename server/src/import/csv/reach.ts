@@ -1,0 +1,24 @@
+import { distanceKm, type Point } from "@allergy-diary/domain";
+import { cellAt, cellOf, CELLS_PER_DEGREE, centreOf, COLUMNS, EQUATOR_ROW } from "../../store";
+
+const KM_PER_CELL = 11.1;
+
+/** The cell that holds a station, and every cell whose centre lies within `radiusKm` of it. */
+export function cellsServed(station: Point, radiusKm: number) {
+  const own = cellAt(station);
+  if (radiusKm === 0) return [{ cell: own, km: 0 }];
+
+  const [row, column] = [Math.round(station.lat * CELLS_PER_DEGREE), Math.round(station.lon * CELLS_PER_DEGREE)];
+  const rowReach = Math.ceil(radiusKm / KM_PER_CELL) + 1;
+  const served = [];
+  for (let lat = Math.max(row - rowReach, -EQUATOR_ROW); lat <= Math.min(row + rowReach, EQUATOR_ROW); lat++) {
+    const narrowing = Math.cos((lat / CELLS_PER_DEGREE) * (Math.PI / 180));
+    const columnReach = Math.min(Math.ceil(rowReach / narrowing), COLUMNS / 2 - 1);
+    for (let lon = column - columnReach; lon <= column + columnReach; lon++) {
+      const cell = cellOf(lat, lon);
+      const km = distanceKm(station, centreOf(cell));
+      if (km <= radiusKm || cell === own) served.push({ cell, km });
+    }
+  }
+  return served;
+}

@@ -1,0 +1,67 @@
+import { createHash } from "node:crypto";
+import { mkdir, readdir, readFile, rm, stat } from "node:fs/promises";
+import { join } from "node:path";
+
+const REPORTS = "reports";
+const OPTIONS_FILE = "options.txt";
+/** Hidden files, and the names under which downloads and editors keep unfinished ones. */
+const UNFINISHED = /^[.~]|~$|\.(part|partial|tmp|temp|crdownload|download)$/i;
+
+export interface InboxFile {
+  path: string;
+  modifiedAt: number;
+  options: string[];
+  /** The path, less its ending, of this version's claim and report. It changes when the file or its options do. */
+  record: string;
+}
+
+/** One option a line, as `--lat 46.2` or `--lat=46.2`. */
+const parseOptions = (text: string) =>
+  text
+    .split("\n")
+    .map((line) => line.trim())
+    .filter((line) => line && !line.startsWith("#"))
+    .map((line) => line.replace(/^(--[\w-]+)\s+/, "$1="));
+
+async function waitingIn(folder: string, names: string[]) {
+  const options = parseOptions(names.includes(OPTIONS_FILE) ? await readFile(join(folder, OPTIONS_FILE), "utf8") : "");
+  const files: InboxFile[] = [];
+  for (const name of names.filter((name) => name !== OPTIONS_FILE)) {
+    const status = await stat(join(folder, name)).catch(() => undefined);
+    if (!status?.isFile()) continue;
+    const version = createHash("sha1")
+      .update([status.size, status.mtimeMs, ...options].join())
+      .digest("hex");
+    const record = join(folder, REPORTS, `${name}.${version.slice(0, 10)}`);
+    files.push({ path: join(folder, name), modifiedAt: status.mtimeMs, options, record });
+  }
+
+  if (files.length > 0) await mkdir(join(folder, REPORTS), { recursive: true });
+  const reports = (await readdir(join(folder, REPORTS)).catch(() => [])).map((name) => join(folder, REPORTS, name));
+  const finished = new Set<string>();
+  for (const report of reports) {
+    const record = /^(.*)\.(loaded|refused)\.txt$/.exec(report)?.[1];
+    if (!record) continue;
+    if (files.some((file) => file.record === record)) finished.add(record);
+    else await rm(report, { force: true });
+  }
+  return files.filter(({ record }) => !finished.has(record));
+}
+
+/** The files without a report in the inbox and the folders directly inside it, oldest first. */
+export async function waitingFiles(inbox: string) {
+  const list = async (folder: string) =>
+    (await readdir(folder, { withFileTypes: true })).filter(({ name }) => name !== REPORTS && !UNFINISHED.test(name));
+  await mkdir(inbox, { recursive: true });
+  const inner = (await list(inbox)).filter((entry) => entry.isDirectory()).map(({ name }) => join(inbox, name));
+  const files: InboxFile[] = [];
+  for (const folder of [inbox, ...inner]) {
+    files.push(
+      ...(await waitingIn(
+        folder,
+        (await list(folder)).map(({ name }) => name),
+      )),
+    );
+  }
+  return files.sort((a, b) => a.modifiedAt - b.modifiedAt);
+}

@@ -1,0 +1,105 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { rename, rm, stat, utimes, writeFile } from "node:fs/promises";
+import { dirname, resolve } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { fileURLToPath } from "node:url";
+import { type InboxFile, waitingFiles } from "./inbox-folder";
+import { REFUSED } from "./refusal";
+
+export interface InboxSettings {
+  folder: string;
+  /** Where the command finds the store. */
+  env: { DATA_DIR: string; DATABASE_URL?: string | undefined };
+  log(message: string): void;
+  /** Milliseconds between looks at the folder. A file is loaded once two looks in a row find it the same. */
+  interval?: number;
+}
+
+const COMMAND = fileURLToPath(new URL("./cells-worker.ts", import.meta.url));
+
+/** A claim that has not been touched for this many intervals belongs to a copy that stopped, or to a failed try. */
+const CLAIM_LIFETIME = 30;
+
+const modifiedAt = (path: string) =>
+  stat(path).then(
+    ({ mtimeMs }) => mtimeMs,
+    () => undefined,
+  );
+
+/** Loads the files that appear in a folder, each in a child process, so that requests are not held up. */
+export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings) {
+  const stopping = new AbortController();
+
+  async function runImport({ path, options }: InboxFile) {
+    const loader = COMMAND.endsWith(".ts") ? ["--import", "tsx"] : [];
+    const child = spawn(process.execPath, [...loader, COMMAND, "import", ...options, path], {
+      cwd: dirname(COMMAND),
+      env: { ...process.env, DATABASE_URL: "", ...env, DATA_DIR: resolve(env.DATA_DIR) },
+      stdio: ["ignore", "pipe", "pipe"],
+    });
+    let output = "";
+    for (const stream of [child.stdout, child.stderr])
+      stream.setEncoding("utf8").on("data", (text) => (output += text));
+    const kill = () => child.kill();
+    stopping.signal.addEventListener("abort", kill);
+    if (stopping.signal.aborted) kill();
+    const [status] = await once(child, "close").finally(() => stopping.signal.removeEventListener("abort", kill));
+    return { status: status as number | null, output: output.replace(/^.* \d+%\n/gm, "") };
+  }
+
+  /** Only one copy of the server can create the claim. */
+  async function claim(path: string) {
+    if (Date.now() - ((await modifiedAt(path)) ?? Infinity) > CLAIM_LIFETIME * interval)
+      await rm(path, { force: true });
+    return writeFile(path, "", { flag: "wx" }).then(
+      () => true,
+      (error: NodeJS.ErrnoException) => (error.code === "EEXIST" ? false : Promise.reject(error)),
+    );
+  }
+
+  async function load(file: InboxFile) {
+    const held = `${file.record}.loading`;
+    if (!(await claim(held))) return;
+    // Another copy may have finished the file since the folder was listed.
+    if ((await modifiedAt(`${file.record}.loaded.txt`)) ?? (await modifiedAt(`${file.record}.refused.txt`)))
+      return rm(held);
+
+    const heartbeat = setInterval(() => utimes(held, new Date(), new Date()).catch(() => {}), interval);
+    const { status, output } = await runImport(file).finally(() => clearInterval(heartbeat));
+    if (status === 0 || status === REFUSED) {
+      await writeFile(held, output);
+      await rename(held, `${file.record}.${status === 0 ? "loaded" : "refused"}.txt`);
+      log(output.trim());
+    } else if (stopping.signal.aborted) await rm(held);
+    else log(`${file.path} could not be loaded, and will be tried again. ${output.trim()}`);
+  }
+
+  async function watch() {
+    let seen = new Set<string>();
+    let lastProblem = "";
+    while (!stopping.signal.aborted) {
+      try {
+        const files = await waitingFiles(resolve(folder));
+        const settled = files.filter(({ record }) => seen.has(record));
+        seen = new Set(files.map(({ record }) => record));
+        for (const file of settled) if (!stopping.signal.aborted) await load(file);
+        lastProblem = "";
+      } catch (error) {
+        const problem = `The inbox cannot be used: ${(error as Error).message}`;
+        if (problem !== lastProblem) log(problem);
+        lastProblem = problem;
+      }
+      await sleep(interval, undefined, { signal: stopping.signal }).catch(() => {});
+    }
+  }
+
+  const watching = watch();
+  return {
+    /** Ends a running import, which then stores nothing and is loaded at the next start. */
+    stop() {
+      stopping.abort();
+      return watching;
+    },
+  };
+}

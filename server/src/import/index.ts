@@ -1,0 +1,1 @@
+export { type InboxSettings, startInbox } from "./inbox";

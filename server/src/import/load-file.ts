@@ -1,0 +1,75 @@
+import { dayFromNumber } from "@allergy-diary/domain";
+import { open, stat } from "node:fs/promises";
+import { COLUMNS, EQUATOR_ROW, type Store } from "../store";
+import { openCsv } from "./csv";
+import { openNetcdf } from "./netcdf";
+import { openClassic } from "./netcdf/classic";
+import { openHdf5 } from "./netcdf/hdf5";
+import type { ImportOptions } from "./options";
+import { Refusal } from "./refusal";
+import type { SourceFile } from "./source-file";
+
+/** Formats that operators are likely to be handed, by their first bytes. */
+const UNREADABLE = {
+  "PK\x03\x04": "a ZIP archive or a workbook. Unpack it, or save it as CSV",
+  "\x1f\x8b": "compressed with gzip. Unpack it first",
+  GRIB: "GRIB. Download it as NetCDF, or convert it",
+  "CDF\x05": "in NetCDF's CDF-5 format. Convert it to NetCDF-4",
+};
+
+async function openSource(path: string, options: ImportOptions): Promise<SourceFile> {
+  const status = await stat(path).catch(() => undefined);
+  if (!status?.isFile()) throw new Refusal("There is no such file.");
+  if (status.size === 0) throw new Refusal("The file is empty.");
+  const file = await open(path);
+  const start = (await file.read(Buffer.alloc(4)).finally(() => file.close())).buffer.toString("latin1");
+
+  const unreadable = Object.entries(UNREADABLE).find(([magic]) => start.startsWith(magic));
+  if (unreadable) throw new Refusal(`The file is ${unreadable[1]}.`);
+  if (start === "CDF\x01" || start === "CDF\x02") return openNetcdf(openClassic(path), options);
+  if (start === "\x89HDF") return openNetcdf(await openHdf5(path), options);
+  return openCsv(path, options);
+}
+
+/** Loads one file whole, or throws a refusal and stores none of it. */
+export async function loadFile(
+  store: Store,
+  path: string,
+  options: ImportOptions,
+  onProgress: (share: number) => void = () => {},
+) {
+  const source = await openSource(path, options);
+  const shortDays = { dropped: false, kept: false };
+  const cellSeen = new Uint8Array((2 * EQUATOR_ROW + 1) * COLUMNS);
+  const days = new Set<number>();
+  const filled = source.fields.map(() => false);
+  let cells = 0;
+
+  function* tallied() {
+    for (const row of source.rows(onProgress, shortDays)) {
+      if (!cellSeen[row.cell]) cells++;
+      cellSeen[row.cell] = 1;
+      days.add(row.day);
+      row.values.forEach((value, at) => (filled[at] ||= !Number.isNaN(value)));
+      yield row;
+    }
+    if (cells === 0) throw new Refusal("The file holds no readings that give a day's value.");
+  }
+
+  const changed = await store.write(source.fields, tallied()).finally(() => source.close?.());
+  const sorted = [...days].sort((a, b) => a - b).map(dayFromNumber);
+  const notes = [...source.notes];
+  if (shortDays.dropped) notes.push("Days with less than 18 hours of readings were left out.");
+  if (shortDays.kept) notes.push("Some values rest on less than 18 hours, and give way to any whole day's.");
+  return {
+    fields: source.fields.filter((_, at) => filled[at]),
+    cells,
+    days: days.size,
+    firstDay: sorted[0],
+    lastDay: sorted.at(-1),
+    changed,
+    notes,
+  };
+}
+
+export type ImportSummary = Awaited<ReturnType<typeof loadFile>>;

@@ -1,0 +1,82 @@
+import { NetCDFReader } from "netcdfjs";
+import { closeSync, fstatSync, openSync, readSync } from "node:fs";
+import { endianness } from "node:os";
+import { Refusal } from "../refusal";
+import type { NetcdfFile, Range, Variable } from "./variable";
+
+const HEADER_BYTES = 4_000_000;
+
+const ARRAYS = { byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array };
+
+function toMachineOrder(bytes: Buffer, width: number) {
+  if (endianness() === "BE") return;
+  if (width === 2) bytes.swap16();
+  if (width === 4) bytes.swap32();
+  if (width === 8) bytes.swap64();
+}
+
+function readHeader(descriptor: number) {
+  const start = Buffer.alloc(HEADER_BYTES);
+  try {
+    return new NetCDFReader(start.subarray(0, readSync(descriptor, start))).header;
+  } catch (error) {
+    closeSync(descriptor);
+    throw new Refusal(`The NetCDF header is damaged or cut short (${(error as Error).message}).`);
+  }
+}
+
+/** NetCDF-3. netcdfjs reads the header; the values are read here, since it needs the whole file in memory. */
+export function openClassic(path: string): NetcdfFile {
+  const descriptor = openSync(path, "r");
+  const { dimensions = [], recordDimension, variables = [] } = readHeader(descriptor);
+  const fileSize = fstatSync(descriptor).size;
+
+  function describe(entry: (typeof variables)[number]): Variable[] {
+    const Values = ARRAYS[entry.type as keyof typeof ARRAYS];
+    if (!Values) return [];
+    const width = Values.BYTES_PER_ELEMENT;
+    const shape = entry.dimensions.map((id) => dimensions[id]?.size || recordDimension.length);
+    // Along the unlimited dimension, the records of all variables are interleaved.
+    const strides = shape.map((_, axis) =>
+      axis === 0 && entry.record
+        ? (recordDimension.recordStep ?? 0)
+        : shape.slice(axis + 1).reduce((bytes, size) => bytes * size, width),
+    );
+    const end = shape.reduce((last, size, axis) => last + (size - 1) * (strides[axis] ?? 0), entry.offset + width);
+    if (end > fileSize) {
+      closeSync(descriptor);
+      throw new Refusal(`The file is cut short: it has ${fileSize} bytes, and its header describes at least ${end}.`);
+    }
+
+    function read(ranges: Range[]) {
+      const values = new Values(ranges.reduce((count, [from, to]) => count * (to - from), 1));
+      const bytes = Buffer.from(values.buffer);
+      let filled = 0;
+      function copy(axis: number, position: number) {
+        const [[from, to] = [0, 1], stride = width] = [ranges[axis], strides[axis]];
+        const restIsWhole = ranges.every(([start, stop], at) => at <= axis || stop - start === shape[at]);
+        if (restIsWhole && !(axis === 0 && entry.record)) {
+          filled += readSync(descriptor, bytes, filled, (to - from) * stride, position + from * stride);
+        } else {
+          for (let index = from; index < to; index++) copy(axis + 1, position + index * stride);
+        }
+      }
+      copy(0, entry.offset);
+      toMachineOrder(bytes, width);
+      return values;
+    }
+
+    const attributes = entry.attributes as { name: string; value: unknown }[];
+    return [
+      {
+        name: entry.name,
+        dimensions: entry.dimensions.map((id) => dimensions[id]?.name ?? ""),
+        shape,
+        attributes: Object.fromEntries(attributes.map(({ name, value }) => [name, value])),
+        read,
+      },
+    ];
+  }
+
+  return { variables: variables.flatMap(describe), close: () => closeSync(descriptor) };
+}

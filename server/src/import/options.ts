@@ -1,0 +1,70 @@
+import { parseArgs } from "node:util";
+import { z } from "zod";
+import { fold } from "./names";
+import { QUANTITIES, recognise } from "./quantities";
+import { quoted, Refusal } from "./refusal";
+
+/** What a CSV column can be, besides a reading. */
+export const ROLES = ["date", "time", "lat", "lon", "station", "source", "taxon", "value", "factor", "ignore"] as const;
+
+export const STATION_RADIUS_KM = 25;
+
+const numberFrom = (least: number, most: number) =>
+  z.string().min(1).pipe(z.coerce.number<string>().min(least).max(most));
+
+const schema = z.object({
+  lat: numberFrom(-90, 90).optional(),
+  lon: numberFrom(-180, 180).optional(),
+  radius: numberFrom(0, 100).optional(),
+  source: z.enum(["measured", "forecast"]).optional(),
+  station: z.string().optional(),
+  column: z.array(z.string()).default([]),
+  "date-order": z.enum(["dmy", "mdy"]).optional(),
+  decimal: z.enum(["point", "comma"]).optional(),
+  utc: z.boolean().default(false),
+});
+
+function parseColumn(pair: string) {
+  const split = pair.lastIndexOf("=");
+  const [name, meaning] = [pair.slice(0, split), pair.slice(split + 1).toLowerCase()];
+  if (split < 1 || !(ROLES.some((role) => role === meaning) || recognise(name, meaning))) {
+    const meanings = [...Object.keys(QUANTITIES), ...ROLES].join(", ");
+    throw new Refusal(`--column ${quoted(pair)}: write NAME=MEANING, where MEANING is one of ${meanings}.`);
+  }
+  return [fold(name), meaning] as const;
+}
+
+function splitArguments(args: string[]) {
+  // parseArgs takes the value in `--lon -71.1` for another option.
+  const joined = args.join("\0").replace(/(^|\0)(--lat|--lon)\0-/g, "$1$2=-");
+  const text = { type: "string" } as const;
+  try {
+    return parseArgs({
+      args: joined.split("\0").filter(Boolean),
+      allowPositionals: true,
+      options: {
+        ...{ lat: text, lon: text, radius: text, source: text, station: text, "date-order": text, decimal: text },
+        column: { type: "string", multiple: true },
+        utc: { type: "boolean" },
+      },
+    });
+  } catch (error) {
+    throw new Refusal((error as Error).message);
+  }
+}
+
+export function parseImportArguments(args: string[]) {
+  const { values, positionals } = splitArguments(args);
+  const parsed = schema.safeParse(values);
+  if (!parsed.success) {
+    throw new Refusal(parsed.error.issues.map(({ path, message }) => `--${path.join()}: ${message}`).join("\n"));
+  }
+  const { lat, lon, column, "date-order": dateOrder, ...rest } = parsed.data;
+  if ((lat === undefined) !== (lon === undefined)) throw new Refusal("--lat and --lon go together.");
+  const position = lat !== undefined && lon !== undefined ? { lat, lon } : undefined;
+  /** The operator's meaning for each folded name. */
+  const meanings = new Map(column.map(parseColumn));
+  return { files: positionals, options: { ...rest, position, dateOrder, meanings } };
+}
+
+export type ImportOptions = ReturnType<typeof parseImportArguments>["options"];
