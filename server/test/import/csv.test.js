@@ -9,7 +9,7 @@ const lines = (count, line) => Array.from({ length: count }, (_, at) => line(at)
 
 test("the plain layout needs no options, and loading it twice changes nothing", async () => {
   const file = `LON,Date,lat,tree,GRASS,weed,mould,aqi,tempmaxc,tempMinC,humidityPct,precipMm,windKph
--71.1,2026-05-13,42.4,90,0,,6500,120,24,-3.5,72,0,12`;
+-71.1,2026-05-13,42.4,90,0,,6500,120,24,-3.5,72%,0,12`;
   expect(await loadText(file)).toMatchObject({ cells: 1, days: 1, changed: 1 });
   expect(await may()).toEqual({
     pollen: { tree: 6, grass: 0, weed: null, mould: 3 },
@@ -108,8 +108,8 @@ test.each([
   ["date,tree\n2026-05-13,1\n2026-05-14,-4", /^Line 3: .*outside the possible range/],
   ["date,tree\n2026-05-13,1\n2026-05-14,1e999", /^Line 3: .*outside the possible range/],
   ["date,tree\n2026-05-13,1\n2026-05-13,2", /^Line 3: line 2 gives "tree" another value/],
-  ["date,tree,grass\n2026-05-13,1,2\n2026-05-14,1", /^Line 3: it has 2 columns/],
-  ["date,tree\n2026-05-13,1,5", /^Line 2: it has 3 columns/],
+  ["date,tree,grass\n2026-05-13,1,2\n2026-05-14,1", /^Line 3: the header has 3 columns, and this line has 2/],
+  ["date,tree\n2026-05-13,1,5", /^Line 2: the header has 2 columns, and this line has 3/],
   ['date,tree\n2026-05-13,"1', /^Line 2: a quotation mark/],
   ["date,tmax,tmin\n2026-05-13,5,20", /^Line 2: the lowest temperature/],
   ["date,tree\n03/04/2026,1", /^Line 2: .*--date-order/],

@@ -120,7 +120,8 @@ export function readRows(table: Table, columns: Columns, options: ImportOptions)
 
     valueColumns.forEach((column, at) => {
       const { quantity, name, scale, offset } = taxon ?? (columns.wide[at] as NamedReading);
-      let value = numbers.read(cells[column] ?? "", table.header[column] ?? "") * scale + offset;
+      const cell = quantity === "humidityPct" ? cells[column]?.replace(/\s*%$/, "") : cells[column];
+      let value = numbers.read(cell ?? "", table.header[column] ?? "") * scale + offset;
       if (columns.factor !== undefined && !Number.isNaN(value) && isOneOf(POLLEN_TYPES, quantity)) {
         value *= plainNumber(cells, columns.factor, 0.001, 1000);
       }

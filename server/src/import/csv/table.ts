@@ -35,7 +35,7 @@ export function findTable(content: string, score: (cells: string[]) => number): 
   function check(cells: string[], errors: Papa.ParseError[]) {
     if (errors.length > 0) throw new Refusal("a quotation mark is not closed.");
     if (cells.length < namedColumns || cells.findLastIndex(Boolean) >= header.length) {
-      throw new Refusal(`it has ${cells.length} columns, and the header has ${namedColumns}.`);
+      throw new Refusal(`the header has ${namedColumns} columns, and this line has ${cells.length}.`);
     }
   }
 
