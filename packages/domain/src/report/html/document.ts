@@ -5,7 +5,7 @@ import { chart, isDrawnByWeek } from "./chart";
 import { legend } from "./chart-legend";
 import { entriesSection } from "./entries-section";
 import { findingRows, findingsTable } from "./findings-table";
-import { type Content, markup } from "./markup";
+import { markup } from "./markup";
 import { monthsSection } from "./months-section";
 import { paginate, type Section } from "./pagination";
 import { PAGE_WIDTH, ROW_HEIGHT, STYLES } from "./styles";
@@ -22,7 +22,7 @@ function furtherFindings({ analysis }: Report, wording: Wording): Section {
   return {
     title: wording.t("findings.more"),
     aside: basisOf(wording, analysis),
-    rows: findingRows(wording, further).map((content) => ({ height: ROW_HEIGHT, content })),
+    rows: findingRows(wording, further).map((content) => ({ height: ROW_HEIGHT, draw: () => content })),
     frame: (rows) => markup`${findingsTable(wording, rows)}${caveats}`,
     frameHeight: ROW_HEIGHT + REMARK_HEIGHT,
   };
@@ -33,20 +33,12 @@ const wholeYear = (year: string) => ({ from: `${year}-01-01`, to: `${year}-12-31
 /** Each from January to December, so that the seasons line up down the page. */
 function yearCharts(report: Report, wording: Wording): Section {
   const years = isDrawnByWeek(report.period) ? new Set(report.months.map(({ span }) => span.from.slice(0, 4))) : [];
-  const rows = [...years].map((year) => {
-    const period = wholeYear(year);
-    const drawn = chart(report, wording, {
-      period,
-      title: year,
-      height: YEAR_CHART_HEIGHT,
-      levelHeight: 19,
-      withWeeks: false,
-    });
-    return {
-      height: YEAR_LABEL_HEIGHT + YEAR_CHART_HEIGHT,
-      content: markup`<h3 style="line-height:${YEAR_LABEL_HEIGHT}px">${year}</h3>${drawn}`,
-    };
-  });
+  const layout = { height: YEAR_CHART_HEIGHT, levelHeight: 19, withWeeks: false };
+  const rows = [...years].map((year) => ({
+    height: YEAR_LABEL_HEIGHT + YEAR_CHART_HEIGHT,
+    draw: () =>
+      markup`<h3 style="line-height:${YEAR_LABEL_HEIGHT}px">${year}</h3>${chart(report, wording, { ...layout, period: wholeYear(year), title: year })}`,
+  }));
   return {
     title: wording.t("years"),
     aside: wording.t("chart.scale"),
@@ -56,19 +48,19 @@ function yearCharts(report: Report, wording: Wording): Section {
   };
 }
 
-/** A page that needs no script, font, picture or network, and whose policy forbids them. */
-export function renderHtml(report: Report, wording: Wording) {
+/** The first `limit` pages, and how many there are. They need no script, font or network, and their policy forbids all. */
+export function renderPages(report: Report, wording: Wording, limit = Infinity) {
   const { t } = wording;
   const sections = [furtherFindings, yearCharts, monthsSection, entriesSection].map((build) => build(report, wording));
-  const pages: Content[] = [summaryPage(report, wording), ...paginate(sections)];
+  const pages = [[() => summaryPage(report, wording)], ...paginate(sections)];
   const origin = t("origin", { day: wording.day(report.madeOn), app: t("common:appName") });
   const runningTitle = `${t("title")}, ${spanOf(wording, report.period)}`;
-  const sheets = pages.map(
-    (content, index) => markup`<div class="page"><div class="content">${content}</div>
+  const sheets = pages.slice(0, limit).map(
+    (parts, index) => markup`<div class="page"><div class="content">${parts.map((draw) => draw())}</div>
 <footer class="spread"><span>${index === 0 ? origin : runningTitle}</span><span>${t("page", { page: index + 1, pages: pages.length })}</span></footer></div>
 `,
   );
-  return markup`<!doctype html>
+  const { html } = markup`<!doctype html>
 <html lang="${wording.language}">
 <head>
 <meta charset="utf-8">
@@ -81,5 +73,6 @@ export function renderHtml(report: Report, wording: Wording) {
 <body>
 ${sheets}</body>
 </html>
-`.html;
+`;
+  return { html, pages: pages.length };
 }

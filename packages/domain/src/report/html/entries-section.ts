@@ -8,7 +8,7 @@ import type { Row, Section } from "./pagination";
 import { meter, table } from "./parts";
 import { CONTENT_WIDTH, LINE_HEIGHT, ROW_FONT_SIZE, ROW_HEIGHT, UPRIGHT_HEAD_HEIGHT } from "./styles";
 
-const WIDTHS = [118, 40, 62, ...SYMPTOMS.map(() => 20), 30, 0];
+const WIDTHS = [128, 42, 62, ...SYMPTOMS.map(() => 20), 30, 0];
 const WORDS_PADDING = 8;
 const WORDS_EMS = WIDTHS.reduce((left, width) => left - width, CONTENT_WIDTH - WORDS_PADDING) / ROW_FONT_SIZE;
 
@@ -28,10 +28,10 @@ function entryRow(entry: ReportEntry, wording: Wording): Row {
   const tags = tidyLabel(entry.tags.map((tag) => nameOfTag(wording, tag)).join(", "));
   const note = tidyLabel(entry.note);
   const lines = Math.max(1, lineCount(tags, WORDS_EMS) + lineCount(note, WORDS_EMS));
-  const words = [tags && markup`<p>${tags}</p>`, note && markup`<p><i>${note}</i></p>`];
   return {
     height: ROW_HEIGHT + (lines - 1) * LINE_HEIGHT,
-    content: markup`<tr><td>${wording.day(entry.day, "full")}</td><td>${entry.time}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 44)}</td>${detailCells(entry, wording)}<td class="wraps">${words}</td></tr>`,
+    draw: () =>
+      markup`<tr><td>${wording.day(entry.day, "full")}</td><td>${entry.time}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 44)}</td>${detailCells(entry, wording)}<td class="wraps">${tags && markup`<p>${tags}</p>`}${note && markup`<p><i>${note}</i></p>`}</td></tr>`,
   };
 }
 

@@ -39,7 +39,7 @@ export function monthsSection({ months, period }: Report, wording: Wording): Sec
   return {
     title: t("months.title"),
     aside: t("months.key"),
-    rows: listed.map((month) => ({ height: ROW_HEIGHT, content: monthRow(wording, month) })),
+    rows: listed.map((month) => ({ height: ROW_HEIGHT, draw: () => monthRow(wording, month) })),
     frame: (rows) => table(WIDTHS, head, rows),
     frameHeight: HEAD_HEIGHT,
   };

@@ -5,7 +5,8 @@ import { CONTENT_HEIGHT, HEADING_HEIGHT, SECTION_GAP } from "./styles";
 export interface Row {
   /** In pixels; never less than the row needs. */
   height: number;
-  content: Markup;
+  /** Called only for the pages that are wanted. */
+  draw: () => Markup;
 }
 
 /** A list that may run over several pages. */
@@ -25,16 +26,17 @@ const LEAST_START = 100;
  * Breaks sections into pages, each with its headings again. WebKit, which prints on iOS, neither repeats a table's
  * head nor keeps a row whole, so the breaks are worked out here.
  */
-export function paginate(sections: readonly Section[]): Markup[][] {
-  const pages: Markup[][] = [];
+export function paginate(sections: readonly Section[]): Row["draw"][][] {
+  const pages: Row["draw"][][] = [];
   let room = 0;
   for (const { title, aside, rows, frame, frameHeight } of sections) {
     const overhead = HEADING_HEIGHT + frameHeight;
     const whole = rows.reduce((sum, row) => sum + row.height, 0);
-    let part: Markup[] = [];
+    const part: Row[] = [];
     const close = () => {
-      if (part.length > 0) pages.at(-1)?.push(markup`<section>${heading(title, aside)}${frame(part)}</section>`);
-      part = [];
+      const placed = part.splice(0);
+      const draw = () => markup`<section>${heading(title, aside)}${frame(placed.map((row) => row.draw()))}</section>`;
+      if (placed.length > 0) pages.at(-1)?.push(draw);
     };
     for (const row of rows) {
       const opens = row === rows[0];
@@ -44,7 +46,7 @@ export function paginate(sections: readonly Section[]): Markup[][] {
         pages.push([]);
         room = CONTENT_HEIGHT - overhead;
       }
-      part.push(row.content);
+      part.push(row);
       room -= row.height;
     }
     close();
