@@ -3,7 +3,7 @@ import type { Statement, Wording } from "./wording";
 
 function* symptomStatements(facts: WeeklyFacts, wording: Wording): Generator<Statement> {
   const { say, tenths, weekdays } = wording;
-  const { average, trend, course, hardest, linedUp } = facts;
+  const { average, trend, course, hardest } = facts;
   if (average === null) {
     if (facts.usesDiary) yield { text: say("weekly.unlogged") };
     return;
@@ -20,6 +20,10 @@ function* symptomStatements(facts: WeeklyFacts, wording: Wording): Generator<Sta
     const values = { days: weekdays(hardest.weekdays), severity: String(hardest.severity) };
     yield { text: say("weekly.hardest", values), optional: true };
   }
+}
+
+function* linedUpStatements({ linedUp }: WeeklyFacts, wording: Wording): Generator<Statement> {
+  const { say } = wording;
   for (const side of ["worse", "better"] as const) {
     const factor = linedUp[side];
     if (factor) yield { text: say(`weekly.linedUp.${side}`, { days: wording.daysWith([factor]) }) };
@@ -42,6 +46,7 @@ function* riskStatements({ peak, typicalLevels, average }: WeeklyFacts, wording:
 export function* weeklyStatements(facts: WeeklyFacts, wording: Wording): Generator<Statement> {
   yield* symptomStatements(facts, wording);
   yield* riskStatements(facts, wording);
+  yield* linedUpStatements(facts, wording);
   if (facts.pattern.length > 0)
     yield { text: wording.say("pattern.worse", { days: wording.daysWith(facts.pattern) }), optional: true };
   if (!facts.usesDiary) yield { text: wording.say("conditionsOnly") };

@@ -1,0 +1,133 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { briefInput, dueMorning, dueWeekly, fillPlaceholders } from "../../src/brief";
+
+const HOME = { lat: 49.6, lon: 6.1 };
+const TRIP = { lat: 41.4, lon: 2.2 };
+const stored = (date, place, grass) => ({
+  date,
+  ...place,
+  pollen: { tree: 1, grass, weed: 2, mould: null },
+  dominant: "grass",
+  aqi: 40,
+  tempMaxC: 24,
+  tempMinC: 13,
+  humidityPct: 61,
+  precipMm: 0,
+  windKph: 12,
+  dustMiteRisk: 4,
+  source: { pollen: "forecast", weather: "forecast", air: "forecast" },
+  fetchedAt: `${date}T07:00:00+02:00`,
+});
+const entry = (loggedAt, severity, fields) => ({
+  id: `secret-${loggedAt}`,
+  loggedAt,
+  severity,
+  symptoms: { cough: 2 },
+  triggerTags: [],
+  medication: true,
+  note: "secret note",
+  ...fields,
+});
+const diary = (diaryInBriefs) => ({
+  profile: {
+    id: "secret-profile",
+    sensitivities: ["grass"],
+    homeLat: HOME.lat,
+    homeLon: HOME.lon,
+    homeName: "Secret town",
+    pastHomes: [],
+    language: "de",
+    diaryInBriefs,
+  },
+  tags: [
+    { id: "secret-1", label: "Secret unused", isDefault: false },
+    { id: "secret-2", label: "Secret Anna's cat", isDefault: false },
+    { id: "pets", label: "Pets", isDefault: true },
+    { id: "dust", label: "Secret attic", isDefault: false },
+  ],
+  entries: [
+    entry("2026-06-16T23:30:00-07:00", 2, { triggerTags: ["secret-2", "pets", "gone"] }),
+    entry("2026-06-16T08:00:00-07:00", 4, TRIP),
+  ],
+  conditions: [stored("2026-06-16", TRIP, 9), stored("2026-06-17", HOME, 7)],
+});
+const analysis = {
+  unlocked: true,
+  findings: [
+    { kind: "tag", factor: "Secret attic", tagId: "dust", effect: 1.26, evidence: "strong", daysWith: 9 },
+    { kind: "condition", factor: "wind>20", tagId: null, effect: 1, evidence: "hint" },
+  ],
+  betterDays: [{ kind: "condition", factor: "rain>1", tagId: null, effect: -1.5, evidence: "likely" }],
+  outlook: [
+    { day: "2026-06-16", severity: 1 },
+    { day: "2026-06-17", severity: 2.7 },
+  ],
+};
+const MORNING = { kind: "morning", periodStart: "2026-06-17" };
+
+describe("a brief's input", () => {
+  test("holds each day's highest severity, codes, placeholders and backed findings", () => {
+    const { request, labels } = briefInput(MORNING, diary(true), analysis);
+    expect(request.days.find(({ offset }) => offset === -1)).toMatchObject({
+      severity: 4,
+      tags: ["own:1", "pets"],
+      conditions: { pollen: { grass: 9 } },
+    });
+    expect(request.outlook).toBe(2.7);
+    expect(request.findings).toEqual([
+      { kind: "tag", factor: "own:2", effect: 1.3, evidence: "strong" },
+      { kind: "condition", factor: "rain>1", effect: -1.5, evidence: "likely" },
+    ]);
+    expect([...labels.values()]).toEqual(["Secret Anna's cat", "Secret attic"]);
+    expect(JSON.stringify(request)).not.toMatch(/secret|2026|49\.6|41\.4|cough|medication/i);
+  });
+
+  test("with the diary switched out, is that of an empty diary", () => {
+    const empty = { ...diary(true), entries: [], tags: [], conditions: [stored("2026-06-17", HOME, 7)] };
+    expect(briefInput(MORNING, diary(false), analysis)).toEqual(briefInput(MORNING, empty, null));
+  });
+
+  test("counts a week from the Monday after it, with the week before", () => {
+    const { request } = briefInput({ kind: "weekly", periodStart: "2026-06-15" }, diary(true), analysis);
+    expect([request.days[0].offset, request.days.at(-1).offset]).toEqual([-14, -1]);
+    expect(request.days.filter(({ severity }) => severity !== null).map(({ offset }) => offset)).toEqual([-6]);
+  });
+});
+
+describe("filling placeholders", () => {
+  test("puts each label in as it is", () => {
+    const labels = new Map([
+      ["own:1", "$& own:12"],
+      ["own:12", "Cat"],
+    ]);
+    expect(fillPlaceholders("At 2.5, “own:1”. Or “own:12”! Or “own:9”.", labels)).toBe(
+      "At 2.5, “$& own:12”. Or “Cat”! Or “…”.",
+    );
+  });
+
+  test("ends on a whole sentence within the limit", () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 60 }), fc.string({ minLength: 1, maxLength: 30 }), (count, label) => {
+        const filled = fillPlaceholders("Worse with “own:1”. ".repeat(count), new Map([["own:1", label]]));
+        expect([...filled].length).toBeLessThanOrEqual(1200);
+        expect(filled.endsWith("”.")).toBe(true);
+      }),
+      { seed: 7 },
+    );
+  });
+});
+
+describe("what is due", () => {
+  test("the morning brief, from the brief time on the device's clock", () => {
+    expect(dueMorning({ briefTime: "07:00" }, new Date(2026, 5, 17, 6, 59))).toBeNull();
+    expect(dueMorning({ briefTime: "07:00" }, new Date(2026, 5, 17, 7, 0))).toEqual(MORNING);
+    expect(dueMorning({ briefTime: "07:00" }, new Date(2026, 5, 17, 23, 59))).toEqual(MORNING);
+  });
+
+  test("the weekly brief, from Monday, for the Monday to Sunday before", () => {
+    expect(dueWeekly("2026-06-01", new Date(2026, 5, 21, 23, 59)).periodStart).toBe("2026-06-08");
+    expect(dueWeekly("2026-06-01", new Date(2026, 5, 22, 0, 0)).periodStart).toBe("2026-06-15");
+    expect(dueWeekly("2026-06-22", new Date(2026, 5, 28))).toBeNull();
+  });
+});
