@@ -31,8 +31,7 @@ export async function run(files: string[]) {
       const backup = await readBackupFile(file);
       console.log(JSON.stringify(analysisLine(analyse(backup, dayOf(backup.exportedAt)))));
     } catch (error) {
-      const cause = error instanceof Error ? error.message : String(error);
-      console.error(cause.startsWith(file) ? cause : `${file}: ${cause}`);
+      console.error(error instanceof Error ? error.message : error);
       process.exitCode = 1;
     }
   }

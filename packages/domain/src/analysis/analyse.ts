@@ -1,34 +1,54 @@
 import { addDays, type Day, eachDay } from "../calendar";
 import type { Diary } from "../records";
-import { roundToTenth } from "../scores";
+import { coverageOf } from "./coverage";
+import { detailOf } from "./detail";
+import { grade } from "./grade";
 import { readHistory } from "./history";
-import type { Analysis, Finding } from "./results";
+import { fitModel } from "./model";
+import { type Analysis, EVIDENCE, type Finding } from "./results";
 import { flagged, type Split, splitDays } from "./rule";
 import { runThrough, type Steps } from "./steps";
 import { unlockState } from "./unlock";
 
+const OUTLOOK_DAYS = 5;
+
+const bestBackedFirst = (a: Finding, b: Finding) =>
+  EVIDENCE.indexOf(b.evidence) - EVIDENCE.indexOf(a.evidence) || Math.abs(b.effect) - Math.abs(a.effect);
+
+/** The rule decides what is listed; the model grades each finding and gives the outlook. */
 export function* analyseInSteps(diary: Diary, today: Day): Steps<Analysis> {
   const history = yield* readHistory(diary);
   const [first, last] = [history.days[0], history.days.at(-1)];
   const span = first && last ? { from: first.day, to: last.day, days: history.days.length } : null;
   const unlock = unlockState(span?.from ?? null, diary.entries.length, today);
-  if (!unlock.unlocked) return { ...unlock, today, span, findings: [], betterDays: [], outlook: [] };
+  if (!unlock.unlocked) return { ...unlock, today, span, findings: [], betterDays: [], outlook: [], coverage: null };
 
   const splits = yield* splitDays(history, diary.tags);
-  const describe = ({ factor, comparison, estimated }: Split): Finding => ({
-    ...factor,
-    ...comparison,
-    estimated,
-    evidence: "hint",
-  });
-  const severity = roundToTenth(history.days.reduce((sum, day) => sum + day.severity, 0) / history.days.length);
+  const tagIds = splits.flatMap(({ factor }) => factor.tagId ?? []);
+  const outlookDays = eachDay(today, addDays(today, OUTLOOK_DAYS - 1));
+  const model = yield* fitModel(history, tagIds, diary.profile.sensitivities, outlookDays);
+
+  function* findingsOn(side: Split["side"]): Steps<Finding[]> {
+    const findings: Finding[] = [];
+    for (const split of flagged(splits, side)) {
+      const evidence = grade(split, model);
+      const detail = yield* detailOf(split, evidence, history.days, splits);
+      findings.push({ ...split.factor, ...split.comparison, estimated: split.estimated, evidence, detail });
+      yield;
+    }
+    return findings.sort(bestBackedFirst);
+  }
+
+  const findings = yield* findingsOn("worse");
+  const betterDays = yield* findingsOn("better");
   return {
     ...unlock,
     today,
     span,
-    findings: flagged(splits, "worse").map(describe),
-    betterDays: flagged(splits, "better").map(describe),
-    outlook: eachDay(today, addDays(today, 4)).map((day) => ({ day, severity })),
+    findings,
+    betterDays,
+    outlook: model.outlook,
+    coverage: coverageOf(history, splits),
   };
 }
 

@@ -46,9 +46,11 @@ export function parseFactor(factor: ConditionFactor): Threshold {
 export const meets = ({ sign, limit }: Threshold, reading: number) =>
   sign === ">" ? reading > limit : reading < limit;
 
+export const tagSubject = (tagId: string) => `tag:${tagId}`;
+
 /** The same for every threshold of a family, and never the same for a family and a tag. */
 export const subjectOf = (factor: Factor) =>
-  factor.kind === "tag" ? `tag:${factor.tagId}` : parseFactor(factor.factor).family;
+  factor.kind === "tag" ? tagSubject(factor.tagId) : parseFactor(factor.factor).family;
 
 export type FactorKey = `insights:factor.${ConditionFactor}` | `common:defaultTag.${DefaultTag}`;
 

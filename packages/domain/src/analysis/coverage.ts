@@ -1,0 +1,25 @@
+import { subjectOf } from "./factors";
+import type { History } from "./history";
+import type { Coverage } from "./results";
+import { RULE, type Split } from "./rule";
+
+export function coverageOf({ days, conditions }: History, splits: readonly Split[]): Coverage {
+  const weather = { estimated: 0, real: 0 };
+  let daysWithoutConditions = 0;
+  for (const { day } of days) {
+    const source = conditions.get(day)?.source;
+    if (!source) daysWithoutConditions++;
+    else if (source.weather === "estimate") weather.estimated++;
+    else if (source.weather) weather.real++;
+  }
+  const [closest] = splits
+    .filter(({ side, comparison }) => side === null && comparison.effect > 0)
+    .sort((a, b) => b.comparison.effect - a.comparison.effect);
+  return {
+    compared: new Set(splits.map(({ factor }) => subjectOf(factor))).size,
+    daysWithoutConditions,
+    weatherOnlyEstimated: weather.estimated > 0 && weather.real < 2 * RULE.daysInGroup,
+    allDaysAlike: days.every(({ severity }) => severity === days[0]?.severity),
+    closest: closest ? { ...closest.factor, ...closest.comparison } : null,
+  };
+}

@@ -1,0 +1,54 @@
+import { addDays } from "../../src";
+
+export const START = "2026-04-01";
+export const HOME = { lat: 49.6, lon: 6.1 };
+
+export function entryOn(offset, severity, fields = {}) {
+  const loggedAt = `${addDays(START, offset)}T20:00:00+02:00`;
+  const blank = { symptoms: {}, triggerTags: [], medication: false, note: "" };
+  return { id: `entry-${offset}`, loggedAt, severity, ...blank, createdAt: loggedAt, updatedAt: loggedAt, ...fields };
+}
+
+export function conditionsOn(offset, { tree = null, grass = null, weed = null, source = "measured", ...fields } = {}) {
+  return {
+    date: addDays(START, offset),
+    ...HOME,
+    pollen: { tree, grass, weed, mould: null },
+    dominant: null,
+    ...{
+      aqi: null,
+      tempMaxC: null,
+      tempMinC: null,
+      humidityPct: null,
+      precipMm: null,
+      windKph: null,
+      dustMiteRisk: null,
+    },
+    source: { pollen: source, weather: source, air: null },
+    fetchedAt: `${START}T07:00:00+02:00`,
+    ...fields,
+  };
+}
+
+/** One item a day from START: `severity`, `tags` and `symptoms` make its entry, the rest its conditions. */
+export function diaryOf(days, sensitivities = ["grass"]) {
+  const tagIds = [...new Set(days.flatMap(({ tags = [] }) => tags))];
+  const diary = {
+    profile: { sensitivities, homeLat: HOME.lat, homeLon: HOME.lon, pastHomes: [] },
+    tags: tagIds.map((id) => ({ id, label: id, isDefault: false, removed: false })),
+    entries: [],
+    conditions: [],
+  };
+  days.forEach(({ severity, tags = [], symptoms = {}, ...conditions }, offset) => {
+    if (severity !== undefined) diary.entries.push(entryOn(offset, severity, { triggerTags: tags, symptoms }));
+    diary.conditions.push(conditionsOn(offset, conditions));
+  });
+  return diary;
+}
+
+export const times = (count, make) =>
+  Array.from({ length: count }, (_, n) => (typeof make === "function" ? make(n) : make));
+
+export const dayAt = (offset) => addDays(START, offset);
+
+export const toSeverity = (felt) => Math.min(5, Math.max(0, Math.round(felt)));

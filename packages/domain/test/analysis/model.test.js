@@ -1,0 +1,153 @@
+import { seededRandom } from "../../../../tools/src/simulation";
+import { describe, expect, test } from "vitest";
+import { analyse, isBacked } from "../../src/analysis";
+import { dayAt, diaryOf, entryOn, times, toSeverity } from "./diaries";
+
+const analysed = (days, sensitivities) => analyse(diaryOf(days, sensitivities), dayAt(days.length));
+const grades = ({ findings }) =>
+  Object.fromEntries(findings.map(({ factor, evidence }) => [factor.split(">")[0], evidence]));
+
+/** A series around 0 in which each day keeps part of the day before. */
+function wander(random, kept, spread) {
+  let value = 0;
+  return () => (value = kept * value + Math.sqrt(12 * (1 - kept ** 2)) * spread * (random() - 0.5));
+}
+
+const toIndex = (level) => Math.min(10, Math.max(0, level));
+
+describe("grades", () => {
+  test("a pollen that only shares its season with the trigger stays a hint", () => {
+    const random = seededRandom(1);
+    const [season, own, noise] = [wander(random, 0.9, 3), wander(random, 0.3, 1.5), wander(random, 0.4, 0.6)];
+    const days = times(150, () => {
+      const shared = season();
+      const grass = toIndex(4 + shared + own());
+      return {
+        grass,
+        tempMaxC: 23 + 2 * shared,
+        weed: toIndex(3 + shared),
+        severity: toSeverity(0.3 + 0.4 * grass + noise()),
+      };
+    });
+    const analysis = analysed(days, ["grass", "weed"]);
+    expect(grades(analysis)).toEqual({ grass: "strong", weed: "hint", temp: "hint" });
+    expect(analysis.findings.find(({ factor }) => factor === "temp>25").detail).toMatchObject({
+      nextStep: "daysApart",
+      companions: [{ hardToTellApart: true }, { hardToTellApart: true }],
+    });
+  });
+
+  test("two tags that always come together are both hints", () => {
+    const days = times(60, (n) => (n % 4 ? { severity: n % 2 } : { severity: 3, tags: ["Cat", "Sofa"] }));
+    expect(grades(analysed(days))).toEqual({ Cat: "hint", Sofa: "hint" });
+  });
+
+  test("one run of bad days counts for less than as many separate days", () => {
+    const diary = (isBad) => {
+      const noise = wander(seededRandom(3), 0.6, 0.9);
+      return times(40, (n) => ({
+        severity: toSeverity(1.5 + noise() + (isBad(n) ? 1.5 : 0)),
+        tags: isBad(n) ? ["Cat"] : [],
+      }));
+    };
+    const run = analysed(diary((n) => n >= 34));
+    expect(grades(run)).toEqual({ Cat: "hint" });
+    expect(run.findings[0].detail.nextStep).toBe("anotherSpell");
+    expect(grades(analysed(diary((n) => n % 7 === 3)))).toEqual({ Cat: "likely" });
+  });
+
+  test("a stated sensitivity decides between two pollens that the diary cannot tell apart", () => {
+    const days = times(60, (n) =>
+      n % 12 < 4 ? { severity: 3, grass: 8, tree: 8 } : { severity: n % 2, grass: 0, tree: 0 },
+    );
+    expect(grades(analysed(days, ["tree"]))).toEqual({ tree: "likely", grass: "hint" });
+    expect(grades(analysed(days, ["grass"]))).toEqual({ tree: "hint", grass: "likely" });
+  });
+
+  test("several real triggers are all found among many tags", () => {
+    const random = seededRandom(4);
+    const days = times(300, () => {
+      const tags = times(20, (n) => `tag ${n}`).filter(() => random() < 0.12);
+      const real = tags.filter((tag) => /^tag [0-4]$/.test(tag));
+      return { tags, severity: toSeverity(1.7 * real.length + 1.5 * random()) };
+    });
+    const backed = analysed(days)
+      .findings.filter(isBacked)
+      .map(({ factor }) => factor);
+    expect(backed.sort()).toEqual(times(5, (n) => `tag ${n}`));
+  });
+
+  test("people who react to nothing are seldom told otherwise", () => {
+    const results = times(200, (seed) => {
+      const random = seededRandom(seed);
+      const [noise, grass, tree, heat] = [
+        [0.6, 0.9],
+        [0.85, 2.5],
+        [0.85, 2.5],
+        [0.8, 5],
+      ].map((shape) => wander(random, ...shape));
+      const day = () => ({
+        severity: toSeverity(1.5 + noise()),
+        tags: ["a", "b", "c", "d", "e"].filter(() => random() < 0.15),
+        ...{ grass: toIndex(3 + grass()), tree: toIndex(3 + tree()), tempMaxC: 22 + heat() },
+      });
+      return analysed(times(35, day)).findings;
+    });
+    expect(results.filter((findings) => findings.length > 0).length).toBeGreaterThan(20);
+    expect(results.filter((findings) => findings.some(isBacked)).length).toBeLessThanOrEqual(4);
+  });
+});
+
+describe("the outlook", () => {
+  const grassOn = (n) => ((n * 7) % 11 < 4 ? 8 : 0);
+  const forecast = [0, 0, 0, 9, 9].map((grass) => ({ grass, source: "forecast" }));
+  const outlookAfter = (days) => analyse(diaryOf([...days, ...forecast]), dayAt(days.length)).outlook;
+
+  test("follows the forecast for someone who reacts, and stays level for someone who does not", () => {
+    const reacting = outlookAfter(times(90, (n) => ({ grass: grassOn(n), severity: grassOn(n) ? 4 : 1 })));
+    expect(reacting.map(({ day }) => day)).toEqual(times(5, (n) => dayAt(90 + n)));
+    expect(reacting[2].severity).toBeLessThan(1.5);
+    expect(reacting[4].severity).toBeGreaterThan(3.5);
+    const level = outlookAfter(times(90, (n) => ({ grass: grassOn(n), severity: 1 })));
+    expect(level.map(({ severity }) => severity)).toEqual(times(5, 1));
+  });
+
+  test("expects a reaction on the next day from someone whose symptoms come late", () => {
+    const outlook = outlookAfter(
+      times(120, (n) => ({ grass: grassOn(n), severity: (grassOn(n) + 2 * grassOn(n + 10) + grassOn(n + 9)) / 8 })),
+    );
+    expect(outlook[4].severity - outlook[3].severity).toBeGreaterThanOrEqual(0.9);
+  });
+
+  test("lets a bad spell fade", () => {
+    const outlook = analysed([...times(40, { severity: 1 }), ...times(3, { severity: 4 })]).outlook;
+    expect(outlook[0].severity).toBeGreaterThan(2);
+    expect(outlook[4].severity).toBeLessThan(outlook[0].severity);
+  });
+
+  test("is never below what today already has", () => {
+    const diary = diaryOf(times(20, { severity: 1 }));
+    diary.entries.push(entryOn(20, 5));
+    expect(analyse(diary, dayAt(20)).outlook[0].severity).toBe(5);
+  });
+});
+
+test("a finding names the symptoms that rose most, from the days on which any were rated", () => {
+  const bad = { severity: 4, tags: ["Cat"], symptoms: { itchyEyes: 3, sneezing: 2, cough: 1 } };
+  const good = { severity: 1, symptoms: { sneezing: 1, cough: 1 } };
+  const [{ detail }] = analysed([...times(4, bad), ...times(4, good), ...times(8, { severity: 1 })]).findings;
+  expect(detail.symptoms).toEqual([
+    { symptom: "itchyEyes", meanWith: 3, meanWithout: 0 },
+    { symptom: "sneezing", meanWith: 2, meanWithout: 1 },
+  ]);
+  expect(detail.severityCounts).toEqual({ with: [0, 0, 0, 0, 4, 0], without: [0, 12, 0, 0, 0, 0] });
+  expect(analysed([...times(4, bad), ...times(12, { severity: 1 })]).findings[0].detail.symptoms).toBeNull();
+});
+
+test("a finding's chart goes back to a season that has ended", () => {
+  const [{ detail }] = analysed(
+    times(300, (n) => (n >= 60 && n < 80 ? { severity: 4, grass: 8 } : { severity: 1, grass: 0 })),
+  ).findings;
+  expect(detail.latestDays).toHaveLength(45);
+  expect(detail.latestDays.filter(({ present }) => present)).toHaveLength(20);
+});
