@@ -17,8 +17,11 @@ interface Found extends Explanation {
   visited: boolean;
 }
 
-/** The severity of a day with no trigger. */
-const BASELINE = { mean: 1, spread: 0.6 };
+/** The severity of a day with no trigger: slight for most people, but some are never free of symptoms. */
+const BASELINES = [
+  { effect: { mean: 1, spread: 0.5 }, chance: 0.95 },
+  { effect: { mean: 3, spread: 1 }, chance: 0.05 },
+];
 /** Explanations whose score is this far below the best, some 3,000 times less probable, are dropped. */
 export const NEGLIGIBLE = 8;
 /** The search ends after visiting this many explanations without finding a better one. */
@@ -35,13 +38,11 @@ export function* findExplanations(
   carryOver: CarryOver & { chance: number },
 ): Steps<Explanation[]> {
   const dose = new Float64Array(severities.length).fill(1);
-  const baseline = { subject: "baseline", rising: true, dose, effect: BASELINE, logOdds: Math.log(carryOver.chance) };
-  const { empty, scoreWith, extend, solveWith } = yield* regression(
-    timeline,
-    severities,
-    [baseline, ...suspects],
-    carryOver,
-  );
+  const baselines = BASELINES.map(({ effect, chance }) => {
+    return { subject: "baseline", rising: true, dose, effect, logOdds: Math.log(chance * carryOver.chance) };
+  });
+  const terms = [...baselines, ...suspects];
+  const { empty, scoreWith, extend, solveWith } = yield* regression(timeline, severities, terms, carryOver);
 
   const found = new Map<string, Found>();
   let best = -Infinity;
@@ -68,11 +69,13 @@ export function* findExplanations(
     const fit = yield* fitOf(places);
     if (grown.has(fit)) return;
     grown.add(fit);
-    fit.candidates.forEach((candidate, place) => place > 0 && consider(fit, candidate, place));
+    const hasBaseline = places.some((place) => place < baselines.length);
+    const open = hasBaseline ? fit.candidates : fit.candidates.slice(0, baselines.length);
+    open.forEach((candidate, place) => consider(fit, candidate, place));
     yield;
   }
 
-  if (empty.candidates[0]) consider(empty, empty.candidates[0], 0);
+  yield* grow([]);
   for (let idle = 0; idle < IDLE_VISITS;) {
     let next: Found | undefined;
     for (const explanation of found.values())
@@ -81,7 +84,7 @@ export function* findExplanations(
     next.visited = true;
     const bestBefore = best;
     yield* grow(next.places);
-    for (const leaving of next.places.slice(1)) yield* grow(next.places.filter((place) => place !== leaving));
+    for (const leaving of next.places) yield* grow(next.places.filter((place) => place !== leaving));
     if (best === bestBefore) idle++;
   }
   return [...found.values()];
