@@ -14,6 +14,7 @@ const EARTH_RADIUS_KM = 6371;
 /** A kilometre of height separates two climates as much as this many on the level. */
 const KM_PER_KM_OF_HEIGHT = 250;
 const BLENDED = 4;
+const TILE_DEGREES = 10;
 
 function calendarOf({ tree, grass, weed, mould, places: [[, lat, , , meanTempC]] }: Region): Calendar {
   const spring = Math.abs(lat) < TROPIC ? null : lat > 0 ? 1 : 3;
@@ -31,46 +32,62 @@ function positionOf({ lat, lon }: Point, elevationM: number) {
   };
 }
 
+type Position = ReturnType<typeof positionOf>;
+
+function kmBetween(a: Position, b: Position) {
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2 + (a.height - b.height) ** 2);
+}
+
 const REFERENCES = REGIONS.flatMap((region) => {
   const calendar = calendarOf(region);
   return region.places.map(([, lat, lon, elevationM, meanTempC, humidityPct, rainMm, dailyRangeC, windKph]) => {
-    return { lat, lon, elevationM, meanTempC, humidityPct, rainMm, dailyRangeC, windKph, calendar };
+    const position = positionOf({ lat, lon }, elevationM);
+    return { lat, position, elevationM, meanTempC, humidityPct, rainMm, dailyRangeC, windKph, calendar };
   });
 });
 
-export type Reference = (typeof REFERENCES)[number];
+type Ranked = { reference: (typeof REFERENCES)[number]; km: number };
 
-// Flat, because each request scans them all.
-const POSITIONS = Float64Array.from(
-  REFERENCES.flatMap((reference) => Object.values(positionOf(reference, reference.elevationM))),
-);
+const tiles = new Map<number, { centre: Position; ranked: Ranked[] }>();
+
+/** The references in order of distance from a centre near the point, so that a search among them can stop early. */
+function tileAt(point: Point) {
+  const lat = Math.round(point.lat / TILE_DEGREES) * TILE_DEGREES;
+  const lon = Math.round(point.lon / TILE_DEGREES) * TILE_DEGREES;
+  const key = lat * 1000 + lon;
+  let tile = tiles.get(key);
+  if (!tile) {
+    const centre = positionOf({ lat, lon }, 0);
+    const ranked = REFERENCES.map((reference) => ({ reference, km: kmBetween(centre, reference.position) }));
+    tiles.set(key, (tile = { centre, ranked: ranked.sort((a, b) => a.km - b.km) }));
+  }
+  return tile;
+}
 
 /**
  * The nearest reference places, with weights that sum to 1. A weight falls to 0 just as its place drops out of the
  * nearest few (Franke and Little's form of inverse distance), so the blend has no seams.
  */
 export function referencesNear(point: Point, elevationM: number) {
-  const { x, y, z, height } = positionOf(point, elevationM);
-  const nearest: { index: number; squared: number }[] = [];
-  let bound = Infinity;
-  for (let at = 0; at < POSITIONS.length; at += 4) {
-    const squared =
-      ((POSITIONS[at] as number) - x) ** 2 +
-      ((POSITIONS[at + 1] as number) - y) ** 2 +
-      ((POSITIONS[at + 2] as number) - z) ** 2 +
-      ((POSITIONS[at + 3] as number) - height) ** 2;
-    if (squared >= bound) continue;
+  const here = positionOf(point, elevationM);
+  const { centre, ranked } = tileAt(point);
+  const offCentre = kmBetween(here, centre);
+  const nearest: Ranked[] = [];
+  let reach = Infinity;
+  for (const { reference, km: fromCentre } of ranked) {
+    if (fromCentre - offCentre > reach) break;
+    const km = kmBetween(here, reference.position);
+    if (km >= reach) continue;
     let rank = Math.min(nearest.length, BLENDED);
-    for (let before; rank > 0 && (before = nearest[rank - 1]) && before.squared > squared; rank--)
-      nearest[rank] = before;
-    nearest[rank] = { index: at / 4, squared };
-    bound = nearest[BLENDED]?.squared ?? Infinity;
+    for (; rank > 0 && (nearest[rank - 1] as Ranked).km > km; rank--) nearest[rank] = nearest[rank - 1] as Ranked;
+    nearest[rank] = { reference, km };
+    reach = nearest[BLENDED]?.km ?? Infinity;
   }
 
-  const near = nearest.slice(0, BLENDED).map(({ index, squared }) => ({
-    reference: REFERENCES[index] as Reference,
-    weight: (1 / Math.sqrt(squared + 1) - 1 / Math.sqrt(bound + 2)) ** 2,
-  }));
+  // The added kilometres keep a weight finite at a reference place, and above 0 in a tie.
+  const near = nearest
+    .slice(0, BLENDED)
+    .map(({ reference, km }) => ({ reference, weight: (1 / (km + 1) - 1 / (reach + 1.01)) ** 2 }));
   const total = near.reduce((sum, { weight }) => sum + weight, 0);
   for (const one of near) one.weight /= total;
   return near;

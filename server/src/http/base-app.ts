@@ -16,6 +16,8 @@ export async function createBaseApp({ corsOrigins, log = console.error, ...optio
   // Fastify's own logger stays off: it writes addresses and URLs.
   const app = Fastify({ frameworkErrors: answerError, ...options });
   app.setValidatorCompiler(strictValidator());
+  // Quicker for these replies than the serialisers that Fastify would compile, at start-up too.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(answerError);
   await app.register(cors, { origin: corsOrigins ?? "*", methods: ["GET", "POST"], maxAge: 86_400 });
   app.get("/health", (_request, reply) => reply.header("cache-control", "no-store").send({ status: "ok" }));

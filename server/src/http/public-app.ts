@@ -1,10 +1,10 @@
 import compress from "@fastify/compress";
-import etag from "@fastify/etag";
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyRequest, RouteOptions } from "fastify";
 import type { Settings } from "../settings";
 import { addFallback, createBaseApp } from "./base-app";
-import { addContractRoutes, type Operation, type Services } from "./routes";
+import { cacheHook } from "./caching";
+import { addContractRoutes, type Services } from "./routes";
 
 interface Options {
   settings: Settings;
@@ -17,14 +17,6 @@ const DEFAULT_RATE = { reads: 1200, briefs: 60 };
 const THIS_MACHINE = new Set(["127.0.0.1", "::1", "::ffff:127.0.0.1"]);
 /** Five days of conditions fit in two packets, so compressing them would only cost time. */
 const COMPRESS_FROM_BYTES = 2800;
-
-const CACHE_CONTROL: Record<Operation, string> = {
-  getConditions: "public, max-age=60",
-  getCells: "public, max-age=60",
-  searchPlaces: "public, max-age=86400",
-  getSeason: "public, max-age=3600",
-  writeBrief: "no-store",
-};
 
 /** A limit that the operator set holds for everyone. The default one spares this machine's own scripts. */
 function limitOf(chosen: number | undefined, fallback: number) {
@@ -43,8 +35,11 @@ export async function createPublicApp(services: Services, { settings, webRoot, l
     requestTimeout: 30_000,
   });
   await app.register(rateLimit, { global: false });
-  await app.register(etag, { weak: true });
-  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   if (settings.logRequests) {
     app.addHook("onResponse", async ({ method, routeOptions }, reply) => {
       log(`${method} ${routeOptions.url ?? "*"} ${reply.statusCode} ${reply.elapsedTime.toFixed(1)} ms`);
@@ -56,13 +51,7 @@ export async function createPublicApp(services: Services, { settings, webRoot, l
       operation === "writeBrief"
         ? limitOf(settings.briefRateLimit, DEFAULT_RATE.briefs)
         : limitOf(settings.rateLimit, DEFAULT_RATE.reads);
-    return {
-      config: { rateLimit: limit },
-      preHandler(_request, reply, next) {
-        reply.header("cache-control", CACHE_CONTROL[operation]).header("x-content-type-options", "nosniff");
-        next();
-      },
-    };
+    return { config: { rateLimit: limit }, onSend: cacheHook(operation) };
   });
   await addFallback(app, webRoot);
   return app;

@@ -1,4 +1,4 @@
-import type { Day, Point } from "@allergy-diary/domain";
+import { type Day, dayFromNumber, type Point } from "@allergy-diary/domain";
 import lookUpZone from "@photostructure/tz-lookup";
 
 /** Every zone's midnight falls on a quarter of an hour, so no date changes within one. */
@@ -17,4 +17,13 @@ export function todayIn(timeZone: string, now: Date): Day {
     latest.set(timeZone, known);
   }
   return known.day;
+}
+
+const written = new Map<number, Day>();
+
+/** `dayFromNumber`, remembered: writing a date takes longer than estimating its day. */
+export function dateOf(day: number): Day {
+  let date = written.get(day);
+  if (!date) written.set(day, (date = dayFromNumber(day)));
+  return date;
 }
