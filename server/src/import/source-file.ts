@@ -9,6 +9,3 @@ export interface SourceFile {
   notes: string[];
   close?(): void;
 }
-
-/** More would keep the store's one writer busy for many minutes. A Europe-wide forecast is about 1.2 million. */
-export const MAX_CELL_DAYS = 40_000_000;

@@ -1,4 +1,5 @@
 import type { Dataset } from "h5wasm";
+import { register } from "node:module";
 import { resolve } from "node:path";
 import { quoted, Refusal } from "../refusal";
 import type { NetcdfFile, Variable } from "./variable";
@@ -26,8 +27,15 @@ function describe(dataset: Dataset, name: string): Variable {
   };
 }
 
+/** A module hook that hands Node the library as it is. tsx would spend 650 MB on a source map for its 4 MB of code. */
+const LOAD_UNCHANGED = `import { readFileSync } from "node:fs";
+export const load = (url, context, next) => url.includes("/h5wasm/")
+  ? { format: "module", source: readFileSync(new URL(url)), shortCircuit: true }
+  : next(url, context);`;
+
 /** NetCDF-4, which is HDF5 underneath. The library is large, so it is loaded only for such a file. */
 export async function openHdf5(path: string): Promise<NetcdfFile> {
+  register(`data:text/javascript,${encodeURIComponent(LOAD_UNCHANGED)}`);
   const h5wasm = await import("h5wasm/node");
   // By default the library prints its errors and carries on, with zeros for what it could not read.
   (await h5wasm.ready).activate_throwing_error_handler();

@@ -2,12 +2,15 @@ import { cellOf } from "../../store";
 import { DayTable, fieldsOf, finalLast } from "../day-table";
 import type { ImportOptions } from "../options";
 import { Refusal } from "../refusal";
-import { MAX_CELL_DAYS, type SourceFile } from "../source-file";
+import type { SourceFile } from "../source-file";
 import { isDaily, MS_PER_DAY, type Timeline, timelineOf, zoneOf } from "../timeline";
 import { type Axes, readAxes } from "./axes";
 import { checkShape, readBand } from "./band";
 import { findInputs } from "./inputs";
 import type { NetcdfFile, Range } from "./variable";
+
+/** More would keep the store's one writer busy for many minutes. A Europe-wide forecast is about 1.2 million. */
+const MAX_CELL_DAYS = 40_000_000;
 
 /** The grid is read in bands of rows, one variable at a time, so that memory does not grow with the file. */
 const VALUES_PER_BAND = 12_000_000;
