@@ -14,7 +14,7 @@ export const MEANINGS: Record<string, Patterns> = {
   mould: row("mou?ld", "moho", "mofo|bolor", "moisissure", "schimmel", "плесен"),
   dustMite: row("mites?$", "ácaro", "ácaro", "acarien", "\\p{L}*milbe", "клещ"),
 
-  very: row("very$|extremely", "muy$|extremadamente", "muito$|extremamente", "très$|extrêmement", "sehr$|extrem", "очень$|крайне"),
+  very: row("very$|extremely|particularly|especially", "muy$|extremadamente|particularmente", "muito$|extremamente|particularmente", "très$|extrêmement|particulièrement", "sehr$|extrem|besonders", "очень$|крайне|особенно"),
   low: row("low", "baj[oa]s?$", "baix", "faible|bas(?:se)?s?$", "niedrig|gering", "низк|невысок"),
   moderate: row("moderate|medium", "moderad", "moderad", "modéré", "mäßig|moderat|mittler", "умеренн"),
   high: row("high|severe", "alt[oa]s?$|elevad|grave", "alt[oa]s?$|elevad|grave", "élevé|fort(?:e|s|es)?$|grave", "hoch|hohe|schwere", "высок|тяж[её]л"),
@@ -24,6 +24,8 @@ export const MEANINGS: Record<string, Patterns> = {
   not: row("no$|not$|never|nothing|without|cannot|\\p{L}+n[’']t$", "no$|sin$|nunca|ningun", "não$|sem$|nunca|nenhum", "pas$|sans$|aucun|rien$|jamais", "kein|nicht|ohne$|nie$", "не$|нет$|без$|отсутств"),
 
   estimate: row("estimat", "estim", "estim", "estim", "geschätzt|schätz", "оценк"),
+  // No fact calls a value measured.
+  measured: row("measured", "medid[oa]s?$", "medid[oa]s?$", "mesuré", "gemessen", "измерен"),
   season: row("time of (?:the )?year|season", "época|temporada", "época|estação|temporada", "saison|période de l[’']année", "jahreszeit|saison", "врем\\p{L}+ года|сезон"),
   chance: row("chance|coinciden", "casualidad|coincidencia|azar", "coincidência|acaso", "hasard|coïncidence", "zuf[aä]ll", "случайн|совпаден"),
   diary: row("diary", "diario", "diário", "journal", "tagebuch", "дневник"),
@@ -80,9 +82,9 @@ export const MEDICINE = row(
 /** The writer speaking of itself, or another form of address than the app's. */
 export const WRONG_VOICE = row(
   "(?:i|my|we|our)$",
-  "(?:yo|usted|nuestr[oa]s?)$",
-  "(?:eu|tu|noss[oa]s?)$",
+  "(?:yo|recomiendo|usted|nuestr[oa]s?)$",
+  "(?:eu|recomendo|tu|noss[oa]s?)$",
   "(?:je|j|tu|ton|ta|tes|toi|nous|notre)$",
-  "(?:ich|wir|ihre?[mnrs]?|ihnen|unser\\p{L}*)$",
-  "(?:я|мы|ты|теб[яе]|тво\\p{L}+|наш\\p{L}*)$",
+  "(?:ich|mich|wir|ihre?[mnrs]?|ihnen|unser\\p{L}*)$",
+  "(?:я|рекомендую|мы|ты|теб[яе]|тво\\p{L}+|наш\\p{L}*)$",
 );

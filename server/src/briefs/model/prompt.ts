@@ -20,5 +20,5 @@ export const INSTRUCTIONS = `You write the briefs of an allergy diary app. Turn 
 
 export function promptFor({ kind, language, statements }: Draft) {
   const facts = statements.map(({ text }) => `- ${text}`).join("\n");
-  return `Facts:\n${facts}\n\nWrite the ${kind} brief in ${LANGUAGES[language]}. Stop after the last fact.`;
+  return `Facts:\n${facts}\n\nWrite the ${kind} brief in ${LANGUAGES[language]}. Go straight to the first fact, and stop after the last.`;
 }

@@ -20,6 +20,12 @@ export interface ModelWriterOptions {
   onAttempt?: (attempt: Attempt) => void;
 }
 
+const asParagraph = (reply: string, greeting: string) =>
+  reply
+    .replace(greeting, `${greeting} `)
+    .replace(/[^\S\u00a0]+/g, " ")
+    .trim();
+
 export function modelWriter(
   model: TextModel,
   { deadlineMs = 40_000, queueLength = 3, onAttempt }: ModelWriterOptions = {},
@@ -34,17 +40,18 @@ export function modelWriter(
     const signal = hangUp ? AbortSignal.any([controller.signal, hangUp]) : controller.signal;
     running.add(controller);
 
+    // An opening in the language keeps a small model from slipping into English.
+    const greeting = phrasesIn(draft.language)("greeting");
     const reply = queue.then(() => {
       signal.throwIfAborted();
-      // An opening in the language keeps a small model from slipping into English.
-      return model.complete(promptFor(draft), phrasesIn(draft.language)("greeting"), signal);
+      return model.complete(promptFor(draft), greeting, signal);
     });
     queue = reply.catch(() => {}).finally(() => running.delete(controller));
     // The runtime stops only between batches, and the answer should not wait for that.
     const stopped = new Promise<never>((_, reject) => signal.addEventListener("abort", reject));
 
     try {
-      const text = (await Promise.race([reply, stopped])).replace(/[^\S\u00a0]+/g, " ").trim();
+      const text = asParagraph(await Promise.race([reply, stopped]), greeting);
       return { text, fault: faultOf(text, draft) };
     } catch {
       return { text: "", fault: signal.aborted ? "late" : "error" };
