@@ -61,3 +61,6 @@ export function dustMiteRisk(day: Weather, humidityBefore: readonly [number | nu
   const lasting = [...humidityBefore, humidityPct].every((humidity) => humidity !== null && humidity >= 60) ? 2 : 0;
   return damp + warm + lasting;
 }
+
+/** A 0–5 severity on the same four steps. */
+export const severityBand = (severity: number) => bandOf(severity * 2);

@@ -1,5 +1,6 @@
 import type { Tag } from "./records";
-import { DEFAULT_TAGS, type DefaultTag, isOneOf } from "./vocabulary";
+import { characterCount } from "./text";
+import { DEFAULT_TAGS, type DefaultTag, isOneOf, LIMITS } from "./vocabulary";
 
 export const tidyLabel = (label: string) => label.normalize("NFC").replace(/\s+/g, " ").trim();
 
@@ -13,4 +14,10 @@ export const defaultCodeOf = ({ id, isDefault }: Tag): DefaultTag | null =>
 export function tagName(tag: Tag, translate: (code: DefaultTag) => string) {
   const code = defaultCodeOf(tag);
   return code ? translate(code) : tag.label;
+}
+
+export function labelProblem(label: string): "empty" | "tooLong" | null {
+  const length = characterCount(tidyLabel(label));
+  if (length === 0) return "empty";
+  return length > LIMITS.tagLength ? "tooLong" : null;
 }

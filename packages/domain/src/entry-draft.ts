@@ -1,0 +1,72 @@
+import { startOfDay } from "date-fns/startOfDay";
+import { subHours } from "date-fns/subHours";
+import { subYears } from "date-fns/subYears";
+import { addDays, localDay, localTimestamp, offsetOf } from "./calendar";
+import type { Entry } from "./records";
+import { characterCount } from "./text";
+import { LIMITS, type Rating, type Severity } from "./vocabulary";
+
+/** What the log form holds. */
+export interface EntryDraft extends Pick<Entry, "symptoms" | "triggerTags" | "medication" | "note"> {
+  severity: Severity | null;
+  /** Null means the moment of saving. */
+  loggedAt: string | null;
+}
+
+export type CompleteDraft = EntryDraft & { severity: Severity };
+
+export interface DraftProblems {
+  severity?: "missing";
+  time?: "future" | "tooOld";
+  note?: "tooLong";
+}
+
+export const EMPTY_DRAFT: EntryDraft = {
+  severity: null,
+  symptoms: {},
+  triggerTags: [],
+  medication: false,
+  note: "",
+  loggedAt: null,
+};
+
+export function draftOf({ severity, symptoms, triggerTags, medication, note, loggedAt }: Entry): EntryDraft {
+  return { severity, symptoms, triggerTags, medication, note, loggedAt };
+}
+
+/** An unchanged time is not checked, so an entry that has aged past a year can still be edited. */
+export function problemsOf(draft: EntryDraft, now: Date, original?: Entry): DraftProblems {
+  const problems: DraftProblems = {};
+  if (draft.severity === null) problems.severity = "missing";
+  if (draft.loggedAt !== null && draft.loggedAt !== original?.loggedAt) {
+    const moment = new Date(draft.loggedAt);
+    if (moment > now) problems.time = "future";
+    if (moment < subYears(now, 1)) problems.time = "tooOld";
+  }
+  if (characterCount(draft.note.trim()) > LIMITS.noteLength) problems.note = "tooLong";
+  return problems;
+}
+
+export function entryFrom(draft: CompleteDraft, now: Date, base: Pick<Entry, "id"> & Partial<Entry>): Entry {
+  const stamp = localTimestamp(now);
+  const loggedAt = draft.loggedAt ?? stamp;
+  return { createdAt: stamp, ...base, ...draft, note: draft.note.trim(), loggedAt, updatedAt: stamp };
+}
+
+/** A tap steps a symptom through 1, 2, 3 and off. */
+export const nextRating = (rating: Rating | undefined) => ([1, 2, 3, undefined] as const)[rating ?? 0];
+
+export function earlierToday(now: Date) {
+  return localTimestamp(new Date(Math.max(+startOfDay(now), +subHours(now, 3))));
+}
+
+export const yesterdayEvening = (now: Date) => localTimestamp(new Date(`${addDays(localDay(now), -1)}T20:00`));
+
+/**
+ * The timestamp for a picked `YYYY-MM-DDTHH:mm`. An entry from another time zone keeps its offset, because the picker
+ * showed that zone's clock.
+ */
+export function timestampAt(wallClock: string, previous: string | null) {
+  const isFromElsewhere = previous !== null && offsetOf(localTimestamp(new Date(previous))) !== offsetOf(previous);
+  return isFromElsewhere ? `${wallClock}:00${offsetOf(previous)}` : localTimestamp(new Date(wallClock));
+}
