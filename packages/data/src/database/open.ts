@@ -1,0 +1,39 @@
+import { connect, type Database, inTransaction, type SqlDriver } from "./connection";
+import { MIGRATIONS } from "./migrations";
+
+export type OpenFailure =
+  "keyMissing" | "keyUnavailable" | "notEncrypted" | "migration" | "tooNew" | "otherTab" | "storage";
+
+/** Why the diary did not open. In every case the stored file is left as it was. */
+export class OpenError extends Error {
+  constructor(
+    readonly reason: OpenFailure,
+    cause?: unknown,
+  ) {
+    super(`The diary did not open: ${reason}`, { cause });
+  }
+}
+
+/** All pending migrations run in one transaction, so a failure leaves the old database whole. */
+async function migrate(driver: SqlDriver, migrations: readonly string[]) {
+  const [row] = await driver.all<{ user_version: number }>("PRAGMA user_version", []);
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) throw new OpenError("tooNew");
+  if (version === migrations.length) return;
+  const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(";\n");
+  await inTransaction(driver, () => driver.exec(script)).catch((cause: unknown) => {
+    throw new OpenError(version === 0 ? "storage" : "migration", cause);
+  });
+}
+
+export async function openDatabase(driver: SqlDriver, migrations = MIGRATIONS): Promise<Database> {
+  try {
+    // Deleted rows are overwritten, and sorting never spills into an unencrypted temporary file.
+    await driver.exec("PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY");
+    await migrate(driver, migrations);
+    return connect(driver);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}

@@ -1,0 +1,93 @@
+import {
+  type CompleteDraft,
+  type Day,
+  dayOf,
+  type Entry,
+  entryFrom,
+  localTimestamp,
+  type Point,
+  roundPoint,
+} from "@allergy-diary/domain";
+import { useMutation } from "@tanstack/react-query";
+import type { Database, Sql } from "./database/connection";
+import { localQuery } from "./database/queries";
+import { putRecords, readRecords } from "./database/records";
+
+export const FIRST_DAY = "0000-01-01";
+const LAST_DAY = "9999-12-31";
+const READ_BATCH = 500;
+
+export const NEWEST_FIRST = "ORDER BY day DESC, moment DESC, id DESC";
+
+/** An entry's position in the diary, to compare with `(day, moment, id)`. */
+export const POSITION = "(?, julianday(?), ?)";
+export const positionOf = ({ loggedAt, id }: Entry) => [dayOf(loggedAt), loggedAt, id];
+
+const readEntry = async (sql: Sql, id: string) => (await readRecords(sql, "entries", "WHERE id = ?", [id]))[0] ?? null;
+
+/** Oldest first, in batches, so that a long diary holds up neither the screen nor a save. */
+export async function readEntries(sql: Sql, { from = FIRST_DAY, to = LAST_DAY }: { from?: Day; to?: Day } = {}) {
+  // By id, because an entry whose time is edited between two batches could be met twice.
+  const entries = new Map<string, Entry>();
+  let last: Entry | undefined;
+  do {
+    const start = last ? `(day, moment, id) > ${POSITION}` : "day >= ?";
+    const clause = `WHERE ${start} AND day <= ? ORDER BY day, moment, id LIMIT ${READ_BATCH}`;
+    const batch = await readRecords(sql, "entries", clause, [...(last ? positionOf(last) : [from]), to]);
+    for (const entry of batch) entries.set(entry.id, entry);
+    last = batch[READ_BATCH - 1];
+  } while (last);
+  return [...entries.values()];
+}
+
+export async function readFirstLoggedDay(sql: Sql) {
+  const [row] = await sql.all<{ day: Day | null }>("SELECT min(day) AS day FROM entries");
+  return row?.day ?? null;
+}
+
+export const firstLoggedDayQuery = (db: Database) =>
+  localQuery(["entries"], ["firstDay"], () => readFirstLoggedDay(db));
+
+export const entryQuery = (db: Database, id: string) => localQuery(["entries"], ["entry", id], () => readEntry(db, id));
+
+export const dayEntriesQuery = (db: Database, day: Day) =>
+  localQuery(["entries"], ["day", day], () => readEntries(db, { from: day, to: day }));
+
+export const lastEntryQuery = (db: Database) =>
+  localQuery(
+    ["entries"],
+    ["lastEntry"],
+    async () => (await readRecords(db, "entries", `${NEWEST_FIRST} LIMIT 1`))[0] ?? null,
+  );
+
+/** Creates the entry or edits it; saving one id twice never makes two. An edit keeps the location. */
+export function saveEntry(db: Database, id: string, draft: CompleteDraft, now: Date) {
+  return db.transaction(async (sql) => {
+    await putRecords(sql, "entries", [entryFrom(draft, now, (await readEntry(sql, id)) ?? { id })]);
+  });
+}
+
+/** Returns what was deleted, for Undo. */
+export function deleteEntry(db: Database, id: string) {
+  return db.transaction(async (sql) => {
+    const entry = await readEntry(sql, id);
+    await sql.write("entries", "DELETE FROM entries WHERE id = ?", [id]);
+    return entry;
+  });
+}
+
+export const reinstateEntry = (db: Database, entry: Entry) => putRecords(db, "entries", [entry]);
+
+/** A location fix arrives after the save, when the entry may already be gone. */
+export function attachLocation(db: Database, id: string, point: Point, now: Date) {
+  return db.transaction(async (sql) => {
+    const entry = await readEntry(sql, id);
+    if (!entry || entry.lat !== undefined) return;
+    await putRecords(sql, "entries", [{ ...entry, ...roundPoint(point), updatedAt: localTimestamp(now) }]);
+  });
+}
+
+export const useSaveEntry = (db: Database) =>
+  useMutation({
+    mutationFn: ({ id, draft }: { id: string; draft: CompleteDraft }) => saveEntry(db, id, draft, new Date()),
+  });

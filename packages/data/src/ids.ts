@@ -1,0 +1,1 @@
+export { nanoid as newId } from "nanoid";
