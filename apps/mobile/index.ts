@@ -1,0 +1,2 @@
+import "./src/lib/polyfills";
+import "expo-router/entry";

@@ -1,0 +1,56 @@
+import clsx from "clsx";
+import type { LucideIcon } from "lucide-react-native";
+import { ActivityIndicator } from "react-native";
+import { palette } from "~/styles/tokens";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable, type TouchableProps } from "./touchable";
+
+const LOOKS = {
+  primary: { box: "min-h-12 bg-chalk px-4", tone: "page" },
+  secondary: { box: "min-h-12 border border-line bg-raised px-4", tone: "chalk" },
+  danger: { box: "min-h-12 border border-line bg-raised px-4", tone: "danger" },
+  quiet: { box: "px-2", tone: "chalk" },
+} as const;
+
+interface ButtonProps extends Pick<
+  TouchableProps,
+  "onPress" | "disabled" | "fill" | "role" | "aria-label" | "aria-expanded"
+> {
+  label: string;
+  look?: keyof typeof LOOKS;
+  icon?: LucideIcon;
+  busy?: boolean;
+}
+
+export function Button({ label, look = "primary", icon, busy = false, disabled, ...props }: ButtonProps) {
+  const { box, tone } = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      className={clsx("flex-row items-center justify-center gap-2 rounded-md py-2", box)}
+      {...props}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon of={icon} colour={tone} />}
+      <Text variant={look === "quiet" ? "control" : "strong"} tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Pick<TouchableProps, "onPress" | "disabled"> {
+  icon: LucideIcon;
+  label: string;
+  tone?: "chalk" | "soft" | "danger";
+}
+
+export function IconButton({ icon, label, tone = "chalk", ...props }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} className="items-center justify-center rounded-full" {...props}>
+      <Icon of={icon} size={22} colour={tone} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,89 @@
+import clsx from "clsx";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable, type TouchableProps } from "./touchable";
+
+interface ChipProps extends Pick<TouchableProps, "onPress" | "disabled" | "aria-label" | "aria-expanded"> {
+  label: string;
+  role?: "checkbox" | "radio" | "button";
+  selected?: boolean;
+  icon?: LucideIcon;
+}
+
+export const selectableBox = (selected: boolean) => (selected ? "border-soft bg-chalk/15" : "border-line bg-raised");
+
+/** The pill is 36 px high, inside a 44 px target. */
+export function Chip({ label, role = "checkbox", selected = false, icon, ...props }: ChipProps) {
+  const tone = selected ? "chalk" : "soft";
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === "button" ? undefined : selected}
+      className="py-1"
+      {...props}
+    >
+      <View
+        className={clsx(
+          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1",
+          selectableBox(selected),
+        )}
+      >
+        {icon && <Icon of={icon} size={15} colour={tone} />}
+        <Text variant="control" tone={tone} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipRow({
+  label,
+  role = "group",
+  children,
+}: {
+  label: string;
+  role?: "group" | "radiogroup";
+  children: ReactNode;
+}) {
+  return (
+    <View role={role} aria-label={label} className="flex-row flex-wrap gap-x-1.5">
+      {children}
+    </View>
+  );
+}
+
+interface ChipChoiceProps<Value> {
+  label: string;
+  options: readonly Value[];
+  value: Value | null;
+  nameOf: (option: Value) => string;
+  onChange: (option: Value) => void;
+}
+
+/** One of several. */
+export function ChipChoice<Value extends string | number>({
+  label,
+  options,
+  value,
+  nameOf,
+  onChange,
+}: ChipChoiceProps<Value>) {
+  return (
+    <ChipRow role="radiogroup" label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={nameOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,33 @@
+import Trash from "lucide-react-native/icons/trash-2";
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Icon } from "./icon";
+import { showWriteFailure } from "./toast";
+
+const DeleteHint = () => (
+  <View className="w-28 items-center justify-center">
+    <Icon of={Trash} size={22} colour="danger" />
+  </View>
+);
+
+/** A shortcut only: whatever can be swiped away also has a Delete button. Its child needs an opaque background. */
+export function SwipeToDelete({ onDelete, children }: { onDelete: () => Promise<unknown>; children: ReactNode }) {
+  const row = useRef<SwipeableMethods>(null);
+  // A list reuses the row for another item, which must not find it open.
+  const remove = () =>
+    void onDelete()
+      .catch(showWriteFailure)
+      .finally(() => row.current?.reset());
+  return (
+    <Swipeable
+      ref={row}
+      renderRightActions={DeleteHint}
+      rightThreshold={80}
+      overshootRight={false}
+      onSwipeableOpen={remove}
+    >
+      {children}
+    </Swipeable>
+  );
+}

@@ -1,0 +1,37 @@
+import clsx from "clsx";
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { haptics } from "~/lib/haptics";
+import { PRESS_SPRING } from "~/styles/tokens";
+
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Takes an equal share of its row. */
+  fill?: boolean;
+}
+
+/** Every control is built on this: a 44 px target, a short spring and a haptic. Reanimated respects reduced motion. */
+export function Touchable({ onPress, fill, className, role = "button", disabled, ...props }: TouchableProps) {
+  const pressed = useSharedValue(0);
+  const spring = useAnimatedStyle(() => ({
+    opacity: 1 - 0.25 * pressed.value,
+    transform: [{ scale: 1 - 0.03 * pressed.value }],
+  }));
+  return (
+    <Animated.View style={[fill ? { flex: 1 } : { maxWidth: "100%" }, spring]}>
+      <Pressable
+        {...props}
+        role={role}
+        disabled={disabled}
+        className={clsx("min-h-11 min-w-11 grow", disabled ? "opacity-40" : "opacity-100", className)}
+        onPressIn={() => pressed.set(withSpring(1, PRESS_SPRING))}
+        onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
+        onPress={() => {
+          haptics.tap();
+          onPress();
+        }}
+      />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,36 @@
+import { OpenError } from "@allergy-diary/data";
+import { deleteDatabaseAsync } from "expo-sqlite";
+import { createMMKV } from "react-native-mmkv";
+import { CACHE_ID, DATABASE_NAME, openSqlite } from "./sqlite-driver";
+
+// Long enough for a page that is being reloaded to let go.
+const OTHER_TAB_WAIT_MS = 1500;
+
+let isOurs = false;
+
+/** A browser lets one tab use the database file. The lock is held until this tab closes. */
+function claimForThisTab() {
+  return new Promise<void>((resolve, reject) => {
+    const hold = () => {
+      isOurs = true;
+      resolve();
+      return new Promise(() => undefined);
+    };
+    navigator.locks
+      .request(DATABASE_NAME, { signal: AbortSignal.timeout(OTHER_TAB_WAIT_MS) }, hold)
+      .catch((cause: unknown) => reject(new OpenError("otherTab", cause)));
+  });
+}
+
+/** A browser has no SQLCipher and no secure store, so nothing here is encrypted; the app says so. */
+export async function openDeviceStorage() {
+  if (!isOurs) await claimForThisTab();
+  // Asks the browser not to evict the diary when space runs low.
+  void navigator.storage.persist();
+  return { driver: await openSqlite(), cache: createMMKV({ id: CACHE_ID }) };
+}
+
+export async function eraseDeviceStorage() {
+  createMMKV({ id: CACHE_ID }).clearAll();
+  await deleteDatabaseAsync(DATABASE_NAME);
+}

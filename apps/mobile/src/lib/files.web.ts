@@ -1,0 +1,15 @@
+import type { OutgoingFile } from "./outgoing-file";
+
+const downloads = new Set<string>();
+
+export function clearSharedFiles() {
+  downloads.forEach((url) => URL.revokeObjectURL(url));
+  downloads.clear();
+}
+
+/** A browser downloads the file. */
+export async function shareFile({ name, mimeType, content }: OutgoingFile) {
+  const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+  downloads.add(href);
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+}

@@ -1,0 +1,16 @@
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** The same type as iOS names it. */
+  uti: string;
+  content: string | Uint8Array;
+}
+
+export class ShareError extends Error {
+  constructor(
+    readonly reason: "write" | "unavailable",
+    cause?: unknown,
+  ) {
+    super(`The file was not shared: ${reason}`, { cause });
+  }
+}

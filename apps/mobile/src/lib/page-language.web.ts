@@ -1,0 +1,4 @@
+export function declareLanguage(language: string, title: string) {
+  document.documentElement.lang = language;
+  document.title = title;
+}

@@ -1,0 +1,2 @@
+// Browsers have everything that Hermes lacks.
+export {};

@@ -1,0 +1,22 @@
+import { AppState } from "react-native";
+import { create } from "zustand";
+
+const MINUTE_MS = 60_000;
+
+export const useClockStore = create(() => ({ now: new Date() }));
+
+/** Ticks on each minute, and when the app comes back, since timers stop in the background. */
+export function startClock() {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function tick() {
+    clearTimeout(timer);
+    useClockStore.setState({ now: new Date() });
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  tick();
+  const subscription = AppState.addEventListener("change", tick);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
