@@ -1,0 +1,3 @@
+export { MainStack as default } from "~/components/shell/stacks";
+
+export const unstable_settings = { anchor: "index" };

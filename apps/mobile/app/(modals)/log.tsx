@@ -1,0 +1,1 @@
+export { LogSheet as default } from "~/components/log/log-sheet";

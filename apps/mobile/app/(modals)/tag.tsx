@@ -1,0 +1,1 @@
+export { TagSheet as default } from "~/components/settings/tag-sheet";

@@ -1,0 +1,1 @@
+export const BackupReminder: (props: object) => null = () => null;

@@ -1,0 +1,1 @@
+export const RestoreLink: (props: object) => null = () => null;

@@ -1,0 +1,1 @@
+export const BriefJobs: (props: object) => null = () => null;

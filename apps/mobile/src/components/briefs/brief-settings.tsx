@@ -1,0 +1,1 @@
+export const BriefSettings: (props: object) => null = () => null;

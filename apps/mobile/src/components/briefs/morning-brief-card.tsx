@@ -1,0 +1,1 @@
+export const MorningBriefCard: (props: object) => null = () => null;

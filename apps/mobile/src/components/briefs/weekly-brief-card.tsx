@@ -1,0 +1,1 @@
+export const WeeklyBriefCard: (props: object) => null = () => null;

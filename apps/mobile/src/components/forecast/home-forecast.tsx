@@ -1,0 +1,1 @@
+export const HomeForecast: (props: object) => null = () => null;

@@ -1,0 +1,51 @@
+import { isRemote } from "@allergy-diary/data";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import Settings from "lucide-react-native/icons/settings";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RefreshControl } from "react-native";
+import { BackupReminder } from "~/components/backup/backup-reminder";
+import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
+import { HomeForecast } from "~/components/forecast/home-forecast";
+import { IconButton } from "~/components/ui/button";
+import { Screen } from "~/components/ui/screen";
+import { useToday } from "~/hooks/use-clock";
+import { useFormats } from "~/hooks/use-formats";
+import { palette } from "~/styles/tokens";
+import { HubLinks } from "./hub-links";
+import { QuickLog } from "./quick-log";
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const date = useFormats().day(useToday(), "long");
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh() {
+    setIsRefreshing(true);
+    void queryClient.refetchQueries({ predicate: isRemote, type: "active" }).finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <Screen
+      title={date.charAt(0).toUpperCase() + date.slice(1)}
+      onBack={null}
+      action={
+        <IconButton
+          icon={Settings}
+          tone="soft"
+          label={t("screens.settings")}
+          onPress={() => router.navigate("/settings")}
+        />
+      }
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={palette.soft} />}
+      footer={<QuickLog />}
+    >
+      <HubLinks />
+      <HomeForecast />
+      <MorningBriefCard />
+      <BackupReminder />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const InsightJobs: (props: object) => null = () => null;

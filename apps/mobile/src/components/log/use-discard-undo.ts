@@ -1,0 +1,33 @@
+import type { EntryDraft } from "@allergy-diary/domain";
+import { router } from "expo-router";
+import { useEffect, useRef } from "react";
+import { dismissToasts, showToast } from "~/components/ui/toast";
+import { i18n } from "~/lib/i18n";
+import { useDraftStore } from "~/stores/draft-store";
+
+/**
+ * However the form is left with unsaved changes (a swipe, Back, a tap outside), a toast offers them back.
+ * Returns a function to call once they are stored.
+ */
+export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | undefined) {
+  const leaving = useRef({ unsaved, isStored: false });
+  useEffect(() => {
+    leaving.current.unsaved = unsaved;
+  }, [unsaved]);
+
+  useEffect(() => {
+    const state = leaving.current;
+    useDraftStore.setState({ recovered: null });
+    dismissToasts();
+    function reopen() {
+      useDraftStore.setState({ recovered: state.unsaved });
+      router.push({ pathname: "/log", params: entryId ? { id: entryId } : {} });
+    }
+    return () => {
+      if (!state.unsaved || state.isStored) return;
+      showToast(i18n.t("log:discarded"), { actions: [{ label: i18n.t("actions.undo"), onPress: reopen }] });
+    };
+  }, [entryId]);
+
+  return () => void (leaving.current.isStored = true);
+}

@@ -1,0 +1,3 @@
+export const HomePlacePicker: (props: {
+  onChoose: (place: { name: string; lat: number; lon: number }) => void;
+}) => null = () => null;

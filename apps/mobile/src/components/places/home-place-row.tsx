@@ -1,0 +1,1 @@
+export const HomePlaceRow: (props: object) => null = () => null;

@@ -1,0 +1,1 @@
+export const DataSettings: (props: object) => null = () => null;

@@ -1,0 +1,4 @@
+export const PrivacyPromises: (props: {
+  diaryInBriefs: boolean;
+  onDiaryInBriefsChange: (value: boolean) => void;
+}) => null = () => null;

@@ -1,0 +1,1 @@
+export const RecoveryScreen: (props: object) => null = () => null;

@@ -1,0 +1,28 @@
+import { SENSITIVITIES, type Sensitivity } from "@allergy-diary/domain";
+import { useTranslation } from "react-i18next";
+import { Chip, ChipRow } from "~/components/ui/chip";
+
+export const toggleSensitivity = (chosen: Sensitivity[], toggled: Sensitivity) =>
+  SENSITIVITIES.filter((type) => chosen.includes(type) !== (type === toggled));
+
+export function SensitivityChips({
+  chosen,
+  onToggle,
+}: {
+  chosen: Sensitivity[];
+  onToggle: (type: Sensitivity) => void;
+}) {
+  const { t } = useTranslation(["common", "settings"]);
+  return (
+    <ChipRow label={t("settings:sensitivities")}>
+      {SENSITIVITIES.map((type) => (
+        <Chip
+          key={type}
+          label={t(`allergen.${type}`)}
+          selected={chosen.includes(type)}
+          onPress={() => onToggle(type)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import Info from "lucide-react-native/icons/info";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Tags from "lucide-react-native/icons/tags";
+import { useTranslation } from "react-i18next";
+import { BriefSettings } from "~/components/briefs/brief-settings";
+import { HomePlaceRow } from "~/components/places/home-place-row";
+import { DataSettings } from "~/components/privacy/data-settings";
+import { Card } from "~/components/ui/card";
+import { Divider, Row } from "~/components/ui/row";
+import { Screen } from "~/components/ui/screen";
+import { Section } from "~/components/ui/section";
+import { useProfile, useProfileSetter } from "~/hooks/use-profile";
+import { LanguageChoice } from "./language-choice";
+import { SensitivityChips, toggleSensitivity } from "./sensitivity-chips";
+
+export function SettingsScreen() {
+  const { t } = useTranslation(["settings", "common"]);
+  const profile = useProfile();
+  const setProfile = useProfileSetter();
+  return (
+    <Screen title={t("common:screens.settings")}>
+      <LanguageChoice onChange={(language) => setProfile({ language })} />
+      <Section label={t("sensitivities")}>
+        <SensitivityChips
+          chosen={profile.sensitivities}
+          onToggle={(type) =>
+            setProfile(({ sensitivities }) => ({ sensitivities: toggleSensitivity(sensitivities, type) }))
+          }
+        />
+      </Section>
+      <Section label={t("diary")}>
+        <Card flush>
+          <HomePlaceRow />
+          <Divider />
+          <Row icon={Tags} title={t("tags.title")} onPress={() => router.navigate("/tags")} />
+        </Card>
+      </Section>
+      <BriefSettings />
+      <DataSettings />
+      <Section label={t("about")}>
+        <Card flush>
+          <Row
+            role="link"
+            icon={Info}
+            title={t("common:disclaimer.title")}
+            onPress={() => router.navigate("/disclaimer")}
+          />
+          <Divider />
+          <Row icon={ScrollText} title={t("credits.title")} onPress={() => router.navigate("/credits")} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

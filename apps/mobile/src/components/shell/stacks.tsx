@@ -1,0 +1,55 @@
+import { Stack } from "expo-router";
+import { useEffect } from "react";
+import { BriefJobs } from "~/components/briefs/brief-jobs";
+import { InsightJobs } from "~/components/insights/insight-jobs";
+import { AppLock } from "~/components/privacy/app-lock";
+import { useProfileIfAny } from "~/hooks/use-profile";
+import { i18n } from "~/lib/i18n";
+import { useLogShortcut } from "~/lib/quick-actions";
+import { palette } from "~/styles/tokens";
+
+const PAGE = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
+const OVERLAY = {
+  headerShown: false,
+  presentation: "containedTransparentModal",
+  animation: "none",
+  contentStyle: { backgroundColor: "transparent" },
+} as const;
+
+/** The one guard: without a profile only onboarding can be reached, and with one only the diary. */
+export function RootStack() {
+  const language = useProfileIfAny()?.language;
+  const isOnboarded = language !== undefined;
+  useEffect(() => {
+    if (language && language !== i18n.language) void i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <AppLock>
+      <Stack screenOptions={PAGE}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(main)" />
+          <Stack.Screen name="(modals)" options={OVERLAY} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="(onboarding)" />
+        </Stack.Protected>
+      </Stack>
+    </AppLock>
+  );
+}
+
+export const OnboardingStack = () => <Stack screenOptions={PAGE} />;
+
+export function MainStack() {
+  useLogShortcut();
+  return (
+    <>
+      <Stack screenOptions={PAGE} />
+      <InsightJobs />
+      <BriefJobs />
+    </>
+  );
+}
+
+export const ModalStack = () => <Stack screenOptions={OVERLAY} />;
