@@ -1,0 +1,3 @@
+import { buildWebIfNeeded } from "./web-build.mjs";
+
+buildWebIfNeeded();

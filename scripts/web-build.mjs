@@ -1,0 +1,33 @@
+import { existsSync, readdirSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { mobile, root, run } from "./run.mjs";
+
+export const WEB_BUILD = "apps/mobile/dist/web";
+
+const SOURCES = ["apps/mobile", "packages"];
+const NOT_SOURCE = new Set(["node_modules", "dist", "test", ".expo", "ios", "android"]);
+
+function lastChange(folder) {
+  const times = readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.has(name))
+    .map((item) =>
+      item.isDirectory() ? lastChange(join(folder, item.name)) : statSync(join(folder, item.name)).mtimeMs,
+    );
+  return Math.max(0, ...times);
+}
+
+export const exportApp = (platforms, folder, flags = "") =>
+  run(`expo export ${platforms.map((name) => `--platform ${name}`).join(" ")} --output-dir ${folder} ${flags}`, {
+    cwd: mobile,
+    env: { EXPO_OFFLINE: "1" },
+  });
+
+/** Builds the app for the browser, unless the last build is newer than every source file. */
+export function buildWebIfNeeded() {
+  const page = join(root, WEB_BUILD, "index.html");
+  const changed = Math.max(
+    statSync(join(root, "pnpm-lock.yaml")).mtimeMs,
+    ...SOURCES.map((folder) => lastChange(join(root, folder))),
+  );
+  if (!existsSync(page) || statSync(page).mtimeMs < changed) exportApp(["web"], "dist/web");
+}
