@@ -1,0 +1,32 @@
+const { readdirSync } = require("node:fs");
+
+// The tests name their moments in this zone, whose clocks change in March and October.
+process.env.TZ = "Europe/Luxembourg";
+
+// Each file in test/device stands in for the native module that it is named after ("+" for "/").
+const deviceModules = readdirSync(`${__dirname}/test/device`).map((file) => [
+  `^${file.replace(/\.js$/, "").replaceAll("+", "/")}$`,
+  `<rootDir>/test/device/${file}`,
+]);
+
+const UNCOMPILED =
+  "react-native|expo|nativewind|sonner|navigation|gorhom|shopify|nanoid|noble|scure|formatjs|d3-|internmap";
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/**/*.test.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/\\.pnpm/(?![^/]*(${UNCOMPILED}))`],
+    moduleNameMapper: {
+      ...Object.fromEntries(deviceModules),
+      "\\.css$": "<rootDir>/test/support/no-styles.js",
+      "^~/(.*)$": "<rootDir>/src/$1",
+    },
+  };
+}
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000, forceExit: true };

@@ -1,0 +1,3 @@
+import { randomFillSync } from "node:crypto";
+
+export const getRandomValues = (array) => randomFillSync(array);

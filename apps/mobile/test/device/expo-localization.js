@@ -1,0 +1,1 @@
+export const getLocales = () => [{ languageTag: "en-GB", languageCode: "en", regionCode: "GB", decimalSeparator: "." }];

@@ -1,0 +1,76 @@
+import { backend } from "./backend";
+import { sampleProfile } from "@allergy-diary/tools/simulation";
+import { databaseWith } from "@allergy-diary/tools/sqlite";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import { jsx } from "react/jsx-runtime";
+import { dismissToasts } from "~/components/ui/toast";
+import { openDeviceStorage } from "~/lib/device-storage";
+import { i18n } from "~/lib/i18n";
+import { closeSession, openSession } from "~/lib/session";
+
+export { backend, screen };
+export { phone } from "./phone";
+
+export const NOW = "2026-07-01T12:00:00+02:00";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Updates follow real I/O, which no act() can enclose, and Reanimated's mock makes no worklets.
+const EXPECTED_WARNINGS = /not wrapped in act|not configured to support act|are worklets and some are not/;
+const reportError = console.error;
+console.error = (...args) => EXPECTED_WARNINGS.test(args[0]) || reportError(...args);
+
+const RealDate = Date;
+let clockOffset = 0;
+const shiftedNow = () => RealDate.now() + clockOffset;
+globalThis.Date = new Proxy(RealDate, {
+  construct: (target, args, kind) => Reflect.construct(target, args.length > 0 ? args : [shiftedNow()], kind),
+  get: (target, key) => (key === "now" ? shiftedNow : target[key]),
+});
+
+/** Sets the phone's clock and the backend's; both run on from there. */
+export function setClock(moment) {
+  clockOffset = new Date(moment) - RealDate.now();
+  backend.setNow(moment);
+}
+
+let app;
+
+/** Starts the app on whatever the phone has stored. */
+export function launch(path = "/") {
+  app = render(jsx(ExpoRoot, { context: getMockContext("./app"), location: path }));
+}
+
+export async function quit() {
+  if (!screen.isDetached) app?.unmount();
+  app = undefined;
+  dismissToasts();
+  await closeSession();
+  await i18n.changeLanguage("en");
+}
+
+/** Stores a diary in the encrypted database, then starts the app. `diary` is a profile by default, and null for a fresh install. */
+export async function openApp(path = "/", { diary = {}, now = NOW } = {}) {
+  setClock(now);
+  if (diary) {
+    const { driver } = await openDeviceStorage();
+    await (await databaseWith({ profile: sampleProfile(), ...diary }, driver)).close();
+  }
+  launch(path);
+}
+
+/** The running app's database. */
+export const database = async () => (await openSession()).db;
+
+export const find = (role, name) => screen.findByRole(role, { name });
+
+export async function tap(name, role = "button") {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+afterEach(quit);

@@ -1,0 +1,1 @@
+// Jest lays nothing out, so stylesheets are left empty.

@@ -1,0 +1,47 @@
+import "react-native-gesture-handler/jestSetup";
+import { dialogModule } from "./date-dialogs";
+import { discardPhone, resetPhone } from "./phone";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), useFonts: () => [true, null] }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `allergy-diary://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+jest.mock("../../node_modules/expo-quick-actions/build/index", () => require("expo-quick-actions"));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});
+for (const [name, action] of [
+  ["Date", "dateSetAction"],
+  ["Time", "timeSetAction"],
+]) {
+  for (const style of ["", "Material"]) {
+    jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${style}${name}Picker`, () =>
+      dialogModule(action),
+    );
+  }
+}
+
+// Hermes lacks these, so code that needs them must fail here too.
+for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
+delete Array.prototype.toSorted;
+delete globalThis.crypto;
+require("~/lib/polyfills");
+
+beforeEach(resetPhone);
+afterAll(discardPhone);

@@ -1,0 +1,20 @@
+import { PHONE_SCREEN } from "@allergy-diary/tools/browser";
+import { defineConfig } from "@playwright/test";
+import { chromiumPath } from "../scripts/chromium.mjs";
+
+export default defineConfig({
+  testDir: "tests",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    ...PHONE_SCREEN,
+    locale: "en-GB",
+    timezoneId: "Europe/Luxembourg",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: chromiumPath },
+  },
+});
