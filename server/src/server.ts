@@ -3,6 +3,7 @@ import { ensureAtlas, openAtlas } from "./atlas";
 import { createBriefService } from "./briefs";
 import type { Services } from "./http";
 import { createPublicApp } from "./http/public-app";
+import { startInbox } from "./import";
 import { cellsIn } from "./services/cells";
 import { conditionsAt } from "./services/conditions";
 import { seasonOf } from "./services/season";
@@ -43,5 +44,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const app = await createPublicApp(services, { settings, webRoot, log });
   app.addHook("onClose", () => Promise.all([briefs.close(), sources.store.close(), sources.atlas.close()]));
   const url = await app.listen({ port: settings.port, host: settings.host });
-  return { url, close: () => drain(app) };
+  const env = { DATA_DIR: settings.dataDir, DATABASE_URL: settings.databaseUrl };
+  const inbox = startInbox({ folder: settings.inboxDir, env, log });
+  return { url, close: async () => void (await Promise.all([inbox.stop(), drain(app)])) };
 }

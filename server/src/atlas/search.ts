@@ -39,6 +39,8 @@ function areaWords({ region, regionCode, countryCode }: Town) {
     const initials = regionWords.length > 1 ? regionWords.map((word) => word[0]).join("") : "";
     const names = LANGUAGES.map((language) => countryName(countryCode, language));
     words = [...regionWords, ...wordsOf([area, initials, COUNTRY_ALIASES[countryCode], ...names].join(" "))];
+    // Most region codes are numbers that only GeoNames uses.
+    words = words.filter((word) => !/^\d+$/.test(word));
     knownAreas.set(area, words);
   }
   return words;
