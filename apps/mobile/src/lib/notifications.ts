@@ -1,8 +1,12 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { i18n } from "./i18n";
+import type { DailyNotice, Notice, NotificationAccess } from "./notification-types";
 
 const CHANNEL = "diary";
+const DAILY = "daily";
+const LOG_ACTION = "log";
+const { SchedulableTriggerInputTypes: Trigger } = Notifications;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -13,6 +17,15 @@ Notifications.setNotificationHandler({
   }),
 });
 
+let queue: Promise<unknown> = Promise.resolve();
+
+/** One change at a time, so that a cancellation is never overtaken by a schedule that began before it. */
+function inOrder<Result>(change: () => Promise<Result>) {
+  const result = queue.then(change);
+  queue = result.catch(() => undefined);
+  return result;
+}
+
 async function ensureChannel() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
@@ -21,23 +34,85 @@ async function ensureChannel() {
   });
 }
 
+export async function notificationAccess(): Promise<NotificationAccess> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return granted ? "granted" : canAskAgain ? "unasked" : "refused";
+}
+
 export async function requestNotificationPermission() {
   // Android 13 shows no prompt until a channel exists.
   await ensureChannel();
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** `href` is the screen that a tap opens. The words must hold no health data. */
-export async function notifyNow({ title, body, href }: { title: string; body: string; href: string }) {
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
+/** Null in a browser, which has no way into its settings, and notifies only while the page is open. */
+export const openNotificationSettings: (() => void) | null = () => void Linking.openSettings();
+
+/** False if the system does not allow it. A request replaces any earlier one with its identifier. */
+async function submit(request: Notifications.NotificationRequestInput) {
+  if ((await notificationAccess()) !== "granted") return false;
   await ensureChannel();
-  await Notifications.scheduleNotificationAsync({
-    content: { title, body, data: { href } },
-    trigger: { channelId: CHANNEL },
+  await Notifications.scheduleNotificationAsync(request);
+  return true;
+}
+
+const contentOf = ({ title, body, href }: Notice) => ({ title, body, data: { href } });
+
+export async function notifyNow(notice: Notice) {
+  await inOrder(() => submit({ content: contentOf(notice), trigger: { channelId: CHANNEL } }));
+}
+
+/** False where it will not be delivered with the app closed. */
+export const notifyAt = (identifier: string, date: Date, notice: Notice) =>
+  inOrder(() =>
+    submit({ identifier, content: contentOf(notice), trigger: { type: Trigger.DATE, date, channelId: CHANNEL } }),
+  );
+
+export const cancelNotification = (identifier: string) =>
+  inOrder(() => Notifications.cancelScheduledNotificationAsync(identifier));
+
+const zoneOffset = () => new Date().getTimezoneOffset();
+
+/** Sets the one daily notification, or with null removes it. */
+export async function notifyDaily(notice: DailyNotice | null) {
+  if (!notice) return cancelNotification(DAILY);
+  const [hour = 0, minute = 0] = notice.time.split(":").map(Number);
+  await inOrder(async () => {
+    // With the app killed, only an action that opens it is heard.
+    await Notifications.setNotificationCategoryAsync(DAILY, [
+      { identifier: LOG_ACTION, buttonTitle: notice.logLabel, options: { opensAppToForeground: true } },
+    ]);
+    await submit({
+      identifier: DAILY,
+      content: { ...contentOf(notice), categoryIdentifier: DAILY, data: { href: notice.href, zone: zoneOffset() } },
+      trigger: { type: Trigger.DAILY, hour, minute, channelId: CHANNEL },
+    });
   });
 }
 
-export async function cancelAllNotifications() {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  await Notifications.dismissAllNotificationsAsync();
+/** Android turns the time into a fixed moment, which is the wrong one after a flight. */
+export async function isDailySetForThisZone() {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  return scheduled.some(({ identifier, content }) => identifier === DAILY && content.data?.zone === zoneOffset());
 }
+
+/** Reports the screen to open for each tap, starting with the one that launched the app. */
+export function onNotificationTap(open: (href: string) => void) {
+  function handle(response: Notifications.NotificationResponse | null) {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const { identifier, content } = response.notification.request;
+    // Android leaves a notification in place when one of its actions is pressed.
+    void Notifications.dismissNotificationAsync(identifier);
+    open(response.actionIdentifier === LOG_ACTION ? "/log" : String(content.data?.href ?? "/"));
+  }
+  handle(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+  return () => subscription.remove();
+}
+
+export const cancelAllNotifications = () =>
+  inOrder(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  });

@@ -1,16 +1,58 @@
+import { localDay } from "@allergy-diary/domain";
+import { useClockStore } from "~/stores/clock-store";
+import type { DailyNotice, Notice } from "./notification-types";
 import type * as Native from "./notifications";
 
-const shown = new Set<Notification>();
+const ACCESS = { granted: "granted", default: "unasked", denied: "refused" } as const;
+
 const isSupported = "Notification" in window;
+const shown = new Set<Notification>();
+let openScreen: ((href: string) => void) | undefined;
+let stopDaily: (() => void) | undefined;
+
+export const notificationAccess: typeof Native.notificationAccess = async () =>
+  isSupported ? ACCESS[Notification.permission] : "unsupported";
 
 export const requestNotificationPermission = async () =>
   isSupported && (await Notification.requestPermission()) === "granted";
 
-export const notifyNow: typeof Native.notifyNow = async ({ title, body }) => {
-  if (isSupported && Notification.permission === "granted") shown.add(new Notification(title, { body }));
+export const openNotificationSettings = null;
+
+export async function notifyNow({ title, body, href }: Notice) {
+  if ((await notificationAccess()) !== "granted") return;
+  const notification = new Notification(title, { body });
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    openScreen?.(href);
+  };
+  shown.add(notification);
+}
+
+// A page that is closed runs nothing.
+export const notifyAt: typeof Native.notifyAt = async () => false;
+export const cancelNotification: typeof Native.cancelNotification = async () => undefined;
+
+/** Follows the app's clock for as long as the page is open. */
+export async function notifyDaily(notice: DailyNotice | null) {
+  stopDaily?.();
+  if (!notice) return;
+  stopDaily = useClockStore.subscribe(({ now }, { now: before }) => {
+    const due = new Date(`${localDay(now)}T${notice.time}`);
+    // Chrome on Android allows notifications only from a service worker.
+    if (before < due && due <= now) notifyNow(notice).catch(() => undefined);
+  });
+}
+
+export const isDailySetForThisZone = async () => true;
+
+export const onNotificationTap: typeof Native.onNotificationTap = (open) => {
+  openScreen = open;
+  return () => void (openScreen = undefined);
 };
 
 export async function cancelAllNotifications() {
+  stopDaily?.();
   shown.forEach((notification) => notification.close());
   shown.clear();
 }
