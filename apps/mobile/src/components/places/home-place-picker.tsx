@@ -1,3 +1,43 @@
-export const HomePlacePicker: (props: {
-  onChoose: (place: { name: string; lat: number; lon: number }) => void;
-}) => null = () => null;
+import type { NamedPoint } from "@allergy-diary/domain/places";
+import { useMutation } from "@tanstack/react-query";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "~/components/ui/button";
+import { FieldError } from "~/components/ui/field";
+import { currentLocation, requestLocationPermission } from "~/lib/location";
+import { nearestTown } from "~/lib/towns";
+import { SearchField, SearchResults } from "./search-results";
+
+async function locate() {
+  if (!(await requestLocationPermission())) return "denied";
+  return (await currentLocation()) ?? "noFix";
+}
+
+function LocateButton({ onLocated }: { onLocated: (place: NamedPoint) => void }) {
+  const { t } = useTranslation("places");
+  const { mutate, data, isPending, isError } = useMutation({ mutationFn: locate, gcTime: 0 });
+  const problem = isError ? "noFix" : typeof data === "string" && data;
+  // A callback given to `mutate` is dropped on unmount, so a late fix cannot overrule a search or a skipped step.
+  const start = () =>
+    mutate(undefined, {
+      onSuccess: (fix) => typeof fix !== "string" && onLocated({ ...fix, name: nearestTown(fix).name }),
+    });
+  return (
+    <>
+      <Button look="secondary" icon={LocateFixed} label={t("home.locate")} busy={isPending} onPress={start} />
+      <FieldError message={problem && t(`home.${problem}`)} />
+    </>
+  );
+}
+
+export function HomePlacePicker({ onChoose }: { onChoose: (place: NamedPoint) => void }) {
+  const [text, setText] = useState("");
+  return (
+    <View className="gap-3">
+      <SearchField text={text} onChange={setText} />
+      {text.trim() ? <SearchResults text={text.trim()} onChoose={onChoose} /> : <LocateButton onLocated={onChoose} />}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { HomePlaceSheet as default } from "~/components/places/home-place-sheet";

@@ -1,0 +1,76 @@
+import { placeSearchQuery } from "@allergy-diary/data/places";
+import { type Place, whereIs } from "@allergy-diary/domain/places";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { Fragment, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Card } from "~/components/ui/card";
+import { Field } from "~/components/ui/field";
+import { Divider, Row } from "~/components/ui/row";
+import { LoadingView } from "~/components/ui/states";
+import { Text } from "~/components/ui/text";
+import { useLanguage } from "~/hooks/use-formats";
+import { useOnline } from "~/hooks/use-online";
+import { api } from "~/lib/api";
+import { RetryCard } from "./retry-card";
+
+const TYPING_PAUSE_MS = 250;
+
+export function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }) {
+  const { t } = useTranslation("places");
+  return (
+    <Field
+      hideLabel
+      label={t("search.label")}
+      placeholder={t("search.label")}
+      value={text}
+      onChangeText={onChange}
+      maxLength={100}
+      autoCorrect={false}
+      autoComplete="off"
+      clearButtonMode="while-editing"
+      enterKeyHint="search"
+    />
+  );
+}
+
+/** The towns that match `text`, asked for whenever typing pauses. */
+export function SearchResults({ text, onChoose }: { text: string; onChoose: (place: Place) => void }) {
+  const { t } = useTranslation("places");
+  const isOnline = useOnline();
+  const [asked, setAsked] = useState("");
+  useEffect(() => {
+    const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  const search = useQuery({ ...placeSearchQuery(api, asked, useLanguage()), placeholderData: keepPreviousData });
+
+  if (search.isError) {
+    return <RetryCard message={t(isOnline ? "search.failed" : "search.offline")} onRetry={search.refetch} />;
+  }
+  if (!search.data || (search.data.length === 0 && search.isPlaceholderData)) return <LoadingView />;
+  if (search.data.length === 0) {
+    return (
+      <Text role="status" tone="soft">
+        {t("search.none")}
+      </Text>
+    );
+  }
+  return (
+    <Card flush role="group" aria-label={t("search.results")}>
+      {search.data.map((place, at) => (
+        <Fragment key={place.providerId}>
+          {at > 0 && <Divider />}
+          <Row
+            title={place.name}
+            detail={whereIs(place)}
+            onPress={() => {
+              Keyboard.dismiss();
+              onChoose(place);
+            }}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

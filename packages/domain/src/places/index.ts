@@ -1,0 +1,3 @@
+export * from "./forecast";
+export * from "./place";
+export * from "./season";
