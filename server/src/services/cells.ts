@@ -3,7 +3,7 @@ import { type Day, dayNumber } from "@allergy-diary/domain";
 import type { Box } from "../http";
 import { gridOver, middleOf } from "./cell-grid";
 import { timeZoneAt, todayIn } from "./local-day";
-import { climateOf, readingsOf, type Sources } from "./readings";
+import { climateOf, isWhole, readingsOf, type Sources } from "./readings";
 
 /** A coarse cell shows the 0.1° cell under its centre. Sea that no file covers has no cell. */
 export async function cellsIn({ atlas, store, now }: Sources, box: Box, asked?: Day) {
@@ -15,7 +15,7 @@ export async function cellsIn({ atlas, store, now }: Sources, box: Box, asked?: 
   const cells: Api["Cell"][] = [];
   centres.forEach((centre, at) => {
     const loaded = loadedCells[at];
-    const climate = climateOf(atlas, centre);
+    const climate = isWhole(loaded) ? null : climateOf(atlas, centre);
     if (!climate && !loaded) return;
     const { lat, lon } = centre;
     const readings = readingsOf(day, climate, loaded, loaded?.humidityBefore ?? [null, null]);

@@ -2,7 +2,7 @@ import type { Api } from "@allergy-diary/contract";
 import { type Day, dayNumber, type Point, roundPoint } from "@allergy-diary/domain";
 import { inStep } from "./in-step";
 import { dateOf, timeZoneAt, todayIn } from "./local-day";
-import { climateOf, readingsOf, type Sources } from "./readings";
+import { climateOf, isWhole, readingsOf, type Sources } from "./readings";
 
 /** The dust mite rule looks at the two days before. */
 const LOOK_BACK = 2;
@@ -13,8 +13,8 @@ export async function conditionsAt({ atlas, store, now }: Sources, exact: Point,
   const moment = now();
   const timeZone = timeZoneAt(point);
   const first = dayNumber(start ?? todayIn(timeZone, moment));
-  const climate = climateOf(atlas, point);
   const loaded = await store.readDays(point, dateOf(first - LOOK_BACK), days + LOOK_BACK);
+  const climate = loaded.slice(LOOK_BACK).every(isWhole) ? null : climateOf(atlas, point);
   const fetchedAt = moment.toISOString();
 
   const records: Api["Conditions"][] = [];
