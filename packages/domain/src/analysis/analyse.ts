@@ -1,5 +1,6 @@
 import { addDays, type Day, eachDay } from "../calendar";
 import type { Diary } from "../records";
+import { COMING_DAYS } from "./conditions-plan";
 import { coverageOf } from "./coverage";
 import { detailOf } from "./detail";
 import { grade } from "./grade";
@@ -10,7 +11,8 @@ import { flagged, type Split, splitDays } from "./rule";
 import { runThrough, type Steps } from "./steps";
 import { unlockState } from "./unlock";
 
-const OUTLOOK_DAYS = 5;
+/** Raise it when a result would differ, so that stored results are worked out again. */
+export const ANALYSIS_VERSION = 1;
 
 const bestBackedFirst = (a: Finding, b: Finding) =>
   EVIDENCE.indexOf(b.evidence) - EVIDENCE.indexOf(a.evidence) || Math.abs(b.effect) - Math.abs(a.effect);
@@ -25,7 +27,7 @@ export function* analyseInSteps(diary: Diary, today: Day): Steps<Analysis> {
 
   const splits = yield* splitDays(history, diary.tags);
   const tagIds = splits.flatMap(({ factor }) => factor.tagId ?? []);
-  const outlookDays = eachDay(today, addDays(today, OUTLOOK_DAYS - 1));
+  const outlookDays = eachDay(today, addDays(today, COMING_DAYS));
   const model = yield* fitModel(history, tagIds, diary.profile.sensitivities, outlookDays);
 
   function* findingsOn(side: Split["side"]): Steps<Finding[]> {

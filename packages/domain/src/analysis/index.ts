@@ -1,4 +1,5 @@
 export * from "./analyse";
+export * from "./conditions-plan";
 export * from "./factors";
 export * from "./results";
 export { RULE } from "./rule";

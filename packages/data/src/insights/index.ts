@@ -1,0 +1,4 @@
+export * from "./analysis";
+export * from "./conditions";
+export * from "./conditions-sync";
+export * from "./unlock-notice";

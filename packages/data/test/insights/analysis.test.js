@@ -1,0 +1,132 @@
+import { addDays } from "@allergy-diary/domain";
+import { analyse } from "@allergy-diary/domain/analysis";
+import { describe, expect, test, vi } from "vitest";
+import { sampleEntry, sampleProfile, simulateDiary } from "../../../../tools/src/simulation";
+import { databaseWith } from "../../../../tools/src/sqlite";
+import { changeProfile, deleteEntry, putRecords, putTag } from "../../src";
+import { currentAnalysis, readDiary, settleUnlockNotice } from "../../src/insights";
+
+const TODAY = "2026-07-01";
+const LATER = "2026-07-01T09:00:00+02:00";
+
+describe("the stored analysis", () => {
+  test("of a long diary, read in batches and run in slices, is the command's", async () => {
+    const diary = simulateDiary({ days: 1500 });
+    expect(await currentAnalysis(await databaseWith(diary), TODAY)).toEqual(analyse(diary, TODAY));
+  });
+
+  test("is worked out once for a day and a diary", async () => {
+    const db = await databaseWith(simulateDiary({ days: 40 }));
+    const writes = vi.fn();
+    db.onChange(writes);
+    await Promise.all([currentAnalysis(db, TODAY), currentAnalysis(db, TODAY)]);
+    expect(writes).toHaveBeenCalledTimes(1);
+    expect((await currentAnalysis(db, "2026-07-02")).outlook[0].day).toBe("2026-07-02");
+  });
+
+  test.each([
+    [
+      "an edit",
+      (db, { entries }) =>
+        putRecords(db, "entries", [{ ...entries[3], severity: 5 - entries[3].severity, updatedAt: LATER }]),
+    ],
+    ["a deletion", (db, { entries }) => deleteEntry(db, entries[0].id)],
+    ["a renamed tag", (db, { tags }) => putTag(db, { ...tags[0], label: "Dog" })],
+    [
+      "a new reading",
+      (db, { conditions }) =>
+        putRecords(db, "conditions", [
+          { ...conditions[9], pollen: { ...conditions[9].pollen, grass: null }, fetchedAt: LATER },
+        ]),
+    ],
+    ["other sensitivities", (db) => changeProfile(db, { sensitivities: [] })],
+  ])("follows %s", async (_, change) => {
+    const diary = simulateDiary({ days: 90, entries: 90 });
+    const db = await databaseWith(diary);
+    await currentAnalysis(db, TODAY);
+    await change(db, diary);
+    const writes = vi.fn();
+    db.onChange(writes);
+    expect(await currentAnalysis(db, TODAY)).toEqual(analyse(await readDiary(db), TODAY));
+    expect(writes).toHaveBeenCalledTimes(1);
+  });
+
+  test("stops when the diary is wiped", async () => {
+    const db = await databaseWith(simulateDiary({ days: 1500 }));
+    const running = currentAnalysis(db, TODAY);
+    await db.close();
+    await expect(running).rejects.toThrow("closed");
+  });
+});
+
+describe("the unlock notice", () => {
+  const entries = (count) =>
+    Array.from({ length: count }, (_, n) => sampleEntry(`${addDays("2026-06-01", n)}T12:00:00+02:00`, 2));
+
+  async function phoneWith(count, { profile, canSchedule = true } = {}) {
+    const db = await databaseWith({ profile: sampleProfile(profile), entries: entries(count) });
+    const phone = { db, shown: 0, scheduled: null };
+    const notifier = {
+      show: async () => void phone.shown++,
+      schedule: async (moment) => canSchedule && Boolean((phone.scheduled = moment)),
+      cancel: async () => void (phone.scheduled = null),
+    };
+    phone.open = async (moment) =>
+      settleUnlockNotice(db, await currentAnalysis(db, moment.slice(0, 10)), notifier, new Date(moment));
+    return phone;
+  }
+
+  test("comes with the tenth entry, and not again after locking and unlocking", async () => {
+    const phone = await phoneWith(9);
+    await phone.open("2026-06-21T12:00");
+    expect(phone).toMatchObject({ shown: 0, scheduled: null });
+    for (let round = 0; round < 2; round++) {
+      await putRecords(phone.db, "entries", entries(10));
+      await Promise.all([phone.open("2026-06-21T12:00"), phone.open("2026-06-21T12:00")]);
+      await deleteEntry(phone.db, entries(1)[0].id);
+      await phone.open("2026-06-21T12:00");
+    }
+    expect(phone.shown).toBe(1);
+  });
+
+  test("is scheduled for the 14th day, and not repeated when the app opens after it", async () => {
+    const phone = await phoneWith(10);
+    await phone.open("2026-06-10T20:00");
+    expect(phone.scheduled).toEqual(new Date("2026-06-15T07:00"));
+    await phone.open("2026-06-15T09:00");
+    expect(phone.shown).toBe(0);
+  });
+
+  test("comes at once, in place of the scheduled one, if the app opens earlier that day", async () => {
+    const phone = await phoneWith(10);
+    await phone.open("2026-06-10T20:00");
+    await phone.open("2026-06-15T06:00");
+    expect(phone).toMatchObject({ shown: 1, scheduled: null });
+  });
+
+  test("catches up where nothing can be scheduled", async () => {
+    const phone = await phoneWith(10, { canSchedule: false });
+    await phone.open("2026-06-10T20:00");
+    await phone.open("2026-06-16T09:00");
+    expect(phone.shown).toBe(1);
+  });
+
+  test.each([
+    ["an entry is deleted", (db) => deleteEntry(db, entries(1)[0].id)],
+    ["the toggle is switched off", (db) => changeProfile(db, { notifyInsights: false })],
+  ])("is withdrawn when %s", async (_, change) => {
+    const phone = await phoneWith(10);
+    await phone.open("2026-06-10T20:00");
+    await change(phone.db);
+    await phone.open("2026-06-10T21:00");
+    expect(phone.scheduled).toBeNull();
+  });
+
+  test("never comes if the toggle was off at the unlock", async () => {
+    const phone = await phoneWith(10, { profile: { notifyInsights: false } });
+    await phone.open("2026-06-21T12:00");
+    await changeProfile(phone.db, { notifyInsights: true });
+    await phone.open("2026-06-22T12:00");
+    expect(phone.shown).toBe(0);
+  });
+});
