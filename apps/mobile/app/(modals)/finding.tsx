@@ -1,0 +1,1 @@
+export { FindingSheet as default } from "~/components/insights/finding-sheet";

@@ -1,0 +1,57 @@
+import { homeOf } from "@allergy-diary/domain";
+import type { Coverage } from "@allergy-diary/domain/analysis";
+import Info from "lucide-react-native/icons/info";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "~/components/ui/card";
+import { Icon } from "~/components/ui/icon";
+import { Heading, Text } from "~/components/ui/text";
+import { useProfile } from "~/hooks/use-profile";
+import { useFindingWords } from "./use-finding-words";
+
+export function NothingYet({ allDaysAlike, compared, closest }: Coverage) {
+  const { t } = useTranslation("insights");
+  const words = useFindingWords();
+  const reason = allDaysAlike ? "allDaysAlike" : compared === 0 ? "tooFewDays" : "tooSmall";
+  return (
+    <Card>
+      <Heading level={3} variant="lead">
+        {t("nothing.title")}
+      </Heading>
+      <Text variant="detail" tone="soft">
+        {t(`nothing.${reason}`)}
+      </Text>
+      {closest && (
+        <Text variant="detail" tone="soft">
+          {/* Rounded down, so that 0.96 does not read as the full point that it missed. */}
+          {t("nothing.closest", {
+            factor: words.name(closest),
+            strength: words.strength({ ...closest, effect: Math.floor(closest.effect * 10) / 10 }),
+          })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** What could not be checked, and why. */
+export function CoverageGaps({ weatherOnlyEstimated, daysWithoutConditions: days }: Coverage) {
+  const { t } = useTranslation("insights");
+  const hasHome = homeOf(useProfile()) !== null;
+  const gaps = [
+    weatherOnlyEstimated && t("gaps.estimates"),
+    days > 0 && (hasHome ? t("gaps.missing", { days }) : t("gaps.noHome")),
+  ];
+  return gaps
+    .filter((gap) => gap !== false)
+    .map((gap) => (
+      <View key={gap} className="flex-row gap-2 pt-1">
+        <View className="pt-0.5">
+          <Icon of={Info} size={16} />
+        </View>
+        <Text variant="detail" tone="soft" className="flex-1">
+          {gap}
+        </Text>
+      </View>
+    ));
+}

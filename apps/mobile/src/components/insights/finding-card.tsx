@@ -1,0 +1,67 @@
+import { type Finding, isBacked, subjectOf } from "@allergy-diary/domain/analysis";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "~/components/ui/card";
+import { Icon } from "~/components/ui/icon";
+import { Text } from "~/components/ui/text";
+import { Touchable } from "~/components/ui/touchable";
+import { GradeMark } from "./grade-mark";
+import { MeanBars } from "./mean-bars";
+import { ProfileOffer } from "./profile-offer";
+import { useFindingWords } from "./use-finding-words";
+
+/** A backed finding is a filled card with coloured bars. A hint is an outline in grey. */
+export function FindingCard({ finding }: { finding: Finding }) {
+  const { t } = useTranslation("insights");
+  const words = useFindingWords();
+  const backed = isBacked(finding);
+  const [title, sentence, strength] = [words.title(finding), words.sentence(finding), words.strength(finding)];
+  const [sampleSizes, cautions] = [words.sampleSizes(finding), words.cautions(finding)];
+  const params = { subject: subjectOf(finding), side: finding.effect < 0 ? "better" : "worse" };
+
+  const summary = (
+    <Touchable
+      aria-label={[
+        `${title}, ${t(`evidence.${finding.evidence}`)}.`,
+        sentence,
+        `${strength}, ${sampleSizes}.`,
+        ...cautions,
+      ].join(" ")}
+      accessibilityHint={t("sheet.open")}
+      onPress={() => router.push({ pathname: "/finding", params })}
+      className={backed ? "gap-3 p-4" : "gap-1.5 px-4 py-3"}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant={backed ? "lead" : "control"} tone={backed ? "chalk" : "soft"} className="shrink">
+          {title}
+        </Text>
+        <GradeMark evidence={finding.evidence} />
+      </View>
+      <Text variant={backed ? "body" : "detail"} tone={backed ? "chalk" : "soft"}>
+        {sentence}
+      </Text>
+      {backed && <MeanBars comparison={finding} />}
+      {cautions.map((caution) => (
+        <Text key={caution} variant="caption" tone="faint">
+          {caution}
+        </Text>
+      ))}
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant={backed ? "control" : "caption"} tone={backed ? "chalk" : "faint"} className="shrink">
+          {backed ? strength : `${strength} · ${sampleSizes}`}
+        </Text>
+        <Icon of={ChevronRight} colour="faint" />
+      </View>
+    </Touchable>
+  );
+
+  if (!backed) return <View className="rounded-lg border border-dashed border-edge">{summary}</View>;
+  return (
+    <Card flush>
+      {summary}
+      <ProfileOffer finding={finding} />
+    </Card>
+  );
+}
