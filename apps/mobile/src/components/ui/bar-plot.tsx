@@ -52,6 +52,7 @@ export function BarPlot<Row extends Record<string, unknown>>({ description, colo
               const fill = colourOf?.(bar.value, bar.raw) ?? bar.color;
               return (
                 <Rect
+                  testID="bar"
                   x={bar.x}
                   y={bar.baselineY - height}
                   width={bar.width}

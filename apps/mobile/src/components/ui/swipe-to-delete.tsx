@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash-2";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "./icon";
@@ -14,20 +14,27 @@ const DeleteHint = () => (
 /** A shortcut only: whatever can be swiped away also has a Delete button. Its child needs an opaque background. */
 export function SwipeToDelete({ onDelete, children }: { onDelete: () => Promise<unknown>; children: ReactNode }) {
   const row = useRef<SwipeableMethods>(null);
+  const [isDragged, setIsDragged] = useState(false);
+
   // A list reuses the row for another item, which must not find it open.
-  const remove = () =>
-    void onDelete()
-      .catch(showWriteFailure)
-      .finally(() => row.current?.reset());
+  function reset() {
+    row.current?.reset();
+    setIsDragged(false);
+  }
+
   return (
     <Swipeable
       ref={row}
       renderRightActions={DeleteHint}
       rightThreshold={80}
       overshootRight={false}
-      onSwipeableOpen={remove}
+      onSwipeableOpenStartDrag={() => setIsDragged(true)}
+      onSwipeableWillClose={() => setIsDragged(false)}
+      onSwipeableOpen={() => void onDelete().catch(showWriteFailure).finally(reset)}
     >
       {children}
+      {/* A mouse that is released over the row would also click it. */}
+      {isDragged && <View className="absolute bottom-0 left-0 right-0 top-0" />}
     </Swipeable>
   );
 }
