@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import "react-native-gesture-handler/jestSetup";
 import { dialogModule } from "./date-dialogs";
 import { discardPhone, resetPhone } from "./phone";
@@ -42,6 +43,9 @@ for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayN
 delete Array.prototype.toSorted;
 delete globalThis.crypto;
 require("~/lib/polyfills");
+
+// Each declares its part of the phone's state, which a test may set before the app first uses it.
+for (const file of readdirSync("test/device")) require(`../device/${file}`);
 
 beforeEach(resetPhone);
 afterAll(discardPhone);

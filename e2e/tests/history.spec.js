@@ -1,0 +1,82 @@
+import { sampleEntry, simulateDiary } from "@allergy-diary/tools/simulation";
+import { expect, test } from "../support/fixtures.js";
+
+const rows = (app) => app.control("button", /, Severity \d/);
+
+test("the filters count today and the days before it", async ({ app }) => {
+  const entries = ["06-25", "06-24", "06-02", "06-01", "04-03", "04-02"].map((day) =>
+    sampleEntry(`2026-${day}T00:10:00+02:00`, 2),
+  );
+  await app.open("/history", { diary: { entries } });
+  for (const [filter, count] of Object.entries({ "7 days": 1, "30 days": 3, "90 days": 5, All: 6 })) {
+    await app.tap(filter, "radio");
+    await expect(rows(app)).toHaveCount(count);
+  }
+});
+
+test("a swipe deletes an entry, and Undo brings it back", async ({ app, page }) => {
+  const entries = [sampleEntry("2026-06-30T09:00:00+02:00", 2), sampleEntry("2026-06-29T09:00:00+02:00", 3)];
+  await app.open("/history", { diary: { entries } });
+  const { x, y, width } = await rows(app).first().boundingBox();
+  await page.mouse.move(x + width - 20, y + 25);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y + 25, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByText("Entry deleted")).toBeVisible();
+  await expect(rows(app)).toHaveAccessibleName(/Severity 3/);
+  await expect(rows(app)).toBeInViewport({ ratio: 1 });
+  await app.tap("Undo");
+  await expect(rows(app)).toHaveCount(2);
+});
+
+test("ten years show as months, and the list loads as it scrolls", async ({ app, page }) => {
+  await app.open("/history", { diary: simulateDiary({ days: 3650, entries: 11_000 }) });
+  await app.tap("All", "radio");
+  await expect(app.control("img", /Average severity by month. 3650 days/)).toBeVisible();
+  await rows(app).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(app.control("button", /May, Severity/).first()).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+  expect(await rows(app).count()).toBeLessThan(40);
+});
+
+test("an entry from before the clocks changed, or over a year old, keeps its time when saved", async ({ app }) => {
+  const entries = [sampleEntry("2026-03-27T21:15:00+01:00", 2), sampleEntry("2024-01-05T07:05:00+01:00", 2)];
+  await app.open("/history", { diary: { entries }, now: "2026-04-10T12:00:00+02:00" });
+  await app.tap("All", "radio");
+  for (const [day, time] of [
+    ["27 Mar", "21:15"],
+    ["5 Jan 2024", "07:05"],
+  ]) {
+    await app.tap(new RegExp(day));
+    await app.tap(/Severity 3/, "radio");
+    await app.tap("Save");
+    await expect(app.control("button", new RegExp(`${day}, Severity 3, Moderate, ${time}`))).toBeVisible();
+  }
+});
+
+test("a form opened at 23:59 and saved at 00:01 makes one entry on the new day", async ({ app, page }) => {
+  await app.open("/log", {
+    diary: { entries: [sampleEntry("2026-07-01T09:00:00+02:00", 1)] },
+    now: "2026-07-01T23:59:00+02:00",
+  });
+  await app.tap(/Severity 4/, "radio");
+  await app.travelTo("2026-07-02T00:01:00+02:00");
+  await app.tap("Save");
+  await expect(page.getByText("Today: 4 · 1 entry")).toBeVisible();
+  await app.tap("History");
+  await expect(rows(app)).toHaveText([/4Severe00:01/, /1Slight09:00/]);
+});
+
+test.describe("after a flight from Singapore to Los Angeles", () => {
+  test.use({ timezoneId: "America/Los_Angeles" });
+
+  test("an entry keeps its day and time, though that day has not begun here", async ({ app }) => {
+    await app.open("/history", {
+      diary: { entries: [sampleEntry("2026-07-02T00:30:00+08:00", 3)] },
+      now: "2026-07-01T18:00:00-07:00",
+    });
+    await expect(rows(app)).toHaveAccessibleName("Thu 2 Jul, Severity 3, Moderate, 00:30");
+  });
+});

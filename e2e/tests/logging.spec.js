@@ -1,0 +1,144 @@
+import { LANGUAGES } from "@allergy-diary/domain";
+import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
+import { expect, test } from "../support/fixtures.js";
+import { doubleTextSize } from "../support/look.js";
+
+const countTaps = (page) =>
+  page.evaluate(() => addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
+const tapsSoFar = (page) => page.evaluate(() => window.taps);
+
+test("one tap logs, a double tap makes one entry, and Undo takes it back", async ({ app, page }) => {
+  await app.open();
+  await app.control("button", /Log severity 4/).dblclick();
+  await expect(page.getByText("Today: 4 · 1 entry")).toBeVisible();
+  await app.tap("Undo");
+  await expect(page.getByText("Nothing logged today")).toBeVisible();
+});
+
+test("Add details edits the entry that was just logged", async ({ app, page }) => {
+  await app.open();
+  await app.tap(/Log severity 2/);
+  await app.tap("Add details");
+  await expect(app.control("radio", /Severity 2/)).toBeChecked();
+  await app.tap(/Severity 5/, "radio");
+  await app.control("button", "Save").dblclick();
+  await expect(page.getByText("Today: 5 · 1 entry")).toBeVisible();
+});
+
+test("a full entry takes seven taps from Home", async ({ app, page }) => {
+  await app.open();
+  await countTaps(page);
+  await app.tap("Log now");
+  await app.tap(/Severity 3/, "radio");
+  await app.tap(/Sneezing/, "checkbox");
+  await app.tap(/Itchy eyes/, "checkbox");
+  await app.tap("Pets", "checkbox");
+  await app.tap("Medication taken", "switch");
+  await app.tap("Save");
+  expect(await tapsSoFar(page)).toBe(7);
+  await app.tap("History");
+  await expect(app.control("button", /Severity 3.*Sneezing.1, Itchy eyes.1, Pets, Medication taken/)).toBeVisible();
+});
+
+test("'Same as last time' takes three taps, and leaves the note behind", async ({ app, page }) => {
+  const last = sampleEntry("2026-06-30T09:00:00+02:00", 4, {
+    symptoms: { cough: 3 },
+    triggerTags: ["dust"],
+    note: "Attic",
+  });
+  await app.open("/", { diary: { entries: [last] } });
+  await countTaps(page);
+  for (const name of ["Log now", "Same as last time", "Save"]) await app.tap(name);
+  expect(await tapsSoFar(page)).toBe(3);
+  await app.tap("History");
+  await expect(app.control("button", /^Today, Severity 4.*Cough.3, Dust$/)).toBeVisible();
+});
+
+test("a symptom steps through 1, 2, 3 and off, can be held for 0, and says so to a screen reader", async ({ app }) => {
+  await app.open("/log");
+  const cough = app.control("checkbox", /Cough/);
+  for (const name of ["Cough, 1 of 3, Mild", "Cough, 2 of 3, Moderate", "Cough, 3 of 3, Severe", "Cough, not rated"]) {
+    await cough.click();
+    await expect(cough).toHaveAccessibleName(name);
+    await expect(cough).toBeChecked({ checked: name.includes("of 3") });
+  }
+  await cough.click({ delay: 900 });
+  await expect(cough).toHaveAccessibleName("Cough, 0 of 3, Absent");
+  await app.tap(/Wheeze/, "checkbox");
+  await app.tap("Set the rest to 0", "checkbox");
+  await expect(app.control("checkbox", /0 of 3/)).toHaveCount(6);
+});
+
+test("each problem is named beside its field, and nothing typed is lost", async ({ app, page }) => {
+  await app.open("/log");
+  const note = app.control("textbox", "Note (optional)");
+  await note.fill("x".repeat(281));
+  await app.tap(/Severity 1/, "radio");
+  await app.tap("Other", "radio");
+  await page.getByLabel("Date and time").fill("2026-07-01T18:00");
+  await app.tap("Save");
+  await expect(page.getByText("This time is in the future.")).toBeVisible();
+  await expect(page.getByText("The note is too long: 281 of 280 characters.")).toBeVisible();
+  await page.getByLabel("Date and time").fill("2025-06-01T18:00");
+  await expect(page.getByText("This time is more than a year ago.")).toBeVisible();
+  await expect(note).toHaveValue("x".repeat(281));
+
+  await note.fill("Hay barn");
+  await app.tap("Yesterday", "radio");
+  await app.tap("Close");
+  await app.tap("Undo");
+  await expect(note).toHaveValue("Hay barn");
+  await app.tap("Save");
+  await app.tap("History");
+  await expect(app.control("button", "Yesterday, Severity 1, Slight, 20:00, Hay barn")).toBeVisible();
+});
+
+test("own tags are added in place, once, and renaming or removing one keeps past entries whole", async ({
+  app,
+  page,
+}) => {
+  await app.open("/log");
+  const newTag = app.control("textbox", "Name of the new tag");
+  await app.tap("New tag");
+  await newTag.fill("x".repeat(31));
+  await expect(page.getByText("Use at most 30 characters.")).toBeVisible();
+  await newTag.fill("cat");
+  await newTag.press("Enter");
+  await app.tap("New tag");
+  await newTag.fill(" Cat ");
+  await app.tap("Add tag");
+  await expect(app.control("checkbox", /cat/i)).toHaveCount(1);
+  await app.tap("New tag");
+  await newTag.fill("Hay");
+  await app.tap(/Severity 2/, "radio");
+  await app.tap("Save");
+
+  for (const name of ["Settings", "Trigger tags", "cat"]) await app.tap(name);
+  await app.control("textbox", "Name").fill("Neighbour's cat");
+  for (const name of ["Save", "Hay", "Remove", "Back", "Back", "Log now"]) await app.tap(name);
+  await expect(app.control("group", "Suspected triggers").getByRole("checkbox").first()).toHaveText("Neighbour's cat");
+  await expect(app.control("checkbox", "Hay")).toHaveCount(0);
+  for (const name of ["Close", "History"]) await app.tap(name);
+  await expect(app.control("button", /Neighbour's cat, Hay$/)).toBeVisible();
+});
+
+for (const language of LANGUAGES) {
+  test(`the whole form fits a 390×844 phone in ${language}`, async ({ app, page }) => {
+    // What is left between an iPhone's status bar and its home bar.
+    await page.setViewportSize({ width: 390, height: 844 - 47 - 22 });
+    await app.open("/log", {
+      diary: { profile: sampleProfile({ language }), entries: [sampleEntry("2026-06-30T09:00:00+02:00", 1)] },
+    });
+    await expect(page.getByRole("textbox")).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test("severity and Save stay in reach on a small phone with large text and the keyboard up", async ({ app, page }) => {
+  await doubleTextSize(page);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open("/log");
+  await app.control("textbox", "Note (optional)").focus();
+  await page.setViewportSize({ width: 360, height: 380 });
+  await expect(app.control("radio", /Severity 5/)).toBeInViewport({ ratio: 1 });
+  await expect(app.control("button", "Save")).toBeInViewport({ ratio: 1 });
+});
