@@ -1,0 +1,3 @@
+import { ensureAtlas } from "../atlas";
+
+await ensureAtlas(console.log);
