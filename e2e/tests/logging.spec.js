@@ -25,6 +25,24 @@ test("Add details edits the entry that was just logged", async ({ app, page }) =
   await expect(page.getByText("Today: 5 · 1 entry")).toBeVisible();
 });
 
+test("the second half of a double tap on Save does not reach the row beneath it", async ({ app, page }) => {
+  await app.open("/log");
+  await app.tap(/Severity 1/, "radio");
+  await app.control("button", "Save").hover({ position: { x: 250, y: 5 } });
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(async () => {
+    await page.clock.runFor(20);
+    await expect(page.getByRole("dialog")).toBeHidden({ timeout: 200 });
+  }).toPass();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await app.tap("History");
+  await expect(app.control("button", /, Severity \d/)).toHaveText([/Slight/]);
+});
+
 test("a full entry takes seven taps from Home", async ({ app, page }) => {
   await app.open();
   await countTaps(page);

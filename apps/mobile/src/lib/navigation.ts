@@ -1,7 +1,23 @@
-import { router } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+import { BackHandler, Platform } from "react-native";
 
 /** A screen that was opened by a link has nothing behind it, so Home takes its place. */
 export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace("/");
+}
+
+/** Gives Android's Back to something that is not a route of its own, such as a sheet over a screen or a step. */
+export function useAndroidBack(onBack: (() => void) | null) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

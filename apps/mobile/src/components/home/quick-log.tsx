@@ -13,6 +13,7 @@ import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useEntrySaver } from "~/hooks/use-entry-actions";
+import { useQuickLogStore } from "~/stores/quick-log-store";
 
 const DOUBLE_TAP_MS = 800;
 
@@ -37,6 +38,7 @@ export function QuickLog() {
   const { t } = useTranslation(["log", "common"]);
   const db = useDatabase();
   const saveEntry = useEntrySaver();
+  const { isPaused } = useQuickLogStore();
   const lastTap = useRef({ id: "", at: -Infinity });
 
   function log(severity: Severity) {
@@ -64,7 +66,7 @@ export function QuickLog() {
         </View>
         <Button icon={Plus} label={t("quick.logNow")} onPress={() => router.navigate("/log")} />
       </View>
-      <SeverityPicker label={t("quick.question")} onPick={log} />
+      <SeverityPicker label={t("quick.question")} disabled={isPaused} onPick={log} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ProgressLine } from "~/components/ui/progress-line";
 import { Screen } from "~/components/ui/screen";
 import { Heading, Text } from "~/components/ui/text";
+import { useAndroidBack } from "~/lib/navigation";
 
 interface StepFrameProps {
   index: number;
@@ -17,6 +18,7 @@ interface StepFrameProps {
 
 export function StepFrame({ index, count, title, body, footer, onBack, children }: StepFrameProps) {
   const { t } = useTranslation(["onboarding", "common"]);
+  useAndroidBack(index > 0 ? onBack : null);
   const progress = t("step", { step: index + 1, steps: count });
   return (
     <Screen title={t("common:appName")} onBack={index > 0 ? onBack : null} footer={footer}>

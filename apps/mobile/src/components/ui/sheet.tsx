@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { goBack } from "~/lib/navigation";
+import { goBack, useAndroidBack } from "~/lib/navigation";
 import { Body, type BodyProps } from "./body";
 import { IconButton } from "./button";
 import { Heading } from "./text";
@@ -39,6 +39,7 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [available, setAvailable] = useState(useWindowDimensions().height);
+  useAndroidBack(onClose);
   const room = available - top - TOP_GAP - HANDLE_HEIGHT;
   return (
     <View

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "./icon";
 import { showWriteFailure } from "./toast";
+import { DragContext } from "./touchable";
 
 const DeleteHint = () => (
   <View className="w-28 items-center justify-center">
@@ -29,12 +30,10 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => Promise<
       rightThreshold={80}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsDragged(true)}
-      onSwipeableWillClose={() => setIsDragged(false)}
+      onSwipeableClose={() => setIsDragged(false)}
       onSwipeableOpen={() => void onDelete().catch(showWriteFailure).finally(reset)}
     >
-      {children}
-      {/* A mouse that is released over the row would also click it. */}
-      {isDragged && <View className="absolute bottom-0 left-0 right-0 top-0" />}
+      <DragContext value={isDragged}>{children}</DragContext>
     </Swipeable>
   );
 }

@@ -68,6 +68,7 @@ export function ToastHost() {
   return (
     <Toaster
       theme="dark"
+      fullWindowOverlay={false}
       animation={FADE}
       position="bottom-center"
       swipeToDismissDirection="left"

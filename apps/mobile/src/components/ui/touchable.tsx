@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { createContext, useContext } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { haptics } from "~/lib/haptics";
@@ -11,8 +12,12 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
   fill?: boolean;
 }
 
+/** True inside a row that is being swiped: a mouse that is released there would also click it. */
+export const DragContext = createContext(false);
+
 /** Every control is built on this: a 44 px target, a short spring and a haptic. Reanimated respects reduced motion. */
 export function Touchable({ onPress, fill, className, role = "button", disabled, ...props }: TouchableProps) {
+  const isDragged = useContext(DragContext);
   const pressed = useSharedValue(0);
   const spring = useAnimatedStyle(() => ({
     opacity: 1 - 0.25 * pressed.value,
@@ -28,6 +33,7 @@ export function Touchable({ onPress, fill, className, role = "button", disabled,
         onPressIn={() => pressed.set(withSpring(1, PRESS_SPRING))}
         onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
         onPress={() => {
+          if (isDragged) return;
           haptics.tap();
           onPress();
         }}
