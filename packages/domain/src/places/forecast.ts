@@ -1,5 +1,6 @@
 import { addDays, type Day, dayOf } from "../calendar";
 import type { Conditions } from "../records";
+import type { RiskScore } from "../scores";
 import { mergeConditions } from "../sources";
 
 export const FORECAST_DAYS = 5;
@@ -64,3 +65,7 @@ export function renewForecast(previous: readonly ForecastDay[], answer: readonly
 /** An update that lies in the future counts too: the clock was changed, so its age is unknown. */
 export const isStale = (updatedAt: Date, now: Date, isOnline: boolean) =>
   !isOnline || Math.abs(+now - +updatedAt) > STALE_AFTER_MS;
+
+/** The source of the reading that a score rests on. The dust mite risk follows from the weather. */
+export const scoreSource = ({ source }: Conditions, { driver }: Pick<RiskScore, "driver">) =>
+  driver === "dustMite" ? source.weather : source.pollen;

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { type Point, roundPoint } from "../coordinates";
 import { type SavedPlace, savedPlaceSchema } from "../records";
 
@@ -10,17 +9,21 @@ export type NamedPoint = Point & { name: string };
 /** What tells a town from its namesakes. */
 export const whereIs = ({ region, country }: Place) => [...new Set([region, country])].filter(Boolean).join(", ");
 
+/** "Paris", or "Paris, Texas" beside another Paris. */
+export function distinctName(place: Place, among: readonly Place[]) {
+  const hasNamesake = among.some(({ name, providerId }) => name === place.name && providerId !== place.providerId);
+  return [place.name, hasNamesake && (place.region ?? place.country)].filter(Boolean).join(", ");
+}
+
 export function placeToLink(place: Place) {
   const { providerId, name, region, country } = place;
   return { providerId, name, ...(region && { region }), ...(country && { country }), ...roundPoint(place) };
 }
 
+const placeSchema = savedPlaceSchema.omit({ id: true, createdAt: true });
+const degrees = (text: unknown) => parseFloat(String(text));
+
 /** Null for a link that was cut short or edited. */
 export function placeFromLink(params: Record<string, unknown>): Place | null {
-  const { lat, lon } = savedPlaceSchema.shape;
-  const degrees = z.string().trim().min(1).transform(Number);
-  const link = savedPlaceSchema
-    .omit({ id: true, createdAt: true })
-    .extend({ lat: degrees.pipe(lat), lon: degrees.pipe(lon) });
-  return link.safeParse(params).data ?? null;
+  return placeSchema.safeParse({ ...params, lat: degrees(params.lat), lon: degrees(params.lon) }).data ?? null;
 }

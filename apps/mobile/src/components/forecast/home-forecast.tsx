@@ -1,1 +1,79 @@
-export const HomeForecast: (props: object) => null = () => null;
+import { homeOf } from "@allergy-diary/domain";
+import { router } from "expo-router";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import House from "lucide-react-native/icons/house";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Navigation from "lucide-react-native/icons/navigation";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "~/components/ui/card";
+import { Icon } from "~/components/ui/icon";
+import { EmptyView } from "~/components/ui/states";
+import { Text } from "~/components/ui/text";
+import { Touchable } from "~/components/ui/touchable";
+import { useProfile } from "~/hooks/use-profile";
+import { Forecast } from "./forecast";
+import { useKeptPlaces } from "./use-kept-places";
+import { useShownPlace } from "./use-shown-place";
+
+const chooseHome = () => router.navigate("/home-place");
+
+function HomeName({ name }: { name: string }) {
+  const { t } = useTranslation("forecast");
+  return (
+    <Touchable
+      aria-label={t("changeHome", { name })}
+      onPress={chooseHome}
+      className="flex-row items-center gap-2 px-4 py-3"
+    >
+      <Icon of={House} size={16} />
+      <Text variant="strong" className="shrink">
+        {name}
+      </Text>
+      <Icon of={ChevronDown} size={16} colour="faint" />
+    </Touchable>
+  );
+}
+
+function AwayName({ name }: { name: string }) {
+  const { t } = useTranslation("forecast");
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 px-4 py-3">
+      <Icon of={Navigation} size={16} />
+      <Text variant="strong" className="shrink grow">
+        {name}
+      </Text>
+      <Text variant="caption" tone="soft">
+        {t("here")}
+      </Text>
+    </View>
+  );
+}
+
+export function HomeForecast() {
+  const { t } = useTranslation("forecast");
+  const hasHome = homeOf(useProfile()) !== null;
+  const place = useShownPlace();
+  useKeptPlaces();
+
+  return (
+    <>
+      {place && (
+        <Forecast
+          point={place}
+          header={place.isHome ? <HomeName name={place.name} /> : <AwayName name={place.name} />}
+        />
+      )}
+      {!hasHome && (
+        <Card>
+          <EmptyView
+            icon={MapPin}
+            title={t("noHome.title")}
+            body={t("noHome.body")}
+            action={{ label: t("noHome.action"), onPress: chooseHome }}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -7,12 +7,12 @@ import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { FieldError } from "~/components/ui/field";
 import { currentLocation, requestLocationPermission } from "~/lib/location";
-import { nearestTown } from "~/lib/towns";
-import { SearchField, SearchResults } from "./search-results";
+import { SearchField, SearchResults } from "./place-search";
 
 async function locate() {
   if (!(await requestLocationPermission())) return "denied";
-  return (await currentLocation()) ?? "noFix";
+  const fix = await currentLocation();
+  return fix ? { ...fix, name: (await import("~/lib/towns")).nearestTown(fix).name } : "noFix";
 }
 
 function LocateButton({ onLocated }: { onLocated: (place: NamedPoint) => void }) {
@@ -22,7 +22,7 @@ function LocateButton({ onLocated }: { onLocated: (place: NamedPoint) => void })
   // A callback given to `mutate` is dropped on unmount, so a late fix cannot overrule a search or a skipped step.
   const start = () =>
     mutate(undefined, {
-      onSuccess: (fix) => typeof fix !== "string" && onLocated({ ...fix, name: nearestTown(fix).name }),
+      onSuccess: (found) => typeof found !== "string" && onLocated(found),
     });
   return (
     <>

@@ -4,15 +4,14 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { Fragment, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { NoAnswerYet } from "~/components/forecast/no-answer-yet";
 import { Card } from "~/components/ui/card";
 import { Field } from "~/components/ui/field";
 import { Divider, Row } from "~/components/ui/row";
 import { LoadingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useLanguage } from "~/hooks/use-formats";
-import { useOnline } from "~/hooks/use-online";
 import { api } from "~/lib/api";
-import { RetryCard } from "./retry-card";
 
 const TYPING_PAUSE_MS = 250;
 
@@ -37,7 +36,6 @@ export function SearchField({ text, onChange }: { text: string; onChange: (text:
 /** The towns that match `text`, asked for whenever typing pauses. */
 export function SearchResults({ text, onChoose }: { text: string; onChoose: (place: Place) => void }) {
   const { t } = useTranslation("places");
-  const isOnline = useOnline();
   const [asked, setAsked] = useState("");
   useEffect(() => {
     const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS);
@@ -46,7 +44,11 @@ export function SearchResults({ text, onChoose }: { text: string; onChoose: (pla
   const search = useQuery({ ...placeSearchQuery(api, asked, useLanguage()), placeholderData: keepPreviousData });
 
   if (search.isError) {
-    return <RetryCard message={t(isOnline ? "search.failed" : "search.offline")} onRetry={search.refetch} />;
+    return (
+      <Card>
+        <NoAnswerYet queries={[search]} failed={t("search.failed")} offline={t("search.offline")} />
+      </Card>
+    );
   }
   if (!search.data || (search.data.length === 0 && search.isPlaceholderData)) return <LoadingView />;
   if (search.data.length === 0) {

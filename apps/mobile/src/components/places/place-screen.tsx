@@ -1,0 +1,45 @@
+import { type Place, placeFromLink, whereIs } from "@allergy-diary/domain/places";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useTranslation } from "react-i18next";
+import { Forecast } from "~/components/forecast/forecast";
+import { Button } from "~/components/ui/button";
+import { Screen } from "~/components/ui/screen";
+import { Text } from "~/components/ui/text";
+import { showWriteFailure } from "~/components/ui/toast";
+import { PlaceSeason } from "./place-season";
+import { usePlaceActions, useSavedPlaces } from "./use-saved-places";
+
+function SaveOrDelete({ place }: { place: Place }) {
+  const { t } = useTranslation("places");
+  const { save, remove } = usePlaceActions();
+  const saved = useSavedPlaces().data?.find(({ providerId }) => providerId === place.providerId);
+  return saved ? (
+    <Button
+      look="secondary"
+      icon={Trash}
+      label={t("saved.delete")}
+      onPress={() => void remove(saved).catch(showWriteFailure)}
+    />
+  ) : (
+    <Button icon={Bookmark} label={t("saved.add")} onPress={() => void save(place).catch(showWriteFailure)} />
+  );
+}
+
+export function PlaceScreen() {
+  const place = placeFromLink(useLocalSearchParams());
+  if (!place) return <Redirect href="/places" />;
+  const where = whereIs(place);
+  const header = where && (
+    <Text variant="control" tone="soft" className="px-4 py-3">
+      {where}
+    </Text>
+  );
+  return (
+    <Screen title={place.name} footer={<SaveOrDelete place={place} />}>
+      <Forecast point={place} header={header || undefined} />
+      <PlaceSeason providerId={place.providerId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { bandOf, type PollenType } from "@allergy-diary/domain";
+import { monthLevel, type SeasonMonth } from "@allergy-diary/domain/places";
+import clsx from "clsx";
+import { View } from "react-native";
+import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
+import { useTextScale } from "~/lib/text-scale";
+import { palette } from "~/styles/tokens";
+import { useSeasonWords } from "./season-words";
+
+export interface NamedSeason {
+  providerId: string;
+  name: string;
+  season: SeasonMonth[];
+}
+
+const MONTHS = Array.from({ length: 12 }, (_, at) => at);
+const MONTH_WIDTH = 36;
+
+function MonthBar({ level, isStacked }: { level: number | null; isStacked: boolean }) {
+  const formats = useFormats();
+  return (
+    <View className={clsx("flex-1", isStacked ? "flex-col" : "flex-row items-center gap-1")}>
+      <Text variant="caption" tone={level ? "chalk" : "faint"} className={clsx(!isStacked && "w-7")}>
+        {level === null ? "–" : formats.number(level, 1)}
+      </Text>
+      <View className="h-3 grow overflow-hidden rounded-[3px] bg-raised">
+        {level !== null && (
+          <View
+            className="h-3 min-w-0.5 rounded-[3px]"
+            style={{ width: `${level * 10}%`, backgroundColor: palette[bandOf(level)] }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A row for each month and a column for each place: 36 upright bars would be too thin to read on a phone. */
+export function SeasonTable({ places, types }: { places: NamedSeason[]; types: readonly PollenType[] }) {
+  const words = useSeasonWords();
+  const scale = Math.min(2, useTextScale());
+  const monthColumn = { width: MONTH_WIDTH * scale };
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-end gap-2.5">
+        <View style={monthColumn} />
+        {places.map(({ providerId, name }) => (
+          <Text key={providerId} variant="caption" numberOfLines={3} className="flex-1">
+            {name}
+          </Text>
+        ))}
+      </View>
+      {MONTHS.map((at) => {
+        const levels = places.map(({ season, ...place }) => ({
+          ...place,
+          level: season[at] ? monthLevel(season[at], types) : null,
+        }));
+        const spoken = levels.map(({ name, level }) => `${name} ${words.level(level)}`).join("; ");
+        return (
+          <View
+            key={at}
+            accessible
+            role="img"
+            aria-label={`${words.monthName(at + 1)}: ${spoken}`}
+            className="flex-row items-center gap-2.5"
+          >
+            <Text variant="caption" tone="soft" style={monthColumn}>
+              {words.monthName(at + 1, "monthShort")}
+            </Text>
+            {levels.map(({ providerId, level }) => (
+              <MonthBar key={providerId} level={level} isStacked={scale > 1.05} />
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
