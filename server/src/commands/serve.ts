@@ -5,8 +5,10 @@ import { readSettings } from "../settings";
 try {
   const { values } = parseArgs({ options: { web: { type: "string" } } });
   const server = await startServer(readSettings(), { webRoot: values.web });
+  let closing: Promise<void> | undefined;
+  // Not `once`: the model runtime ends the process on a signal that nothing else listens for.
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (closing ??= server.close()));
   console.log(`Serving ${values.web ? "the app and its API" : "the API"} at ${server.url}`);
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.close());
 } catch (error) {
   const { message, code } = error as NodeJS.ErrnoException;
   const cause = code === "EADDRINUSE" ? "Its port is in use; set PORT to another." : message || code;
