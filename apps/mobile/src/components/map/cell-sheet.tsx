@@ -1,0 +1,101 @@
+import { isOneOf, POLLEN_TYPES, type Source } from "@allergy-diary/domain";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge } from "~/components/ui/badge";
+import { Section } from "~/components/ui/section";
+import { Sheet } from "~/components/ui/sheet";
+import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
+import { bandIn, type Cell, digitsIn, type Layer, sourceIn } from "./layers";
+
+/** A value and its band in words, or "No data". */
+export function useLevelText() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (layer: Layer, value: number | null) =>
+    value === null ? t("noData") : `${formats.number(value, digitsIn(layer))} ${t(`band.${bandIn(layer, value)}`)}`;
+}
+
+function Level({ name, detail, layer, value }: { name: string; detail?: string; layer: Layer; value: number | null }) {
+  const level = useLevelText()(layer, value);
+  return (
+    <View accessible className="min-h-8 flex-row flex-wrap items-center gap-x-3">
+      <Text className="max-w-full grow">{name}</Text>
+      {detail ? (
+        <Text variant="detail" tone="soft">
+          {detail}
+        </Text>
+      ) : null}
+      <View className="max-w-full">
+        <Badge label={level} tone={value === null ? "soft" : bandIn(layer, value)} />
+      </View>
+    </View>
+  );
+}
+
+function Group({ label, source, children }: { label: string; source: Source | null; children: ReactNode }) {
+  const { t } = useTranslation();
+  const aside = source && (
+    <Text variant="caption" tone="soft">
+      {t(`source.${source}`)}
+    </Text>
+  );
+  return (
+    <View className="pt-1">
+      <Section label={label} aside={aside}>
+        <View className="gap-1">{children}</View>
+      </Section>
+    </View>
+  );
+}
+
+function Readings({ cell }: { cell: Cell }) {
+  const { t } = useTranslation(["map", "common"]);
+  const formats = useFormats();
+  const countOf = (count: number | null | undefined) =>
+    typeof count === "number"
+      ? t("perCubicMetre", { amount: formats.number(count, count % 1 && count < 10 ? 1 : 0) })
+      : undefined;
+  const hasPollen = POLLEN_TYPES.some((type) => cell.pollen[type] !== null);
+  const dominant = isOneOf(POLLEN_TYPES, cell.dominant)
+    ? t(`common:allergen.${cell.dominant}`)
+    : t(hasPollen ? "noDominant" : "common:noData");
+
+  return (
+    <>
+      <View>
+        <Text variant="detail" tone="soft">
+          {formats.day(cell.date, "long")}
+        </Text>
+        <Text variant="strong">{t("dominant", { allergen: dominant })}</Text>
+      </View>
+      <Group label={t("layer.pollen")} source={sourceIn("pollen", cell)}>
+        {POLLEN_TYPES.map((type) => (
+          <Level
+            key={type}
+            name={t(`common:allergen.${type}`)}
+            detail={countOf(cell.counts?.[type])}
+            layer="pollen"
+            value={cell.pollen[type]}
+          />
+        ))}
+      </Group>
+      <Group label={t("layer.dustMite")} source={sourceIn("dustMite", cell)}>
+        <Level name={t("risk")} layer="dustMite" value={cell.dustMiteRisk} />
+      </Group>
+      <Group label={t("airQuality")} source={sourceIn("aqi", cell)}>
+        <Level name={t("layer.aqi")} layer="aqi" value={cell.aqi} />
+      </Group>
+    </>
+  );
+}
+
+export function CellSheet({ title, cell, onClose }: { title: string; cell: Cell | undefined; onClose: () => void }) {
+  const { t } = useTranslation("map");
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {cell ? <Readings cell={cell} /> : <Text tone="soft">{t("noCell")}</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Api } from "@allergy-diary/contract";
+import { aqiBand, type Band, bandOf, type Point, POLLEN_TYPES, SOURCES } from "@allergy-diary/domain";
+import { wrapped } from "./camera";
+
+export type Cell = Api["Cell"];
+
+export const LAYERS = ["pollen", "dustMite", "aqi"] as const;
+export type Layer = (typeof LAYERS)[number];
+
+const INDEX_RANGES = { low: "0–3", moderate: "3–6", high: "6–8", veryHigh: "8–10" };
+const AQI_RANGES = { low: "0–50", moderate: "51–100", high: "101–150", veryHigh: "151+" };
+
+export const rangesOf = (layer: Layer): Record<Band, string> => (layer === "aqi" ? AQI_RANGES : INDEX_RANGES);
+
+/** The pollen layer shows a cell's highest index. */
+export function valueIn(layer: Layer, cell: Cell) {
+  if (layer !== "pollen") return layer === "aqi" ? cell.aqi : cell.dustMiteRisk;
+  const known = POLLEN_TYPES.flatMap((type) => cell.pollen[type] ?? []);
+  return known.length > 0 ? Math.max(...known) : null;
+}
+
+export const bandIn = (layer: Layer, value: number) => (layer === "aqi" ? aqiBand(value) : bandOf(value));
+
+export const digitsIn = (layer: Layer) => (layer === "aqi" ? 0 : 1);
+
+const GROUPS = { pollen: "pollen", dustMite: "weather", aqi: "air" } as const;
+
+export const sourceIn = (layer: Layer, cell: Cell) => cell.source[GROUPS[layer]];
+
+/** The sources behind a layer's colours, best first. */
+export const sourcesIn = (layer: Layer, cells: readonly Cell[]) =>
+  SOURCES.filter((source) =>
+    cells.some((cell) => sourceIn(layer, cell) === source && valueIn(layer, cell) !== null),
+  ).reverse();
+
+// The slack leaves no crack between neighbours.
+export const cellUnder = ({ lat, lon }: Point, cells: readonly Cell[]) =>
+  cells.find((cell) => Math.max(Math.abs(cell.lat - lat), Math.abs(wrapped(cell.lon - lon))) <= cell.size / 2 + 1e-9);

@@ -1,0 +1,37 @@
+import { BANDS } from "@allergy-diary/domain";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
+import { palette } from "~/styles/tokens";
+import { CELL_OPACITY } from "./drawing";
+import { type Cell, type Layer, rangesOf, sourcesIn } from "./layers";
+
+/** `cells` is undefined while the first are on their way. */
+export function Legend({ layer, cells }: { layer: Layer; cells: readonly Cell[] | undefined }) {
+  const { t } = useTranslation(["map", "common"]);
+  const formats = useFormats();
+  const sources = sourcesIn(layer, cells ?? []).map((source) => t(`common:source.${source}`));
+  const date = cells?.[0]?.date;
+  const provenance = date && sources.length > 0 && `${formats.day(date, "withWeekday")} · ${sources.join(", ")}`;
+
+  return (
+    <View className="gap-1.5">
+      <View role="list" aria-label={t("legend")} className="flex-row gap-0.5">
+        {BANDS.map((band) => (
+          <View key={band} role="listitem" className="flex-1 gap-1">
+            <View className="h-2 rounded-full" style={{ backgroundColor: palette[band], opacity: CELL_OPACITY }} />
+            <Text variant="caption" tone="soft" className="text-center">
+              {t(`common:band.${band}`)}
+              {"\n"}
+              {rangesOf(layer)[band]}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" tone="soft" className="text-center">
+        {!cells ? t("common:loading") : provenance ? `${provenance} · ${t("blank")}` : t(`nothing.${layer}`)}
+      </Text>
+    </View>
+  );
+}
