@@ -44,6 +44,7 @@ test.each([
   ["facts", "missing data called low", GOOD.replace("there's no reading for mould", "mould is low")],
   ["facts", "invented weather", GOOD.replace("stays low", "stays low in the rain")],
   ["facts", "an invented tag", GOOD.replace("Your diary", "With “own:4”, your diary")],
+  ["facts", "a forecast credited to the diary", GOOD.replace("Today", "Your diary says that")],
   ["facts", "advice of its own", `${GOOD} Stay at home all day.`],
   ["facts", "nothing to say", "Hello! Have a lovely day, and look after yourself."],
 ])("%s: %s", (fault, _, text) => {

@@ -21,7 +21,7 @@ describe("with a scripted model", () => {
     new Promise((_, reject) => signal.addEventListener("abort", () => reject(signal.reason)));
 
   test("a text that passes the check is the model's", async () => {
-    const writer = writerWith(async () => `\n${faithful.replace("! ", "!").replace(". ", ".\n\n")} `);
+    const writer = writerWith(async () => `\n${faithful.replace(". ", ".\n\n")} `);
     expect(await firstAnswer([writer], draft)).toEqual({ text: faithful, writer: "model" });
   });
 

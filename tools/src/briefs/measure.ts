@@ -5,13 +5,14 @@ import { median } from "../bench/measure";
 import { sampleRequest } from "./samples";
 
 const USAGE =
-  "Usage: tsx tools/src/briefs/measure.ts MODEL.gguf [--briefs 20] [--seed 1] [--threads N] [--language de] [--show]";
+  "Usage: tsx tools/src/briefs/measure.ts MODEL.gguf [--briefs 20] [--seed 1] [--threads N] [--deadline 40] [--language de] [--show]";
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     briefs: { type: "string", default: "20" },
     seed: { type: "string", default: "1" },
+    deadline: { type: "string" },
     threads: { type: "string" },
     language: { type: "string", multiple: true, default: [...LANGUAGES] },
     show: { type: "boolean" },
@@ -28,6 +29,7 @@ const service = createBriefService({
   dataDir: ".",
   modelPath,
   modelThreads: values.threads ? Number(values.threads) : undefined,
+  deadlineMs: values.deadline ? Number(values.deadline) * 1000 : undefined,
   report: console.error,
   onAttempt: (attempt) => attempts.push(attempt),
 });
@@ -41,7 +43,10 @@ for (const language of values.language.filter((code) => isOneOf(LANGUAGES, code)
     await service.write(request);
     seconds.push((performance.now() - start) / 1000);
     const last = attempts.at(-1);
-    if (values.show && last) console.log(`  facts: ${textOf(last.draft)}\n  ${last.fault ?? "PASSED"}: ${last.text}\n`);
+    if (values.show && last)
+      console.log(
+        `  ${textOf(last.draft)}\n  [${last.fault ?? "passed"}, ${seconds.at(-1)?.toFixed(0)} s] ${last.text}\n`,
+      );
   }
   const faults = attempts.splice(0).flatMap(({ fault }) => fault ?? []);
   const tally = [...new Set(faults)].map((fault) => `${fault} ${faults.filter((other) => other === fault).length}`);

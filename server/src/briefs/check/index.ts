@@ -4,13 +4,14 @@ import { phrasesIn } from "@allergy-diary/locales/phrases";
 import { detect } from "tinyld";
 import { type Draft, textOf } from "../phrases";
 import { tellsTheFacts } from "./faithful";
-import { MEDICINE, NUMBER_WORDS, WRONG_VOICE } from "./lexicon";
+import { DIARY, MEDICINE, NUMBER_WORDS, WRONG_VOICE } from "./lexicon";
 import { finderOf, numbersAmong, termsOf } from "./terms";
 
 export type Fault = "length" | "unfinished" | "markup" | "language" | "medicine" | "number" | "voice" | "facts";
 
 const mentionsMedicine = finderOf(MEDICINE);
 const spellsNumber = finderOf(NUMBER_WORDS);
+const mentionsDiary = finderOf(DIARY);
 const hasWrongVoice = finderOf(WRONG_VOICE);
 
 const NOT_PROSE = /[^\p{L}\d\s.,:;!?¡¿'’"“”„«»()/–—-]/u;
@@ -40,5 +41,7 @@ export function faultOf(text: string, draft: Draft): Fault | null {
   // A sentence with no term in it tells no fact, so it is the model's own idea.
   const sentences = text.replace(phrasesIn(language)("greeting"), "").split(/(?<=[.!?])\s+/);
   const strays = sentences.some((sentence) => termsOf(sentence, language).length === 0);
-  return strays || !tellsTheFacts(text, draft) ? "facts" : null;
+  const citingDiary = (all: string[]) => all.filter((sentence) => mentionsDiary(sentence, language)).length;
+  const miscredits = citingDiary(sentences) > citingDiary(draft.statements.map((statement) => statement.text));
+  return strays || miscredits || !tellsTheFacts(text, draft) ? "facts" : null;
 }

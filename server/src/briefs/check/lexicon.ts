@@ -28,7 +28,6 @@ export const MEANINGS: Record<string, Patterns> = {
   measured: row("measured", "medid[oa]s?$", "medid[oa]s?$", "mesuré", "gemessen", "измерен"),
   season: row("time of (?:the )?year|season", "época|temporada", "época|estação|temporada", "saison|période de l[’']année", "jahreszeit|saison", "врем\\p{L}+ года|сезон"),
   chance: row("chance|coinciden", "casualidad|coincidencia|azar", "coincidência|acaso", "hasard|coïncidence", "zuf[aä]ll", "случайн|совпаден"),
-  diary: row("diary", "diario", "diário", "journal", "tagebuch", "дневник"),
 
   air: row("air quality", "calidad del aire|aire algo", "qualidade do ar|ar um pouco", "qualité de l[’']air", "luftqualität", "качеств"),
   poor: row("poor|bad$|unhealthy", "mala$|deficiente", "ruim|má$", "mauvais", "stark belastet|schlechte?$", "плох"),
@@ -55,6 +54,8 @@ export const MEANINGS: Record<string, Patterns> = {
   saturday: row("saturday", "sábado", "sábado", "samedi", "samstag", "суббот"),
   sunday: row("sunday", "domingo", "domingo", "dimanche", "sonntag", "воскресен"),
 };
+
+export const DIARY = row("diary", "diario", "diário", "journal", "tagebuch", "дневник");
 
 /** The facts give every number in digits. "One" is left out, since it is also an article. */
 export const NUMBER_WORDS = row(

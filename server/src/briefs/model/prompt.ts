@@ -1,4 +1,5 @@
 import type { Language } from "@allergy-diary/domain";
+import { phrasesIn } from "@allergy-diary/locales/phrases";
 import type { Draft } from "../phrases";
 
 const LANGUAGES: Record<Language, string> = {
@@ -22,3 +23,7 @@ export function promptFor({ kind, language, statements }: Draft) {
   const facts = statements.map(({ text }) => `- ${text}`).join("\n");
   return `Facts:\n${facts}\n\nWrite the ${kind} brief in ${LANGUAGES[language]}. Go straight to the first fact, and stop after the last.`;
 }
+
+/** The reply's first words. They keep a small model in the language, and from introducing what it is about to write. */
+export const openingFor = ({ language, statements }: Draft) =>
+  `${phrasesIn(language)("greeting")} ${statements[0]?.text.split(" ")[0] ?? ""}`;

@@ -1,9 +1,8 @@
-import { phrasesIn } from "@allergy-diary/locales/phrases";
 import { type Fault, faultOf } from "../check";
 import type { Draft } from "../phrases";
 import type { Writer } from "../writers";
 import type { TextModel } from "./llama";
-import { promptFor } from "./prompt";
+import { openingFor, promptFor } from "./prompt";
 
 export interface Attempt {
   draft: Draft;
@@ -20,11 +19,7 @@ export interface ModelWriterOptions {
   onAttempt?: (attempt: Attempt) => void;
 }
 
-const asParagraph = (reply: string, greeting: string) =>
-  reply
-    .replace(greeting, `${greeting} `)
-    .replace(/[^\S\u00a0]+/g, " ")
-    .trim();
+const asParagraph = (reply: string) => reply.replace(/[^\S\u00a0]+/g, " ").trim();
 
 export function modelWriter(
   model: TextModel,
@@ -40,18 +35,16 @@ export function modelWriter(
     const signal = hangUp ? AbortSignal.any([controller.signal, hangUp]) : controller.signal;
     running.add(controller);
 
-    // An opening in the language keeps a small model from slipping into English.
-    const greeting = phrasesIn(draft.language)("greeting");
     const reply = queue.then(() => {
       signal.throwIfAborted();
-      return model.complete(promptFor(draft), greeting, signal);
+      return model.complete(promptFor(draft), openingFor(draft), signal);
     });
     queue = reply.catch(() => {}).finally(() => running.delete(controller));
     // The runtime stops only between batches, and the answer should not wait for that.
     const stopped = new Promise<never>((_, reject) => signal.addEventListener("abort", reject));
 
     try {
-      const text = asParagraph(await Promise.race([reply, stopped]), greeting);
+      const text = asParagraph(await Promise.race([reply, stopped]));
       return { text, fault: faultOf(text, draft) };
     } catch {
       return { text: "", fault: signal.aborted ? "late" : "error" };
