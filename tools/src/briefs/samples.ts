@@ -1,14 +1,7 @@
 import type { Api } from "@allergy-diary/contract";
-import {
-  addDays,
-  type Conditions,
-  DEFAULT_TAGS,
-  type Language,
-  type Sensitivity,
-  weekStart,
-} from "@allergy-diary/domain";
+import { addDays, type Conditions, DEFAULT_TAGS, type Language, type Sensitivity } from "@allergy-diary/domain";
 import { analyse } from "@allergy-diary/domain/analysis";
-import { briefInput } from "@allergy-diary/domain/brief";
+import { briefInput, lastWeek } from "@allergy-diary/domain/brief";
 import { seededRandom, simulateDiary } from "../simulation";
 
 const PROFILES: Sensitivity[][] = [
@@ -47,9 +40,6 @@ export function sampleRequest(seed: number, language: Language): Api["BriefReque
       entry.triggerTags = entry.triggerTags.map((id) => (id === "tag-0" ? builtInTag : id));
   }
 
-  const period =
-    seed % 3 === 0
-      ? { kind: "weekly" as const, periodStart: addDays(weekStart(today), -7) }
-      : { kind: "morning" as const, periodStart: today };
+  const period = seed % 3 === 0 ? lastWeek(today) : { kind: "morning" as const, periodStart: today };
   return briefInput(period, diary, analyse(diary, today)).request;
 }

@@ -12,8 +12,10 @@ export function dueMorning({ briefTime }: Pick<Profile, "briefTime">, now: Date)
   return clockTimeOf(localTimestamp(now)) >= briefTime ? { kind: "morning", periodStart: localDay(now) } : null;
 }
 
+export const lastWeek = (today: Day): BriefPeriod => ({ kind: "weekly", periodStart: addDays(weekStart(today), -7) });
+
 /** Last Monday to Sunday, unless the diary began after it. */
-export function dueWeekly(diaryBegan: Day, now: Date): BriefPeriod | null {
-  const monday = weekStart(localDay(now));
-  return diaryBegan < monday ? { kind: "weekly", periodStart: addDays(monday, -7) } : null;
+export function dueWeekly(firstLoggedDay: Day | null, now: Date): BriefPeriod | null {
+  const today = localDay(now);
+  return firstLoggedDay !== null && firstLoggedDay < weekStart(today) ? lastWeek(today) : null;
 }

@@ -1,0 +1,103 @@
+import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
+import { expect, test } from "../support/fixtures.js";
+import { expectAccessible } from "../support/look.js";
+
+const sentBriefs = (backend) => backend.requests.filter(({ path }) => path === "/briefs");
+const EARLY = "2026-07-01T06:50:00+02:00";
+
+test("the brief comes at the brief time, with its writer and the disclaimer", async ({ app, backend, page }) => {
+  backend.setBrief("Grass pollen is moderate today.", "model");
+  await app.open("/", { now: EARLY });
+  await expect(page.getByText(/Today’s brief comes at 0?7:00/)).toBeVisible();
+  expect(sentBriefs(backend)).toEqual([]);
+
+  await app.travelTo("2026-07-01T07:00:05+02:00");
+  await expect(page.getByText("Grass pollen is moderate today.")).toBeVisible();
+  await expect(page.getByText("Written by AI")).toBeVisible();
+  await expect(page.getByText(/Not medical advice. AI results may contain errors/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a brief waits for the connection", async ({ app, backend, context, page }) => {
+  await app.open("/", { now: EARLY });
+  await expect(page.getByText(/Today’s brief comes/)).toBeVisible();
+  await context.setOffline(true);
+  await app.travelTo("2026-07-01T07:30:00+02:00");
+  await expect(page.getByText(/^Pending\./)).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByText("Stand-in morning brief (en).")).toBeVisible();
+  expect(sentBriefs(backend)).toHaveLength(1);
+});
+
+test("the page notifies at a changed brief time, once", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.notices = [];
+    window.Notification = class {
+      static permission = "granted";
+      constructor(title, { body }) {
+        window.notices.push([title, body]);
+      }
+    };
+  });
+  await app.open("/settings", { now: EARLY });
+  await expect(page.getByText(/only while this page is open/)).toBeVisible();
+  await page.getByLabel("Brief time").fill("08:15");
+  await app.tap(/^Insights ready/, "switch");
+  await expect(app.control("switch", /^Insights ready/)).not.toBeChecked();
+  await expectAccessible(page);
+
+  await app.travelTo("2026-07-01T08:14:00+02:00");
+  expect(await page.evaluate(() => window.notices)).toEqual([]);
+  await app.travelTo("2026-07-01T08:15:30+02:00");
+  await app.travelTo("2026-07-01T09:00:00+02:00");
+  expect(await page.evaluate(() => window.notices)).toEqual([["Your morning brief", "See how today looks."]]);
+});
+
+test.describe("what a brief lets out", () => {
+  const MARKER = "Zebrafinch";
+
+  /** Opens Insights on a diary with the marker in every free text and id, and gives the two requests. */
+  async function requestsFor({ app, backend, page }, diaryInBriefs) {
+    const { tags, entries, conditions } = simulateDiary({ days: 90 });
+    const diary = {
+      profile: sampleProfile({ id: MARKER, homeName: MARKER, diaryInBriefs }),
+      tags: tags.map((tag) => ({ ...tag, id: MARKER + tag.id, label: `${MARKER} ${tag.label}` })),
+      entries: entries.map((entry) => ({
+        ...entry,
+        id: MARKER + entry.id,
+        note: MARKER,
+        lat: 49.6,
+        lon: 6.1,
+        triggerTags: entry.triggerTags.map((id) => MARKER + id),
+      })),
+      conditions,
+    };
+    await app.open("/insights", { diary });
+    await expect(page.getByText(/^Worse with/).last()).toBeVisible();
+    await expect.poll(() => sentBriefs(backend).map(({ status }) => status)).toEqual([200, 200]);
+
+    expect(JSON.stringify(backend.requests)).not.toContain(MARKER);
+    const bodies = sentBriefs(backend).map(({ body }) => body);
+    expect(JSON.stringify(bodies)).not.toMatch(/"(lat|lon|id|date|note|symptoms|medication)"|2026|\d\d:\d\d/);
+    return bodies;
+  }
+
+  test.beforeEach(({ backend }) => backend.setBrief("Worse with “own:1”."));
+
+  test("with the diary in: figures and placeholders, filled in on the phone", async ({ app, backend, page }) => {
+    const [morning, weekly] = await requestsFor({ app, backend, page }, true);
+    expect(morning.outlook).toEqual(expect.any(Number));
+    expect(weekly.days.filter(({ severity }) => severity !== null).length).toBeGreaterThan(7);
+    expect(weekly.days.flatMap(({ tags }) => tags)).toContain("own:1");
+    await expect(page.getByText(`Worse with “${MARKER}`).last()).toBeVisible();
+    await expect(page.getByText(/22.*–.*28/)).toBeVisible();
+  });
+
+  test("with the diary out: conditions and sensitivities alone", async ({ app, backend, page }) => {
+    for (const body of await requestsFor({ app, backend, page }, false)) {
+      expect(Object.keys(body).sort()).toEqual(["days", "kind", "language", "sensitivities"]);
+      for (const day of body.days)
+        expect(day).toMatchObject({ severity: null, tags: [], conditions: expect.anything() });
+    }
+  });
+});
