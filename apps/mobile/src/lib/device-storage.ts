@@ -5,6 +5,8 @@ import { createMMKV, deleteMMKV } from "react-native-mmkv";
 import { deleteKeys, loadKeys } from "./device-keys";
 import { CACHE_ID, DATABASE_NAME, openSqlite } from "./sqlite-driver";
 
+export const IS_ENCRYPTED: boolean = true;
+
 const databaseFile = (suffix = "") => new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME + suffix);
 
 async function unlock(driver: SqlDriver, key: string) {

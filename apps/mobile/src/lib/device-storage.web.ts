@@ -3,6 +3,8 @@ import { deleteDatabaseAsync } from "expo-sqlite";
 import { createMMKV } from "react-native-mmkv";
 import { CACHE_ID, DATABASE_NAME, openSqlite } from "./sqlite-driver";
 
+export const IS_ENCRYPTED = false;
+
 // Long enough for a page that is being reloaded to let go.
 const OTHER_TAB_WAIT_MS = 1500;
 

@@ -4,6 +4,7 @@ import { useSessionStore } from "~/stores/session-store";
 import { openDeviceStorage } from "./device-storage";
 import { i18n } from "./i18n";
 import { openQueryCache } from "./query-cache";
+import { closeRequestLog, openRequestLog } from "./request-log";
 
 /** The open diary. Screens and the background task share one. */
 export interface Session {
@@ -18,37 +19,52 @@ async function open(): Promise<Session> {
   const { driver, cache } = await openDeviceStorage();
   const db = await openDatabase(driver);
   const { queryClient, close: closeCache } = await openQueryCache(db, cache);
-  const profile = await queryClient.fetchQuery(profileQuery(db));
-  if (profile) await i18n.changeLanguage(profile.language);
-  return {
-    db,
-    queryClient,
-    close() {
-      closeCache();
-      return db.close();
-    },
-  };
+  function close() {
+    closeRequestLog();
+    closeCache();
+    return db.close();
+  }
+  try {
+    openRequestLog(cache);
+    const profile = await queryClient.fetchQuery(profileQuery(db));
+    if (profile) await i18n.changeLanguage(profile.language);
+    return { db, queryClient, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+async function openAndPublish() {
+  try {
+    const session = await open();
+    useSessionStore.setState({ session, failure: null });
+    return session;
+  } catch (error) {
+    opening = undefined;
+    useSessionStore.setState({ failure: error instanceof OpenError ? error.reason : "storage" });
+    return null;
+  }
+}
+
+async function closeAndWithdraw(current: typeof opening) {
+  const session = await current;
+  useSessionStore.setState({ session: null, failure: null });
+  await session?.close();
 }
 
 /** Null if the diary cannot be opened; the session store then holds the reason, and another call tries again. */
-export function openSession() {
-  opening ??= open().then(
-    (session) => {
-      useSessionStore.setState({ session, failure: null });
-      return session;
-    },
-    (error: unknown) => {
-      opening = undefined;
-      useSessionStore.setState({ failure: error instanceof OpenError ? error.reason : "storage" });
-      return null;
-    },
-  );
-  return opening;
-}
+export const openSession = () => (opening ??= openAndPublish());
 
 export async function closeSession() {
-  const session = await opening;
+  await closeAndWithdraw(opening);
   opening = undefined;
-  useSessionStore.setState({ session: null, failure: null });
-  await session?.close();
+}
+
+/** Closes the diary, does `work`, and opens it again even if that failed. Whoever asks for the diary meanwhile waits. */
+export async function whileClosed(work: () => Promise<void>) {
+  const done = closeAndWithdraw(opening).finally(work);
+  opening = done.then(openAndPublish, openAndPublish);
+  await opening;
+  await done;
 }

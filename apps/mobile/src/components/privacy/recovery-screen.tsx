@@ -1,1 +1,54 @@
-export const RecoveryScreen: (props: object) => null = () => null;
+import KeyRound from "lucide-react-native/icons/key-round";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RestoreFlow } from "~/components/backup/restore-flow";
+import { Button } from "~/components/ui/button";
+import { Screen } from "~/components/ui/screen";
+import { Sheet } from "~/components/ui/sheet";
+import { EmptyView } from "~/components/ui/states";
+import { Text } from "~/components/ui/text";
+import { replaceUnreadableDiary } from "~/lib/erase";
+import { openSession } from "~/lib/session";
+import { eraseWithNotice } from "./erase-with-notice";
+
+const retry = () => void openSession();
+
+/** The database is here but its key is not. Nothing is deleted until the person confirms it. */
+export function RecoveryScreen() {
+  const { t } = useTranslation(["privacy", "backup", "common"]);
+  const [choice, setChoice] = useState<"restore" | "startAgain" | null>(null);
+  const cancel = () => setChoice(null);
+
+  if (choice === "restore")
+    return <RestoreFlow effect="replace" apply={replaceUnreadableDiary} onBack={cancel} onDone={retry} />;
+  return (
+    <>
+      <Screen
+        title={t("common:appName")}
+        onBack={null}
+        footer={
+          <>
+            <Button label={t("backup:restore.title")} onPress={() => setChoice("restore")} />
+            <Button look="secondary" label={t("recovery.startAgain")} onPress={() => setChoice("startAgain")} />
+          </>
+        }
+      >
+        <EmptyView icon={KeyRound} title={t("recovery.title")} body={t("recovery.body")} />
+      </Screen>
+      {choice === "startAgain" && (
+        <Sheet
+          title={t("recovery.question")}
+          onClose={cancel}
+          footer={
+            <>
+              <Button look="danger" label={t("recovery.confirm")} onPress={eraseWithNotice} />
+              <Button look="secondary" label={t("common:actions.cancel")} onPress={cancel} />
+            </>
+          }
+        >
+          <Text>{t("recovery.warning")}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { DeleteAllSheet as default } from "~/components/privacy/delete-all-sheet";

@@ -1,0 +1,15 @@
+import { dismissToasts, showToast } from "~/components/ui/toast";
+import { eraseEverything } from "~/lib/erase";
+import { i18n } from "~/lib/i18n";
+
+/** The screen that asked is gone before the work ends, so a failure is told in a toast. */
+export function eraseWithNotice() {
+  // An Undo on offer holds a deleted entry.
+  dismissToasts();
+  eraseEverything().catch(() =>
+    showToast(i18n.t("privacy:erase.failed"), {
+      tone: "danger",
+      actions: [{ label: i18n.t("actions.tryAgain"), onPress: eraseWithNotice }],
+    }),
+  );
+}

@@ -1,0 +1,2 @@
+export { backupStatusQuery, dismissBackupReminder, readBackupStatus } from "./backup-status";
+export * from "./transfer";
