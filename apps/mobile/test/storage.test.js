@@ -1,0 +1,226 @@
+import { MIGRATIONS, readEntries, readProfile } from "@allergy-diary/data";
+import { sampleEntry, simulateDiary } from "@allergy-diary/tools/simulation";
+import { act, waitFor } from "@testing-library/react-native";
+import { api } from "~/lib/api";
+import { eraseEverything } from "~/lib/erase";
+import { shareFile } from "~/lib/files";
+import { i18n } from "~/lib/i18n";
+import { openSession } from "~/lib/session";
+import { useDraftStore } from "~/stores/draft-store";
+import { useRequestLogStore } from "~/stores/request-log-store";
+import { backend, database, find, launch, openApp, phone, quit, screen, tap } from "./support/app";
+
+const MARKER = "zebrafinch";
+const entries = [sampleEntry("2026-06-30T08:00:00+02:00", 4, { note: MARKER })];
+const diary = { entries };
+
+const filesHolding = (word) => phone.files().flatMap(({ path, bytes }) => (bytes.includes(word) ? path : []));
+const storedKeys = () => [...phone.secureStore.values()].map(({ value }) => value);
+const cachedText = () => JSON.stringify([...phone.mmkv.values()].map(({ values }) => [...values]));
+const atHome = () => find("button", "Log now");
+const atOnboarding = () => find("button", "I understand and accept");
+
+/** Leaves a diary on the phone with the app closed, and returns the phone's files. */
+async function useAndQuit() {
+  await openApp("/", { diary });
+  await atHome();
+  await quit();
+  return phone.files();
+}
+
+describe("encryption", () => {
+  test("a note is in no file's bytes, the journal included, and the keys are bound to the device", async () => {
+    await openApp("/", { diary });
+    await atHome();
+    await (
+      await database()
+    ).transaction(async (sql) => {
+      await sql.write("entries", "UPDATE entries SET record = json_set(record, '$.severity', 5)");
+      expect(phone.files().map(({ path }) => path)).toContainEqual(expect.stringMatching(/diary\.db-journal$/));
+      expect([...filesHolding(MARKER), ...filesHolding("SQLite format")]).toEqual([]);
+    });
+
+    const [{ value, options }] = phone.secureStore.values();
+    expect(options).toEqual({ keychainAccessible: "afterFirstUnlockThisDeviceOnly" });
+    const keys = JSON.parse(value);
+    expect(keys.database).toMatch(/^[0-9a-f]{64}$/);
+    expect([...phone.mmkv.values()].map(({ config }) => config)).toEqual([
+      { id: "query-cache", encryptionKey: keys.cache, encryptionType: "AES-256" },
+    ]);
+    expect(Buffer.byteLength(keys.cache)).toBe(32);
+    expect([...filesHolding(keys.database), ...filesHolding(keys.cache)]).toEqual([]);
+  });
+
+  test("an unlocked backup that was shared is gone at the next start", async () => {
+    await openApp("/backup", { diary });
+    await tap(/^Lock with a passphrase/, "switch");
+    await tap("Save backup file");
+    await screen.findByText(/^Backup made/);
+    expect(phone.shared[0].bytes.includes(MARKER)).toBe(true);
+    await quit();
+    launch();
+    await atHome();
+    expect(filesHolding(MARKER)).toEqual([]);
+  });
+
+  test("a build without SQLCipher stores nothing", async () => {
+    phone.hasSqlCipher = false;
+    launch();
+    await find("button", "Try again");
+    expect(phone.files().filter(({ bytes }) => bytes.length > 0)).toEqual([]);
+  });
+});
+
+describe("a secure store that fails", () => {
+  test("briefly is tried again", async () => {
+    await useAndQuit();
+    phone.secureStoreFailures = 2;
+    launch();
+    await atHome();
+    expect(await readEntries(await database())).toEqual(entries);
+  });
+
+  test("for longer gets a message, and never a new key", async () => {
+    const files = await useAndQuit();
+    const keys = storedKeys();
+    phone.secureStoreFailures = Infinity;
+    launch();
+    await find("button", "Try again");
+    expect([storedKeys(), phone.files()]).toEqual([keys, files]);
+    phone.secureStoreFailures = 0;
+    await tap("Try again");
+    await atHome();
+  });
+});
+
+describe("a database without its key", () => {
+  const loseKey = () => phone.secureStore.clear();
+  const swapKey = () =>
+    phone.secureStore.forEach((item) => (item.value = JSON.stringify({ database: "ab".repeat(32), cache: "c" })));
+
+  test.each([loseKey, swapKey])("is left alone until starting again is confirmed (%p)", async (breakKey) => {
+    const files = await useAndQuit();
+    breakKey();
+    const keys = storedKeys();
+    launch();
+    await tap("Start again");
+    await tap("Cancel");
+    expect([storedKeys(), phone.files()]).toEqual([keys, files]);
+
+    await tap("Start again");
+    await tap("Delete and start again");
+    await atOnboarding();
+    expect(await readEntries(await database())).toEqual([]);
+  });
+
+  test("is replaced by a backup, but not by a bad file", async () => {
+    const files = await useAndQuit();
+    loseKey();
+    launch();
+    await tap("Restore a backup");
+    phone.fileToPick = "{}";
+    await tap("Choose file");
+    await screen.findByText("Nothing was changed");
+    expect(phone.files()).toEqual(expect.arrayContaining(files));
+
+    const backup = simulateDiary({ days: 10 });
+    phone.fileToPick = JSON.stringify(backup);
+    await tap("Choose another file");
+    await tap("Restore");
+    await tap("Done");
+    await atHome();
+    expect(await readEntries(await database())).toEqual(backup.entries);
+  });
+});
+
+test("a migration that fails halfway leaves the old database whole, and the app says so", async () => {
+  const files = await useAndQuit();
+  MIGRATIONS.push("DELETE FROM entries; SELECT * FROM no_such_table");
+  try {
+    launch();
+    await screen.findByText(i18n.t("home:failure.migration"));
+    expect(phone.files()).toEqual(files);
+  } finally {
+    MIGRATIONS.pop();
+  }
+  await tap("Try again");
+  await atHome();
+  expect(await readEntries(await database())).toEqual(entries);
+});
+
+describe("Delete all", () => {
+  async function deleteAll() {
+    await tap("Delete all data");
+    await tap("Delete everything");
+  }
+
+  test("removes the diary, keys, caches, leftover files and notifications", async () => {
+    await openApp("/settings", { diary });
+    await find("button", "Delete all data");
+    const keys = storedKeys();
+    const { queryClient } = await openSession();
+    queryClient.setQueryData(["remote", "test"], MARKER);
+    await api.searchPlaces(MARKER, "en");
+    await waitFor(() => expect(cachedText().split(MARKER)).toHaveLength(3));
+    await shareFile({ name: "report.csv", mimeType: "text/csv", content: MARKER });
+    phone.notifications.scheduled.set("morning", {});
+    useDraftStore.setState({ recovered: { note: MARKER } });
+
+    await deleteAll();
+    await atOnboarding();
+    expect([await readProfile(await database()), await readEntries(await database())]).toEqual([null, []]);
+    expect(phone.files().map(({ path }) => path.split("/").pop())).toEqual(["diary.db"]);
+    expect(storedKeys()).not.toEqual(keys);
+    expect(cachedText()).not.toContain(MARKER);
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+    expect(phone.notifications.scheduled.size).toBe(0);
+    expect([useDraftStore.getState().recovered, useRequestLogStore.getState().requests]).toEqual([null, []]);
+  });
+
+  test("closing the sheet deletes nothing", async () => {
+    await openApp("/settings", { diary });
+    await tap("Delete all data");
+    await tap("Close");
+    expect(await readEntries(await database())).toEqual(entries);
+  });
+
+  test("answers that were on their way write nothing back", async () => {
+    backend.fail("/", { delayMs: 1500 });
+    await openApp("/", { diary });
+    await tap("Settings");
+    const { db, queryClient } = await openSession();
+    const answer = api.searchPlaces("Lisbon", "en").then((places) => {
+      queryClient.setQueryData(["remote", "late"], places);
+      return db.write("app_state", "INSERT INTO app_state VALUES ('late', '1')").catch((error) => error.message);
+    });
+    await deleteAll();
+    await atOnboarding();
+    const requestsSoFar = backend.requests.length;
+    await act(() => new Promise((resolve) => setTimeout(resolve, 4000)));
+
+    expect(await answer).toBe("The diary is closed");
+    expect(cachedText()).not.toMatch(/Lisbon|49\.6/);
+    for (const table of ["conditions", "briefs", "app_state"])
+      expect(await (await database()).all(`SELECT * FROM ${table}`)).toEqual([]);
+    expect([backend.requests.length, phone.notifications.scheduled.size]).toEqual([requestsSoFar, 0]);
+  });
+
+  test("a background task that wakes meanwhile gets the empty diary", async () => {
+    await useAndQuit();
+    const [, session] = await Promise.all([eraseEverything(), openSession()]);
+    expect(await readEntries(session.db)).toEqual([]);
+  });
+
+  test("a failure is told, and can be tried again", async () => {
+    await openApp("/settings", { diary });
+    const keys = storedKeys();
+    jest.spyOn(phone.secureStore, "delete").mockImplementationOnce(() => {
+      throw new Error("The keychain is busy");
+    });
+    await deleteAll();
+    await screen.findByText("Not everything could be deleted.");
+    await tap("Try again");
+    await waitFor(() => expect([storedKeys().length, storedKeys()[0] === keys[0]]).toEqual([1, false]));
+    await atOnboarding();
+  });
+});

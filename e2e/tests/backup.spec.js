@@ -1,0 +1,80 @@
+import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
+import { readFile } from "node:fs/promises";
+import { expect, test } from "../support/fixtures.js";
+import { expectAccessible } from "../support/look.js";
+
+const PASSPHRASE = "birch pollen meadow";
+const diary = simulateDiary({ days: 500, entries: 60 });
+
+async function download({ app, page }) {
+  const [file] = await Promise.all([page.waitForEvent("download"), app.tap("Save backup file")]);
+  return readFile(await file.path());
+}
+
+async function choose({ app, page }, buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.tap(/^Choose (another )?file$/)]);
+  await chooser.setFiles({ name: "backup.json", mimeType: "application/octet-stream", buffer: Buffer.from(buffer) });
+}
+
+async function unlockAndRestore({ app, page }) {
+  await page.getByLabel("Passphrase").fill(PASSPHRASE);
+  await app.tap("Unlock");
+  await expect(page.getByText("In this backup")).toBeVisible();
+  await expectAccessible(page);
+  await app.tap("Restore");
+}
+
+test("back up, delete all, restore, and restore again: the same diary", async ({ app, page }) => {
+  await app.open("/", { diary });
+  await app.tap("Back up");
+  await page.getByLabel("Passphrase", { exact: true }).fill(PASSPHRASE);
+  await page.getByLabel("Repeat the passphrase").fill(PASSPHRASE);
+  await expectAccessible(page);
+  const locked = await download({ app, page });
+  expect(Object.keys(JSON.parse(locked))).toEqual(["format", "version", "locked"]);
+
+  await app.tap("Settings");
+  await app.tap("Delete all data");
+  await app.tap("Delete everything");
+  await expect(app.control("button", "I understand and accept")).toBeVisible();
+  await app.tap("Restore a backup");
+  await choose({ app, page }, locked);
+  await unlockAndRestore({ app, page });
+  await expect(page.getByText("Entries added: 60.")).toBeVisible();
+  await app.tap("Done");
+
+  await app.tap("Settings");
+  await app.tap("Restore a backup");
+  await choose({ app, page }, locked);
+  await unlockAndRestore({ app, page });
+  await expect(page.getByText("Your diary already had everything in this backup.")).toBeVisible();
+  await app.tap("Done");
+
+  await app.tap("Settings");
+  await app.tap("Back up, Last backup: Today");
+  await app.tap(/^Lock with a passphrase/, "switch");
+  const { profile, entries } = JSON.parse(await download({ app, page }));
+  expect({ profile, entries }).toEqual({ profile: diary.profile, entries: diary.entries });
+});
+
+test("Delete all offers to back up first", async ({ app, page }) => {
+  await app.open("/settings");
+  await app.tap("Delete all data");
+  await expectAccessible(page);
+  await app.tap("Back up first");
+  await app.tap(/^Lock with a passphrase/, "switch");
+  await download({ app, page });
+  await expect(app.control("button", "Back up, Last backup: Today")).toBeVisible();
+});
+
+test("a restored profile brings its language, after a cut-off file changed nothing", async ({ app, page }) => {
+  const text = JSON.stringify({ ...diary, profile: sampleProfile({ language: "de" }) });
+  await app.open("/", { diary: null });
+  await app.tap("Restore a backup");
+  await choose({ app, page }, text.slice(0, -20));
+  await expect(page.getByRole("alert")).toContainText("cut off");
+  await choose({ app, page }, text);
+  await app.tap("Restore");
+  await app.tap("Fertig");
+  await expect(app.control("button", "Einstellungen")).toBeVisible();
+});
