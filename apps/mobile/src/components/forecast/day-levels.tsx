@@ -9,7 +9,6 @@ import {
   type Source,
 } from "@allergy-diary/domain";
 import clsx from "clsx";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
@@ -19,6 +18,7 @@ import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useTextScale } from "~/lib/text-scale";
+import { WeatherLine } from "./weather-line";
 
 /** Where the AQI's bar is full: "very unhealthy" begins above it. */
 const FULL_AQI = 200;
@@ -27,16 +27,18 @@ interface LevelProps {
   name: string;
   reading: { figure: string; word: string; band: Band; share: number } | null;
   isMine?: boolean;
+  /** For a reading that stands outside a group with one source. */
+  source?: string;
 }
 
-function Level({ name, reading, isMine }: LevelProps) {
+function Level({ name, reading, isMine, source }: LevelProps) {
   const { t } = useTranslation(["forecast", "common"]);
   const spoken = reading ? `${reading.figure}, ${reading.word}` : t("common:noData");
   return (
     <View
       accessible
       role="group"
-      aria-label={[name, spoken, isMine && t("levels.mine")].filter(Boolean).join(", ")}
+      aria-label={[name, spoken, source, isMine && t("levels.mine")].filter(Boolean).join(", ")}
       className={clsx("grow gap-1.5", useTextScale() > 1.15 ? "basis-full" : "basis-2/5")}
     >
       <Text variant="control" tone={isMine ? "chalk" : "soft"}>
@@ -48,52 +50,25 @@ function Level({ name, reading, isMine }: LevelProps) {
         <Text variant="detail" tone={reading?.band ?? "faint"} className="shrink">
           {reading?.word ?? spoken}
         </Text>
+        {source && (
+          <Text variant="caption" tone="faint" className="w-full">
+            {source}
+          </Text>
+        )}
       </View>
     </View>
   );
 }
 
-function Group({ label, source, children }: { label: string; source: Source | null; children: ReactNode }) {
-  const { t } = useTranslation();
-  const aside = source && (
-    <Text variant="caption" tone="soft" className="shrink">
-      {t(`source.${source}`)}
-    </Text>
-  );
-  return (
-    <Section label={label} aside={aside}>
-      <View className="flex-row flex-wrap gap-x-5 gap-y-3">{children}</View>
-    </Section>
-  );
-}
+const GRID = "flex-row flex-wrap gap-x-5 gap-y-3";
 
-function Weather({ day: { tempMaxC, tempMinC, humidityPct, windKph, precipMm, source } }: { day: Conditions }) {
-  const { t } = useTranslation("forecast");
-  const { number } = useFormats();
-  // Adding 0 keeps −0.3 from reading "−0".
-  const degrees = (value: number) => number(Math.round(value) + 0);
-  // An estimate spreads the month's rain over its days, which says nothing of this one.
-  const rain = source.weather === "estimate" ? null : precipMm;
-  const facts = [
-    tempMaxC !== null &&
-      tempMinC !== null &&
-      t("weather.temperature", { min: degrees(tempMinC), max: degrees(tempMaxC) }),
-    humidityPct !== null && t("weather.humidity", { value: number(humidityPct) }),
-    windKph !== null && t("weather.wind", { value: number(windKph) }),
-    rain !== null && rain > 0 && t("weather.rain", { value: number(rain, 1) }),
-  ].filter(Boolean);
-  return facts.length > 0 ? (
-    <Text variant="detail" tone="soft" className="basis-full">
-      {facts.join(" · ")}
-    </Text>
-  ) : null;
-}
-
-/** A day's readings in their three groups, each with its source. */
+/** A day's readings, each with its source. */
 export function DayLevels({ day, sensitivities }: { day: Conditions; sensitivities: readonly Sensitivity[] }) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
   const { aqi, source } = day;
+
+  const sourceName = (of: Source | null) => (of ? t(`common:source.${of}`) : undefined);
 
   function allergen(type: Sensitivity) {
     const level = levelOf(day, type);
@@ -107,6 +82,7 @@ export function DayLevels({ day, sensitivities }: { day: Conditions; sensitiviti
       <Level
         key={type}
         name={t(`common:allergen.${type}`)}
+        source={type === "dustMite" && level !== null ? sourceName(source.weather) : undefined}
         isMine={sensitivities.includes(type)}
         reading={level === null ? null : reading(level, bandOf(level))}
       />
@@ -122,18 +98,26 @@ export function DayLevels({ day, sensitivities }: { day: Conditions; sensitiviti
 
   return (
     <Card>
-      <Group label={t("levels.pollen")} source={source.pollen}>
-        {POLLEN_TYPES.map(allergen)}
-      </Group>
+      <Section
+        label={t("levels.pollen")}
+        aside={
+          <Text variant="caption" tone="faint" className="shrink">
+            {sourceName(source.pollen)}
+          </Text>
+        }
+      >
+        <View className={GRID}>{POLLEN_TYPES.map(allergen)}</View>
+      </Section>
       <Divider />
-      <Group label={t("levels.weather")} source={source.weather}>
+      <View className={GRID}>
         {allergen("dustMite")}
-        <Weather day={day} />
-      </Group>
-      <Divider />
-      <Group label={t("levels.air")} source={source.air}>
-        <Level name={t("levels.aqi")} reading={aqi === null ? null : air(aqi, aqiBand(aqi))} />
-      </Group>
+        <Level
+          name={t("levels.aqi")}
+          reading={aqi === null ? null : air(aqi, aqiBand(aqi))}
+          source={sourceName(source.air)}
+        />
+      </View>
+      <WeatherLine day={day} />
     </Card>
   );
 }

@@ -87,7 +87,11 @@ export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProp
               ) : (
                 <Bar value={value} />
               )}
-              <Text variant="control" tone={value === null ? "faint" : "chalk"}>
+              <Text
+                variant="control"
+                tone={value === null ? "faint" : "chalk"}
+                className={clsx(inRows && "w-1/4 text-right")}
+              >
                 {figure}
               </Text>
             </Touchable>

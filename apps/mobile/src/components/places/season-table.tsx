@@ -16,6 +16,8 @@ export interface NamedSeason {
 
 const MONTHS = Array.from({ length: 12 }, (_, at) => at);
 const MONTH_WIDTH = 36;
+/** About how many letters fit across all of the columns on a narrow phone. */
+const HEADER_LETTERS = 34;
 
 function MonthBar({ level, isStacked }: { level: number | null; isStacked: boolean }) {
   const formats = useFormats();
@@ -27,6 +29,7 @@ function MonthBar({ level, isStacked }: { level: number | null; isStacked: boole
       <View className="h-3 grow overflow-hidden rounded-[3px] bg-raised">
         {level !== null && (
           <View
+            testID="month-bar"
             className="h-3 min-w-0.5 rounded-[3px]"
             style={{ width: `${level * 10}%`, backgroundColor: palette[bandOf(level)] }}
           />
@@ -41,14 +44,23 @@ export function SeasonTable({ places, types }: { places: NamedSeason[]; types: r
   const words = useSeasonWords();
   const scale = Math.min(2, useTextScale());
   const monthColumn = { width: MONTH_WIDTH * scale };
+  const longestWord = Math.max(...places.flatMap(({ name }) => name.split(" ").map((word) => word.length)));
+  const isNumbered = scale > 1.15 || longestWord * scale * places.length > HEADER_LETTERS;
 
   return (
     <View className="gap-2">
+      {isNumbered && (
+        <View>
+          {places.map(({ providerId, name }, at) => (
+            <Text key={providerId} variant="control">{`${at + 1} · ${name}`}</Text>
+          ))}
+        </View>
+      )}
       <View className="flex-row items-end gap-2.5">
         <View style={monthColumn} />
-        {places.map(({ providerId, name }) => (
-          <Text key={providerId} variant="caption" numberOfLines={3} className="flex-1">
-            {name}
+        {places.map(({ providerId, name }, at) => (
+          <Text key={providerId} variant="caption" className="min-w-0 flex-1">
+            {isNumbered ? at + 1 : name}
           </Text>
         ))}
       </View>

@@ -1,0 +1,78 @@
+import { readProfile } from "@allergy-diary/data";
+import { readSavedPlaces } from "@allergy-diary/data/places";
+import { sampleProfile } from "@allergy-diary/tools/simulation";
+import { act, waitFor } from "@testing-library/react-native";
+import { backend, database, find, launch, openApp, phone, quit, screen, setClock, tap, type } from "./support/app";
+
+const MADRID = { latitude: 40.41678, longitude: -3.70379 };
+const homeless = { diary: { profile: sampleProfile({ homeLat: null, homeLon: null, homeName: null }) } };
+
+test("with location refused, home is found by search", async () => {
+  backend.setConditions({ pollen: { grass: 7 }, aqi: 120 }, { lat: 38.7, lon: -9.1 });
+  await openApp("/", homeless);
+  await tap("Set home place");
+  await tap("Use my location");
+  await screen.findByText(/Location is not allowed/);
+  await type("Search for a town", "lisb");
+  await tap(/^Lisbon/);
+  await find("button", "Lisbon, change home place");
+  expect(await screen.findByLabelText(/^Your risk today, 8.0 out of 10, High/)).toBeTruthy();
+});
+
+test("Home does not wait for a fix that never comes", async () => {
+  phone.location.granted = true;
+  await openApp();
+  expect(await screen.findByLabelText(/^Your risk today, 5.0/, {}, { timeout: 10_000 })).toBeTruthy();
+});
+
+test("away from home, Home shows the place, which can become home", async () => {
+  phone.location = { granted: true, coords: MADRID };
+  await openApp();
+  await screen.findByText("Where you are");
+  await screen.findByText("Madrid");
+  await tap("Settings");
+  await tap("Home place, Luxembourg");
+  await tap("Use my location");
+  await find("button", "Home place, Madrid");
+  expect(await readProfile(await database())).toMatchObject({ homeLat: 40.4, homeLon: -3.7 });
+});
+
+test("the next day, offline, Home shows that day from the cache and marks it stale", async () => {
+  backend.setConditions({ pollen: { grass: 9 } }, { date: "2026-07-01" });
+  await openApp();
+  await screen.findByLabelText(/^Your risk today, 9.0/);
+  // The cache is written at most once a second.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 2500)));
+  await quit();
+
+  backend.fail("/");
+  setClock("2026-07-02T12:00:00+02:00");
+  launch();
+  await screen.findByLabelText(/^Your risk today, 5.0/);
+  act(() => phone.setOnline(false));
+  expect(screen.getByText("Stale")).toBeTruthy();
+});
+
+test("two places are saved and compared, and a deletion is undone", async () => {
+  await openApp();
+  await tap("Places");
+  for (const name of ["Lisbon", "Sydney"]) {
+    await type("Search for a town", name);
+    await tap(new RegExp(`^${name}`));
+    await find("img", /December/);
+    await tap("Save place");
+    await find("button", "Delete saved place");
+    await tap("Back");
+  }
+  await tap("Compare");
+  expect(await screen.findAllByRole("img", { name: /: Lisbon .*; Sydney / })).toHaveLength(12);
+  await screen.findByText("Easiest: April–September");
+
+  await tap("Back");
+  await tap(/^Lisbon/);
+  await tap("Delete saved place");
+  await find("button", "Save place");
+  await tap("Undo");
+  const names = async () => (await readSavedPlaces(await database())).map(({ name }) => name);
+  await waitFor(async () => expect(await names()).toEqual(["Lisbon", "Sydney"]));
+});
