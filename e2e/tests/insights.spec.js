@@ -3,11 +3,16 @@ import { expect, test } from "../support/fixtures.js";
 import { doubleTextSize, expectAccessible } from "../support/look.js";
 
 const june = (count, entry) =>
-  Array.from({ length: count }, (_, n) => sampleEntry(`2026-06-${String(n + 1).padStart(2, "0")}T20:00:00+02:00`, ...entry(n)));
+  Array.from({ length: count }, (_, n) =>
+    sampleEntry(`2026-06-${String(n + 1).padStart(2, "0")}T20:00:00+02:00`, ...entry(n)),
+  );
 
 test("a finding states its figures and its grade, and opens the days behind it", async ({ app, page }) => {
   await app.open("/insights", { diary: simulateDiary({ days: 150 }) });
-  const grass = app.control("button", /^Raised grass pollen, Strong\. On days with raised grass pollen you averaged \d\.\d, otherwise \d\.\d/);
+  const grass = app.control(
+    "button",
+    /^Raised grass pollen, Strong\. On days with raised grass pollen you averaged \d\.\d, otherwise \d\.\d/,
+  );
   await expect(grass).toContainText(/With · \d+ days.*Without · \d+ days/);
   await expect(app.control("button", /^Cat, Strong/)).toContainText("People tag more on bad days");
   await expect(app.control("button", /^Heat, Hint/)).toContainText("Hard to tell apart from");
@@ -42,7 +47,11 @@ test("says why nothing stands out", async ({ app, page }) => {
 });
 
 test("with only estimates, pollen is a marked hint and weather is not checked", async ({ app, page, backend }) => {
-  backend.setConditions({ pollen: { grass: 1 }, source: { pollen: "estimate", weather: "estimate", air: null }, aqi: null });
+  backend.setConditions({
+    pollen: { grass: 1 },
+    source: { pollen: "estimate", weather: "estimate", air: null },
+    aqi: null,
+  });
   backend.setConditions({ pollen: { grass: 8 }, humidityPct: 90 }, { from: "2026-06-16" });
   await app.open("/insights", { diary: { entries: june(30, (n) => [n < 15 ? 1 : 4]) } });
   await expect(app.control("button", /^Raised grass pollen, Hint/)).toContainText("typical for the season");
@@ -57,7 +66,7 @@ test("works offline from tags, and fills in the conditions once online", async (
   await app.open("/insights", { diary: { entries } });
   await expect(app.control("button", /^Pets, /)).toBeVisible();
   await context.setOffline(true);
-  await expect(page.getByText("Offline. Logging still works.")).toBeVisible();
+  await expect(page.getByRole("status").getByText("Offline. Logging still works.")).toBeVisible();
   await expect(page.getByText("Days still without pollen and weather: 30.")).toBeVisible();
 
   backend.recover();
@@ -81,7 +90,9 @@ test("nothing runs off a small screen in Russian with large text", async ({ app,
   const profile = sampleProfile({ language: "ru", sensitivities: [] });
   await app.open("/insights", { diary: { ...simulateDiary({ days: 150 }), profile } });
   const overflowing = () =>
-    page.$$eval("[dir=auto]", (texts) => texts.filter((text) => text.getBoundingClientRect().right > 360).map((text) => text.textContent));
+    page.$$eval("[dir=auto]", (texts) =>
+      texts.filter((text) => text.getBoundingClientRect().right > 360).map((text) => text.textContent),
+    );
   await app.tap(/^Жара/);
   await expect(app.control("dialog", "Жара")).toContainText("Что поможет разобраться");
   expect(await overflowing()).toEqual([]);

@@ -23,7 +23,9 @@ test("the tenth entry unlocks Insights and notifies once, also after a restart",
 test("the notice for the 14th day is left with the system, and not sent again", async () => {
   await openApp("/insights", { diary: { entries: onDays([20, 21, 22, 23, 24, 25, 26, 27, 28, 29]) } });
   await screen.findByText("3 more days");
-  await waitFor(() => expect(phone.notifications.scheduled.get("insights").trigger.date).toEqual(new Date("2026-07-04T07:00")));
+  await waitFor(() =>
+    expect(phone.notifications.scheduled.get("insights").trigger.date).toEqual(new Date("2026-07-04T07:00")),
+  );
 
   await quit();
   setClock("2026-07-05T12:00:00+02:00");

@@ -17,18 +17,15 @@ export function FindingCard({ finding }: { finding: Finding }) {
   const { t } = useTranslation("insights");
   const words = useFindingWords();
   const backed = isBacked(finding);
-  const [title, sentence, strength] = [words.title(finding), words.sentence(finding), words.strength(finding)];
-  const [sampleSizes, cautions] = [words.sampleSizes(finding), words.cautions(finding)];
+  const [title, sentence, cautions] = [words.title(finding), words.sentence(finding), words.cautions(finding)];
+  const figures = backed ? words.strength(finding) : `${words.strength(finding)} · ${words.sampleSizes(finding)}`;
+  const groups = backed ? words.groups(finding).map(({ label, mean }) => `${label}: ${words.mean(mean)}.`) : [];
+  const spoken = [`${title}, ${t(`evidence.${finding.evidence}`)}.`, sentence, ...groups, ...cautions, figures];
   const params = { subject: subjectOf(finding), side: finding.effect < 0 ? "better" : "worse" };
 
   const summary = (
     <Touchable
-      aria-label={[
-        `${title}, ${t(`evidence.${finding.evidence}`)}.`,
-        sentence,
-        `${strength}, ${sampleSizes}.`,
-        ...cautions,
-      ].join(" ")}
+      aria-label={spoken.join(" ")}
       accessibilityHint={t("sheet.open")}
       onPress={() => router.push({ pathname: "/finding", params })}
       className={backed ? "gap-3 p-4" : "gap-1.5 px-4 py-3"}
@@ -50,7 +47,7 @@ export function FindingCard({ finding }: { finding: Finding }) {
       ))}
       <View className="flex-row items-center justify-between gap-3">
         <Text variant={backed ? "control" : "caption"} tone={backed ? "chalk" : "faint"} className="shrink">
-          {backed ? strength : `${strength} · ${sampleSizes}`}
+          {figures}
         </Text>
         <Icon of={ChevronRight} colour="faint" />
       </View>

@@ -30,14 +30,16 @@ export function FindingCharts({ finding }: { finding: Finding }) {
   const [from, to] = [latestDays[0], latestDays.at(-1)].map((end) => end && formats.day(end.day));
   const period = t("sheet.chart", { from, to });
   const counts = SEVERITIES.map((severity) => ({
-    severity: String(severity),
-    with: severityCounts.with[severity] || null,
-    without: severityCounts.without[severity] || null,
+    daysWith: severityCounts.with[severity] ?? 0,
+    daysWithout: severityCounts.without[severity] ?? 0,
   }));
-  const spokenCounts = counts.map(
-    (row) =>
-      `${row.severity}: ${t("sampleSizes", { with: words.days(row.with ?? 0), without: words.days(row.without ?? 0) })}`,
-  );
+  const spokenCounts = counts.map((row, severity) => `${severity}: ${words.sampleSizes(row)}`);
+  // As shares, or a factor that came on few days would vanish beside the rest.
+  const shares = counts.map(({ daysWith, daysWithout }, severity) => ({
+    severity: String(severity),
+    with: (100 * daysWith) / finding.daysWith || null,
+    without: (100 * daysWithout) / finding.daysWithout || null,
+  }));
 
   return (
     <View className="gap-2">
@@ -65,7 +67,8 @@ export function FindingCharts({ finding }: { finding: Finding }) {
       </Text>
       <BarPlot
         description={`${t("sheet.spread")}. ${spokenCounts.join(". ")}`}
-        data={counts}
+        data={shares}
+        formatYLabel={(percent) => t("percent", { percent: formats.number(percent) })}
         xKey="severity"
         series={[
           { yKey: "with", color: COLOURS.with },

@@ -51,7 +51,7 @@ export function UnlockProgress({ daysNeeded, entriesNeeded, progress }: Unlock) 
           >
             {() => (
               <Text variant="title" maxFontSizeMultiplier={1.4}>
-                {t("locked.percent", { percent: formats.number(percent) })}
+                {t("percent", { percent: formats.number(percent) })}
               </Text>
             )}
           </CircularProgress>

@@ -14,7 +14,6 @@ export function useFindingWords() {
   return {
     name,
     mean,
-    days,
     title(factor: Factor) {
       const words = name(factor);
       return factor.kind === "tag" ? words : words.charAt(0).toUpperCase() + words.slice(1);
@@ -26,8 +25,13 @@ export function useFindingWords() {
         without: mean(finding.meanWithout),
       }),
     strength: ({ effect }: Comparison) => t("strength", { effect: signed(effect) }),
-    sampleSizes: ({ daysWith, daysWithout }: Comparison) =>
+    sampleSizes: ({ daysWith, daysWithout }: Pick<Comparison, "daysWith" | "daysWithout">) =>
       t("sampleSizes", { with: days(daysWith), without: days(daysWithout) }),
+    /** The two groups that were compared, each with its size. */
+    groups: ({ meanWith, daysWith, meanWithout, daysWithout }: Comparison) => [
+      { label: `${t("with")} · ${days(daysWith)}`, mean: meanWith },
+      { label: `${t("without")} · ${days(daysWithout)}`, mean: meanWithout },
+    ],
     /** What counts as a day with the factor; null for a tag. */
     definition(factor: Factor) {
       if (factor.kind === "tag") return null;
