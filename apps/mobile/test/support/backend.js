@@ -25,6 +25,6 @@ function fetchFromStandIn(input, init) {
 
 globalThis.fetch = fetchFromStandIn;
 
-beforeAll(async () => Object.assign(backend, await startStandIn()));
+beforeAll(async () => void Object.setPrototypeOf(backend, await startStandIn()));
 beforeEach(() => backend.reset());
 afterAll(() => backend.close());
