@@ -1,14 +1,15 @@
 import { realpathSync } from "node:fs";
-import { sep } from "node:path";
+import { basename } from "node:path";
 import { installIfNeeded, root, run } from "./run.mjs";
 import { buildWebIfNeeded } from "./web-build.mjs";
 
-// npm runs `prepare` both in a clone that it installs from a git URL and after any install in a checkout.
-// Only the first needs a build, and only there was npm started somewhere else.
+// `prepare` runs both in a clone that npm installs from a git URL, and after any install in a checkout.
+// Only the first needs a build, and only there is npm working on some other project.
+const { npm_execpath: manager = "", npm_config_local_prefix: project = root } = process.env;
 const preparing = process.argv.includes("--when-installed");
-const startedHere = (realpathSync(process.env.INIT_CWD ?? root) + sep).startsWith(realpathSync(root) + sep);
+const asDependency = !basename(manager).startsWith("pnpm") && realpathSync(project) !== root;
 
-if (!preparing || !startedHere) {
+if (!preparing || asDependency) {
   // A clone holds the node_modules that npm made, which pnpm replaces unasked only in CI.
   if (preparing) process.env.CI = "true";
   installIfNeeded();
