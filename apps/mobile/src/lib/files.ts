@@ -4,9 +4,12 @@ import { type OutgoingFile, ShareError } from "./outgoing-file";
 
 const outbox = () => new Directory(Paths.cache, "outbox");
 
+/** Where expo-print writes. A PDF stays there only if the app is stopped while printing. */
+const printed = () => new Directory(Paths.cache, "Print");
+
 /** A receiving app may read a file after the share sheet has closed, so files stay until this is next called. */
 export function clearSharedFiles() {
-  if (outbox().exists) outbox().delete();
+  for (const folder of [outbox(), printed()]) if (folder.exists) folder.delete();
 }
 
 export async function shareFile({ name, mimeType, uti, content }: OutgoingFile) {
@@ -15,6 +18,7 @@ export async function shareFile({ name, mimeType, uti, content }: OutgoingFile) 
   try {
     outbox().create({ idempotent: true });
     file.write(content);
+    if (file.size === 0) throw new Error("The file is empty");
   } catch (cause) {
     if (file.exists) file.delete();
     throw new ShareError("write", cause);

@@ -1,4 +1,4 @@
-import { type Day, dayOf, daysBetween, periodStart } from "../calendar";
+import { addDays, type Day, dayOf, daysBetween, periodStart } from "../calendar";
 import type { Entry } from "../records";
 
 /** Both days are included. */
@@ -28,4 +28,11 @@ export function recentPeriod(entries: readonly Pick<Entry, "loggedAt">[], today:
     if (day > last) last = day;
   }
   return { from: length === null ? (first ?? today) : periodStart(today, length), to: last };
+}
+
+/** Two dates as they were chosen, less the future and any years before the diary began, which would only be blank. */
+export function chosenPeriod(dates: Period, entries: readonly Pick<Entry, "loggedAt">[], today: Day): Period {
+  const logged = recentPeriod(entries, today, null);
+  const isLongBefore = dates.from < addDays(logged.from, -366);
+  return overlap(dates, { from: isLongBefore ? logged.from : dates.from, to: logged.to });
 }

@@ -60,7 +60,9 @@ export function renderText(report: Report, wording: Wording) {
   const { t } = wording;
   const facts = factsOf(report, wording);
   const line = (fact: Fact) => factLine(wording, fact) + (fact.detail ? ` (${fact.detail})` : "");
-  const atEachSeverity = SEVERITIES.map((level) => `${level} (${report.figures.daysAtSeverity[level]})`);
+  const atEachSeverity = SEVERITIES.map(
+    (level) => `${t(`common:severity.${level}`).toLowerCase()} ${report.figures.daysAtSeverity[level]}`,
+  );
   const tags = tagCounts(report, wording);
 
   const paragraphs = [

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { eachDay } from "../../src";
-import { recentPeriod } from "../../src/report";
+import { chosenPeriod, recentPeriod } from "../../src/report";
 import { conditions, entry, reportOf, TODAY } from "./examples";
 
 const logged = (from, to, fields) => eachDay(from, to).map((day) => entry(day, fields));
@@ -16,6 +16,15 @@ describe("the period", () => {
 
   test("the whole diary starts with its first entry", () => {
     expect(recentPeriod(entries, TODAY, null)).toEqual({ from: "2026-01-05", to: TODAY });
+  });
+
+  test("two dates stand, except for the future and the years before the diary", () => {
+    const spring = { from: "2025-12-01", to: "2026-05-31" };
+    expect(chosenPeriod(spring, entries, TODAY)).toEqual(spring);
+    expect(chosenPeriod({ from: "0002-01-01", to: "9999-12-31" }, entries, TODAY)).toEqual({
+      from: "2026-01-05",
+      to: TODAY,
+    });
   });
 
   test("gives no report when it holds no entry", () => {

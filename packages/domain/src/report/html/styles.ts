@@ -29,7 +29,8 @@ body { width: ${PAGE_WIDTH}px; margin: 0 auto; color: #000; font: ${ROW_FONT_SIZ
 footer { height: ${FOOTER_HEIGHT}px; padding-top: 8px; font-size: 9px; color: #555 }
 @media screen {
   html { background: #8f8f8f }
-  .page { padding-bottom: 36px; content-visibility: auto; contain-intrinsic-size: auto ${PAGE_HEIGHT - TOP_MARGIN}px }
+  .page { padding-bottom: 36px }
+  .page:nth-child(n + 10) { content-visibility: auto; contain-intrinsic-size: auto ${PAGE_HEIGHT - TOP_MARGIN}px }
   .page + .page { margin-top: 12px }
 }
 
