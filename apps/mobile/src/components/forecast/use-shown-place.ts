@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useProfile } from "~/hooks/use-profile";
 import { api } from "~/lib/api";
 import { currentLocation } from "~/lib/location";
+import { nearestTown } from "~/lib/towns";
 
 const IN_TOWN_KM = 15;
 
@@ -17,7 +18,7 @@ function useAwayPlace() {
     async queryFn() {
       const fix = await currentLocation();
       if (!fix || (home && distanceKm(home, fix) <= SAME_AREA_KM)) return null;
-      return { ...fix, town: (await import("~/lib/towns")).nearestTown(fix) };
+      return { ...fix, town: nearestTown(fix) };
     },
   });
   return data ?? null;

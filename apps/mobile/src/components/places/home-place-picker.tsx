@@ -7,12 +7,13 @@ import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { FieldError } from "~/components/ui/field";
 import { currentLocation, requestLocationPermission } from "~/lib/location";
+import { nearestTown } from "~/lib/towns";
 import { SearchField, SearchResults } from "./place-search";
 
 async function locate() {
   if (!(await requestLocationPermission())) return "denied";
   const fix = await currentLocation();
-  return fix ? { ...fix, name: (await import("~/lib/towns")).nearestTown(fix).name } : "noFix";
+  return fix ? { ...fix, name: nearestTown(fix).name } : "noFix";
 }
 
 function LocateButton({ onLocated }: { onLocated: (place: NamedPoint) => void }) {
