@@ -11,7 +11,7 @@ test("a person onboards without permissions, logs offline, restarts and finds th
   phone.notifications.granted = false;
   await openApp("/", { diary: null });
   await tap("I understand and accept");
-  await tap("Grass", "checkbox");
+  await tap(/^Grass/, "checkbox");
   for (const name of ["Continue", "Not now", "Continue", "Allow notifications"]) await tap(name);
   await find("button", "Log now");
   act(() => phone.setOnline(false));

@@ -40,3 +40,6 @@ export const LIMITS = { noteLength: 280, tagLength: 30, briefLength: 1200, saved
 
 export const isOneOf = <T extends string>(options: readonly T[], value: unknown): value is T =>
   options.includes(value as T);
+
+export const toggleSensitivity = (chosen: Sensitivity[], toggled: Sensitivity) =>
+  SENSITIVITIES.filter((type) => chosen.includes(type) !== (type === toggled));

@@ -1,5 +1,12 @@
 import { newId, useCreateProfile } from "@allergy-diary/data";
-import { localTimestamp, type Point, profileSchema, roundPoint, type Sensitivity } from "@allergy-diary/domain";
+import {
+  localTimestamp,
+  type Point,
+  profileSchema,
+  roundPoint,
+  type Sensitivity,
+  toggleSensitivity,
+} from "@allergy-diary/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RestoreLink } from "~/components/backup/restore-link";
@@ -7,12 +14,13 @@ import { HomePlacePicker } from "~/components/places/home-place-picker";
 import { PrivacyPromises } from "~/components/privacy/privacy-promises";
 import { Disclaimer } from "~/components/settings/disclaimer";
 import { LanguageChoice } from "~/components/settings/language-choice";
-import { SensitivityChips, toggleSensitivity } from "~/components/settings/sensitivity-chips";
 import { Button } from "~/components/ui/button";
 import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage } from "~/hooks/use-formats";
 import { requestNotificationPermission } from "~/lib/notifications";
+import { NotificationPreview } from "./notification-preview";
+import { SensitivityList } from "./sensitivity-list";
 import { StepFrame } from "./step-frame";
 
 const STEPS = ["welcome", "sensitivities", "place", "privacy", "notifications"] as const;
@@ -60,7 +68,7 @@ export function Onboarding() {
     },
     sensitivities: {
       content: (
-        <SensitivityChips
+        <SensitivityList
           chosen={sensitivities}
           onToggle={(type) => setSensitivities(toggleSensitivity(sensitivities, type))}
         />
@@ -90,7 +98,7 @@ export function Onboarding() {
       footer: <Button label={t("common:actions.continue")} onPress={next} />,
     },
     notifications: {
-      content: null,
+      content: <NotificationPreview />,
       footer: (
         <>
           <Button

@@ -2,9 +2,6 @@ import { SENSITIVITIES, type Sensitivity } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "~/components/ui/chip";
 
-export const toggleSensitivity = (chosen: Sensitivity[], toggled: Sensitivity) =>
-  SENSITIVITIES.filter((type) => chosen.includes(type) !== (type === toggled));
-
 export function SensitivityChips({
   chosen,
   onToggle,

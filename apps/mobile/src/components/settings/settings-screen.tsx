@@ -1,3 +1,4 @@
+import { toggleSensitivity } from "@allergy-diary/domain";
 import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import ScrollText from "lucide-react-native/icons/scroll-text";
@@ -12,7 +13,7 @@ import { Screen } from "~/components/ui/screen";
 import { Section } from "~/components/ui/section";
 import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { LanguageChoice } from "./language-choice";
-import { SensitivityChips, toggleSensitivity } from "./sensitivity-chips";
+import { SensitivityChips } from "./sensitivity-chips";
 
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);

@@ -16,7 +16,7 @@ interface RowContent {
 const ROW = "min-h-13 flex-row items-center gap-3 px-4 py-2.5";
 const spoken = ({ title, detail }: RowContent) => (detail ? `${title}, ${detail}` : title);
 
-function RowBody({ title, detail, icon, tone = "chalk" }: RowContent) {
+export function RowBody({ title, detail, icon, tone = "chalk" }: RowContent) {
   return (
     <>
       {icon && <Icon of={icon} colour={tone === "danger" ? tone : "soft"} />}
