@@ -100,5 +100,5 @@ test.skipIf(!modelPath)("a real model writes a brief that passes the check", { t
   expect(await service.ready).toBe(true);
   const brief = await service.write(morning({ grass: 5 }, { outlook: 2.7 }));
   await service.close();
-  expect(brief).toEqual({ writer: "model", text: expect.stringContaining("2.7") });
+  expect(brief).toEqual({ writer: "model", text: expect.stringMatching(/^Hello! Your allergy \w.*2\.7/) });
 });

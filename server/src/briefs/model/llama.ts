@@ -1,7 +1,7 @@
 import { availableParallelism } from "node:os";
 
 export interface TextModel {
-  /** The reply, which starts with `opening`. One call at a time. */
+  /** The reply, which starts with the whole words of `opening`. One call at a time. */
   complete(prompt: string, opening: string, signal: AbortSignal): Promise<string>;
   close(): Promise<void>;
 }
@@ -34,7 +34,7 @@ export async function loadModel({ path, instructions, threads }: ModelOptions): 
     return {
       async complete(prompt, opening, signal) {
         try {
-          return await session.prompt(prompt, {
+          const reply = await session.prompt(prompt, {
             signal,
             responsePrefix: opening,
             maxTokens: REPLY_TOKENS,
@@ -42,6 +42,8 @@ export async function loadModel({ path, instructions, threads }: ModelOptions): 
             // A penalty would steer the model away from the words of the facts.
             repeatPenalty: false,
           });
+          // The library drops the space that follows a prefix.
+          return opening + reply.slice(opening.length).replace(/^[\p{L}\d]/u, " $&");
         } finally {
           session.resetChatHistory();
         }

@@ -26,4 +26,4 @@ export function promptFor({ kind, language, statements }: Draft) {
 
 /** The reply's first words. They keep a small model in the language, and from introducing what it is about to write. */
 export const openingFor = ({ language, statements }: Draft) =>
-  `${phrasesIn(language)("greeting")} ${statements[0]?.text.split(" ")[0] ?? ""}`;
+  `${phrasesIn(language)("greeting")} ${statements[0]?.text.split(" ", 2).join(" ") ?? ""}`;
