@@ -29,7 +29,9 @@ export interface BriefService {
 async function openModelWriter(options: BriefOptions) {
   const { dataDir, modelPath: path = fetchedModelPath(dataDir), modelThreads: threads, report } = options;
   if (!existsSync(path)) {
-    report?.("No language model, so the phrase writer writes the briefs. `npm run model` fetches one.");
+    report?.(
+      "No language model, so the phrase writer writes the briefs. `npm run model` (or `allergy-diary model`) fetches one.",
+    );
     return null;
   }
   try {

@@ -6,6 +6,7 @@ import { DEFAULT_MODEL, fetchedModelPath } from "../briefs/model/default-model";
 import { readSettings } from "../settings";
 
 const USAGE = `Usage: npm run model [-- ADDRESS]
+       allergy-diary model [ADDRESS]
 
 Fetches the model that writes the briefs into DATA_DIR, in place of any fetched before.
 ADDRESS is a GGUF file's URL, or hf:OWNER/REPOSITORY/FILE. The default is ${DEFAULT_MODEL.uri}.
