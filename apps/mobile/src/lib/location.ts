@@ -3,6 +3,8 @@ import * as Location from "expo-location";
 
 const RECENT_FIX_MS = 15 * 60_000;
 const FIX_TIMEOUT_MS = 15_000;
+// Without `maximumAge`, a browser would answer with a position of any age.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
 export async function requestLocationPermission() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
@@ -12,7 +14,7 @@ async function takeFix() {
   if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
-    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false }));
+    (await Location.getCurrentPositionAsync(FIX_OPTIONS));
   return roundPoint({ lat: coords.latitude, lon: coords.longitude });
 }
 
