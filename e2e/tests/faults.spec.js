@@ -1,0 +1,71 @@
+import { simulateDiary } from "@allergy-diary/tools/simulation";
+import { expect, test } from "../support/fixtures.js";
+import { savedPlaces, searchFor } from "../support/places.js";
+
+const diary = { ...simulateDiary({ days: 40 }), places: savedPlaces("lisbon", "berlin") };
+
+const FAULTS = {
+  "answers too slowly": { delayMs: 600_000 },
+  "answers with garbage": { reply: "garbage" },
+  "sends half a reply": { reply: "half" },
+  "drops the connection": { reply: "drop" },
+};
+
+for (const [fault, how] of Object.entries(FAULTS)) {
+  test(`when the backend ${fault}, logging works and no screen is left spinning`, async ({ app, page, backend }) => {
+    test.slow();
+    const settles = (text) =>
+      expect(async () => {
+        await page.clock.fastForward(20_000);
+        await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 500 });
+        await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0, { timeout: 500 });
+      }).toPass({ intervals: [100], timeout: 60_000 });
+
+    backend.fail("/", how);
+    await app.open("/", { diary });
+    await app.tap(/Log severity 2/);
+    await expect(page.getByText("Today: 2 · 1 entry")).toBeVisible();
+    await settles("The forecast could not be loaded.");
+
+    for (const [taps, text] of [
+      [["Insights"], "Lines up with worse days"],
+      [["Back", "Map"], "Offline — map unavailable"],
+      [["Back", "Places", /^Lisbon/], "The pollen season could not be loaded."],
+      [["Back", "Compare"], "The pollen season could not be loaded."],
+    ]) {
+      for (const name of taps) await app.tap(name);
+      await settles(text);
+    }
+    await app.tap("Back");
+    await searchFor(page, "Paris");
+    await settles("The search did not work.");
+    backend.recover();
+    await app.tap("Try again");
+    await expect(app.control("button", /^Paris/)).toBeVisible();
+  });
+}
+
+test("when the storage is full, a save says so and keeps the form, and no entry is lost", async ({
+  app,
+  page,
+  context,
+  backend,
+}) => {
+  await app.open("/log", { diary });
+  await app.control("button", "Save").waitFor();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Storage.overrideQuotaForOrigin", { origin: backend.url, quotaSize: 1 });
+  // An open file keeps the room that it was already granted.
+  await page.reload();
+  await app.tap(/Severity 5/, "radio");
+  await app.control("textbox", "Note (optional)").fill("Hay barn");
+  await app.tap("Save");
+  await expect(page.getByText(/^Not saved/)).toBeVisible();
+
+  await devTools.send("Storage.overrideQuotaForOrigin", { origin: backend.url });
+  await app.tap("Save");
+  await expect(page.getByText("Today: 5 · 1 entry")).toBeVisible();
+  await page.goto(`${backend.url}/history`);
+  await app.tap("All", "radio");
+  await expect(app.control("img", new RegExp(`${diary.entries.length + 1} days logged`))).toBeVisible();
+});
