@@ -22,10 +22,11 @@ import { type Cell, cellUnder, type Layer, LAYERS, valueIn } from "./layers";
 import { Legend } from "./legend";
 import { MapButtons } from "./map-buttons";
 import { MapUnavailable } from "./map-unavailable";
-import { useBasemap } from "./use-basemap";
+import { loadBasemap } from "./load-basemap";
 import { useCamera } from "./use-camera";
 import type { Whereabouts } from "./use-whereabouts";
 
+const BASEMAP = { queryKey: ["basemap"], queryFn: loadBasemap, staleTime: Infinity, structuralSharing: false };
 const NO_CELLS: Cell[] = [];
 /** Further from any town than this, a place is named by its coordinates. */
 const NEAR_KM = 100;
@@ -41,7 +42,7 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const [opened, setOpened] = useState<Point | null>(null);
   const control = useCamera(start);
   const { camera, live } = control;
-  const basemap = useBasemap();
+  const basemap = useQuery(BASEMAP);
   const cells = useQuery(cellsQuery(api, drawnBox(camera, screen)));
 
   if (!isOnline || cells.isError || basemap.isError) {
@@ -62,6 +63,7 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const shown = cells.data ?? NO_CELLS;
   const centre = centreOf(camera);
   const centreCell = cellUnder(centre, shown);
+  const centreIsMarked = centreCell && whereabouts.marks.some((mark) => cellUnder(mark, [centreCell]));
   const selected = opened ? cellUnder(opened, shown) : undefined;
   const isWaiting = cells.isPending || cells.isPlaceholderData || basemap.isPending;
   const centreLevel =
@@ -92,14 +94,14 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
             label={t("picture", { layer: t(`layer.${layer}`) })}
             control={control}
             screen={screen}
-            onTap={(at) => open(pointAt(camera, at))}
+            onTap={(at) => open(pointAt(live.get(), at))}
           >
             {basemap.data && (
               // A new drawing brings its own transform, so the two can never be a frame apart.
               <Drawing
                 key={keyOf(camera)}
                 {...{ camera, live, screen, layer }}
-                outlined={opened ? selected : centreCell}
+                outlined={opened ? selected : centreIsMarked ? undefined : centreCell}
                 basemap={basemap.data}
                 cells={shown}
                 marks={whereabouts.marks}

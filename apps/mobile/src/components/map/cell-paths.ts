@@ -3,7 +3,7 @@ import { type Camera, mercatorY, wrapped } from "./camera";
 import { bandIn, type Cell, type Layer, valueIn } from "./layers";
 
 /** A hairline of the page between cells, so that each reads as something to tap. */
-const GAP = 1;
+const GAP = 0.375;
 
 export function cellPath(camera: Camera, { lat, lon, size }: Cell) {
   const left = Math.round((wrapped(lon - camera.x) - size / 2) * camera.zoom);

@@ -10,7 +10,7 @@ import { bandPaths, cellPath } from "./cell-paths";
 import { type Mark, placeLabels } from "./labels";
 import type { Cell, Layer } from "./layers";
 import { MapLabel } from "./map-label";
-import type { Basemap } from "./use-basemap";
+import type { Basemap } from "./load-basemap";
 
 export const CELL_OPACITY = 0.55;
 
@@ -62,7 +62,7 @@ export function Drawing({ camera, live, screen, basemap, cells, layer, marks, ou
           {BANDS.filter((band) => bands[band]).map((band) => (
             <Path key={band} testID={`cells-${band}`} d={bands[band]} fill={palette[band]} fillOpacity={CELL_OPACITY} />
           ))}
-          <Path d={borders} fill="none" stroke={palette.chalk} strokeOpacity={0.55} strokeLinejoin="round" />
+          <Path d={borders} fill="none" stroke={palette.chalk} strokeOpacity={0.65} strokeLinejoin="round" />
           <Path d={coasts} fill="none" stroke={palette.chalk} strokeOpacity={0.9} strokeLinejoin="round" />
           {outlined && <Path d={cellPath(camera, outlined)} fill="none" stroke={palette.chalk} strokeWidth={2} />}
         </Svg>

@@ -5,7 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { type Offset, panned, type Size, zoomed, zoomLimits } from "./camera";
 import type { CameraControl } from "./use-camera";
-import { useWheel } from "./use-wheel";
+import { useBrowserInput } from "./use-browser-input";
 
 interface GestureSurfaceProps {
   label: string;
@@ -21,7 +21,7 @@ export function GestureSurface({ label, control: { live, settle }, screen, onTap
   const surface = useRef<View>(null);
   const [view, setView] = useState(screen);
   const limits = zoomLimits(screen);
-  useWheel(
+  useBrowserInput(
     surface,
     (factor, focus) => live.set(zoomed(live.get(), factor, focus, limits)),
     () => settle(live.get()),

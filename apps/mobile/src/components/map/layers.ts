@@ -7,10 +7,11 @@ export type Cell = Api["Cell"];
 export const LAYERS = ["pollen", "dustMite", "aqi"] as const;
 export type Layer = (typeof LAYERS)[number];
 
-const INDEX_RANGES = { low: "0–3", moderate: "3–6", high: "6–8", veryHigh: "8–10" };
-const AQI_RANGES = { low: "0–50", moderate: "51–100", high: "101–150", veryHigh: "151+" };
+type Ranges = Record<Band, readonly [from: number, to?: number]>;
+const INDEX_RANGES: Ranges = { low: [0, 3], moderate: [3.1, 6], high: [6.1, 8], veryHigh: [8.1, 10] };
+const AQI_RANGES: Ranges = { low: [0, 50], moderate: [51, 100], high: [101, 150], veryHigh: [151] };
 
-export const rangesOf = (layer: Layer): Record<Band, string> => (layer === "aqi" ? AQI_RANGES : INDEX_RANGES);
+export const rangesOf = (layer: Layer) => (layer === "aqi" ? AQI_RANGES : INDEX_RANGES);
 
 /** The pollen layer shows a cell's highest index. */
 export function valueIn(layer: Layer, cell: Cell) {

@@ -29,7 +29,7 @@ export function MapScreen() {
           body={t("nowhere.body")}
           action={{ label: t("locate"), onPress: () => void whereabouts.locate() }}
         >
-          <Button look="secondary" label={t("nowhere.setHome")} onPress={() => router.dismissTo("/")} />
+          <Button look="secondary" label={t("nowhere.setHome")} onPress={() => router.navigate("/home-place")} />
         </EmptyView>
       )}
     </Screen>

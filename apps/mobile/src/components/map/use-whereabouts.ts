@@ -1,4 +1,4 @@
-import { localQuery, readRecords } from "@allergy-diary/data";
+import { savedPlacesQuery } from "@allergy-diary/data/places";
 import { homeOf, type Point } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
@@ -13,8 +13,7 @@ import type { Mark } from "./labels";
 export function useWhereabouts() {
   const { t } = useTranslation("map");
   const profile = useProfile();
-  const db = useDatabase();
-  const saved = useQuery(localQuery(["places"], ["mapPlaces"], () => readRecords(db, "places"))).data;
+  const saved = useQuery(savedPlacesQuery(useDatabase())).data;
   /** Undefined until the phone has answered. */
   const [location, setLocation] = useState<Point | null>();
   useEffect(() => void currentLocation().then(setLocation), []);

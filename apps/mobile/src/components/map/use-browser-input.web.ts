@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
-import type { UseWheel } from "./use-wheel";
+import type { UseBrowserInput } from "./use-browser-input";
 
 /** A wheel has no end event, so a pause this long stands for one. */
 const PAUSE_MS = 200;
 const PIXELS_TO_DOUBLE = 250;
 const PIXELS_PER_LINE = 33;
 
-export const useWheel: UseWheel = (target, onZoom, onEnd) => {
+export const useBrowserInput: UseBrowserInput = (target, onZoom, onEnd) => {
   const zoom = useEffectEvent(onZoom);
   const end = useEffectEvent(onEnd);
   useEffect(() => {
@@ -25,10 +25,14 @@ export const useWheel: UseWheel = (target, onZoom, onEnd) => {
       clearTimeout(pause);
       pause = setTimeout(() => end(), PAUSE_MS);
     }
+    // The click that a browser makes of a touch would land on the sheet that the touch has just opened, and close it.
+    const stopClick = (event: TouchEvent) => event.cancelable && event.preventDefault();
     element.addEventListener("wheel", turn, { passive: false });
+    element.addEventListener("touchend", stopClick);
     return () => {
       clearTimeout(pause);
       element.removeEventListener("wheel", turn);
+      element.removeEventListener("touchend", stopClick);
     };
   }, [target]);
 };

@@ -1,0 +1,41 @@
+import { act } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { cameraOn, offsetOf, pointAt, zoomed } from "~/components/map/camera";
+import { nearestTown } from "~/lib/towns";
+import { backend, find, openApp, phone, screen, tap } from "./support/app";
+
+test("the map opens on home, changes layer, and tells a screen reader about its centre cell", async () => {
+  backend.setConditions({ aqi: 120 });
+  await openApp("/map");
+  await find("button", "Centre: 5.0 Moderate, Near Luxembourg");
+  await tap("AQI", "radio");
+  await tap("Centre: 120 High, Near Luxembourg");
+  expect(await screen.findByText("Dominant allergen: Grass")).toBeTruthy();
+  expect(screen.getByText("13 per m³")).toBeTruthy();
+});
+
+test("it goes to the phone's location, follows a pan, and is unavailable offline", async () => {
+  phone.location = { granted: true, coords: { latitude: 52.516, longitude: 13.377 } };
+  await openApp("/map");
+  await find("button", /Moderate, Near Berlin/);
+  // 3.4° west and 1° north, at 160 pixels a degree.
+  const moves = [0, 0, 0.5, 1].map((share) => ({ translationX: 544 * share, translationY: 280 * share }));
+  await act(async () => fireGestureHandler(getByGestureTestId("map-pan"), moves));
+  await find("button", /Moderate, Near Hamburg/);
+
+  act(() => phone.setOnline(false));
+  expect(await screen.findByText("Offline — map unavailable")).toBeTruthy();
+});
+
+test("zooming keeps the spot under the fingers, up to the limit", () => {
+  const [camera, focus] = [cameraOn({ lat: 64, lon: -179.9 }), { x: -120, y: 200 }];
+  const closer = zoomed(camera, 100, focus, { least: 10, most: 640 });
+  expect(closer.zoom).toBe(640);
+  expect(offsetOf(closer, pointAt(camera, focus))).toEqual({ x: expect.closeTo(-120), y: expect.closeTo(200) });
+});
+
+test.each([
+  [48.9, 2.4, "Paris"],
+  [40.7, -74, "New York City"],
+  [-16.8, -179.9, "Labasa"],
+])("the town nearest to %d, %d is %s", (lat, lon, name) => expect(nearestTown({ lat, lon }).name).toBe(name));
