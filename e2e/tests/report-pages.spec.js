@@ -23,7 +23,13 @@ function crowded(diary) {
   const figures = { effect: 1.5, meanWith: 3, meanWithout: 1.5, daysWith: 1234, daysWithout: 2345, evidence: "likely" };
   const findings = [
     { ...figures, kind: "tag", factor: tags[0].label },
-    ...CONDITION_FACTORS.slice(4).map((factor) => ({ ...figures, kind: "condition", factor, estimated: true })),
+    ...CONDITION_FACTORS.slice(4).map((factor) => ({
+      ...figures,
+      kind: "condition",
+      factor,
+      estimated: true,
+      evidence: "hint",
+    })),
   ];
   const span = { from: "2016-09-28", to: "2026-09-28", days: 3579 };
   return {

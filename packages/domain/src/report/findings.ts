@@ -1,4 +1,4 @@
-import { factorName, type Family, type Finding, parseFactor } from "../analysis";
+import { factorName, type Family, type Finding, isBacked, parseFactor } from "../analysis";
 import type { Findings } from "./model";
 import { countOfDays, spanOf, type Wording } from "./wording";
 
@@ -39,7 +39,8 @@ export const whyNoFindings = ({ t }: Wording, { unlocked, findings }: Findings) 
 
 export function caveatsOf({ t }: Wording, findings: readonly Finding[]) {
   const caveats = [
-    findings.length > 0 && t("findings.method", { hint: t("insights:evidence.hint") }),
+    findings.length > 0 && t("findings.method"),
+    !findings.every(isBacked) && t("findings.hints", { hint: t("insights:evidence.hint") }),
     findings.some(({ kind }) => kind === "tag") && t("findings.tagBias"),
     findings.some(({ estimated }) => estimated) && t("findings.estimated"),
   ];
