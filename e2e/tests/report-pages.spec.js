@@ -1,9 +1,12 @@
 import { dayOf, DEFAULT_TAGS, LANGUAGES, SENSITIVITIES } from "@allergy-diary/domain";
 import { analyse, CONDITION_FACTORS } from "@allergy-diary/domain/analysis";
 import { buildReport, recentPeriod, renderReport } from "@allergy-diary/domain/report";
-import { reportWording } from "@allergy-diary/locales/report";
 import { simulateDiary } from "@allergy-diary/tools/simulation";
 import { expect, test } from "@playwright/test";
+import { require as requireTypeScript } from "tsx/cjs/api";
+
+// Playwright's own loader refuses the JSON files that the locales import.
+const { reportWording } = requireTypeScript("@allergy-diary/locales/report", import.meta.url);
 
 const NOTES = [
   "W".repeat(280),
