@@ -30,12 +30,13 @@ const UNUSED = [
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
-/** expo-notifications links Firebase Messaging on Android, and expo-print draws in a WebView. */
+/** expo-notifications links Firebase Messaging on Android, and the doctor's report is drawn in a WebView. */
 const VENDOR_SWITCHES = {
   firebase_messaging_auto_init_enabled: "false",
   firebase_analytics_collection_enabled: "false",
   firebase_data_collection_default_enabled: "false",
   "android.webkit.WebView.MetricsOptOut": "true",
+  "android.webkit.WebView.EnableSafeBrowsing": "false",
 };
 
 const withVendorsSilent: ConfigPlugin = (config) =>

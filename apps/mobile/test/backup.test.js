@@ -82,7 +82,7 @@ test("each bad file gets its own message, and changes nothing", async () => {
   for (const [content, message] of [
     [text.slice(0, 5000), /cut off/],
     ["date,severity", /^This file is not a backup from/],
-    [JSON.stringify({ ...diary, version: 2 }), /newer version of the app \(version 2\)/],
+    [JSON.stringify({ ...diary, version: 2 }), /newer version of the app \(format 2\)/],
     [Buffer.alloc(50_000_001), /over 50 MB/],
     [text.replace('"severity":', '"severity":9'), /damaged \(entries\[0\]\.severity\)/],
   ]) {

@@ -195,14 +195,13 @@ describe("Delete all", () => {
     });
     await deleteAll();
     await atOnboarding();
-    const requestsSoFar = backend.requests.length;
     await act(() => new Promise((resolve) => setTimeout(resolve, 4000)));
 
     expect(await answer).toBe("The diary is closed");
     expect(cachedText()).not.toMatch(/Lisbon|49\.6/);
     for (const table of ["conditions", "briefs", "app_state"])
       expect(await (await database()).all(`SELECT * FROM ${table}`)).toEqual([]);
-    expect([backend.requests.length, phone.notifications.scheduled.size]).toEqual([requestsSoFar, 0]);
+    expect([useRequestLogStore.getState().requests, phone.notifications.scheduled.size]).toEqual([[], 0]);
   });
 
   test("a background task that wakes meanwhile gets the empty diary", async () => {

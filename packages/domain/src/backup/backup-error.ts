@@ -2,9 +2,9 @@ const MESSAGES = {
   tooLarge: "The file is over 50 MB, the limit for a backup",
   notUtf8: "The file is not UTF-8 text, so it is not a backup as the app saves one",
   foreign: "The file is not an Allergy Diary backup",
-  newer: "The backup is from a newer version of the app",
+  newer: "The backup is from a newer app: its format is version %s, and this app reads version 1",
   cutOff: "The backup is cut off before its end",
-  damaged: "The backup is damaged",
+  damaged: "The backup is damaged (%s)",
   wrongPassphrase: "The passphrase is wrong",
 };
 
@@ -16,8 +16,8 @@ export class BackupError extends Error {
 
   constructor(
     readonly reason: BackupFailure,
-    readonly detail?: string,
+    readonly detail = "",
   ) {
-    super(detail ? `${MESSAGES[reason]} (${detail})` : MESSAGES[reason]);
+    super(MESSAGES[reason].replace("%s", detail));
   }
 }

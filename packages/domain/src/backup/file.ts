@@ -71,7 +71,7 @@ export function readBackup(bytes: Uint8Array): Backup | LockedBackup {
   const header = headerSchema.safeParse(document).data;
   if (!header) throw new BackupError("foreign");
   if (typeof header.version === "number" && header.version > BACKUP_HEADER.version)
-    throw new BackupError("newer", `version ${header.version}`);
+    throw new BackupError("newer", String(header.version));
   return header.locked ? validate(lockedSchema, document) : validate(backupSchema, document);
 }
 

@@ -6,6 +6,7 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
+import { Card } from "~/components/ui/card";
 import { FieldError } from "~/components/ui/field";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
@@ -73,7 +74,9 @@ export function RestoreFlow({ effect, apply, onBack, onDone }: RestoreFlowProps)
       <Screen title={title} onBack={onBack} footer={<Button label={label} busy={Boolean(running)} onPress={choose} />}>
         {failure ? (
           <EmptyView icon={CircleAlert} title={t("refused.title")}>
-            <FieldError message={refusal} />
+            <Card>
+              <FieldError message={refusal} />
+            </Card>
           </EmptyView>
         ) : (
           <EmptyView icon={FolderOpen} title={t("restore.chooseTitle")} body={t("restore.chooseBody")} />

@@ -1,0 +1,59 @@
+import type { SentRequest } from "@allergy-diary/data/api";
+import type { Backup } from "@allergy-diary/domain/backup";
+import { readdirSync } from "node:fs";
+import { simulateDiary } from "../simulation";
+
+/** It is in every note, own tag, id and home name of the marked diary. */
+export const MARKER = "zebrafinch";
+
+export const EXACT_HOME = { lat: 49.61167, lon: 6.13194 };
+export const EXACT_TRIP = { lat: 48.85341, lon: 2.34887 };
+export const EXACT_FIX = { latitude: 52.52437, longitude: 13.41053 };
+
+/** Four months with findings, a trip and a saved place. Its coordinates are exact, as if rounding on capture had failed. */
+export function markedDiary(): Backup {
+  const diary = simulateDiary({ days: 120 });
+  const mark = (text: string) => `${MARKER}-${text}`;
+  const { lat: homeLat, lon: homeLon } = EXACT_HOME;
+  const saved = { providerId: "paris", name: "Paris", region: null, country: "France", createdAt: diary.exportedAt };
+  return {
+    ...diary,
+    profile: { ...diary.profile, id: mark("profile"), homeName: mark("home"), homeLat, homeLon },
+    tags: diary.tags.map((tag) => ({ ...tag, id: mark(tag.id), label: mark(tag.label) })),
+    entries: diary.entries.map((entry, position) => ({
+      ...entry,
+      ...(position % 20 === 0 ? EXACT_TRIP : EXACT_HOME),
+      id: mark(entry.id),
+      note: mark("note"),
+      triggerTags: entry.triggerTags.map(mark),
+    })),
+    // Left out, so that the app has to ask for the past.
+    conditions: [],
+    places: [{ ...saved, ...EXACT_TRIP, id: mark("place") }],
+  };
+}
+
+/** What a request gives away that it must not; empty for a clean one. */
+export function leaksIn({ url, body }: SentRequest, headers: object = {}): string[] {
+  const { pathname, searchParams } = new URL(url);
+  const everything = decodeURIComponent(url) + JSON.stringify(headers) + (body ?? "");
+  const position = ["lat", "lon", "bbox"].map((name) => searchParams.get(name)).join();
+  const rules = {
+    "a marker": everything.toLowerCase().includes(MARKER),
+    "an unrounded coordinate":
+      /\.\d\d/.test(position) || /49\.61|6\.13\d|48\.85|2\.34\d|52\.52|13\.41/.test(everything),
+    "a single past day": pathname === "/conditions" && !(searchParams.get("start") ?? "-01").endsWith("-01"),
+    "a place, id, date or note in a brief": /"(lat|lon|id|date|note)"|\d{4}-\d\d-\d\d/.test(body ?? ""),
+    "a cookie, credential or referrer": Object.keys(headers).some((name) =>
+      /^(cookie|authorization|referer)$/i.test(name),
+    ),
+  };
+  return Object.entries(rules).flatMap(([leak, isPresent]) => (isPresent ? `${leak}: ${url}` : []));
+}
+
+/** The path of every screen, read from the routes folder, so that a new screen cannot be left out. */
+export const screenPaths = (routesFolder: string) =>
+  readdirSync(routesFolder, { recursive: true, encoding: "utf8" })
+    .filter((file) => /(^|[\\/])[a-z][\w-]*\.tsx$/.test(file))
+    .map((file) => `/${file.replace(/\(\w+\)[\\/]|(index)?\.tsx$/g, "")}`)
+    .sort();
