@@ -37,7 +37,7 @@ const toursOf = (app, page) => ({
   },
   async map() {
     await Promise.all([page.waitForResponse(/\/cells/), app.tap("Map")]);
-    await Promise.all([page.waitForResponse(/\/cells/), app.tap("My location")]);
+    await Promise.all([page.waitForResponse(/\/cells/), app.tap("Go to my location")]);
     await app.control("img", /^Map/).click();
   },
   async places() {

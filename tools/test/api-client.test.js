@@ -1,6 +1,7 @@
 import { createApiClient, snapBox } from "@allergy-diary/data/api";
 import fc from "fast-check";
 import { createServer } from "node:http";
+import { createRequire } from "node:module";
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 import { startStandIn } from "../src/stand-in";
 
@@ -90,6 +91,23 @@ describe("what leaves", () => {
     await expect(client.brief(BRIEF)).rejects.toMatchObject({ kind: "unreachable" });
     expect(standIn.requests).toEqual([]);
   });
+});
+
+test("React Native's own Request keeps the address, the body and the safeguards", async () => {
+  const reactNative = createRequire(new URL("../../apps/mobile/", import.meta.url)).resolve(
+    "react-native/package.json",
+  );
+  const load = createRequire(reactNative);
+  const { Request, Headers } = load("whatwg-fetch");
+  const fetch = vi.fn(async () => Response.json({ text: "Hallo", writer: "model" }));
+  const globals = { Request, Headers, fetch, AbortController: load("abort-controller").AbortController };
+  for (const [name, value] of Object.entries(globals)) vi.stubGlobal(name, value);
+  onTestFinished(() => void vi.unstubAllGlobals());
+
+  expect(await connect().brief(BRIEF)).toEqual({ text: "Hallo", writer: "model" });
+  const [[request]] = fetch.mock.calls;
+  expect(request).toMatchObject({ url: `${standIn.url}/briefs`, credentials: "omit", redirect: "error" });
+  expect([await request.text(), reported[0].body]).toEqual(Array(2).fill(JSON.stringify(BRIEF)));
 });
 
 describe("failures", () => {
