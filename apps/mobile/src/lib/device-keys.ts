@@ -5,7 +5,7 @@ import * as SecureStore from "expo-secure-store";
 export interface DeviceKeys {
   /** 256 bits, in hex. */
   database: string;
-  /** 32 characters, the most that MMKV takes. */
+  /** 192 bits, in 32 characters, the most that MMKV takes. */
   cache: string;
 }
 
@@ -16,6 +16,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 const randomHex = (bytes: number) =>
   Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+
+const randomBase64 = (bytes: number) => btoa(String.fromCharCode(...getRandomValues(new Uint8Array(bytes))));
 
 async function readStored([delay, ...later] = RETRY_DELAYS_MS): Promise<string | null> {
   try {
@@ -32,7 +34,7 @@ export async function loadKeys({ diaryExists }: { diaryExists: boolean }): Promi
   const stored = await readStored();
   if (stored) return JSON.parse(stored) as DeviceKeys;
   if (diaryExists) throw new OpenError("keyMissing");
-  const keys = { database: randomHex(32), cache: randomHex(16) };
+  const keys = { database: randomHex(32), cache: randomBase64(24) };
   await SecureStore.setItemAsync(ITEM, JSON.stringify(keys), OPTIONS);
   return keys;
 }
