@@ -47,11 +47,12 @@ const toursOf = (app, page) => ({
     await app.tap("Save place");
     await app.tap("Back");
     await app.control("textbox", "Search for a town").fill("");
-    await Promise.all([page.waitForResponse(/paris\/season/), app.tap("Compare")]);
+    await app.tap("Compare");
+    await app.control("img", /^January: Paris/).waitFor();
   },
   async settings() {
     await app.tap("Settings");
-    for (const row of [/^Privacy/, "Restore a backup", "Credits"]) {
+    for (const row of [/^Privacy/, "Restore a backup", "Data credits"]) {
       await app.tap(row);
       await app.tap("Back");
     }
