@@ -37,7 +37,8 @@ const toursOf = (app, page) => ({
   },
   async map() {
     await Promise.all([page.waitForResponse(/\/cells/), app.tap("Map")]);
-    await Promise.all([page.waitForResponse(/\/cells/), app.tap("Go to my location")]);
+    await app.tap("Go to my location");
+    await app.control("button", /^Centre: .*Near Berlin/).waitFor();
     await app.control("img", /^Map/).click();
   },
   async places() {
