@@ -66,9 +66,10 @@ const toursOf = (app, page) => ({
     await app.tap(new RegExp(`^${MARKER}-Cat`));
   },
   async moving() {
-    await app.tap(/change home place$/);
+    await app.tap("Settings");
+    await app.tap(/^Home place/);
     await app.tap("Use my location");
-    await app.control("button", /^Berlin.*change home place$/).waitFor();
+    await app.control("button", /^Home place, Berlin/).waitFor();
   },
   async leaving() {
     await app.tap("Settings");
