@@ -37,7 +37,7 @@ test("away from home, Home shows the place, which can become home", async () => 
   expect(await readProfile(await database())).toMatchObject({ homeLat: 40.4, homeLon: -3.7 });
 });
 
-test("the next day, offline, Home shows that day from the cache and marks it stale", async () => {
+test("the next day, offline, Home shows that day from the cache and marks it stale until the connection returns", async () => {
   backend.setConditions({ pollen: { grass: 9 } }, { date: "2026-07-01" });
   await openApp();
   await screen.findByLabelText(/^Your risk today, 9.0/);
@@ -51,6 +51,9 @@ test("the next day, offline, Home shows that day from the cache and marks it sta
   await screen.findByLabelText(/^Your risk today, 5.0/);
   act(() => phone.setOnline(false));
   expect(screen.getByText("Stale")).toBeTruthy();
+  backend.recover();
+  act(() => phone.setOnline(true));
+  await waitFor(() => expect(screen.queryByText("Stale")).toBeNull());
 });
 
 test("two places are saved and compared, and a deletion is undone", async () => {

@@ -2,8 +2,9 @@ import { LIMITS } from "@allergy-diary/domain";
 import { router } from "expo-router";
 import Columns from "lucide-react-native/icons/columns-3";
 import MapPin from "lucide-react-native/icons/map-pin";
-import { Fragment, useState } from "react";
+import { Fragment, memo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { Divider } from "~/components/ui/row";
@@ -16,7 +17,7 @@ import { SearchField, SearchResults } from "./place-search";
 import { SavedPlaceRow } from "./saved-place-row";
 import { useSavedPlaces } from "./use-saved-places";
 
-function SavedPlaces() {
+const SavedPlaces = memo(function SavedPlaces() {
   const { t } = useTranslation("places");
   const query = useSavedPlaces();
   const places = query.data;
@@ -44,7 +45,7 @@ function SavedPlaces() {
       </Text>
     </Section>
   );
-}
+});
 
 export function PlacesScreen() {
   const { t } = useTranslation(["places", "common"]);
@@ -61,7 +62,7 @@ export function PlacesScreen() {
       }
     >
       <SearchField text={text} onChange={setText} />
-      {isSearching ? (
+      {isSearching && (
         <SearchResults
           text={text.trim()}
           onChoose={(place) => {
@@ -69,9 +70,11 @@ export function PlacesScreen() {
             setText("");
           }}
         />
-      ) : (
-        <SavedPlaces />
       )}
+      {/* Hidden, not unmounted: building ten rows anew would slow the tap that ends a search. */}
+      <View className="grow" style={{ display: isSearching ? "none" : "flex" }}>
+        <SavedPlaces />
+      </View>
     </Screen>
   );
 }
