@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
+import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "~/components/ui/button";
+import { IconButton } from "~/components/ui/button";
 import { Sheet } from "~/components/ui/sheet";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useToday } from "~/hooks/use-clock";
@@ -35,7 +36,7 @@ export function ExportSheet() {
   const footer = <ShareButton format={choices.format} document={document} />;
 
   if (showsAll && document) {
-    const back = <Button look="quiet" label={t("options")} onPress={() => setShowsAll(false)} />;
+    const back = <IconButton icon={Minimize2} label={t("options")} onPress={() => setShowsAll(false)} />;
     return (
       <Sheet full scroll={false} title={t("preview")} action={back} footer={footer}>
         <WholePreview document={document} />
