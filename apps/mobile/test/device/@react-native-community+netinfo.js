@@ -2,7 +2,10 @@ import { phone, phoneState } from "../support/phone";
 
 const listeners = new Set();
 
-function setOnline(isConnected) {
+let isConnected;
+
+function setOnline(value) {
+  isConnected = value;
   listeners.forEach((listener) => listener({ isConnected }));
 }
 
@@ -12,6 +15,7 @@ export default {
   configure: (configuration) => (phone.netInfoConfiguration = configuration),
   addEventListener(listener) {
     listeners.add(listener);
+    listener({ isConnected });
     return () => listeners.delete(listener);
   },
 };

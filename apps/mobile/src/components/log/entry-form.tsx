@@ -8,6 +8,7 @@ import { SwitchRow } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { useTags } from "~/hooks/use-tags";
+import { useTextScale } from "~/lib/text-scale";
 import { NewTagField } from "./new-tag-field";
 import { SeverityPicker } from "./severity-picker";
 import { SymptomGrid } from "./symptom-grid";
@@ -24,12 +25,20 @@ interface EntryFormProps {
 export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
   const { t } = useTranslation(["log", "common"]);
   const { byId } = useTags();
+  // Two buttons no longer fit side by side, and the footer must stay one line high above the keyboard.
+  const isTextLarge = useTextScale() > 1.4;
   const form = useEntryForm(original);
   const { draft, change, problems } = form;
 
   function repeat({ severity, symptoms, triggerTags, medication }: Entry) {
     change({ severity, symptoms, medication, triggerTags: triggerTags.filter((id) => !byId.get(id)?.removed) });
   }
+
+  const secondAction = original ? (
+    <Button fill look="danger" label={t("common:actions.delete")} disabled={form.isFinished} onPress={form.remove} />
+  ) : (
+    lastEntry && <Button fill look="secondary" label={t("repeat")} onPress={() => repeat(lastEntry)} />
+  );
 
   return (
     <Sheet
@@ -51,23 +60,13 @@ export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
         <>
           <FieldError message={form.writeFailed ? t("common:writeFailed") : form.isBlocked && t("blocked")} />
           <View className="flex-row gap-2">
-            {original && (
-              <Button
-                fill
-                look="danger"
-                label={t("common:actions.delete")}
-                disabled={form.isFinished}
-                onPress={form.remove}
-              />
-            )}
-            {!original && lastEntry && (
-              <Button fill look="secondary" label={t("repeat")} onPress={() => repeat(lastEntry)} />
-            )}
+            {!isTextLarge && secondAction}
             <Button fill label={t("common:actions.save")} disabled={form.isFinished} onPress={form.save} />
           </View>
         </>
       }
     >
+      {isTextLarge && <View className="flex-row">{secondAction}</View>}
       <SymptomGrid ratings={draft.symptoms} onChange={(symptoms) => change({ symptoms })} />
       <TagPicker
         order={tagOrder}

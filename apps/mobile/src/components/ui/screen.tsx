@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "~/lib/navigation";
+import { useTextScale } from "~/lib/text-scale";
 import { Body, type BodyProps } from "./body";
 import { IconButton } from "./button";
 import { OfflineNotice } from "./offline-notice";
@@ -20,6 +21,8 @@ interface ScreenProps extends BodyProps {
 export function Screen({ title, onBack = goBack, action, ...body }: ScreenProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  // At the largest sizes a full-size title would take a quarter of a small screen.
+  const isTextLarge = useTextScale() > 1.5;
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <OfflineNotice />
@@ -29,7 +32,7 @@ export function Screen({ title, onBack = goBack, action, ...body }: ScreenProps)
         ) : (
           <View className="w-1.5" />
         )}
-        <Heading level={1} variant="heading" className="flex-1">
+        <Heading level={1} variant={isTextLarge ? "strong" : "heading"} className="flex-1">
           {title}
         </Heading>
         {action}

@@ -57,6 +57,8 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
         accessibilityLabel={null}
         animationConfigs={SLIDE}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         handleComponent={Handle}
         backgroundComponent={Background}

@@ -36,7 +36,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", tone = "chalk", className, ...props }: TextProps) {
   return (
-    <NativeText maxFontSizeMultiplier={2} className={clsx(VARIANTS[variant], TONES[tone], className)} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={clsx("min-w-0", VARIANTS[variant], TONES[tone], className)}
+      {...props}
+    />
   );
 }
 
