@@ -21,7 +21,11 @@ const toursOf = (app, page) => ({
       .control("button", /^Today/)
       .first()
       .click();
+    await app.control("dialog", "Edit entry").waitFor();
+    await page.reload();
+    await expect(app.control("radio", /^Severity 4/)).toBeChecked();
     await app.tap("Close");
+    await app.tap("History");
     await app.tap("Export for doctor");
     await page.frameLocator("iframe").locator("h1").waitFor();
     await app.tap("CSV", "radio");
@@ -97,6 +101,7 @@ test("no screen sends a marker, an id or an exact coordinate, or talks to anothe
   await expect.poll(briefs).toMatchObject([{ status: 200 }, { status: 200 }]);
   for (const [name, tour] of Object.entries(toursOf(app, page))) {
     await test.step(name, tour);
+    await page.reload();
     await page.goto(backend.url);
   }
 

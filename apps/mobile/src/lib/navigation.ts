@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
 
@@ -7,6 +7,13 @@ export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
+
+/** Opens a sheet on one of the diary's records. Its key goes after the `#`, which a browser never sends to a server. */
+export function openRecord(pathname: "/log" | "/tag" | "/finding", key: string | undefined) {
+  router.navigate(key ? `${pathname}#${encodeURIComponent(key)}` : pathname);
+}
+
+export const useRecordKey = () => useLocalSearchParams<{ "#"?: string }>()["#"] || undefined;
 
 /** Gives Android's Back to something that is not a route of its own, such as a sheet over a screen or a step. */
 export function useAndroidBack(onBack: (() => void) | null) {

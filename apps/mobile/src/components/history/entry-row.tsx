@@ -1,5 +1,4 @@
 import { clockTimeOf, type Entry, SYMPTOMS } from "@allergy-diary/domain";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SeverityMark } from "~/components/ui/severity-mark";
@@ -8,6 +7,7 @@ import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useFormats } from "~/hooks/use-formats";
 import type { NamedTag } from "~/hooks/use-tags";
+import { openRecord } from "~/lib/navigation";
 
 interface EntryRowProps {
   entry: Entry;
@@ -33,7 +33,7 @@ export function EntryRow({ entry, dayName, tags, onDelete }: EntryRowProps) {
     <SwipeToDelete onDelete={onDelete}>
       <Touchable
         aria-label={spoken.filter(Boolean).join(", ")}
-        onPress={() => router.navigate({ pathname: "/log", params: { id: entry.id } })}
+        onPress={() => openRecord("/log", entry.id)}
         className="flex-row items-start gap-3 rounded-lg border border-line bg-card p-3"
       >
         <SeverityMark severity={entry.severity} />

@@ -13,6 +13,7 @@ import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useEntrySaver } from "~/hooks/use-entry-actions";
+import { openRecord } from "~/lib/navigation";
 import { useQuickLogStore } from "~/stores/quick-log-store";
 
 const DOUBLE_TAP_MS = 800;
@@ -49,7 +50,7 @@ export function QuickLog() {
     lastTap.current = { id, at };
     const actions = [
       undoAction(() => deleteEntry(db, id)),
-      { label: t("quick.addDetails"), onPress: () => router.navigate({ pathname: "/log", params: { id } }) },
+      { label: t("quick.addDetails"), onPress: () => openRecord("/log", id) },
     ];
     saveEntry(id, { ...EMPTY_DRAFT, severity }, { isNew }).then(
       () => showToast(t("quick.logged", { severity }), { actions }),

@@ -1,5 +1,4 @@
-import { type Finding, isBacked, subjectOf } from "@allergy-diary/domain/analysis";
-import { router } from "expo-router";
+import { type Finding, isBacked } from "@allergy-diary/domain/analysis";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +6,8 @@ import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
+import { openRecord } from "~/lib/navigation";
+import { findingKey } from "./finding-key";
 import { GradeMark } from "./grade-mark";
 import { MeanBars } from "./mean-bars";
 import { ProfileOffer } from "./profile-offer";
@@ -21,13 +22,12 @@ export function FindingCard({ finding }: { finding: Finding }) {
   const figures = backed ? words.strength(finding) : `${words.strength(finding)} · ${words.sampleSizes(finding)}`;
   const groups = backed ? words.groups(finding).map(({ label, mean }) => `${label}: ${words.mean(mean)}.`) : [];
   const spoken = [`${title}, ${t(`evidence.${finding.evidence}`)}.`, sentence, ...groups, ...cautions, figures];
-  const params = { subject: subjectOf(finding), side: finding.effect < 0 ? "better" : "worse" };
 
   const summary = (
     <Touchable
       aria-label={spoken.join(" ")}
       accessibilityHint={t("sheet.open")}
-      onPress={() => router.push({ pathname: "/finding", params })}
+      onPress={() => openRecord("/finding", findingKey(finding))}
       className={backed ? "gap-3 p-4" : "gap-1.5 px-4 py-3"}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">

@@ -1,11 +1,12 @@
 import { type Finding, subjectOf } from "@allergy-diary/domain/analysis";
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
+import { useRecordKey } from "~/lib/navigation";
+import { findingKey } from "./finding-key";
 import { FindingCharts } from "./finding-charts";
 import { GradeMark } from "./grade-mark";
 import { MeanBars } from "./mean-bars";
@@ -113,11 +114,10 @@ function FindingDetails({ finding }: { finding: Finding }) {
 /** The route's `subject` names a family or a tag, and `side` is "better" for a finding about better days. */
 export function FindingSheet() {
   const { t } = useTranslation(["insights", "common"]);
-  const { subject, side } = useLocalSearchParams<{ subject?: string; side?: string }>();
+  const key = useRecordKey();
   const { analysis, query } = useAnalysis();
-  const finding = analysis?.[side === "better" ? "betterDays" : "findings"].find(
-    (listed) => subjectOf(listed) === subject,
-  );
+  const finding =
+    analysis && [...analysis.findings, ...analysis.betterDays].find((listed) => findingKey(listed) === key);
   if (finding) return <FindingDetails finding={finding} />;
   return (
     <Sheet title={t("common:screens.insights")}>

@@ -1,6 +1,5 @@
 import { entryQuery, lastEntryQuery, tagOrderQuery } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Sheet } from "~/components/ui/sheet";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useDatabase } from "~/hooks/use-database";
 import { useTags } from "~/hooks/use-tags";
+import { useRecordKey } from "~/lib/navigation";
 import { EntryForm } from "./entry-form";
 
 function EntryLoader({ id }: { id?: string }) {
@@ -40,8 +40,8 @@ function EntryLoader({ id }: { id?: string }) {
   ) : null;
 }
 
-/** A new entry, or with `?id=` an edit. */
+/** A new entry, or an edit of the one named. */
 export function LogSheet() {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const id = useRecordKey();
   return <EntryLoader key={id} id={id} />;
 }

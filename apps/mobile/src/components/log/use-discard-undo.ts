@@ -1,8 +1,8 @@
 import type { EntryDraft } from "@allergy-diary/domain";
-import { router } from "expo-router";
 import { useEffect, useRef } from "react";
 import { dismissToasts, showToast } from "~/components/ui/toast";
 import { i18n } from "~/lib/i18n";
+import { openRecord } from "~/lib/navigation";
 import { useDraftStore } from "~/stores/draft-store";
 
 /**
@@ -21,7 +21,7 @@ export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | und
     dismissToasts();
     function reopen() {
       useDraftStore.setState({ recovered: state.unsaved });
-      router.push({ pathname: "/log", params: entryId ? { id: entryId } : {} });
+      openRecord("/log", entryId);
     }
     return () => {
       if (!state.unsaved || state.isStored) return;

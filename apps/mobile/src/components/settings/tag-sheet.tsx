@@ -1,6 +1,6 @@
 import { putTag, usePutTag } from "@allergy-diary/data";
 import { labelProblem, LIMITS, tidyLabel } from "@allergy-diary/domain";
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { Redirect } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,7 +10,7 @@ import { Sheet } from "~/components/ui/sheet";
 import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { type NamedTag, useTags } from "~/hooks/use-tags";
-import { goBack } from "~/lib/navigation";
+import { goBack, useRecordKey } from "~/lib/navigation";
 
 function TagForm({ tag: { name, ...tag } }: { tag: NamedTag }) {
   const { t } = useTranslation(["settings", "log", "common"]);
@@ -66,9 +66,9 @@ function TagForm({ tag: { name, ...tag } }: { tag: NamedTag }) {
 }
 
 export function TagSheet() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRecordKey();
   const { query, byId } = useTags();
-  const tag = byId.get(id);
+  const tag = id && byId.get(id);
   if (query.isPending) return null;
   return tag ? <TagForm tag={tag} /> : <Redirect href="/tags" />;
 }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Tags from "lucide-react-native/icons/tags";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +7,7 @@ import { Screen } from "~/components/ui/screen";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useTags } from "~/hooks/use-tags";
+import { openRecord } from "~/lib/navigation";
 
 function TagList() {
   const { t } = useTranslation("settings");
@@ -22,7 +22,7 @@ function TagList() {
         {tags.map(({ id, name }, index) => (
           <Fragment key={id}>
             {index > 0 && <Divider />}
-            <Row title={name} onPress={() => router.navigate({ pathname: "/tag", params: { id } })} />
+            <Row title={name} onPress={() => openRecord("/tag", id)} />
           </Fragment>
         ))}
       </Card>
