@@ -19,8 +19,8 @@ export function InsightsScreen() {
     <Screen title={t("common:screens.insights")}>
       {!analysis && <PendingView reads={[query]} />}
       {analysis && (analysis.unlocked ? <OutlookStrip outlook={analysis.outlook} /> : <UnlockProgress {...analysis} />)}
-      <WeeklyBriefCard />
       {analysis?.unlocked && <FindingLists {...analysis} />}
+      <WeeklyBriefCard />
       <View className="mt-auto gap-1">
         {span && (
           <Text variant="caption" tone="faint">
