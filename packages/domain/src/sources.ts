@@ -2,7 +2,7 @@ import type { Conditions } from "./records";
 import { type Source, SOURCES } from "./vocabulary";
 
 /** Higher is better; no source is lowest. */
-export const sourceRank = (source: Source | null) => (source === null ? -1 : SOURCES.indexOf(source));
+const sourceRank = (source: Source | null) => (source === null ? -1 : SOURCES.indexOf(source));
 
 /** Two records of one day and place as one: per group the better source wins, and the later fetch among equals. */
 export function mergeConditions(a: Conditions, b: Conditions): Conditions {

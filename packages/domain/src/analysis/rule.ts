@@ -71,7 +71,7 @@ export function* splitDays({ days, conditions }: History, tags: readonly Tag[]):
 }
 
 /** A difference counts for more the more days stand on both sides of it. */
-export const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
+const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
   Math.abs(effect) * Math.sqrt((daysWith * daysWithout) / (daysWith + daysWithout));
 
 /** One flagged split for each family or tag: from real readings where they suffice, and then the clearest. */

@@ -1,6 +1,6 @@
 import { addDays, type Day, daysBetween } from "../calendar";
 
-export const UNLOCK = { days: 14, entries: 10 } as const;
+const UNLOCK = { days: 14, entries: 10 } as const;
 
 export interface Unlock {
   unlocked: boolean;

@@ -63,7 +63,7 @@ export interface ReportOptions {
 }
 
 /** Dust mite risk is worked out from the weather, so it has the weather's source. */
-export function levelOn(conditions: Conditions, type: Sensitivity): Level | null {
+function levelOn(conditions: Conditions, type: Sensitivity): Level | null {
   const value = levelOf(conditions, type);
   return value === null ? null : { value, source: conditions.source[type === "dustMite" ? "weather" : "pollen"] };
 }
