@@ -15,7 +15,7 @@ import { putRecords, readRecords } from "./database/records";
 
 export const FIRST_DAY = "0000-01-01";
 const LAST_DAY = "9999-12-31";
-const READ_BATCH = 500;
+const READ_BATCH = 250;
 
 export const NEWEST_FIRST = "ORDER BY day DESC, moment DESC, id DESC";
 

@@ -1,4 +1,5 @@
 export * from "./app-state";
+export { holdBackgroundWork } from "./database/background";
 export * from "./database/connection";
 export * from "./database/migrations";
 export * from "./database/open";

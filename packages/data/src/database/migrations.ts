@@ -41,6 +41,18 @@ export const MIGRATIONS: readonly string[] = [
     key TEXT PRIMARY KEY,
     value TEXT NOT NULL
   );
+  -- Counts changes to the diary, so that a stored analysis is known to be current without reading it all.
+  CREATE TABLE revision (number INTEGER NOT NULL);
+  INSERT INTO revision VALUES (0);
+  CREATE TRIGGER entries_insert AFTER INSERT ON entries BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER entries_update AFTER UPDATE ON entries BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER entries_delete AFTER DELETE ON entries BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER tags_insert AFTER INSERT ON tags BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER tags_update AFTER UPDATE ON tags BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER tags_delete AFTER DELETE ON tags BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER conditions_insert AFTER INSERT ON conditions BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER conditions_update AFTER UPDATE ON conditions BEGIN UPDATE revision SET number = number + 1; END;
+  CREATE TRIGGER conditions_delete AFTER DELETE ON conditions BEGIN UPDATE revision SET number = number + 1; END;
   INSERT INTO tags (record)
   SELECT json_object('id', key, 'label', value, 'isDefault', json('true'), 'removed', json('false'))
   FROM json_each('{

@@ -1,6 +1,7 @@
 import type { Day } from "@allergy-diary/domain";
 import { type Analysis, ANALYSIS_VERSION, analyseInSteps, type Steps } from "@allergy-diary/domain/analysis";
 import { appState } from "../app-state";
+import { inBackground } from "../database/background";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
 import { readDiary } from "./conditions";
@@ -10,17 +11,12 @@ const SLICE_MS = 8;
 
 const stored = appState<{ version: number; basis: string; analysis: Analysis } | null>("analysis", null);
 
-// Counted from a recent day, so that the sum keeps its milliseconds.
-const sumOfMoments = (field: string) => `total(julianday(json_extract(record, '$.${field}')) - 2461000)`;
-
 /** Differs whenever anything that the analysis reads does, also if the app was closed before it could run again. */
 async function readBasis(sql: Sql, today: Day) {
   const [row] = await sql.all<{ basis: string }>(
     `SELECT json_array(
        ?,
-       (SELECT json_array(count(*), total(severity), total(length(record)), ${sumOfMoments("updatedAt")}) FROM entries),
-       (SELECT json_array(count(*), total(length(record)), ${sumOfMoments("fetchedAt")}) FROM conditions),
-       (SELECT json_group_array(record) FROM tags),
+       (SELECT number FROM revision),
        (SELECT json_extract(record, '$.sensitivities', '$.homeLat', '$.homeLon', '$.pastHomes') FROM profile)
      ) AS basis`,
     [today],
@@ -28,13 +24,13 @@ async function readBasis(sql: Sql, today: Day) {
   return row?.basis ?? "";
 }
 
-async function runInSlices<Result>(db: Database, steps: Steps<Result>) {
+async function runInSlices<Result>(sql: Sql, steps: Steps<Result>) {
   for (let sliceEnd = performance.now() + SLICE_MS; ;) {
     const step = steps.next();
     if (step.done) return step.value;
     if (performance.now() < sliceEnd) continue;
     // A round trip to SQLite frees the thread. Unlike a timer it works in the background, and fails after a wipe.
-    await db.all("SELECT 1");
+    await sql.all("SELECT 1");
     sliceEnd = performance.now() + SLICE_MS;
   }
 }
@@ -49,9 +45,9 @@ export const currentAnalysis = inTurn(async (db, today: Day): Promise<Analysis> 
   const basis = await readBasis(db, today);
   const last = await readStored(db);
   if (last?.basis === basis) return last.analysis;
-  const diary = await readDiary(db);
+  const diary = await readDiary(inBackground(db));
   if (!diary) throw new Error("There is no diary to analyse");
-  const analysis = await runInSlices(db, analyseInSteps(diary, today));
+  const analysis = await runInSlices(inBackground(db), analyseInSteps(diary, today));
   // On a full disk the result is still good; it is only worked out again next time.
   await stored.write(db, { version: ANALYSIS_VERSION, basis, analysis }).catch(() => undefined);
   return analysis;

@@ -17,6 +17,7 @@ import {
 } from "@allergy-diary/domain/analysis";
 import { type ApiClient, ApiError } from "../api";
 import { appState } from "../app-state";
+import { inBackground } from "../database/background";
 import type { Database, Sql } from "../database/connection";
 import { putRecords } from "../database/records";
 import { readFirstLoggedDay } from "../entries";
@@ -92,14 +93,15 @@ async function fetchAndStore(db: Database, api: ApiClient, request: ConditionsRe
  */
 export const syncConditions = inTurn(async (db, api: ApiClient | null, now: Date) => {
   const today = localDay(now);
-  const firstLogged = await readFirstLoggedDay(db);
+  const reader = inBackground(db);
+  const firstLogged = await readFirstLoggedDay(reader);
   const firstDay = firstLogged && firstLogged < today ? firstLogged : today;
   let [reachable, complete] = [true, true];
-  for (const quarter of await quartersToKeep(db, today)) {
-    const diary = await readDiary(db, quarter);
+  for (const quarter of await quartersToKeep(reader, today)) {
+    const diary = await readDiary(reader, quarter);
     if (!diary) return false;
     const from = quarter.from > firstDay ? quarter.from : firstDay;
-    const { obsolete, requests } = planConditions(diary, { ...quarter, from }, await daysAway.read(db), now);
+    const { obsolete, requests } = planConditions(diary, { ...quarter, from }, await daysAway.read(reader), now);
     if (obsolete.length > 0) await db.transaction((sql) => forget(sql, obsolete));
     for (const request of requests) {
       if (!api || !reachable) complete = false;

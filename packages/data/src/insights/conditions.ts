@@ -10,7 +10,7 @@ export interface Period {
   to?: Day;
 }
 
-const READ_BATCH = 400;
+const READ_BATCH = 200;
 
 /** Oldest first, in batches, so that a long diary holds up neither the screen nor a save. */
 export async function readConditions(sql: Sql, { from = FIRST_DAY, to = "9999-12-31" }: Period = {}) {

@@ -1,3 +1,4 @@
+import { holdBackgroundWork } from "@allergy-diary/data";
 import clsx from "clsx";
 import { createContext, useContext } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
@@ -30,10 +31,14 @@ export function Touchable({ onPress, fill, className, role = "button", disabled,
         role={role}
         disabled={disabled}
         className={clsx("min-h-11 min-w-11 grow", disabled ? "opacity-40" : "opacity-100", className)}
-        onPressIn={() => pressed.set(withSpring(1, PRESS_SPRING))}
+        onPressIn={() => {
+          holdBackgroundWork();
+          pressed.set(withSpring(1, PRESS_SPRING));
+        }}
         onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
         onPress={() => {
           if (isDragged) return;
+          holdBackgroundWork();
           haptics.tap();
           onPress();
         }}
