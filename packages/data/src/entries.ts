@@ -8,7 +8,6 @@ import {
   type Point,
   roundPoint,
 } from "@allergy-diary/domain";
-import { useMutation } from "@tanstack/react-query";
 import type { Database, Sql } from "./database/connection";
 import { localQuery } from "./database/queries";
 import { putRecords, readRecords } from "./database/records";
@@ -86,8 +85,3 @@ export function attachLocation(db: Database, id: string, point: Point, now: Date
     await putRecords(sql, "entries", [{ ...entry, ...roundPoint(point), updatedAt: localTimestamp(now) }]);
   });
 }
-
-export const useSaveEntry = (db: Database) =>
-  useMutation({
-    mutationFn: ({ id, draft }: { id: string; draft: CompleteDraft }) => saveEntry(db, id, draft, new Date()),
-  });

@@ -1,4 +1,4 @@
-import { attachLocation, deleteEntry, reinstateEntry, useSaveEntry } from "@allergy-diary/data";
+import { attachLocation, deleteEntry, reinstateEntry, saveEntry } from "@allergy-diary/data";
 import type { CompleteDraft } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { showToast, undoAction } from "~/components/ui/toast";
@@ -9,9 +9,9 @@ import { useDatabase } from "./use-database";
 /** Saves a new entry or an edit. It waits for the database alone, and rejects if that fails. */
 export function useEntrySaver() {
   const db = useDatabase();
-  const { mutateAsync } = useSaveEntry(db);
   return async (id: string, draft: CompleteDraft, { isNew }: { isNew: boolean }) => {
-    await mutateAsync({ id, draft });
+    // Not a mutation, whose changes of status would each draw the whole form again.
+    await saveEntry(db, id, draft, new Date());
     haptics.saved();
     if (!isNew || draft.loggedAt !== null) return;
     // The entry is whole without a location, so a failure here is not the person's concern.

@@ -36,6 +36,7 @@ export function EntryList({ pages, severityByDay, header, onEndReached }: EntryL
       ListHeaderComponent={header}
       keyExtractor={(item) => (typeof item === "string" ? item : `entry ${item.id}`)}
       getItemType={(item) => typeof item}
+      drawDistance={120}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}

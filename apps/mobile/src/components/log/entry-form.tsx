@@ -35,7 +35,7 @@ export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
   }
 
   const secondAction = original ? (
-    <Button fill look="danger" label={t("common:actions.delete")} disabled={form.isFinished} onPress={form.remove} />
+    <Button fill look="danger" label={t("common:actions.delete")} onPress={form.remove} />
   ) : (
     lastEntry && <Button fill look="secondary" label={t("repeat")} onPress={() => repeat(lastEntry)} />
   );
@@ -61,7 +61,7 @@ export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
           <FieldError message={form.writeFailed ? t("common:writeFailed") : form.isBlocked && t("blocked")} />
           <View className="flex-row gap-2">
             {!isTextLarge && secondAction}
-            <Button fill label={t("common:actions.save")} disabled={form.isFinished} onPress={form.save} />
+            <Button fill label={t("common:actions.save")} onPress={form.save} />
           </View>
         </>
       }

@@ -13,12 +13,11 @@ import { EntryForm } from "./entry-form";
 function EntryLoader({ id }: { id?: string }) {
   const { t } = useTranslation("log");
   const db = useDatabase();
-  const entry = useQuery(id ? entryQuery(db, id) : lastEntryQuery(db));
-  const order = useQuery(tagOrderQuery(db));
-  const tags = useTags().query;
-
   // The form keeps what it opened with, whatever its own writes change.
   const [opened, setOpened] = useState<ComponentProps<typeof EntryForm>>();
+  const entry = useQuery({ ...(id ? entryQuery(db, id) : lastEntryQuery(db)), subscribed: !opened });
+  const order = useQuery({ ...tagOrderQuery(db), subscribed: !opened });
+  const tags = useTags().query;
   if (opened) return <EntryForm {...opened} />;
 
   if (id && entry.data === null) {

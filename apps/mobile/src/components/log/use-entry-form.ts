@@ -33,16 +33,17 @@ export function useEntryForm(original: Entry | undefined) {
   );
   const [draft, setDraft] = useState(() => useDraftStore.getState().recovered ?? initial);
   const [newTagLabel, setNewTagLabel] = useState<string | null>(null);
-  const [saveWasTried, setSaveWasTried] = useState(false);
+  const [wasRefused, setWasRefused] = useState(false);
   const [writeFailed, setWriteFailed] = useState(false);
   const isWriting = useRef(false);
+  const isFinished = useRef(false);
   const keepChanges = useDiscardUndo(draft === initial ? null : draft, original?.id);
 
   const change = (changes: Partial<EntryDraft>) => setDraft((current) => ({ ...current, ...changes }));
 
   /** One write at a time, so that a double tap does nothing twice. */
   async function write(work: () => Promise<void>) {
-    if (isWriting.current) return;
+    if (isWriting.current || isFinished.current) return;
     isWriting.current = true;
     setWriteFailed(false);
     await work().catch(() => setWriteFailed(true));
@@ -69,9 +70,8 @@ export function useEntryForm(original: Entry | undefined) {
     return triggerTags;
   }
 
-  const [isFinished, setIsFinished] = useState(false);
   function finish() {
-    setIsFinished(true);
+    isFinished.current = true;
     keepChanges();
     pauseQuickLog();
     goBack();
@@ -80,10 +80,12 @@ export function useEntryForm(original: Entry | undefined) {
   const newTagIsTooLong = labelProblem(newTagLabel ?? "") === "tooLong";
 
   function save() {
-    setSaveWasTried(true);
     const { severity } = draft;
     const hasProblems = newTagIsTooLong || Object.keys(problemsOf(draft, new Date(), original)).length > 0;
-    if (severity === null || hasProblems) return haptics.refused();
+    if (severity === null || hasProblems) {
+      setWasRefused(true);
+      return haptics.refused();
+    }
     void write(async () => {
       await saveEntry(id, { ...draft, severity, triggerTags: await adoptNewTag() }, { isNew: !original });
       finish();
@@ -95,10 +97,9 @@ export function useEntryForm(original: Entry | undefined) {
   return {
     draft,
     change,
-    problems: saveWasTried ? problems : { ...problems, severity: undefined },
-    isBlocked: saveWasTried && (newTagIsTooLong || Boolean(problems.time ?? problems.note)),
+    problems: wasRefused ? problems : { ...problems, severity: undefined },
+    isBlocked: wasRefused && (newTagIsTooLong || Boolean(problems.time ?? problems.note)),
     writeFailed,
-    isFinished,
     newTagLabel,
     setNewTagLabel,
     addNewTag: () => !newTagIsTooLong && void write(async () => void (await adoptNewTag())),
