@@ -7,10 +7,10 @@ import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
 const LOOKS = {
-  primary: { box: "min-h-12 bg-chalk px-4", tone: "page" },
-  secondary: { box: "min-h-12 border border-line bg-raised px-4", tone: "chalk" },
-  danger: { box: "min-h-12 border border-line bg-raised px-4", tone: "danger" },
-  quiet: { box: "px-2", tone: "chalk" },
+  primary: { box: "min-h-12 bg-chalk", tone: "page" },
+  secondary: { box: "min-h-12 border border-line bg-raised", tone: "chalk" },
+  danger: { box: "min-h-12 border border-line bg-raised", tone: "danger" },
+  quiet: { box: "", tone: "chalk" },
 } as const;
 
 interface ButtonProps extends Pick<
@@ -30,7 +30,11 @@ export function Button({ label, look = "primary", icon, busy = false, disabled, 
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      className={clsx("flex-row items-center justify-center gap-2 rounded-md py-2", box)}
+      className={clsx(
+        "flex-row items-center justify-center gap-2 rounded-md py-2",
+        box,
+        look === "quiet" || props.fill ? "px-2" : "px-4",
+      )}
       {...props}
     >
       {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon of={icon} colour={tone} />}
