@@ -57,6 +57,7 @@ const TOURS = {
       restore: ["/restore"],
       "delete-all": ["/delete-all"],
       credits: ["/credits"],
+      disclaimer: ["/disclaimer"],
     },
   },
 };
@@ -76,8 +77,10 @@ async function inspect(page, name, { language, textSize }) {
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${language}-${size.width}-${textSize}/${name}.png` });
   }
   if (textSize > 100) return;
-  if (language === "en") await expectAccessible(page);
-  else expect.soft(await untranslated(page, language), name).toEqual([]);
+  if (language !== "en") return expect.soft(await untranslated(page, language), name).toEqual([]);
+  // axe judges only the text that is in view, so the whole screen is brought into it.
+  await page.setViewportSize({ ...SMALL, height: 2600 });
+  await expectAccessible(page);
 }
 
 // With SCREENSHOTS=folder, each stop is also saved as a picture.
