@@ -9,4 +9,5 @@ export * from "./entries";
 export * from "./history";
 export * from "./ids";
 export * from "./profile";
+export * from "./queue";
 export * from "./tags";

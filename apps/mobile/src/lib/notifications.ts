@@ -1,3 +1,4 @@
+import { createQueue } from "@allergy-diary/data";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import { i18n } from "./i18n";
@@ -17,14 +18,8 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** One change at a time, so that a cancellation is never overtaken by a schedule that began before it. */
-function inOrder<Result>(change: () => Promise<Result>) {
-  const result = queue.then(change);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const inOrder = createQueue();
 
 async function ensureChannel() {
   if (Platform.OS !== "android") return;

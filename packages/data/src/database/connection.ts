@@ -1,3 +1,5 @@
+import { createQueue } from "../queue";
+
 export type SqlValue = string | number | null;
 
 export type Table = "profile" | "entries" | "tags" | "conditions" | "places" | "briefs" | "app_state";
@@ -40,14 +42,12 @@ export async function inTransaction<Result>(driver: SqlDriver, work: () => Promi
 /** Queues all work on the one connection, where transactions cannot overlap. */
 export function connect(driver: SqlDriver): Database {
   const listeners = new Set<(tables: ReadonlySet<Table>) => void>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const inOrder = createQueue();
   let closing: Promise<void> | undefined;
 
   function enqueue<Result>(work: () => Promise<Result>) {
     if (closing) return Promise.reject(new Error("The diary is closed"));
-    const result = queue.then(work);
-    queue = result.catch(() => undefined);
-    return result;
+    return inOrder(work);
   }
 
   async function changing<Result>(work: (sql: Sql) => Promise<Result>) {

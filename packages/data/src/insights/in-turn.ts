@@ -1,14 +1,12 @@
 import type { Database } from "../database/connection";
+import { createQueue } from "../queue";
 
 /** Wraps a job so that its runs on one database never overlap. */
 export function inTurn<Args extends unknown[], Result>(job: (db: Database, ...args: Args) => Promise<Result>) {
-  const turns = new WeakMap<Database, Promise<unknown>>();
+  const queues = new WeakMap<Database, ReturnType<typeof createQueue>>();
   return (db: Database, ...args: Args) => {
-    const result = (turns.get(db) ?? Promise.resolve()).then(() => job(db, ...args));
-    turns.set(
-      db,
-      result.catch(() => undefined),
-    );
-    return result;
+    const inOrder = queues.get(db) ?? createQueue();
+    queues.set(db, inOrder);
+    return inOrder(() => job(db, ...args));
   };
 }
