@@ -1,4 +1,5 @@
 import { factorName, type Family, type Finding, isBacked, parseFactor } from "../analysis";
+import { capitalise } from "../text";
 import type { Findings } from "./model";
 import { countOfDays, spanOf, type Wording } from "./wording";
 
@@ -21,7 +22,7 @@ export function nameOfFinding({ t }: Wording, finding: Finding) {
   if (finding.kind === "tag") return t("findings.tag", { name });
   const { family, sign, limit } = parseFactor(finding.factor);
   const threshold = [sign, limit, UNITS[family]].filter(Boolean).join("\u00a0");
-  return `${name.charAt(0).toUpperCase()}${name.slice(1)} (${threshold})${finding.estimated ? "*" : ""}`;
+  return `${capitalise(name)} (${threshold})${finding.estimated ? "*" : ""}`;
 }
 
 export const effectOf = ({ number }: Wording, finding: Finding) =>

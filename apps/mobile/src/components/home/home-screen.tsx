@@ -1,4 +1,5 @@
 import { isRemote } from "@allergy-diary/data";
+import { capitalise } from "@allergy-diary/domain";
 import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
@@ -29,7 +30,7 @@ export function HomeScreen() {
 
   return (
     <Screen
-      title={date.charAt(0).toUpperCase() + date.slice(1)}
+      title={capitalise(date)}
       onBack={null}
       action={
         <IconButton

@@ -1,4 +1,4 @@
-import { isOneOf, SENSITIVITIES } from "@allergy-diary/domain";
+import { capitalise, isOneOf, SENSITIVITIES } from "@allergy-diary/domain";
 import { type Comparison, type Factor, factorName, type Finding, parseFactor } from "@allergy-diary/domain/analysis";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "~/hooks/use-formats";
@@ -16,7 +16,7 @@ export function useFindingWords() {
     mean,
     title(factor: Factor) {
       const words = name(factor);
-      return factor.kind === "tag" ? words : words.charAt(0).toUpperCase() + words.slice(1);
+      return factor.kind === "tag" ? words : capitalise(words);
     },
     sentence: (finding: Finding) =>
       t("sentence", {
