@@ -1,66 +1,22 @@
 import { LANGUAGES } from "@allergy-diary/domain";
-import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
+import { readdirSync } from "node:fs";
 import { expect, test } from "../support/fixtures.js";
 import { findLayoutFaults } from "../support/layout-faults.js";
 import { doubleTextSize, expectAccessible } from "../support/look.js";
-import { savedPlaces } from "../support/places.js";
 import { texts, untranslated } from "../support/texts.js";
 
 const [LARGE, SMALL] = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
-const diary = { ...simulateDiary({ days: 120, seed: 4 }), places: savedPlaces("lisbon", "sydney", "berlin") };
 
-// A stop is a path, then the controls to tap there: a text's key, or a pattern.
-const TOURS = {
-  onboarding: {
-    diary: () => null,
-    stops: {
-      welcome: ["/"],
-      sensitivities: [null, "onboarding.welcome.accept"],
-      place: [null, "onboarding.sensitivities.unsure"],
-      privacy: [null, "onboarding.later"],
-      notifications: [null, "common.actions.continue"],
-    },
-  },
-  empty: {
-    diary: (language) => ({ profile: sampleProfile({ language, homeLat: null, homeLon: null, sensitivities: [] }) }),
-    stops: {
-      home: ["/"],
-      log: ["/log", "common.actions.save"],
-      history: ["/history"],
-      insights: ["/insights"],
-      map: ["/map"],
-      places: ["/places"],
-    },
-  },
-  full: {
-    diary: (language) => ({ ...diary, profile: { ...diary.profile, language } }),
-    stops: {
-      home: ["/"],
-      log: [null, "log.quick.logNow", "log.repeat"],
-      history: ["/history"],
-      export: [null, "history.export"],
-      insights: ["/insights"],
-      finding: [null, /Cat/],
-      map: ["/map"],
-      places: ["/places"],
-      place: [null, /^Lisbon/],
-      compare: ["/places", "places.compare.title"],
-      settings: ["/settings"],
-      tags: [null, "settings.tags.title"],
-      tag: [null, /^Cat/],
-      "home-place": ["/home-place"],
-      privacy: ["/privacy"],
-      backup: ["/backup"],
-      restore: ["/restore"],
-      "delete-all": ["/delete-all"],
-      credits: ["/credits"],
-      disclaimer: ["/disclaimer"],
-    },
-  },
-};
+/**
+ * Each file in ../tours names its tours. A tour has a stored diary, optionally the moment `now`, and its stops. A stop
+ * is a path, then the steps to take there: a button's text key or pattern, or a function of the test's fixtures.
+ */
+const folder = new URL("../tours/", import.meta.url);
+const files = await Promise.all(readdirSync(folder).map((file) => import(new URL(file, folder).href)));
+const TOURS = files.flatMap(({ tours }) => Object.entries(tours));
 
 async function inspect(page, name, { language, textSize }) {
   await expect(page.getByRole("heading", { level: 1 }).last()).toBeVisible();
@@ -89,19 +45,22 @@ for (const language of LANGUAGES) {
     test.describe(`${language} at ${textSize}%`, () => {
       test.use({ locale: language === "en" ? "en-GB" : language });
 
-      for (const [tour, { diary, stops }] of Object.entries(TOURS)) {
+      for (const [tour, { diary, now, stops }] of TOURS) {
         test(`${tour} screens are whole, translated and accessible`, async ({ app, page, backend }) => {
           test.slow();
           if (textSize > 100) await doubleTextSize(page);
-          await app.open("/health", { diary: diary(language) });
-          for (const [stop, [path, ...taps]] of Object.entries(stops)) {
+          await app.open("/health", { diary: diary(language), now });
+          for (const [stop, [path, ...steps]] of Object.entries(stops)) {
             await page.setViewportSize(textSize === 100 ? LARGE : SMALL);
             if (path) await page.goto(backend.url + path);
-            for (const name of taps)
-              await app
-                .control("button", texts(language)[name] ?? name)
-                .first()
-                .click();
+            for (const step of steps) {
+              if (typeof step === "function") await step({ app, page, backend, language, words: texts(language) });
+              else
+                await app
+                  .control("button", texts(language)[step] ?? step)
+                  .first()
+                  .click();
+            }
             await inspect(page, `${tour}-${stop}`, { language, textSize });
           }
         });
