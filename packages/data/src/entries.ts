@@ -2,19 +2,17 @@ import {
   type CompleteDraft,
   type Day,
   dayOf,
+  EARLIEST_DAY,
   type Entry,
   entryFrom,
-  localTimestamp,
   type Point,
   roundPoint,
+  stampAfter,
 } from "@allergy-diary/domain";
 import type { Database, Sql } from "./database/connection";
+import { type Period, readInOrder } from "./database/in-order";
 import { localQuery } from "./database/queries";
 import { putRecords, readRecords } from "./database/records";
-
-export const FIRST_DAY = "0000-01-01";
-const LAST_DAY = "9999-12-31";
-const READ_BATCH = 250;
 
 export const NEWEST_FIRST = "ORDER BY day DESC, moment DESC, id DESC";
 
@@ -24,23 +22,16 @@ export const positionOf = ({ loggedAt, id }: Entry) => [dayOf(loggedAt), loggedA
 
 const readEntry = async (sql: Sql, id: string) => (await readRecords(sql, "entries", "WHERE id = ?", [id]))[0] ?? null;
 
-/** Oldest first, in batches, so that a long diary holds up neither the screen nor a save. */
-export async function readEntries(sql: Sql, { from = FIRST_DAY, to = LAST_DAY }: { from?: Day; to?: Day } = {}) {
+export async function readEntries(sql: Sql, period: Period = {}) {
   // By id, because an entry whose time is edited between two batches could be met twice.
-  const entries = new Map<string, Entry>();
-  let last: Entry | undefined;
-  do {
-    const start = last ? `(day, moment, id) > ${POSITION}` : "day >= ?";
-    const clause = `WHERE ${start} AND day <= ? ORDER BY day, moment, id LIMIT ${READ_BATCH}`;
-    const batch = await readRecords(sql, "entries", clause, [...(last ? positionOf(last) : [from]), to]);
-    for (const entry of batch) entries.set(entry.id, entry);
-    last = batch[READ_BATCH - 1];
-  } while (last);
-  return [...entries.values()];
+  const entries = await readInOrder(sql, "entries", period);
+  return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
 }
 
 export async function readFirstLoggedDay(sql: Sql) {
-  const [row] = await sql.all<{ day: Day | null }>("SELECT min(day) AS day FROM entries");
+  const [row] = await sql.all<{ day: Day | null }>("SELECT min(day) AS day FROM entries WHERE day >= ?", [
+    EARLIEST_DAY,
+  ]);
   return row?.day ?? null;
 }
 
@@ -82,6 +73,6 @@ export function attachLocation(db: Database, id: string, point: Point, now: Date
   return db.transaction(async (sql) => {
     const entry = await readEntry(sql, id);
     if (!entry || entry.lat !== undefined) return;
-    await putRecords(sql, "entries", [{ ...entry, ...roundPoint(point), updatedAt: localTimestamp(now) }]);
+    await putRecords(sql, "entries", [{ ...entry, ...roundPoint(point), updatedAt: stampAfter(entry.updatedAt, now) }]);
   });
 }

@@ -1,9 +1,10 @@
 import type { Day, Entry } from "@allergy-diary/domain";
 import { infiniteQueryOptions } from "@tanstack/react-query";
 import type { Database } from "./database/connection";
+import { FIRST_DAY } from "./database/in-order";
 import { localQuery, localRead } from "./database/queries";
 import { readRecords } from "./database/records";
-import { FIRST_DAY, NEWEST_FIRST, POSITION, positionOf } from "./entries";
+import { NEWEST_FIRST, POSITION, positionOf } from "./entries";
 
 const PAGE_SIZE = 50;
 

@@ -1,13 +1,17 @@
 export * from "./app-state";
 export { holdBackgroundWork } from "./database/background";
 export * from "./database/connection";
+export * from "./database/in-order";
 export * from "./database/migrations";
 export * from "./database/open";
 export * from "./database/queries";
 export * from "./database/records";
+export * from "./diary";
 export * from "./entries";
 export * from "./history";
 export * from "./ids";
+export * from "./medicines";
 export * from "./profile";
 export * from "./queue";
+export * from "./remedies";
 export * from "./tags";

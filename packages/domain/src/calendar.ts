@@ -19,6 +19,10 @@ export const localTimestamp = (moment: Date) => format(moment, "yyyy-MM-dd'T'HH:
 
 export const localDay = (moment: Date): Day => dayOf(localTimestamp(moment));
 
+/** When a record was changed. It always follows the change before, also one made under a clock that ran ahead. */
+export const stampAfter = (previous: string | undefined, now: Date) =>
+  localTimestamp(previous && Date.parse(previous) >= +now ? new Date(Date.parse(previous) + 1) : now);
+
 /** Days since 1970-01-01. */
 export const dayNumber = (day: Day) => Date.parse(day) / MS_PER_DAY;
 
@@ -41,3 +45,14 @@ export const monthStart = (day: Day): Day => `${day.slice(0, 7)}-01`;
 
 /** The first day of a period of `length` days that ends today: "7 days" is today and the six before. */
 export const periodStart = (today: Day, length: number): Day => addDays(today, 1 - length);
+
+export const EARLIEST_DAY: Day = "2000-01-01";
+
+/** The days that an entry can truly have. One logged further east can be dated tomorrow. */
+export const believableDays = (today: Day) => ({ from: EARLIEST_DAY, to: addDays(today, 1) });
+
+/** Such a day comes from a wrong clock or a mistyped year. */
+export function isMisdated(day: Day, today: Day) {
+  const { from, to } = believableDays(today);
+  return day < from || day > to;
+}

@@ -1,13 +1,14 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { subHours } from "date-fns/subHours";
 import { subYears } from "date-fns/subYears";
-import { addDays, localDay, localTimestamp, offsetOf } from "./calendar";
-import type { Entry } from "./records";
+import { addDays, localDay, localTimestamp, offsetOf, stampAfter } from "./calendar";
+import { detailsOf, NO_DETAILS } from "./entry-details";
+import type { Entry, EntryDetails } from "./records";
 import { characterCount } from "./text";
 import { LIMITS, type Rating, type Severity } from "./vocabulary";
 
 /** What the log form holds. */
-export interface EntryDraft extends Pick<Entry, "symptoms" | "triggerTags" | "medication" | "note"> {
+export interface EntryDraft extends EntryDetails {
   severity: Severity | null;
   /** Null means the moment of saving. */
   loggedAt: string | null;
@@ -21,18 +22,13 @@ export interface DraftProblems {
   note?: "tooLong";
 }
 
-export const EMPTY_DRAFT: EntryDraft = {
-  severity: null,
-  symptoms: {},
-  triggerTags: [],
-  medication: false,
-  note: "",
-  loggedAt: null,
-};
+export const EMPTY_DRAFT: EntryDraft = { ...NO_DETAILS, severity: null, loggedAt: null };
 
-export function draftOf({ severity, symptoms, triggerTags, medication, note, loggedAt }: Entry): EntryDraft {
-  return { severity, symptoms, triggerTags, medication, note, loggedAt };
-}
+export const draftOf = (entry: Entry): EntryDraft => ({
+  ...detailsOf(entry),
+  severity: entry.severity,
+  loggedAt: entry.loggedAt,
+});
 
 /** An unchanged time is not checked, so an entry that has aged past a year can still be edited. */
 export function problemsOf(draft: EntryDraft, now: Date, original?: Entry): DraftProblems {
@@ -50,7 +46,14 @@ export function problemsOf(draft: EntryDraft, now: Date, original?: Entry): Draf
 export function entryFrom(draft: CompleteDraft, now: Date, base: Pick<Entry, "id"> & Partial<Entry>): Entry {
   const stamp = localTimestamp(now);
   const loggedAt = draft.loggedAt ?? stamp;
-  return { createdAt: stamp, ...base, ...draft, note: draft.note.trim(), loggedAt, updatedAt: stamp };
+  return {
+    createdAt: stamp,
+    ...base,
+    ...draft,
+    note: draft.note.trim(),
+    loggedAt,
+    updatedAt: stampAfter(base.updatedAt, now),
+  };
 }
 
 /** A tap steps a symptom through 1, 2, 3 and off. */

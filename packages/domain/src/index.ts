@@ -1,6 +1,7 @@
 export * from "./calendar";
 export * from "./coordinates";
 export * from "./diary-days";
+export * from "./entry-details";
 export * from "./entry-draft";
 export * from "./records";
 export * from "./scores";
@@ -8,5 +9,6 @@ export * from "./severity-series";
 export * from "./sources";
 export * from "./tags";
 export * from "./text";
+export * from "./version-1";
 export * from "./vocabulary";
 export * from "./whereabouts";

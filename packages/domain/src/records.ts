@@ -1,9 +1,21 @@
 import { z } from "zod";
 import { characterCount } from "./text";
-import { LANGUAGES, LIMITS, RATINGS, SENSITIVITIES, SEVERITIES, SOURCES, SYMPTOMS } from "./vocabulary";
+import {
+  IMPACTS,
+  LANGUAGES,
+  LIMITS,
+  MEDICINE_KINDS,
+  RATINGS,
+  SENSITIVITIES,
+  SEVERITIES,
+  SOURCES,
+  SYMPTOMS,
+  UNIT_SYSTEMS,
+} from "./vocabulary";
 
 const id = z.string().min(1);
 const timestamp = z.iso.datetime({ offset: true });
+const clockTime = z.iso.time({ precision: -1 });
 const day = z.iso.date();
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
@@ -12,6 +24,8 @@ const index = z.number().min(0).max(10).nullable().default(null);
 const source = z.enum(SOURCES).nullable().default(null);
 const textUpTo = (limit: number) =>
   z.string().refine((text) => characterCount(text) <= limit, `Too long: at most ${limit} characters`);
+
+export const isTimestamp = (text: string) => timestamp.safeParse(text).success;
 
 export const profileSchema = z.object({
   id,
@@ -22,22 +36,42 @@ export const profileSchema = z.object({
   /** Oldest first. Each was home on the days before its `until`. */
   pastHomes: z.array(z.object({ until: day, lat: latitude, lon: longitude })).default([]),
   language: z.enum(LANGUAGES),
-  briefTime: z.iso.time({ precision: -1 }).default("07:00"),
+  briefTime: clockTime.default("07:00"),
   notifyBrief: z.boolean(),
   notifyInsights: z.boolean(),
+  notifyReminder: z.boolean().default(false),
+  reminderTime: clockTime.default("20:00"),
   diaryInBriefs: z.boolean().default(true),
+  extraSymptoms: z.boolean().default(false),
+  /** Null follows the phone. */
+  units: z.enum(UNIT_SYSTEMS).nullable().default(null),
+  /** The tag that the app asks about after each day's first log. */
+  tagTest: z.object({ tagId: id, since: day }).nullable().default(null),
   disclaimerAcceptedAt: timestamp,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** All that an entry can say beyond its severity. A field at its default is not recorded. */
+export const entryDetailsSchema = z.object({
+  symptoms: z.partialRecord(z.enum(SYMPTOMS), z.literal(RATINGS)).default({}),
+  triggerTags: z.array(id).default([]),
+  /** The person's yes or no for each tag that the app asked about. A yes is in `triggerTags` too. */
+  tagAnswers: z.record(id, z.boolean()).default({}),
+  /** False is the person's "none". */
+  medication: z.boolean().nullable().default(null),
+  /** What was taken, where the person said which. */
+  medicines: z.array(id).default([]),
+  /** An empty list says that nothing was affected. */
+  impact: z.array(z.enum(IMPACTS)).nullable().default(null),
+  note: textUpTo(LIMITS.noteLength).default(""),
+});
+export type EntryDetails = z.infer<typeof entryDetailsSchema>;
 
 export const entrySchema = z.object({
   id,
   loggedAt: timestamp,
   severity: z.literal(SEVERITIES),
-  symptoms: z.partialRecord(z.enum(SYMPTOMS), z.literal(RATINGS)).default({}),
-  triggerTags: z.array(id).default([]),
-  medication: z.boolean().default(false),
-  note: textUpTo(LIMITS.noteLength).default(""),
+  ...entryDetailsSchema.shape,
   lat: latitude.optional(),
   lon: longitude.optional(),
   createdAt: timestamp,
@@ -51,8 +85,31 @@ export const tagSchema = z.object({
   isDefault: z.boolean(),
   /** A removed tag is no longer offered, but past entries keep it. */
   removed: z.boolean().default(false),
+  /** Absent until the tag is first changed. */
+  updatedAt: timestamp.optional(),
 });
 export type Tag = z.infer<typeof tagSchema>;
+
+export const medicineSchema = z.object({
+  id,
+  name: textUpTo(LIMITS.medicineLength).min(1),
+  kind: z.enum(MEDICINE_KINDS),
+  daily: z.boolean().default(false),
+  /** A removed medicine is no longer offered, but past entries keep it. */
+  removed: z.boolean().default(false),
+  updatedAt: timestamp.optional(),
+});
+export type Medicine = z.infer<typeof medicineSchema>;
+
+export const remedySchema = z.object({
+  id,
+  label: textUpTo(LIMITS.remedyLength).min(1),
+  from: day,
+  /** Its last day, or null while it goes on. */
+  until: day.nullable().default(null),
+  updatedAt: timestamp.optional(),
+});
+export type Remedy = z.infer<typeof remedySchema>;
 
 export const conditionsSchema = z.object({
   date: day,
@@ -92,6 +149,8 @@ export const briefSchema = z.object({
   status: z.enum(["pending", "ready", "failed"]),
   language: z.enum(LANGUAGES).nullable().default(null),
   writer: z.enum(["model", "phrases"]).nullable().default(null),
+  /** Stands for the facts that the text was written from, so that a change in them is noticed. */
+  basis: z.string().nullable().default(null),
   createdAt: timestamp,
 });
 export type Brief = z.infer<typeof briefSchema>;
@@ -100,6 +159,8 @@ export type Brief = z.infer<typeof briefSchema>;
 export interface Diary {
   profile: Profile;
   tags: Tag[];
+  medicines: Medicine[];
+  remedies: Remedy[];
   entries: Entry[];
   conditions: Conditions[];
 }

@@ -21,7 +21,7 @@ export async function databaseWith(diary: StoredDiary, driver: SqlDriver = nodeD
   const db = await openDatabase(driver);
   await db.transaction(async (sql) => {
     await putProfile(sql, diary.profile);
-    for (const table of ["tags", "entries", "conditions", "places", "briefs"] as const)
+    for (const table of ["tags", "medicines", "remedies", "entries", "conditions", "places", "briefs"] as const)
       await putRecords(sql, table, diary[table] ?? []);
   });
   return db;

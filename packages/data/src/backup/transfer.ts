@@ -10,17 +10,21 @@ import {
 import type { Database, Sql } from "../database/connection";
 import { putRecords, readRecords } from "../database/records";
 import { newId } from "../ids";
+import { readMedicines } from "../medicines";
 import { putProfile, readProfile } from "../profile";
+import { readRemedies } from "../remedies";
 import { readTags } from "../tags";
 import { backupMarks, readEntryMark } from "./backup-status";
 
-const LISTS = ["tags", "entries", "conditions", "places", "briefs"] as const;
+const LISTS = ["tags", "medicines", "remedies", "entries", "conditions", "places", "briefs"] as const;
 const IN_ORDER = "ORDER BY rowid";
 
 export async function readHoldings(sql: Sql): Promise<Holdings> {
   return {
     profile: await readProfile(sql),
     tags: await readTags(sql),
+    medicines: await readMedicines(sql),
+    remedies: await readRemedies(sql),
     entries: await readRecords(sql, "entries", IN_ORDER),
     conditions: await readRecords(sql, "conditions", IN_ORDER),
     places: await readRecords(sql, "places", IN_ORDER),

@@ -28,7 +28,13 @@ export function openDueBriefs(db: Database, now: Date) {
       const stored = await readBrief(sql, period);
       const isNeeded = stored?.language !== profile.language;
       if (isNeeded) {
-        const blank = { text: "", status: "pending", writer: null, createdAt: localTimestamp(now) } as const;
+        const blank = {
+          text: "",
+          status: "pending",
+          writer: null,
+          basis: null,
+          createdAt: localTimestamp(now),
+        } as const;
         await putRecords(sql, "briefs", [
           { ...period, ...blank, id: stored?.id ?? newId(), language: profile.language },
         ]);

@@ -3,7 +3,8 @@ import { briefInput, type BriefPeriod, briefWindow, fillPlaceholders } from "@al
 import { type ApiClient, ApiError } from "../api";
 import type { Database } from "../database/connection";
 import { putRecords } from "../database/records";
-import { currentAnalysis, readDiary, syncConditions } from "../insights";
+import { readDiary } from "../diary";
+import { currentAnalysis, syncConditions } from "../insights";
 import { inTurn } from "../insights/in-turn";
 import { openDueBriefs, readBrief } from "./records";
 

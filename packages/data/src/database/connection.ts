@@ -2,7 +2,8 @@ import { createQueue } from "../queue";
 
 export type SqlValue = string | number | null;
 
-export type Table = "profile" | "entries" | "tags" | "conditions" | "places" | "briefs" | "app_state";
+export type Table =
+  "profile" | "entries" | "tags" | "medicines" | "remedies" | "conditions" | "places" | "briefs" | "app_state";
 
 /** One open SQLite connection, supplied by the platform. */
 export interface SqlDriver {

@@ -1,8 +1,59 @@
+import { type Entry, upgradeEntry } from "@allergy-diary/domain";
+import type { SqlDriver } from "./connection";
+
+export type Migration = string | ((driver: SqlDriver) => Promise<void>);
+
+const countsAsChange = (table: string) =>
+  ["insert", "update", "delete"]
+    .map(
+      (event) =>
+        `CREATE TRIGGER ${table}_${event} AFTER ${event} ON ${table} BEGIN UPDATE revision SET number = number + 1; END;`,
+    )
+    .join("\n");
+
+const remembersDeletions = (table: string) => `
+  CREATE TRIGGER ${table}_deleted AFTER DELETE ON ${table}
+  BEGIN INSERT INTO deletions VALUES ('${table}', old.id); END;
+  CREATE TRIGGER ${table}_returned AFTER INSERT ON ${table}
+  BEGIN DELETE FROM deletions WHERE source = '${table}' AND id = new.id; END;`;
+
+async function toVersion2(driver: SqlDriver) {
+  await driver.exec(`
+    CREATE TABLE medicines (
+      id TEXT AS (json_extract(record, '$.id')) STORED NOT NULL UNIQUE,
+      record TEXT NOT NULL
+    );
+    CREATE TABLE remedies (
+      id TEXT AS (json_extract(record, '$.id')) STORED NOT NULL UNIQUE,
+      record TEXT NOT NULL
+    );
+    CREATE TABLE deletions (
+      source TEXT NOT NULL,
+      id TEXT NOT NULL,
+      PRIMARY KEY (source, id)
+    ) WITHOUT ROWID;
+    ${["medicines", "remedies"].map(countsAsChange).join("\n")}
+    ${["entries", "remedies"].map(remembersDeletions).join("\n")}
+    INSERT OR IGNORE INTO tags (record)
+    SELECT json_object('id', key, 'label', value, 'isDefault', json('true'))
+    FROM json_each('{"bedding": "Bedding", "dampRoom": "Damp room", "sleepingAway": "Slept away"}');
+  `);
+  const rows = await driver.all<{ record: string }>("SELECT record FROM entries", []);
+  const changed = rows.flatMap(({ record }) => {
+    const upgraded = JSON.stringify(upgradeEntry(JSON.parse(record) as Entry));
+    return upgraded === record ? [] : upgraded;
+  });
+  await driver.run(
+    "INSERT INTO entries (record) SELECT value FROM json_each(?) WHERE true ON CONFLICT DO UPDATE SET record = excluded.record",
+    [`[${changed.join()}]`],
+  );
+}
+
 /**
  * Migration n is at index n − 1. A released one is never edited: add another.
  * Each row holds its record as JSON, and SQLite derives the columns that are searched.
  */
-export const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly Migration[] = [
   `
   CREATE TABLE profile (
     record TEXT NOT NULL,
@@ -60,4 +111,5 @@ export const MIGRATIONS: readonly string[] = [
     "openWindow": "Open window", "exercise": "Exercise", "scent": "Perfume"
   }');
   `,
+  toVersion2,
 ];

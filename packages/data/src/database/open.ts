@@ -1,5 +1,5 @@
 import { connect, type Database, inTransaction, type SqlDriver } from "./connection";
-import { MIGRATIONS } from "./migrations";
+import { type Migration, MIGRATIONS } from "./migrations";
 
 export type OpenFailure =
   "keyMissing" | "keyUnavailable" | "notEncrypted" | "migration" | "tooNew" | "otherTab" | "storage";
@@ -15,13 +15,15 @@ export class OpenError extends Error {
 }
 
 /** All pending migrations run in one transaction, so a failure leaves the old database whole. */
-async function migrate(driver: SqlDriver, migrations: readonly string[]) {
+async function migrate(driver: SqlDriver, migrations: readonly Migration[]) {
   const [row] = await driver.all<{ user_version: number }>("PRAGMA user_version", []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) throw new OpenError("tooNew");
   if (version === migrations.length) return;
-  const script = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(";\n");
-  await inTransaction(driver, () => driver.exec(script)).catch((cause: unknown) => {
+  await inTransaction(driver, async () => {
+    for (const step of [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`])
+      await (typeof step === "string" ? driver.exec(step) : step(driver));
+  }).catch((cause: unknown) => {
     throw new OpenError(version === 0 ? "storage" : "migration", cause);
   });
 }

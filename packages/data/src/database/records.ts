@@ -1,16 +1,42 @@
-import type { Brief, Conditions, Entry, Profile, SavedPlace, Tag } from "@allergy-diary/domain";
+import {
+  briefSchema,
+  conditionsSchema,
+  entrySchema,
+  medicineSchema,
+  profileSchema,
+  remedySchema,
+  savedPlaceSchema,
+  tagSchema,
+} from "@allergy-diary/domain";
+import type { z } from "zod";
 import type { Sql, SqlValue } from "./connection";
 
-interface Records {
-  profile: Profile;
-  entries: Entry;
-  tags: Tag;
-  conditions: Conditions;
-  places: SavedPlace;
-  briefs: Brief;
+const SCHEMAS = {
+  profile: profileSchema,
+  entries: entrySchema,
+  tags: tagSchema,
+  medicines: medicineSchema,
+  remedies: remedySchema,
+  conditions: conditionsSchema,
+  places: savedPlaceSchema,
+  briefs: briefSchema,
+};
+
+export type Records = { [Name in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Name]> };
+
+const DEFAULTS: Partial<Record<keyof Records, ReturnType<typeof defaultsOf>>> = {};
+
+function defaultsOf({ shape }: z.ZodObject) {
+  const defaults = Object.entries<z.ZodType>(shape).map(
+    ([field, type]) => [field, type.safeParse(undefined).data] as const,
+  );
+  return defaults.filter(([, value]) => value !== undefined);
 }
 
-/** `clause` is what follows the table's name, as in `WHERE day >= ? ORDER BY day`. */
+/**
+ * `clause` is what follows the table's name, as in `WHERE day >= ? ORDER BY day`. A field that is newer than a record
+ * takes its schema's default, so no migration has to write one.
+ */
 export async function readRecords<Name extends keyof Records>(
   sql: Sql,
   table: Name,
@@ -18,13 +44,28 @@ export async function readRecords<Name extends keyof Records>(
   params: SqlValue[] = [],
 ) {
   const rows = await sql.all<{ record: string }>(`SELECT record FROM ${table} ${clause}`, params);
-  return rows.map(({ record }) => JSON.parse(record) as Records[Name]);
+  const defaults = (DEFAULTS[table] ??= defaultsOf(SCHEMAS[table]));
+  return rows.map(({ record }) => {
+    const fields = JSON.parse(record) as Record<string, unknown>;
+    for (const [field, value] of defaults) fields[field] ??= value;
+    return fields as Records[Name];
+  });
 }
 
-/** Inserts or replaces any number of records in one statement. A replaced record keeps its row, and so its order. */
-export function putRecords<Name extends keyof Records>(sql: Sql, table: Name, records: readonly Records[Name][]) {
+/**
+ * Inserts or replaces any number of records in one statement, or rejects if one of them is not valid. A replaced record
+ * keeps its row, and so its order.
+ */
+export async function putRecords<Name extends keyof Records>(sql: Sql, table: Name, records: readonly Records[Name][]) {
+  const valid = records.map((record) => SCHEMAS[table].parse(record));
   // Without a WHERE, SQLite would read ON CONFLICT as the start of a join.
   const statement = `INSERT INTO ${table} (record) SELECT value FROM json_each(?) WHERE true
     ON CONFLICT DO UPDATE SET record = excluded.record`;
-  return sql.write(table, statement, [JSON.stringify(records)]);
+  return sql.write(table, statement, [JSON.stringify(valid)]);
+}
+
+/** The ids of the entries or remedies that were deleted here, which a restore does not bring back unasked. */
+export async function readDeletedIds(sql: Sql, table: "entries" | "remedies") {
+  const rows = await sql.all<{ id: string }>("SELECT id FROM deletions WHERE source = ?", [table]);
+  return new Set(rows.map(({ id }) => id));
 }

@@ -4,7 +4,7 @@ import { appState } from "../app-state";
 import { inBackground } from "../database/background";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
-import { readDiary } from "./conditions";
+import { DIARY_TABLES, readDiary } from "../diary";
 import { inTurn } from "./in-turn";
 
 const SLICE_MS = 8;
@@ -54,7 +54,7 @@ export const currentAnalysis = inTurn(async (db, today: Day): Promise<Analysis> 
 });
 
 export const analysisQuery = (db: Database, today: Day) =>
-  localQuery(["entries", "tags", "conditions", "profile"], ["analysis", today], () => currentAnalysis(db, today));
+  localQuery(DIARY_TABLES, ["analysis", today], () => currentAnalysis(db, today));
 
 /** The last result, to show while a new one is worked out. */
 export const lastAnalysisQuery = (db: Database) =>

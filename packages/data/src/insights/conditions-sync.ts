@@ -21,7 +21,7 @@ import { inBackground } from "../database/background";
 import type { Database, Sql } from "../database/connection";
 import { putRecords } from "../database/records";
 import { readFirstLoggedDay } from "../entries";
-import { readConditions, readDiary } from "./conditions";
+import { readConditions, readDiary } from "../diary";
 import { inTurn } from "./in-turn";
 
 /** The days stored for somewhere other than home, which go when their entry does. */

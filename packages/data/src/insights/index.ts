@@ -1,4 +1,3 @@
 export * from "./analysis";
-export * from "./conditions";
 export * from "./conditions-sync";
 export * from "./unlock-notice";

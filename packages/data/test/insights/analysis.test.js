@@ -4,7 +4,8 @@ import { describe, expect, test, vi } from "vitest";
 import { sampleEntry, sampleProfile, simulateDiary } from "../../../../tools/src/simulation";
 import { databaseWith } from "../../../../tools/src/sqlite";
 import { changeProfile, deleteEntry, putRecords, putTag } from "../../src";
-import { currentAnalysis, readDiary, settleUnlockNotice } from "../../src/insights";
+import { readDiary } from "../../src/diary";
+import { currentAnalysis, settleUnlockNotice } from "../../src/insights";
 
 const TODAY = "2026-07-01";
 const LATER = "2026-07-01T09:00:00+02:00";

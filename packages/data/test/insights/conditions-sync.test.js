@@ -5,7 +5,8 @@ import { databaseWith } from "../../../../tools/src/sqlite";
 import { startStandIn } from "../../../../tools/src/stand-in";
 import { changeProfile, deleteEntry, putRecords } from "../../src";
 import { createApiClient } from "../../src/api";
-import { readConditions, syncConditions } from "../../src/insights";
+import { readConditions } from "../../src/diary";
+import { syncConditions } from "../../src/insights";
 
 const SEVILLE = { lat: 37.4, lon: -6 };
 const backend = await startStandIn();

@@ -2,7 +2,7 @@ const MESSAGES = {
   tooLarge: "The file is over 50 MB, the limit for a backup",
   notUtf8: "The file is not UTF-8 text, so it is not a backup as the app saves one",
   foreign: "The file is not an Allergy Diary backup",
-  newer: "The backup is from a newer app: its format is version %s, and this app reads version 1",
+  newer: "The backup is from a newer app: its format is version %s, and this app reads versions 1 and 2",
   cutOff: "The backup is cut off before its end",
   damaged: "The backup is damaged (%s)",
   wrongPassphrase: "The passphrase is wrong",

@@ -1,9 +1,18 @@
 import { z } from "zod";
 import { dayOf } from "../calendar";
-import { briefSchema, conditionsSchema, entrySchema, profileSchema, savedPlaceSchema, tagSchema } from "../records";
+import {
+  briefSchema,
+  conditionsSchema,
+  entrySchema,
+  medicineSchema,
+  profileSchema,
+  remedySchema,
+  savedPlaceSchema,
+  tagSchema,
+} from "../records";
 import { RATINGS, type Symptom, SYMPTOMS } from "../vocabulary";
 
-export const BACKUP_HEADER = { format: "allergy-diary", version: 1 } as const;
+export const BACKUP_HEADER = { format: "allergy-diary", version: 2 } as const;
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
@@ -17,6 +26,8 @@ export const backupSchema = z.object({
   exportedAt: z.iso.datetime({ offset: true }),
   profile: profileSchema,
   tags: z.array(tagSchema),
+  medicines: z.array(medicineSchema).default([]),
+  remedies: z.array(remedySchema).default([]),
   entries: z.array(entrySchema.extend({ symptoms: symptoms.default({}) })),
   conditions: z.array(conditionsSchema).default([]),
   places: z.array(savedPlaceSchema).default([]),

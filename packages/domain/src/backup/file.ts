@@ -2,6 +2,7 @@ import { z } from "zod";
 import { BackupError } from "./backup-error";
 import { type Backup, BACKUP_HEADER, backupSchema, MAX_BACKUP_BYTES } from "./document";
 import { type Lock, lock, type Locking, lockSchema, type OnProgress, unlock } from "./lock";
+import { upgradeBackup } from "./upgrade";
 
 export interface LockedBackup {
   locked: Lock;
@@ -72,7 +73,7 @@ export function readBackup(bytes: Uint8Array): Backup | LockedBackup {
   if (!header) throw new BackupError("foreign");
   if (typeof header.version === "number" && header.version > BACKUP_HEADER.version)
     throw new BackupError("newer", String(header.version));
-  return header.locked ? validate(lockedSchema, document) : validate(backupSchema, document);
+  return header.locked ? validate(lockedSchema, document) : validate(backupSchema, upgradeBackup(document));
 }
 
 export async function unlockBackup({ locked }: LockedBackup, passphrase: string, onProgress?: OnProgress) {

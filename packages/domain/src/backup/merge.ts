@@ -1,5 +1,5 @@
 import { roundCoordinate, roundPoint } from "../coordinates";
-import type { Brief, Conditions, Entry, Profile, SavedPlace, Tag } from "../records";
+import type { Brief, Conditions, Entry, Medicine, Profile, Remedy, SavedPlace, Tag } from "../records";
 import { mergeConditions } from "../sources";
 import { LIMITS } from "../vocabulary";
 import type { Backup } from "./document";
@@ -9,6 +9,8 @@ import { mergeTags } from "./merge-tags";
 export interface Holdings {
   profile: Profile | null;
   tags: Tag[];
+  medicines: Medicine[];
+  remedies: Remedy[];
   entries: Entry[];
   conditions: Conditions[];
   places: SavedPlace[];
@@ -44,8 +46,10 @@ function changesBy<Item>(
   return [...changed.values()];
 }
 
-const laterEdit = (held: Entry, offered: Entry) =>
-  Date.parse(offered.updatedAt) > Date.parse(held.updatedAt) ? offered : held;
+const changedAt = ({ updatedAt }: { updatedAt?: string }) => (updatedAt ? Date.parse(updatedAt) : -Infinity);
+
+const laterEdit = <Item extends { updatedAt?: string }>(held: Item, offered: Item) =>
+  changedAt(offered) > changedAt(held) ? offered : held;
 
 function betterConditions(held: Conditions, offered: Conditions) {
   const merged = mergeConditions(offered, held);
@@ -91,6 +95,8 @@ export function planRestore(here: Holdings, backup: Backup, newId: () => string)
       tags,
       (held, offered) => (isSame(held, offered) ? held : offered),
     ),
+    medicines: changesBy(({ id }) => id, here.medicines, backup.medicines, laterEdit),
+    remedies: changesBy(({ id }) => id, here.remedies, backup.remedies, laterEdit),
     entries,
     conditions: changesBy(
       ({ date, lat, lon }) => `${date} ${lat} ${lon}`,

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import type { Conditions } from "../records";
-import { POLLEN_TYPES, SYMPTOMS } from "../vocabulary";
+import { POLLEN_TYPES, CORE_SYMPTOMS } from "../vocabulary";
 import type { Report, ReportEntry } from "./model";
 import { nameOfTag, type Wording } from "./wording";
 
@@ -26,7 +26,7 @@ function columnsOf(withNotes: boolean, wording: Wording): Column[] {
     [t("entries.time"), (entry) => entry.time],
     [t("csv.offset"), (entry) => `UTC${entry.offset}`],
     [`${t("severity")} (0-5)`, (entry) => entry.severity],
-    ...SYMPTOMS.map((code): Column => [`${t(`common:symptom.${code}`)} (0-3)`, (entry) => entry.symptoms[code]]),
+    ...CORE_SYMPTOMS.map((code): Column => [`${t(`common:symptom.${code}`)} (0-3)`, (entry) => entry.symptoms[code]]),
     [t("entries.tags"), (entry) => asText(entry.tags.map((tag) => nameOfTag(wording, tag)).join(" | "))],
     [t("medication"), ({ medication }) => (medication === null ? null : t(medication ? "yes" : "no"))],
     ...(withNotes ? [note] : []),

@@ -1,6 +1,6 @@
 import type { Analysis } from "../analysis";
 import { addDays, clockTimeOf, type Day, dayOf, monthStart, offsetOf } from "../calendar";
-import { compareEntries, type DiaryDay, hasOnlySeverity, summariseDays } from "../diary-days";
+import { compareEntries, type DiaryDay, summariseDays } from "../diary-days";
 import type { Conditions, Diary, Entry, Tag } from "../records";
 import { levelOf } from "../scores";
 import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source, SOURCES } from "../vocabulary";
@@ -120,7 +120,7 @@ export function buildReport(diary: Diary, { period, today, withNotes, analysis }
       severity: entry.severity,
       symptoms: entry.symptoms,
       tags: tagsOf(entry.triggerTags),
-      medication: hasOnlySeverity(entry) ? null : entry.medication,
+      medication: entry.medication,
       note: withNotes ? entry.note : "",
     })),
     days,

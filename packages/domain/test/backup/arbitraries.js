@@ -100,5 +100,5 @@ export const anyBackup = tags.chain((ownTags) =>
     conditions: fc.uniqueArray(conditions, { selector: ({ date, lat }) => date + lat }),
     places: fc.uniqueArray(place, { selector: (item) => item.providerId, maxLength: 10 }),
     briefs: fc.uniqueArray(brief, { selector: ({ kind, periodStart }) => kind + periodStart }),
-  }).map((rest) => backupSchema.parse({ format: "allergy-diary", version: 1, tags: ownTags, ...rest })),
+  }).map((rest) => backupSchema.parse({ format: "allergy-diary", version: 2, tags: ownTags, ...rest })),
 );

@@ -8,10 +8,14 @@ import home from "./home.json";
 import insights from "./insights.json";
 import log from "./log.json";
 import map from "./map.json";
+import medicines from "./medicines.json";
 import onboarding from "./onboarding.json";
 import places from "./places.json";
 import privacy from "./privacy.json";
+import remedies from "./remedies.json";
+import reminder from "./reminder.json";
 import settings from "./settings.json";
+import today from "./today.json";
 
 export const en = {
   backup,
@@ -24,8 +28,12 @@ export const en = {
   insights,
   log,
   map,
+  medicines,
   onboarding,
   places,
   privacy,
+  remedies,
+  reminder,
   settings,
+  today,
 };

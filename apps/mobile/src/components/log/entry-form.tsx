@@ -89,7 +89,7 @@ export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
           bare
           icon={Pill}
           title={t("medication")}
-          value={draft.medication}
+          value={draft.medication === true}
           onChange={(medication) => change({ medication })}
         />
         <Field

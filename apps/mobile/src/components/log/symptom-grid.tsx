@@ -1,4 +1,4 @@
-import { type Entry, nextRating, type Rating, type Symptom, SYMPTOMS } from "@allergy-diary/domain";
+import { type Entry, nextRating, type Rating, type Symptom, CORE_SYMPTOMS } from "@allergy-diary/domain";
 import clsx from "clsx";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -63,10 +63,10 @@ export function SymptomGrid({ ratings, onChange }: { ratings: Ratings; onChange:
   const rateEach = (ratingOf: (symptom: Symptom) => Rating | undefined) =>
     onChange(
       Object.fromEntries(
-        SYMPTOMS.map((symptom) => [symptom, ratingOf(symptom)]).filter(([, rating]) => rating !== undefined),
+        CORE_SYMPTOMS.map((symptom) => [symptom, ratingOf(symptom)]).filter(([, rating]) => rating !== undefined),
       ),
     );
-  const restAreZero = SYMPTOMS.every((symptom) => symptom in ratings) && Object.values(ratings).includes(0);
+  const restAreZero = CORE_SYMPTOMS.every((symptom) => symptom in ratings) && Object.values(ratings).includes(0);
 
   return (
     <Section
@@ -78,7 +78,7 @@ export function SymptomGrid({ ratings, onChange }: { ratings: Ratings; onChange:
       }
     >
       <View className="-m-0.5 flex-row flex-wrap">
-        {SYMPTOMS.map((symptom) => (
+        {CORE_SYMPTOMS.map((symptom) => (
           <View key={symptom} className="p-0.5" style={cell}>
             <SymptomTile
               symptom={symptom}

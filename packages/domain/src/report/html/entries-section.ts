@@ -1,5 +1,5 @@
 import { tidyLabel } from "../../tags";
-import { SYMPTOMS } from "../../vocabulary";
+import { CORE_SYMPTOMS } from "../../vocabulary";
 import type { Report, ReportEntry } from "../model";
 import { nameOfTag, type Wording } from "../wording";
 import { lineCount } from "./line-count";
@@ -8,14 +8,14 @@ import type { Row, Section } from "./pagination";
 import { meter, table } from "./parts";
 import { CONTENT_WIDTH, LINE_HEIGHT, ROW_FONT_SIZE, ROW_HEIGHT, UPRIGHT_HEAD_HEIGHT } from "./styles";
 
-const WIDTHS = [128, 42, 62, ...SYMPTOMS.map(() => 20), 30, 0];
+const WIDTHS = [128, 42, 62, ...CORE_SYMPTOMS.map(() => 20), 30, 0];
 const WORDS_PADDING = 8;
 const WORDS_EMS = WIDTHS.reduce((left, width) => left - width, CONTENT_WIDTH - WORDS_PADDING) / ROW_FONT_SIZE;
 
 function detailCells({ symptoms, medication }: ReportEntry, { t }: Wording) {
   if (medication === null)
-    return markup`<td class="centre quiet" colspan="${SYMPTOMS.length + 1}"><i>${t("notRecorded")}</i></td>`;
-  const ratings = SYMPTOMS.map((code) => {
+    return markup`<td class="centre quiet" colspan="${CORE_SYMPTOMS.length + 1}"><i>${t("notRecorded")}</i></td>`;
+  const ratings = CORE_SYMPTOMS.map((code) => {
     const rating = symptoms[code];
     return rating === undefined ? EMPTY_RATING : markup`<td class="rating shade${rating}">${rating}</td>`;
   });
@@ -37,7 +37,7 @@ function entryRow(entry: ReportEntry, wording: Wording): Row {
 
 export function entriesSection({ entries, withNotes }: Report, wording: Wording): Section {
   const { t } = wording;
-  const upright = [...SYMPTOMS.map((code) => t(`common:symptom.${code}`)), t("medication")];
+  const upright = [...CORE_SYMPTOMS.map((code) => t(`common:symptom.${code}`)), t("medication")];
   const head = [
     [t("entries.date"), t("entries.time"), t("severity")].map((label) => markup`<th>${label}</th>`),
     upright.map((label) => markup`<th class="upright"><span>${label}</span></th>`),

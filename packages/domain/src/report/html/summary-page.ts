@@ -1,4 +1,4 @@
-import { SEVERITIES, SYMPTOMS } from "../../vocabulary";
+import { SEVERITIES, CORE_SYMPTOMS } from "../../vocabulary";
 import { type Fact, factLine, type Facts, factsOf, sourcesSentence, tagCounts, valueOf } from "../facts";
 import { basisOf, caveatsOf, splitFindings, whyNoFindings } from "../findings";
 import type { Report } from "../model";
@@ -52,7 +52,7 @@ function symptomDays({ figures }: Report, facts: Facts, wording: Wording) {
   const { t, number } = wording;
   if (figures.daysRated === 0)
     return markup`<section>${heading(t("symptoms.title"))}<p>${t("notRecorded")}</p></section>`;
-  const rows = SYMPTOMS.map((code) => {
+  const rows = CORE_SYMPTOMS.map((code) => {
     const { days, meanRating } = figures.symptoms[code];
     const mean = meanRating === null ? "–" : number(meanRating, 1);
     return markup`<tr><th>${t(`common:symptom.${code}`)}</th><td class="right">${days}</td><td>${meter(days / figures.daysRated, 72)}</td><td class="right">${mean}</td></tr>`;
