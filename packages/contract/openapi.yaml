@@ -61,7 +61,7 @@ paths:
   /places/{providerId}/season:
     get:
       operationId: getSeason
-      summary: A place's pollen, month by month
+      summary: A place's pollen and dust mite risk, month by month
       parameters:
         - { name: providerId, in: path, required: true, schema: { type: string, maxLength: 64 } }
       responses:
@@ -201,6 +201,7 @@ components:
         grass: { $ref: "#/components/schemas/Index" }
         weed: { $ref: "#/components/schemas/Index" }
         mould: { $ref: "#/components/schemas/Index" }
+        dustMite: { $ref: "#/components/schemas/Index" }
         source: { $ref: "#/components/schemas/Source" }
     BriefTag:
       type: string

@@ -39,6 +39,7 @@ const NORTHERN_SEASON = {
   grass: [0, 0, 0, 1, 5, 7, 4, 2, 1, 0, 0, 0],
   weed: [0, 0, 0, 0, 1, 3, 5, 6, 3, 1, 0, 0],
   mould: [0, 0, 0, 1, 1, 2, 4, 4, 3, 2, 1, 0],
+  dustMite: [3, 3, 2, 1, 1, 2, 3, 3, 4, 5, 5, 4],
 };
 
 const CELL_SIZES = [0.1, 0.2, 0.5, 1, 2, 5, 10];
@@ -115,7 +116,7 @@ export function fixedServices(script: Script): Services {
         const level = (type: keyof typeof NORTHERN_SEASON) =>
           NORTHERN_SEASON[type][(month + (town.lat < 0 ? 6 : 0)) % 12] ?? null;
         const [tree, grass, weed, mould] = [level("tree"), level("grass"), level("weed"), level("mould")];
-        return { month: month + 1, tree, grass, weed, mould, source: "estimate" };
+        return { month: month + 1, tree, grass, weed, mould, dustMite: level("dustMite"), source: "estimate" };
       });
     },
     brief: ({ kind, language }) => script.brief ?? { text: `Stand-in ${kind} brief (${language}).`, writer: "phrases" },

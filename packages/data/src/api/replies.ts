@@ -37,7 +37,7 @@ export const placesReply: z.ZodType<Api["Place"][]> = z.array(
 );
 
 export const seasonReply: z.ZodType<Api["SeasonMonth"][]> = z
-  .array(pollen.extend({ month: z.int().min(1).max(12), source: z.enum(SOURCES).nullable() }))
+  .array(pollen.extend({ month: z.int().min(1).max(12), dustMite: dustMiteRisk, source: z.enum(SOURCES).nullable() }))
   .length(12);
 
 export const briefReply: z.ZodType<Api["BriefText"]> = z.object({
