@@ -9,7 +9,7 @@ afterEach(() => vi.unstubAllEnvs());
 test("a second entry with only a severity keeps the day's symptoms, and the higher severity counts", () => {
   const days = summariseDays([
     sampleEntry("2026-06-01T20:00:00+02:00", 4),
-    sampleEntry("2026-06-01T08:00:00+02:00", 2, { symptoms: { sneezing: 2, cough: 0 } }),
+    sampleEntry("2026-06-01T08:00:00+02:00", 2, { medication: false, symptoms: { sneezing: 2, cough: 0 } }),
     sampleEntry("2026-06-03T08:00:00+02:00", 0),
   ]);
   expect(days).toMatchObject([

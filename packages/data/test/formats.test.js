@@ -1,0 +1,108 @@
+import { draftOf, EMPTY_DRAFT, isMisdated, NO_DETAILS, summariseDays } from "@allergy-diary/domain";
+import { readBackup } from "@allergy-diary/domain/backup";
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, describe, expect, test } from "vitest";
+import { sampleEntry, sampleProfile } from "../../../tools/src/simulation";
+import { databaseWith, nodeDriver } from "../../../tools/src/sqlite";
+import * as data from "../src";
+import { encrypted, holdingsOf } from "./encryption";
+
+const NOW = new Date("2026-07-01T12:00:00+02:00");
+const folder = mkdtempSync(join(tmpdir(), "formats-"));
+const fixture = (name) => join(import.meta.dirname, "fixtures", name);
+afterAll(() => rmSync(folder, { recursive: true }));
+
+// Each released format has a pair of files here, which are never rewritten.
+test.each([1])("a database and a backup of version %d still open whole", async (version) => {
+  const path = join(folder, `v${version}.db`);
+  copyFileSync(fixture(`diary-v${version}.db`), path);
+  const bytes = readFileSync(fixture(`backup-v${version}.json`));
+  const { format, exportedAt, version: stated, tags, ...records } = JSON.parse(bytes);
+  expect(stated).toBe(version);
+
+  expect(readBackup(bytes)).toMatchObject({ format, exportedAt, tags, ...records });
+  const held = await holdingsOf(await data.openDatabase(await encrypted(path)));
+  // Newer default tags follow the stored ones.
+  expect({ ...held, tags: held.tags.slice(0, tags.length) }).toMatchObject({ tags, ...records });
+});
+
+describe("entries of version 1", () => {
+  const stamps = { createdAt: "2026-06-01T08:00:00+02:00", updatedAt: "2026-06-01T08:00:00+02:00" };
+  const old = (id, fields) => ({
+    id,
+    loggedAt: stamps.createdAt,
+    severity: 2,
+    symptoms: {},
+    triggerTags: [],
+    medication: false,
+    note: "",
+    ...stamps,
+    ...fields,
+  });
+
+  async function upgradedDatabase(entries) {
+    const driver = nodeDriver();
+    await data.openDatabase(driver, data.MIGRATIONS.slice(0, 1));
+    for (const entry of entries) await driver.run("INSERT INTO entries (record) VALUES (?)", [JSON.stringify(entry)]);
+    return data.openDatabase(driver);
+  }
+
+  function upgradedBackup(entries) {
+    const file = { ...JSON.parse(readFileSync(fixture("backup-v1.json"))), entries };
+    return readBackup(Buffer.from(JSON.stringify(file))).entries;
+  }
+
+  describe.each([
+    ["database", async (entries) => data.readEntries(await upgradedDatabase(entries))],
+    ["backup", upgradedBackup],
+  ])("in a %s", (_, upgrade) => {
+    test.each([
+      ["one tap", {}, null],
+      ["a rated symptom", { symptoms: { cough: 0 } }, false],
+      ["a tag", { triggerTags: ["pets"] }, false],
+      ["a note", { note: "Größer 🤧" }, false],
+      ["medication alone", { medication: true }, true],
+    ])("%s says of medication what was meant", async (_, fields, medication) => {
+      expect(await upgrade([old("a", fields)])).toEqual([{ ...NO_DETAILS, ...old("a", fields), medication }]);
+    });
+
+    test.each([
+      ["0002-01-04T03:54:00.000-04:56.03333333333336", "0002-01-04T03:54:00.000-04:56"],
+      ["0202-01-04T03:54:00.000+00:9.35", "0202-01-04T03:54:00.000+00:09"],
+      ["20266-01-04T03:54:00+02:00", "0001-01-01T00:00:00+00:00"],
+    ])("the mistyped %s is kept, and counts on no day", async (typed, loggedAt) => {
+      const entries = await upgrade([old("a", { loggedAt: typed, note: "Kept" })]);
+      expect(entries).toMatchObject([{ loggedAt, note: "Kept" }]);
+      expect([isMisdated(loggedAt.slice(0, 10), "2026-07-01"), summariseDays(entries)]).toEqual([true, []]);
+    });
+  });
+
+  test("a mistyped year can be mended", async () => {
+    const db = await upgradedDatabase([old("a", { loggedAt: "0002-01-04T03:54:00.000-04:56.03333333333336" })]);
+    expect(await data.readFirstLoggedDay(db)).toBeNull();
+    const [entry] = await data.readEntries(db);
+    await data.saveEntry(db, "a", { ...draftOf(entry), loggedAt: "2026-01-04T03:54:00-05:00" }, NOW);
+    expect(await data.readFirstLoggedDay(db)).toBe("2026-01-04");
+  });
+});
+
+test.each([
+  ["a time that is none", { loggedAt: "0002-01-04T03:54:00.000-04:56.03333333333336" }],
+  ["a rating of 4", { symptoms: { cough: 4 } }],
+  ["an unknown impact", { impact: ["mood"] }],
+])("a write with %s is refused", async (_, fields) => {
+  const db = await databaseWith({ profile: sampleProfile() });
+  await expect(data.saveEntry(db, "a", { ...EMPTY_DRAFT, severity: 1, ...fields }, NOW)).rejects.toThrow();
+  expect(await data.readEntries(db)).toEqual([]);
+});
+
+test("a deletion is remembered until it is undone", async () => {
+  const entry = sampleEntry("2026-06-01T08:00:00+02:00", 2);
+  const db = await databaseWith({ profile: sampleProfile(), entries: [entry] });
+  await data.deleteEntry(db, entry.id);
+  expect(await data.readDeletedIds(db, "entries")).toEqual(new Set([entry.id]));
+  await data.reinstateEntry(db, entry);
+  expect(await data.readDeletedIds(db, "entries")).toEqual(new Set());
+});
