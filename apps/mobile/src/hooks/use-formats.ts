@@ -1,12 +1,26 @@
 import { addDays, type Day, type Language } from "@allergy-diary/domain";
-import { formatsFor } from "@allergy-diary/locales/formats";
+import { formatsFor, localeFor, measuresFor } from "@allergy-diary/locales/formats";
 import { useTranslation } from "react-i18next";
-import { localeOf } from "~/lib/i18n";
+import { useConventionsStore } from "~/stores/conventions-store";
 import { useToday } from "./use-clock";
+import { useProfileIfAny } from "./use-profile";
 
 export const useLanguage = () => useTranslation().i18n.language as Language;
 
-export const useFormats = () => formatsFor(localeOf(useLanguage()));
+function useLocale() {
+  const language = useLanguage();
+  return useConventionsStore((phone) => localeFor(language, phone));
+}
+
+export const useFormats = () => formatsFor(useLocale());
+
+/** The units chosen in Settings, or else the phone's. */
+export function useUnits() {
+  const phoneUnits = useConventionsStore(({ units }) => units);
+  return useProfileIfAny()?.units ?? phoneUnits;
+}
+
+export const useMeasures = () => measuresFor(useLocale(), useUnits());
 
 /** "Today", "Yesterday", or the date, with its year if that is not this one. */
 export function useDayName() {

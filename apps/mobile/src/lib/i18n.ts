@@ -1,19 +1,21 @@
-import { isOneOf, type Language, LANGUAGES } from "@allergy-diary/domain";
+import { isOneOf, type Language, LANGUAGES, type Profile } from "@allergy-diary/domain";
 import { appResources } from "@allergy-diary/locales";
+import { localeFor } from "@allergy-diary/locales/formats";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-
-const deviceLocales = getLocales();
+import { useConventionsStore } from "~/stores/conventions-store";
 
 export const deviceLanguage =
-  deviceLocales.map(({ languageCode }) => languageCode).find((code) => isOneOf(LANGUAGES, code)) ?? "en";
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find((code) => isOneOf(LANGUAGES, code)) ?? "en";
 
-/** The language with the device's region, if it has one for it, so that English in Britain writes "6 Jan". */
-export function localeOf(language: Language) {
-  const region = deviceLocales.find(({ languageCode }) => languageCode === language)?.regionCode;
-  return region ? `${language}-${region}` : language;
-}
+/** The locale that writes a language with the phone's date order and clock. */
+export const localeOf = (language: Language) => localeFor(language, useConventionsStore.getState());
+
+/** The units chosen in Settings, or else the phone's. */
+export const unitsOf = (profile: Pick<Profile, "units">) => profile.units ?? useConventionsStore.getState().units;
 
 export const i18n = createInstance();
 

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
+import { rereadConventions } from "./conventions-store";
 
 const MINUTE_MS = 60_000;
 
@@ -13,8 +14,12 @@ export function startClock() {
     useClockStore.setState({ now: new Date() });
     timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   }
-  tick();
-  const subscription = AppState.addEventListener("change", tick);
+  function catchUp() {
+    rereadConventions();
+    tick();
+  }
+  catchUp();
+  const subscription = AppState.addEventListener("change", catchUp);
   return () => {
     clearTimeout(timer);
     subscription.remove();
