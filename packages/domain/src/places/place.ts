@@ -27,3 +27,14 @@ const degrees = (text: unknown) => parseFloat(String(text));
 export function placeFromLink(params: Record<string, unknown>): Place | null {
   return placeSchema.safeParse({ ...params, lat: degrees(params.lat), lon: degrees(params.lon) }).data ?? null;
 }
+
+/** Stands for a `providerId` where there is no town to name, as for home: "49.6,6.1". */
+export function idOfPoint(point: Point) {
+  const { lat, lon } = roundPoint(point);
+  return `${lat},${lon}`;
+}
+
+export function pointOfId(id: string): Point | null {
+  const [, lat = NaN, lon = NaN] = /^(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)$/.exec(id)?.map(Number) ?? [];
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+}
