@@ -4,6 +4,7 @@ import {
   dayOf,
   EARLIEST_DAY,
   type Entry,
+  type EntryChange,
   entryFrom,
   type Point,
   roundPoint,
@@ -54,6 +55,21 @@ export const lastEntryQuery = (db: Database) =>
 export function saveEntry(db: Database, id: string, draft: CompleteDraft, now: Date) {
   return db.transaction(async (sql) => {
     await putRecords(sql, "entries", [entryFrom(draft, now, (await readEntry(sql, id)) ?? { id })]);
+  });
+}
+
+/** Changes some fields of the entries that still exist, and returns the changes that take that back. */
+export function changeEntries(db: Database, changes: EntryChange[], now: Date) {
+  return db.transaction(async (sql) => {
+    const undo: EntryChange[] = [];
+    for (const change of changes) {
+      const entry = await readEntry(sql, change.id);
+      if (!entry) continue;
+      await putRecords(sql, "entries", [{ ...entry, ...change, updatedAt: stampAfter(entry.updatedAt, now) }]);
+      const fields = Object.keys(change) as (keyof Entry)[];
+      undo.push(Object.fromEntries(fields.map((field) => [field, entry[field]])) as EntryChange);
+    }
+    return undo;
   });
 }
 

@@ -1,7 +1,8 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { subHours } from "date-fns/subHours";
+import { subMinutes } from "date-fns/subMinutes";
 import { subYears } from "date-fns/subYears";
-import { addDays, localDay, localTimestamp, offsetOf, stampAfter } from "./calendar";
+import { addDays, type Day, localDay, localTimestamp, offsetOf, stampAfter } from "./calendar";
 import { detailsOf, NO_DETAILS } from "./entry-details";
 import type { Entry, EntryDetails } from "./records";
 import { characterCount } from "./text";
@@ -15,6 +16,8 @@ export interface EntryDraft extends EntryDetails {
 }
 
 export type CompleteDraft = EntryDraft & { severity: Severity };
+
+export type EntryChange = Pick<Entry, "id"> & Partial<Entry>;
 
 export interface DraftProblems {
   severity?: "missing";
@@ -43,7 +46,7 @@ export function problemsOf(draft: EntryDraft, now: Date, original?: Entry): Draf
   return problems;
 }
 
-export function entryFrom(draft: CompleteDraft, now: Date, base: Pick<Entry, "id"> & Partial<Entry>): Entry {
+export function entryFrom(draft: CompleteDraft, now: Date, base: EntryChange): Entry {
   const stamp = localTimestamp(now);
   const loggedAt = draft.loggedAt ?? stamp;
   return {
@@ -63,7 +66,16 @@ export function earlierToday(now: Date) {
   return localTimestamp(new Date(Math.max(+startOfDay(now), +subHours(now, 3))));
 }
 
-export const yesterdayEvening = (now: Date) => localTimestamp(new Date(`${addDays(localDay(now), -1)}T20:00`));
+/** The time of an entry that is logged for a past day. */
+export const eveningOf = (day: Day) => localTimestamp(new Date(`${day}T20:00`));
+
+export const yesterdayEvening = (now: Date) => eveningOf(addDays(localDay(now), -1));
+
+const BEDTIME_ENDS = 4;
+
+/** Until 04:00 a person may mean the day that has just ended. This is its last minute, or null at other hours. */
+export const endOfDayBefore = (now: Date) =>
+  now.getHours() < BEDTIME_ENDS ? localTimestamp(subMinutes(startOfDay(now), 1)) : null;
 
 /**
  * The timestamp for a picked `YYYY-MM-DDTHH:mm`. An entry from another time zone keeps its offset, because the picker

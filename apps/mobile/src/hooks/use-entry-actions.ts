@@ -1,10 +1,20 @@
-import { attachLocation, deleteEntry, reinstateEntry, saveEntry } from "@allergy-diary/data";
-import type { CompleteDraft } from "@allergy-diary/domain";
+import {
+  attachLocation,
+  changeEntries,
+  type Database,
+  deleteEntry,
+  reinstateEntry,
+  saveEntry,
+} from "@allergy-diary/data";
+import { clockTimeOf, type CompleteDraft, dayOf, endOfDayBefore, localDay } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
-import { showToast, undoAction } from "~/components/ui/toast";
+import { showToast, showWriteFailure, type ToastAction, undoAction } from "~/components/ui/toast";
 import { haptics } from "~/lib/haptics";
+import { i18n } from "~/lib/i18n";
 import { currentLocation } from "~/lib/location";
+import { noteLoggedDay } from "~/stores/quick-log-store";
 import { useDatabase } from "./use-database";
+import { useDayName, useFormats } from "./use-formats";
 
 /** Saves a new entry or an edit. It waits for the database alone, and rejects if that fails. */
 export function useEntrySaver() {
@@ -13,7 +23,9 @@ export function useEntrySaver() {
     // Not a mutation, whose changes of status would each draw the whole form again.
     await saveEntry(db, id, draft, new Date());
     haptics.saved();
-    if (!isNew || draft.loggedAt !== null) return;
+    if (!isNew) return;
+    noteLoggedDay(draft.loggedAt ? dayOf(draft.loggedAt) : localDay(new Date()));
+    if (draft.loggedAt !== null) return;
     // The entry is whole without a location, so a failure here is not the person's concern.
     currentLocation()
       .then((point) => point && attachLocation(db, id, point, new Date()))
@@ -25,8 +37,28 @@ export function useEntrySaver() {
 export function useEntryDeleter() {
   const db = useDatabase();
   const { t } = useTranslation("log");
+  const dayName = useDayName();
+  const formats = useFormats();
   return async (id: string) => {
     const entry = await deleteEntry(db, id);
-    if (entry) showToast(t("deleted"), { actions: [undoAction(() => reinstateEntry(db, entry))] });
+    if (!entry) return;
+    const { loggedAt, severity } = entry;
+    showToast(t("deleted"), {
+      detail: t("deletedWhich", { day: dayName(dayOf(loggedAt)), time: formats.time(clockTimeOf(loggedAt)), severity }),
+      actions: [undoAction(() => reinstateEntry(db, entry))],
+    });
   };
+}
+
+/** For an entry logged just after midnight, the toast's offer to count it for the day before. Otherwise none. */
+export function dayBeforeOffer(db: Database, id: string): ToastAction[] {
+  const loggedAt = endOfDayBefore(new Date());
+  if (!loggedAt) return [];
+  const move = async () => {
+    const undo = await changeEntries(db, [{ id, loggedAt }], new Date());
+    noteLoggedDay(dayOf(loggedAt));
+    const actions = [undoAction(() => changeEntries(db, undo, new Date()))];
+    showToast(i18n.t("log:dayBefore.done"), { topic: "logging", actions });
+  };
+  return [{ label: i18n.t("log:dayBefore.offer"), onPress: () => void move().catch(showWriteFailure) }];
 }

@@ -9,7 +9,7 @@ export function goBack() {
 }
 
 /** Opens a sheet on one of the diary's records. Its key goes after the `#`, which a browser never sends to a server. */
-export function openRecord(pathname: "/log" | "/tag" | "/finding", key: string | undefined) {
+export function openRecord(pathname: `/${string}`, key: string | undefined) {
   router.navigate(key ? `${pathname}#${encodeURIComponent(key)}` : pathname);
 }
 

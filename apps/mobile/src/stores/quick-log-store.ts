@@ -1,11 +1,11 @@
+import { type Day, localDay } from "@allergy-diary/domain";
 import { create } from "zustand";
 
-const PAUSE_MS = 400;
-
-export const useQuickLogStore = create(() => ({ isPaused: false }));
-
-/** The form's buttons lie over Home's severity row, where the second half of a double tap would log an entry. */
-export function pauseQuickLog() {
-  useQuickLogStore.setState({ isPaused: true });
-  setTimeout(() => useQuickLogStore.setState({ isPaused: false }), PAUSE_MS);
+interface QuickLogState {
+  /** The day of the newest entry, which Home may ask about, and the day on which that entry was made. */
+  lastLogged: { day: Day; on: Day } | null;
 }
+
+export const useQuickLogStore = create<QuickLogState>(() => ({ lastLogged: null }));
+
+export const noteLoggedDay = (day: Day) => useQuickLogStore.setState({ lastLogged: { day, on: localDay(new Date()) } });

@@ -10,13 +10,12 @@ interface SeverityPickerProps {
   label: string;
   /** Left out where a tap saves at once, so that there is nothing to stay selected. */
   value?: Severity | null;
-  disabled?: boolean;
   onPick: (severity: Severity) => void;
 }
 
 const WIDTH_FOR_WORDS = 350;
 
-export function SeverityPicker({ label, value, disabled, onPick }: SeverityPickerProps) {
+export function SeverityPicker({ label, value, onPick }: SeverityPickerProps) {
   const { t } = useTranslation(["common", "log"]);
   const isChoice = value !== undefined;
   const wordsFit = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_WORDS;
@@ -31,7 +30,6 @@ export function SeverityPicker({ label, value, disabled, onPick }: SeverityPicke
             <Touchable
               key={severity}
               fill
-              disabled={disabled}
               role={isChoice ? "radio" : "button"}
               aria-checked={isChoice ? selected : undefined}
               aria-label={t(isChoice ? "log:severity.option" : "log:quick.option", words)}

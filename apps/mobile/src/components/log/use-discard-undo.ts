@@ -1,6 +1,6 @@
 import type { EntryDraft } from "@allergy-diary/domain";
 import { useEffect, useRef } from "react";
-import { dismissToasts, showToast } from "~/components/ui/toast";
+import { dismissToast, showToast } from "~/components/ui/toast";
 import { i18n } from "~/lib/i18n";
 import { openRecord } from "~/lib/navigation";
 import { useDraftStore } from "~/stores/draft-store";
@@ -18,14 +18,17 @@ export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | und
   useEffect(() => {
     const state = leaving.current;
     useDraftStore.setState({ recovered: null });
-    dismissToasts();
+    dismissToast("logging");
     function reopen() {
       useDraftStore.setState({ recovered: state.unsaved });
       openRecord("/log", entryId);
     }
     return () => {
       if (!state.unsaved || state.isStored) return;
-      showToast(i18n.t("log:discarded"), { actions: [{ label: i18n.t("actions.undo"), onPress: reopen }] });
+      showToast(i18n.t("log:discarded"), {
+        topic: "logging",
+        actions: [{ label: i18n.t("actions.undo"), onPress: reopen }],
+      });
     };
   }, [entryId]);
 

@@ -17,7 +17,6 @@ import { useTags } from "~/hooks/use-tags";
 import { haptics } from "~/lib/haptics";
 import { goBack } from "~/lib/navigation";
 import { useDraftStore } from "~/stores/draft-store";
-import { pauseQuickLog } from "~/stores/quick-log-store";
 import { useDiscardUndo } from "./use-discard-undo";
 
 /** The form's state and what it can do. `original` is the entry being edited, if any. */
@@ -73,7 +72,6 @@ export function useEntryForm(original: Entry | undefined) {
   function finish() {
     isFinished.current = true;
     keepChanges();
-    pauseQuickLog();
     goBack();
   }
 

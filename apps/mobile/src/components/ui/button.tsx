@@ -45,7 +45,7 @@ export function Button({ label, look = "primary", icon, busy = false, disabled, 
   );
 }
 
-interface IconButtonProps extends Pick<TouchableProps, "onPress" | "disabled"> {
+interface IconButtonProps extends Pick<TouchableProps, "onPress" | "disabled" | "repeatable"> {
   icon: LucideIcon;
   label: string;
   tone?: "chalk" | "soft" | "danger";

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack, useAndroidBack } from "~/lib/navigation";
 import { Body, type BodyProps } from "./body";
 import { IconButton } from "./button";
+import { isSecondTap, shieldSpot } from "./tap-shield";
 import { Heading } from "./text";
 
 interface SheetProps extends BodyProps {
@@ -50,7 +51,16 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
       onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.height)}
       className="absolute bottom-0 left-0 right-0 top-0"
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="flex-1 bg-scrim/70" />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => {
+          if (isSecondTap(event)) return;
+          shieldSpot(event);
+          onClose();
+        }}
+        className="flex-1 bg-scrim/70"
+      />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}

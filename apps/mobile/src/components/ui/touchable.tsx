@@ -5,19 +5,30 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { haptics } from "~/lib/haptics";
 import { PRESS_SPRING } from "~/styles/tokens";
+import { isSecondTap, shieldSpot } from "./tap-shield";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Takes an equal share of its row. */
   fill?: boolean;
+  /** Takes taps in quick succession, as a zoom button must. Checkboxes, radios and switches do by default. */
+  repeatable?: boolean;
 }
 
 /** True inside a row that is being swiped: a mouse that is released there would also click it. */
 export const DragContext = createContext(false);
 
 /** Every control is built on this: a 44 px target, a short spring and a haptic. Reanimated respects reduced motion. */
-export function Touchable({ onPress, fill, className, role = "button", disabled, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  fill,
+  className,
+  role = "button",
+  repeatable = role !== "button" && role !== "link",
+  disabled,
+  ...props
+}: TouchableProps) {
   const isDragged = useContext(DragContext);
   const pressed = useSharedValue(0);
   const spring = useAnimatedStyle(() => ({
@@ -36,8 +47,9 @@ export function Touchable({ onPress, fill, className, role = "button", disabled,
           pressed.set(withSpring(1, PRESS_SPRING));
         }}
         onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
-        onPress={() => {
-          if (isDragged) return;
+        onPress={(event) => {
+          if (isDragged || isSecondTap(event)) return;
+          if (!repeatable) shieldSpot(event);
           holdBackgroundWork();
           haptics.tap();
           onPress();
