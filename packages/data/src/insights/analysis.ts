@@ -17,7 +17,7 @@ async function readBasis(sql: Sql, today: Day) {
     `SELECT json_array(
        ?,
        (SELECT number FROM revision),
-       (SELECT json_extract(record, '$.sensitivities', '$.homeLat', '$.homeLon', '$.pastHomes') FROM profile)
+       (SELECT json_extract(record, '$.sensitivities', '$.homeLat', '$.homeLon', '$.pastHomes', '$.tagTest') FROM profile)
      ) AS basis`,
     [today],
   );
