@@ -19,6 +19,7 @@ const iconRoot = {
   allowTypeImports: true,
   message: "Import lucide-react-native/icons/<name>.",
 };
+const screens = ban(["~/components/*", "~/hooks/*"], "Components and hooks import this, not the reverse.");
 const appImports = [nodeApis, backend, httpClients, iconRoot, ban(["**/app/*"], "Nothing imports a route.")];
 
 const imports = (...patterns) => ({ "@typescript-eslint/no-restricted-imports": ["error", { patterns }] });
@@ -80,12 +81,10 @@ export default tseslint.config(
     rules: { ...imports(nodeApis, phoneApis, backend), "no-restricted-syntax": "off" },
   },
   { files: ["apps/mobile/src/**/*.{ts,tsx}"], rules: imports(...appImports) },
+  { files: ["apps/mobile/src/jobs/**/*.{ts,tsx}"], rules: imports(...appImports, screens) },
   {
     files: ["apps/mobile/src/{lib,stores,styles}/**/*.{ts,tsx}"],
-    rules: imports(
-      ...appImports,
-      ban(["~/components/*", "~/hooks/*"], "Components and hooks import this, not the reverse."),
-    ),
+    rules: imports(...appImports, screens, ban(["~/jobs", "~/jobs/*"], "Jobs import this, not the reverse.")),
   },
   {
     files: ["apps/mobile/app/**/*.tsx"],
