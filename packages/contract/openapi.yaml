@@ -63,7 +63,11 @@ paths:
       operationId: getSeason
       summary: A place's pollen and dust mite risk, month by month
       parameters:
-        - { name: providerId, in: path, required: true, schema: { type: string, maxLength: 64 } }
+        - name: providerId
+          in: path
+          required: true
+          description: A town's id from the search, or a point such as `49.6,6.1`.
+          schema: { type: string, maxLength: 64 }
       responses:
         "200":
           description: Twelve months, January first. Each value is the month's mean daily index.
@@ -203,6 +207,7 @@ components:
         mould: { $ref: "#/components/schemas/Index" }
         dustMite: { $ref: "#/components/schemas/Index" }
         source: { $ref: "#/components/schemas/Source" }
+        dustMiteSource: { $ref: "#/components/schemas/Source" }
     BriefTag:
       type: string
       minLength: 1
@@ -245,6 +250,7 @@ components:
         factor: { type: string, minLength: 1, maxLength: 60, description: "A condition such as `grass>6`, or a tag." }
         effect: { type: number, minimum: -5, maximum: 5 }
         evidence: { type: string, enum: [hint, likely, strong] }
+        estimated: { type: boolean, description: "It rests on the typical season, and on no reading." }
     BriefRequest:
       type: object
       additionalProperties: false
@@ -252,7 +258,15 @@ components:
       properties:
         kind: { type: string, enum: [morning, weekly] }
         language: { $ref: "#/components/schemas/Language" }
-        sensitivities: { type: array, maxItems: 5, items: { $ref: "#/components/schemas/Sensitivity" } }
+        units:
+          type: string
+          enum: [metric, us]
+          description: What the text gives its figures in; metric by default. The request's own are always metric.
+        sensitivities:
+          type: array
+          maxItems: 5
+          description: With none, the brief gives every level and no personal risk.
+          items: { $ref: "#/components/schemas/Sensitivity" }
         days: { type: array, maxItems: 75, items: { $ref: "#/components/schemas/BriefDay" } }
         outlook: { type: number, nullable: true, minimum: 0, maximum: 5, description: The severity expected today. }
         findings: { type: array, maxItems: 20, items: { $ref: "#/components/schemas/BriefFinding" } }

@@ -1,5 +1,6 @@
 import type { Api } from "@allergy-diary/contract";
 import { addDays, type Day, dustMiteRisk, type Point, POLLEN_TYPES, roundPoint } from "@allergy-diary/domain";
+import { pointOfId } from "@allergy-diary/domain/places";
 import type { Box, Services } from "@allergy-diary/server/http";
 import { findTowns, timeZoneAt, TOWNS } from "./towns";
 
@@ -110,13 +111,14 @@ export function fixedServices(script: Script): Services {
     },
     search: findTowns,
     season(providerId) {
-      const town = TOWNS.find((place) => place.providerId === providerId);
+      const town = pointOfId(providerId) ?? TOWNS.find((place) => place.providerId === providerId);
       if (!town) return null;
       return Array.from({ length: 12 }, (_, month) => {
         const level = (type: keyof typeof NORTHERN_SEASON) =>
           NORTHERN_SEASON[type][(month + (town.lat < 0 ? 6 : 0)) % 12] ?? null;
         const [tree, grass, weed, mould] = [level("tree"), level("grass"), level("weed"), level("mould")];
-        return { month: month + 1, tree, grass, weed, mould, dustMite: level("dustMite"), source: "estimate" };
+        const mites = { dustMite: level("dustMite"), dustMiteSource: "estimate" } as const;
+        return { month: month + 1, tree, grass, weed, mould, source: "estimate", ...mites };
       });
     },
     brief: ({ kind, language }) => script.brief ?? { text: `Stand-in ${kind} brief (${language}).`, writer: "phrases" },

@@ -3,6 +3,7 @@ import { conditionsSchema, SOURCES } from "@allergy-diary/domain";
 import { z } from "zod";
 
 const { date, lat, lon, pollen, dominant, aqi, dustMiteRisk, source } = conditionsSchema.shape;
+const monthSource = z.enum(SOURCES).nullable();
 const count = z.number().nullable().optional();
 
 export const conditionsReply: z.ZodType<Api["Conditions"][]> = z
@@ -37,7 +38,14 @@ export const placesReply: z.ZodType<Api["Place"][]> = z.array(
 );
 
 export const seasonReply: z.ZodType<Api["SeasonMonth"][]> = z
-  .array(pollen.extend({ month: z.int().min(1).max(12), dustMite: dustMiteRisk, source: z.enum(SOURCES).nullable() }))
+  .array(
+    pollen.extend({
+      month: z.int().min(1).max(12),
+      dustMite: dustMiteRisk,
+      source: monthSource,
+      dustMiteSource: monthSource.optional(),
+    }),
+  )
   .length(12);
 
 export const briefReply: z.ZodType<Api["BriefText"]> = z.object({

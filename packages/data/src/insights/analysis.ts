@@ -24,7 +24,7 @@ async function readBasis(sql: Sql, today: Day) {
   return row?.basis ?? "";
 }
 
-async function runInSlices<Result>(sql: Sql, steps: Steps<Result>) {
+export async function runInSlices<Result>(sql: Sql, steps: Steps<Result>) {
   for (let sliceEnd = performance.now() + SLICE_MS; ;) {
     const step = steps.next();
     if (step.done) return step.value;
@@ -40,11 +40,17 @@ async function readStored(sql: Sql) {
   return last?.version === ANALYSIS_VERSION ? last : null;
 }
 
+/** The stored analysis, unless the diary or the day has changed since. */
+export async function storedAnalysis(sql: Sql, today: Day) {
+  const last = await readStored(sql);
+  return last?.basis === (await readBasis(sql, today)) ? last.analysis : null;
+}
+
 /** The analysis of the diary as it is now: the stored one if nothing has changed, else a new one, which is stored. */
 export const currentAnalysis = inTurn(async (db, today: Day): Promise<Analysis> => {
+  const known = await storedAnalysis(db, today);
+  if (known) return known;
   const basis = await readBasis(db, today);
-  const last = await readStored(db);
-  if (last?.basis === basis) return last.analysis;
   const diary = await readDiary(inBackground(db));
   if (!diary) throw new Error("There is no diary to analyse");
   const analysis = await runInSlices(inBackground(db), analyseInSteps(diary, today));

@@ -1,6 +1,7 @@
 import { forecastQuery, forgetPassingPlaces, seasonQuery } from "@allergy-diary/data/forecast";
 import { savedPlacesQuery } from "@allergy-diary/data/places";
 import { homeOf } from "@allergy-diary/domain";
+import { idOfPoint } from "@allergy-diary/domain/places";
 import { useQueries, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useToday } from "~/hooks/use-clock";
@@ -18,7 +19,8 @@ export function useKeptPlaces() {
   const points = [...(home ? [home] : []), ...(saved ?? [])];
   // Two towns can share a point, and a query may be listed only once.
   const forecasts = new Map(points.map((point) => [`${point.lat},${point.lon}`, forecastQuery(api, point)]));
-  const seasons = saved?.map(({ providerId }) => seasonQuery(api, providerId)) ?? [];
+  const ids = [...(home ? [idOfPoint(home)] : []), ...(saved ?? []).map(({ providerId }) => providerId)];
+  const seasons = [...new Set(ids)].map((id) => seasonQuery(api, id));
   const hold = { enabled: false, notifyOnChangeProps: [] };
   useQueries({ queries: [...forecasts.values(), ...seasons].map((query) => ({ ...query, ...hold })) });
 
