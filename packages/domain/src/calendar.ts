@@ -46,7 +46,8 @@ export const monthStart = (day: Day): Day => `${day.slice(0, 7)}-01`;
 /** The first day of a period of `length` days that ends today: "7 days" is today and the six before. */
 export const periodStart = (today: Day, length: number): Day => addDays(today, 1 - length);
 
-export const EARLIEST_DAY: Day = "2000-01-01";
+/** A clock that was reset shows 1970. */
+export const EARLIEST_DAY: Day = "1971-01-01";
 
 /** The days that an entry can truly have. One logged further east can be dated tomorrow. */
 export const believableDays = (today: Day) => ({ from: EARLIEST_DAY, to: addDays(today, 1) });
