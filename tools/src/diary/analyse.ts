@@ -1,5 +1,5 @@
 import { dayOf } from "@allergy-diary/domain";
-import { type Analysis, analyse, type Finding } from "@allergy-diary/domain/analysis";
+import { type Analysis, analyse, type Finding, type Stretch } from "@allergy-diary/domain/analysis";
 import { readBackupFile } from "./backup-file";
 
 const toHundredth = (value: number) => Math.round(value * 100) / 100;
@@ -14,13 +14,31 @@ const findingLine = (finding: Finding) => ({
   meanWith: toHundredth(finding.meanWith),
   meanWithout: toHundredth(finding.meanWithout),
   estimated: finding.estimated,
+  tested: finding.tested,
+  whyHint: finding.whyHint,
 });
 
-const analysisLine = ({ unlocked, outlook, findings, betterDays }: Analysis) => ({
-  unlocked,
-  outlook: outlook[0]?.severity ?? null,
-  findings: findings.map(findingLine),
-  betterDays: betterDays.map(findingLine),
+const maskedLine = (finding: Finding) => ({
+  ...findingLine(finding),
+  days: finding.mask?.days,
+  apartFrom: finding.mask?.days === "apart" ? finding.mask.from.factor : null,
+});
+
+const stretchLine = (stretch: Stretch | null) => stretch && { ...stretch, mean: toHundredth(stretch.mean) };
+
+const analysisLine = (analysis: Analysis) => ({
+  unlocked: analysis.unlocked,
+  outlook: analysis.outlook[0]?.severity ?? null,
+  findings: analysis.findings.map(findingLine),
+  maskedFindings: analysis.maskedFindings.map(maskedLine),
+  betterDays: analysis.betterDays.map(findingLine),
+  sensitivities: analysis.sensitivities,
+  tagTests: analysis.tagTests.map(({ factor, result, daysYes, daysNo, daysNeeded }) => {
+    return { factor, result, daysYes, daysNo, daysNeeded };
+  }),
+  remedies: analysis.remedies.map(({ label, verdict, before, after }) => {
+    return { label, verdict, before: stretchLine(before), after: stretchLine(after) };
+  }),
 });
 
 /** Prints a line of JSON for each file. A bad file is reported, and the files after it are still read. */

@@ -1,57 +1,93 @@
-import { addDays, type Day, eachDay } from "../calendar";
+import { addDays, believableDays, type Day, eachDay } from "../calendar";
 import type { Diary } from "../records";
-import { COMING_DAYS } from "./conditions-plan";
+import { FORECAST_DAYS } from "../places/forecast";
 import { coverageOf } from "./coverage";
-import { detailOf } from "./detail";
+import { findingOf } from "./detail";
 import { grade } from "./grade";
-import { readHistory } from "./history";
-import { fitModel } from "./model";
-import { type Analysis, EVIDENCE, type Finding } from "./results";
+import { type History, readHistory } from "./history";
+import { maskedSplits } from "./masked";
+import { fitModel, type Model } from "./model";
+import { outlookOf } from "./outlook";
+import { remedyResult } from "./remedies";
+import { type Analysis, EVIDENCE, type Finding, isBacked, type TagTest } from "./results";
 import { flagged, type Split, splitDays } from "./rule";
-import { runThrough, type Steps } from "./steps";
+import { sensitivityLine } from "./sensitivities";
+import { mapInSteps, runThrough, type Steps } from "./steps";
+import { tagTestOf, testedTags } from "./tag-tests";
 import { unlockState } from "./unlock";
 
 /** Raise it when a result would differ, so that stored results are worked out again. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
+
+/** The part of a diary to analyse; by default, all of it. */
+export interface Scope {
+  from?: Day;
+  to?: Day;
+  /** These tags are named nowhere in the result. The model still allows for them, so no other grade changes. */
+  hiddenTagIds?: readonly string[];
+}
 
 const bestBackedFirst = (a: Finding, b: Finding) =>
   EVIDENCE.indexOf(b.evidence) - EVIDENCE.indexOf(a.evidence) || Math.abs(b.effect) - Math.abs(a.effect);
 
-/** The rule decides what is listed; the model grades each finding and gives the outlook. */
-export function* analyseInSteps(diary: Diary, today: Day): Steps<Analysis> {
-  const history = yield* readHistory(diary);
-  const [first, last] = [history.days[0], history.days.at(-1)];
-  const span = first && last ? { from: first.day, to: last.day, days: history.days.length } : null;
-  const unlock = unlockState(span?.from ?? null, diary.entries.length, today);
-  if (!unlock.unlocked) return { ...unlock, today, span, findings: [], betterDays: [], outlook: [], coverage: null };
-
-  const splits = yield* splitDays(history, diary.tags);
-  const tagIds = splits.flatMap(({ factor }) => factor.tagId ?? []);
-  const outlookDays = eachDay(today, addDays(today, COMING_DAYS));
-  const model = yield* fitModel(history, tagIds, diary.profile.sensitivities, outlookDays);
-
-  function* findingsOn(side: Split["side"]): Steps<Finding[]> {
+function* listFindings(splits: readonly Split[], history: History, model: Model, tests: readonly TagTest[]) {
+  function* graded(chosen: readonly Split[]): Steps<Finding[]> {
     const findings: Finding[] = [];
-    for (const split of flagged(splits, side)) {
-      const evidence = grade(split, model);
-      const detail = yield* detailOf(split, evidence, history.days, splits);
-      findings.push({ ...split.factor, ...split.comparison, estimated: split.estimated, evidence, detail });
-      yield;
-    }
+    for (const split of chosen)
+      findings.push(yield* findingOf(split, grade(split, history, model, tests), history, splits));
     return findings.sort(bestBackedFirst);
   }
+  return {
+    findings: yield* graded(flagged(splits, "worse")),
+    maskedFindings: (yield* graded(yield* maskedSplits(splits, history, model, tests))).filter(isBacked),
+    betterDays: yield* graded(flagged(splits, "better")),
+  };
+}
 
-  const findings = yield* findingsOn("worse");
-  const betterDays = yield* findingsOn("better");
+/** The rule decides what is listed; the model grades each finding, judges tests and remedies, and gives the outlook. */
+export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): Steps<Analysis> {
+  const believable = believableDays(today);
+  const to = scope.to && scope.to < today ? scope.to : believable.to;
+  const lastDay = to < today ? to : today;
+  const history = yield* readHistory(diary, { from: scope.from ?? believable.from, to });
+  const [first, last] = [history.days[0], history.days.at(-1)];
+  const span = first && last ? { from: first.day, to: last.day, days: history.days.length } : null;
+  const unlock = unlockState(span?.from ?? null, history.entries, lastDay);
+
+  const allSplits = unlock.unlocked ? yield* splitDays(history, diary.tags) : [];
+  const tested = testedTags(history, diary.tags, diary.profile);
+  const tags = {
+    tickedIds: allSplits.flatMap(({ factor }) => factor.tagId ?? []),
+    testedIds: tested.map(({ id }) => id),
+  };
+  const outlookDays = eachDay(today, addDays(today, FORECAST_DAYS - 1));
+  const model = unlock.unlocked ? yield* fitModel(history, diary, tags, outlookDays) : null;
+
+  const isShown = (tagId: string | null) => tagId === null || !scope.hiddenTagIds?.includes(tagId);
+  const splits = allSplits.filter(({ factor }) => isShown(factor.tagId));
+  const shownTests = tested.filter(({ id }) => isShown(id));
+  const tagTests = yield* mapInSteps(shownTests, (tag) => tagTestOf(tag, history, diary.profile, model));
+  const lists = model
+    ? yield* listFindings(splits, history, model, tagTests)
+    : { findings: [], maskedFindings: [], betterDays: [] };
+  const findings = [...lists.findings, ...lists.maskedFindings];
+  const sensitivities = yield* mapInSteps(diary.profile.sensitivities, (sensitivity) =>
+    sensitivityLine(sensitivity, history, { findings, splits, model }),
+  );
+  const remedies: Analysis["remedies"] = [];
+  for (const remedy of diary.remedies) remedies.push(yield* remedyResult(remedy, history, model, lastDay));
   return {
     ...unlock,
     today,
     span,
-    findings,
-    betterDays,
-    outlook: model.outlook,
-    coverage: coverageOf(history, splits),
+    ...lists,
+    sensitivities,
+    tagTests,
+    remedies,
+    outlook: model ? yield* outlookOf(model) : [],
+    coverage: model && coverageOf(history, splits),
   };
 }
 
-export const analyse = (diary: Diary, today: Day): Analysis => runThrough(analyseInSteps(diary, today));
+export const analyse = (diary: Diary, today: Day, scope?: Scope): Analysis =>
+  runThrough(analyseInSteps(diary, today, scope));

@@ -1,7 +1,9 @@
 import { subjectOf } from "./factors";
 import type { History } from "./history";
 import type { Coverage } from "./results";
-import { RULE, type Split } from "./rule";
+import { RULE, shownFigures, type Split } from "./rule";
+
+const isNear = (effect: number) => effect >= RULE.difference / 2 && effect < RULE.difference;
 
 export function coverageOf({ days, conditions }: History, splits: readonly Split[]): Coverage {
   const weather = { estimated: 0, real: 0 };
@@ -13,7 +15,7 @@ export function coverageOf({ days, conditions }: History, splits: readonly Split
     else if (source.weather) weather.real++;
   }
   const [closest] = splits
-    .filter(({ side, comparison }) => side === null && comparison.effect > 0)
+    .filter(({ side, comparison }) => side === null && isNear(shownFigures(comparison).effect))
     .sort((a, b) => b.comparison.effect - a.comparison.effect);
   return {
     compared: new Set(splits.map(({ factor }) => subjectOf(factor))).size,

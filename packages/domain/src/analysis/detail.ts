@@ -1,17 +1,15 @@
-import { daysBetween } from "../calendar";
 import type { DiaryDay } from "../diary-days";
 import { SEVERITIES, SYMPTOMS } from "../vocabulary";
 import { subjectOf } from "./factors";
-import type { Companion, Evidence, FindingDetail, NextStep, SymptomChange } from "./results";
+import type { Grade } from "./grade";
+import type { History } from "./history";
+import type { Companion, Evidence, Finding, FindingDetail, Mask, NextStep, SymptomChange } from "./results";
 import { type Presence, RULE, type Split } from "./rule";
 import type { Steps } from "./steps";
 
 const CHART = { days: 45, afterLast: 12 };
 const SYMPTOM_CHANGE = { smallest: 0.3, most: 3 };
 const COMPANION = { correlation: 0.35, most: 3 };
-/** Days with the factor that are further apart than this belong to separate spells. */
-const SPELL_GAP_DAYS = 3;
-const FEW_SPELLS = 2;
 
 function severityCounts(days: readonly DiaryDay[], presence: Presence) {
   const counts = { with: SEVERITIES.map(() => 0), without: SEVERITIES.map(() => 0) };
@@ -80,41 +78,56 @@ function* companionsOf(own: Split, splits: readonly Split[], evidence: Evidence)
     if (named.has(subjectOf(other.factor))) continue;
     named.add(subjectOf(other.factor));
     const hardToTellApart = evidence !== "strong" && other.side === own.side;
-    companions.push({ ...other.factor, daysTogether: both, daysApart: ownOnly, hardToTellApart });
+    companions.push({
+      ...other.factor,
+      estimated: other.estimated,
+      daysTogether: both,
+      daysApart: ownOnly,
+      hardToTellApart,
+    });
   }
   return companions.sort((a, b) => Number(b.hardToTellApart) - Number(a.hardToTellApart)).slice(0, COMPANION.most);
 }
 
-function cameInFewSpells(days: readonly DiaryDay[], presence: Presence) {
-  let [spells, previous] = [0, ""];
-  for (const { day } of days.filter((_, at) => presence[at])) {
-    if ((!previous || daysBetween(previous, day) > SPELL_GAP_DAYS) && ++spells > FEW_SPELLS) return false;
-    previous = day;
-  }
-  return true;
+function medicineDays(treated: readonly boolean[], presence: Presence) {
+  const count = (present: boolean) => treated.filter((taken, at) => taken && presence[at] === present).length;
+  return { with: count(true), without: count(false) };
 }
 
-function nextStep(days: readonly DiaryDay[], split: Split, evidence: Evidence, companions: Companion[]): NextStep {
-  if (split.estimated) return "realReadings";
-  if (evidence === "strong") return "settled";
+function nextStep({ factor, estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep {
+  if (grade.evidence === "strong") return "settled";
+  if (estimated) return "realReadings";
+  if (factor.kind === "tag" && comparison.effect > 0) return "test";
+  if (grade.whyHint === "oneRun") return "anotherSpell";
   if (companions[0]?.hardToTellApart) return "daysApart";
-  if (split.comparison.daysWithout < split.comparison.daysWith) return "moreWithout";
-  return cameInFewSpells(days, split.presence) ? "anotherSpell" : "moreWith";
+  return comparison.daysWithout < comparison.daysWith ? "moreWithout" : "moreWith";
 }
 
-export function* detailOf(
-  split: Split,
-  evidence: Evidence,
-  days: readonly DiaryDay[],
+/** A split with its grade, and with all that its sheet shows. */
+export function* findingOf(
+  split: Split & { mask?: Mask },
+  grade: Grade,
+  { days, treated }: History,
   splits: readonly Split[],
-): Steps<FindingDetail> {
+): Steps<Finding> {
   const symptoms = yield* symptomChanges(days, split);
-  const companions = yield* companionsOf(split, splits, evidence);
+  const companions = yield* companionsOf(split, splits, grade.evidence);
+  const shared = grade.whyHint === "chance" && companions[0]?.hardToTellApart;
+  yield;
   return {
-    severityCounts: severityCounts(days, split.presence),
-    latestDays: latestDays(days, split.presence),
-    symptoms,
-    companions,
-    nextStep: nextStep(days, split, evidence, companions),
+    ...split.factor,
+    ...split.comparison,
+    ...grade,
+    whyHint: shared ? "sharedDays" : grade.whyHint,
+    estimated: split.estimated,
+    mask: split.mask ?? null,
+    detail: {
+      severityCounts: severityCounts(days, split.presence),
+      latestDays: latestDays(days, split.presence),
+      symptoms,
+      companions,
+      medicineDays: medicineDays(treated, split.presence),
+      nextStep: nextStep(split, grade, companions),
+    },
   };
 }

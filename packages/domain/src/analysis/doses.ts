@@ -1,4 +1,4 @@
-import { type Family, readerOf, sourceGroupOf } from "./factors";
+import type { DiaryDay } from "../diary-days";
 import type { Timeline } from "./timeline";
 
 /** The readings at which a reaction starts and at which it is full. */
@@ -6,38 +6,6 @@ export type Ramp = readonly [start: number, full: number];
 
 /** How a day's exposure is shared between that day, the next and the one after. */
 export type Lag = readonly [number, number, number];
-
-/** How much of a reading's distance from its mean is left after a day without a reading. */
-const PERSISTENCE = 0.99;
-
-/** A family's real or estimated readings on the lived days, with the gaps filled. Null if it has none. */
-export function readingsOf({ lived }: Timeline, family: Family, estimated: boolean) {
-  const [read, group] = [readerOf(family), sourceGroupOf(family)];
-  const values = new Float64Array(lived.length);
-  let [sum, count] = [0, 0];
-  for (let at = 0; at < lived.length; at++) {
-    const conditions = lived[at]?.conditions;
-    const value = conditions && (conditions.source[group] === "estimate") === estimated ? read(conditions) : null;
-    values[at] = value ?? NaN;
-    if (value === null) continue;
-    sum += value;
-    count++;
-  }
-  if (count === 0) return null;
-  if (count === lived.length) return values;
-
-  const mean = sum / count;
-  let [last, lastDay] = [mean, -Infinity];
-  lived.forEach(({ number }, at) => {
-    const value = values[at] ?? NaN;
-    if (Number.isNaN(value)) values[at] = mean + (last - mean) * PERSISTENCE ** (number - lastDay);
-    else {
-      last = value;
-      lastDay = number;
-    }
-  });
-  return values;
-}
 
 /** From 0 to 1 for each reading. */
 export function exposureTo(readings: Float64Array, [start, full]: Ramp) {
@@ -63,15 +31,20 @@ export function doseOf(exposure: Float64Array, { rows }: Timeline, [sameDay, nex
   return dose;
 }
 
-/** 1 on the days with the tag. A day that is not logged yet may have it as often as the logged ones did. */
-export function doseOfTag(tagId: string, { rows, loggedDays, outlook }: Timeline) {
+/** 1 on the days that have something, and 0 on those that lack it. Any other day has it as often as those did. */
+export function doseOfDays({ rows }: Timeline, has: (day: DiaryDay) => boolean | undefined) {
   const dose = new Float64Array(rows.length);
-  let tagged = 0;
+  const unknown: number[] = [];
+  let daysWith = 0;
   for (let row = 0, count = dose.length; row < count; row++) {
-    if (!rows[row]?.logged?.tagIds.includes(tagId)) continue;
-    dose[row] = 1;
-    tagged++;
+    const logged = rows[row]?.logged;
+    const present = logged && has(logged);
+    if (present === undefined) unknown.push(row);
+    else if (present) {
+      dose[row] = 1;
+      daysWith++;
+    }
   }
-  for (let row = outlook.start; row < outlook.end; row++) if (!rows[row]?.logged) dose[row] = tagged / loggedDays;
+  for (const row of unknown) dose[row] = daysWith / (rows.length - unknown.length);
   return dose;
 }

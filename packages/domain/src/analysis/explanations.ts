@@ -1,8 +1,6 @@
-import type { CarryOver } from "./carry-over";
-import { type Candidate, type Fit, regression } from "./regression";
+import type { Candidate, Fit, Regression } from "./regression";
 import type { Steps } from "./steps";
-import type { Suspect } from "./suspects";
-import type { Timeline } from "./timeline";
+import { BASELINE, type Suspect } from "./suspects";
 
 /** A set of suspects that together might account for the diary. */
 export interface Explanation {
@@ -17,33 +15,25 @@ interface Found extends Explanation {
   visited: boolean;
 }
 
-/** The severity of a day with no trigger: slight for most people, but some are never free of symptoms. */
-const BASELINES = [
-  { effect: { mean: 1, spread: 0.5 }, chance: 0.95 },
-  { effect: { mean: 3, spread: 1 }, chance: 0.05 },
-];
 /** Explanations whose score is this far below the best, some 3,000 times less probable, are dropped. */
 export const NEGLIGIBLE = 8;
 /** The search ends after visiting this many explanations without finding a better one. */
 const IDLE_VISITS = 6;
 
 /**
- * The probable explanations, found best first: each visit tries adding any suspect to the best explanation not yet
- * visited, and swapping any of its members for another. Nothing is random, so a diary always gets the same answer.
+ * The probable explanations among the suspects that are `open`, found best first: each visit tries adding any suspect to
+ * the best explanation not yet visited, and swapping any of its members for another. Each has one baseline. Nothing is
+ * random, so a diary always gets the same answer.
  */
 export function* findExplanations(
-  timeline: Timeline,
-  severities: Float64Array,
-  suspects: readonly Suspect[],
-  carryOver: CarryOver & { chance: number },
+  { empty, scoreWith, extend, solveWith }: Regression<Suspect>,
+  open: (suspect: Suspect) => boolean,
 ): Steps<Explanation[]> {
-  const dose = new Float64Array(severities.length).fill(1);
-  const baselines = BASELINES.map(({ effect, chance }) => {
-    return { subject: "baseline", rising: true, dose, effect, logOdds: Math.log(chance * carryOver.chance) };
-  });
-  const terms = [...baselines, ...suspects];
-  const { empty, scoreWith, extend, solveWith } = yield* regression(timeline, severities, terms, carryOver);
-
+  const placesOf = (baseline: boolean) =>
+    empty.candidates.flatMap(({ term }, place) =>
+      (term.subject === BASELINE) === baseline && open(term) ? place : [],
+    );
+  const [baselines, others] = [placesOf(true), placesOf(false)];
   const found = new Map<string, Found>();
   let best = -Infinity;
   function consider(fit: Fit<Suspect>, candidate: Candidate<Suspect>, place: number) {
@@ -69,9 +59,10 @@ export function* findExplanations(
     const fit = yield* fitOf(places);
     if (grown.has(fit)) return;
     grown.add(fit);
-    const hasBaseline = places.some((place) => place < baselines.length);
-    const open = hasBaseline ? fit.candidates : fit.candidates.slice(0, baselines.length);
-    open.forEach((candidate, place) => consider(fit, candidate, place));
+    for (const place of places.some((place) => baselines.includes(place)) ? others : baselines) {
+      const candidate = fit.candidates[place];
+      if (candidate) consider(fit, candidate, place);
+    }
     yield;
   }
 

@@ -1,4 +1,5 @@
-import type { Conditions } from "../records";
+import type { Conditions, Tag } from "../records";
+import { defaultCodeOf } from "../tags";
 import { type DefaultTag, isOneOf, POLLEN_TYPES, SENSITIVITIES } from "../vocabulary";
 
 export const FAMILIES = [...SENSITIVITIES, "aqi", "humidity", "temp", "wind", "rain"] as const;
@@ -26,10 +27,23 @@ export const CONDITION_FACTORS = [
 ] as const;
 export type ConditionFactor = (typeof CONDITION_FACTORS)[number];
 
-/** Something that a day has or lacks. A tag's `factor` is its label. */
-export type Factor =
-  | { kind: "condition"; factor: ConditionFactor; tagId: null; defaultTag: null }
-  | { kind: "tag"; factor: string; tagId: string; defaultTag: DefaultTag | null };
+/** Its `factor` is the tag's label. */
+export interface TagFactor {
+  kind: "tag";
+  factor: string;
+  tagId: string;
+  defaultTag: DefaultTag | null;
+}
+
+/** Something that a day has or lacks. */
+export type Factor = TagFactor | { kind: "condition"; factor: ConditionFactor; tagId: null; defaultTag: null };
+
+export const tagFactor = (tag: Tag): TagFactor => ({
+  kind: "tag",
+  factor: tag.label,
+  tagId: tag.id,
+  defaultTag: defaultCodeOf(tag),
+});
 
 export interface Threshold {
   family: Family;

@@ -1,19 +1,63 @@
+import { daysBetween } from "../calendar";
 import { parseFactor, subjectOf } from "./factors";
+import type { History } from "./history";
 import type { Model } from "./model";
-import type { Evidence } from "./results";
-import type { Split } from "./rule";
+import type { Evidence, Finding, HintReason, TagTest } from "./results";
+import { type Presence, RULE, type Split } from "./rule";
 
-const SUPPORT = { likely: 0.75, strong: 0.95 };
+export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
+/** A run of up to this many days could be a cold. */
+const COLD_DAYS = 7;
+/** Beside more estimated days than real ones, it takes this many real ones to be strong. */
+const REAL_DAYS = 30;
 
 /** The dust mite risk is worked out from humidity, so a diary can seldom tell the two apart. */
 const DAMP = ["dustMite", "humidity"];
 
-export function grade({ factor, side, estimated }: Split, { support }: Model): Evidence {
-  if (estimated) return "hint";
-  const subject = subjectOf(factor);
-  const above = factor.kind === "tag" || parseFactor(factor.factor).sign === ">";
-  const rising = above === (side === "worse");
-  if (support([subject], rising) >= SUPPORT.strong) return "strong";
-  const shared = rising && DAMP.includes(subject) ? DAMP : [subject];
-  return support(shared, rising) >= SUPPORT.likely ? "likely" : "hint";
+export type Grade = Pick<Finding, "evidence" | "whyHint" | "tested">;
+
+const hint = (whyHint: HintReason): Grade => ({ evidence: "hint", whyHint, tested: false });
+const backed = (evidence: Evidence, tested = false): Grade => ({ evidence, whyHint: null, tested });
+
+/** Whether no day without the factor lies between two days with it. */
+export const isOneRun = (presence: Presence) =>
+  !presence.slice(presence.indexOf(true), presence.lastIndexOf(true)).includes(false);
+
+function couldBeACold(presence: Presence, { days }: History) {
+  const [first, last] = [days[presence.indexOf(true)], days[presence.lastIndexOf(true)]];
+  return isOneRun(presence) && !!first && !!last && daysBetween(first.day, last.day) < COLD_DAYS;
+}
+
+export const supportFor = ({ withoutTicks, withTicks }: Model, subjects: readonly string[], rising: boolean) =>
+  Math.max(withoutTicks.support(subjects, rising), withTicks.support(subjects, rising));
+
+function gradeTag({ factor, presence, comparison }: Split, model: Model, test: TagTest | undefined): Grade {
+  const [subject, rising] = [subjectOf(factor), comparison.effect > 0];
+  if (rising && test?.result === "noSign") return hint("testNoSign");
+  if (rising && test?.result === "backed") {
+    const enough = Math.min(test.daysYes, test.daysNo) >= RULE.daysInGroup;
+    return backed(enough && model.withoutTicks.support([subject], true) >= SUPPORT.strong ? "strong" : "likely", true);
+  }
+  if (isOneRun(presence)) return hint("oneRun");
+  const ticks = model.ticks.get(subject) ?? "ticksOnBadDays";
+  if (ticks !== "trusted") return hint(rising ? ticks : "chance");
+  return model.withTicks.support([subject], rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
+}
+
+export function grade(split: Split, history: History, model: Model, tests: readonly TagTest[]): Grade {
+  const { factor, comparison, presence, estimated } = split;
+  if (factor.kind === "tag")
+    return gradeTag(
+      split,
+      model,
+      tests.find(({ tagId }) => tagId === factor.tagId),
+    );
+  if (couldBeACold(presence, history)) return hint("oneRun");
+  const { family, sign } = parseFactor(factor.factor);
+  const rising = (sign === ">") === comparison.effect > 0;
+  const realDays = estimated ? 0 : comparison.daysWith + comparison.daysWithout;
+  const measured = realDays >= Math.min(REAL_DAYS, history.days.length / 2);
+  if (measured && supportFor(model, [family], rising) >= SUPPORT.strong) return backed("strong");
+  const shared = rising && DAMP.includes(family) ? DAMP : [family];
+  return supportFor(model, shared, rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
 }

@@ -1,12 +1,17 @@
-import type { Day } from "../calendar";
+import { type Day, dayOf } from "../calendar";
 import { type DiaryDay, summariseDays } from "../diary-days";
 import type { Conditions, Diary } from "../records";
 import { conditionsByDay } from "../whereabouts";
+import { wasTreated } from "./medicine";
 import type { Steps } from "./steps";
 
 export interface History {
   /** The logged days, oldest first. */
   days: DiaryDay[];
+  entries: number;
+  severities: number[];
+  /** For each day, whether it had a medicine that is taken as needed. */
+  treated: boolean[];
   conditions: Map<Day, Conditions>;
 }
 
@@ -25,14 +30,20 @@ function* byMonth<Item>(items: readonly Item[], dateOf: (item: Item) => string):
   return months;
 }
 
-/** Works a month at a time, so that no step grows with the diary. */
-export function* readHistory(diary: Diary): Steps<History> {
+/** The entries from `from` to `to`. Works a month at a time, so that no step grows with the diary. */
+export function* readHistory(diary: Diary, { from, to }: { from: Day; to: Day }): Steps<History> {
   const entries = yield* byMonth(diary.entries, (entry) => entry.loggedAt);
   const stored = yield* byMonth(diary.conditions, (conditions) => conditions.date);
-  const history: History = { days: [], conditions: new Map() };
+  const history: History = { days: [], entries: 0, severities: [], treated: [], conditions: new Map() };
   for (const month of [...new Set([...entries.keys(), ...stored.keys()])].sort()) {
-    const days = summariseDays(entries.get(month) ?? []);
-    history.days.push(...days);
+    const counted = (entries.get(month) ?? []).filter(({ loggedAt }) => loggedAt >= from && dayOf(loggedAt) <= to);
+    const days = summariseDays(counted);
+    history.entries += counted.length;
+    for (const day of days) {
+      history.days.push(day);
+      history.severities.push(day.severity);
+      history.treated.push(wasTreated(day, diary.medicines));
+    }
     conditionsByDay(diary.profile, days, stored.get(month) ?? []).forEach((conditions, day) =>
       history.conditions.set(day, conditions),
     );

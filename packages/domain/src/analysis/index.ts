@@ -2,6 +2,7 @@ export * from "./analyse";
 export * from "./conditions-plan";
 export * from "./factors";
 export * from "./results";
-export { RULE } from "./rule";
+export { compareDays, RULE, shownFigures, sideOf } from "./rule";
 export * from "./steps";
 export * from "./unlock";
+export * from "./words";

@@ -1,63 +1,79 @@
 import type { Day } from "../calendar";
-import { roundToTenth } from "../scores";
-import type { Sensitivity } from "../vocabulary";
+import type { Diary } from "../records";
+import { isOneOf } from "../vocabulary";
 import { CARRY_OVERS } from "./carry-over";
-import { type Explanation, findExplanations, NEGLIGIBLE } from "./explanations";
+import { FAMILIES } from "./factors";
 import type { History } from "./history";
-import type { OutlookDay } from "./results";
+import { type Regression, regression } from "./regression";
 import type { Steps } from "./steps";
-import { listSuspects } from "./suspects";
-import { layOut } from "./timeline";
+import { listSuspects, type Suspect, tickSuspects } from "./suspects";
+import { trustedTags } from "./ticking";
+import { layOut, type Timeline } from "./timeline";
+import { weigh, type Weighing } from "./weighing";
 
-/** A smaller effect at full exposure does not back a finding, however sure a long diary makes it. */
-const SMALLEST_EFFECT = 0.6;
-const EXPLANATIONS_PER_STEP = 50;
+/** In standard errors: ticks that follow the conditions this closely are taken to follow the bad days that those bring. */
+const FOLLOWS = 3;
+const NOTABLE_CHANCE = 0.02;
 
 export interface Model {
-  /** The probability that severity really rises (or falls) with at least one of the subjects. */
-  support(subjects: readonly string[], rising: boolean): number;
-  outlook: OutlookDay[];
+  timeline: Timeline;
+  /** From the conditions and the answered questions alone, so that no tick takes their credit. */
+  withoutTicks: Weighing;
+  /** With the ticks that can be trusted too. */
+  withTicks: Weighing;
+  /** By subject, the tags that are ticked whatever the day, and whether they still follow the conditions. */
+  ticks: Map<string, "trusted" | "followsConditions">;
 }
 
-/** Averages over every probable explanation of the diary, each weighed by its probability. */
+/** The part of each row's severity that pollen and weather account for. */
+function* explainedBy({ shares }: Weighing, rowCount: number): Steps<Float64Array> {
+  const explained = new Float64Array(rowCount);
+  for (const [{ subject, dose }, { chance, effect }] of shares) {
+    if (!isOneOf(FAMILIES, subject) || chance < NOTABLE_CHANCE) continue;
+    for (let row = 0; row < rowCount; row++) explained[row] = (explained[row] ?? 0) + effect * (dose[row] ?? 0);
+    yield;
+  }
+  return explained;
+}
+
+function follows(dose: Float64Array, explained: Float64Array) {
+  const count = dose.length;
+  let [x, y, xx, yy, xy] = [0, 0, 0, 0, 0];
+  for (let row = 0; row < count; row++) {
+    const own = dose[row] ?? 0;
+    const other = explained[row] ?? 0;
+    x += own;
+    y += other;
+    xx += own * own;
+    yy += other * other;
+    xy += own * other;
+  }
+  const correlation = (count * xy - x * y) / Math.sqrt((count * xx - x * x) * (count * yy - y * y));
+  return correlation > 0.25 && correlation * Math.sqrt(count) > FOLLOWS;
+}
+
 export function* fitModel(
   history: History,
-  tagIds: readonly string[],
-  sensitivities: readonly Sensitivity[],
+  diary: Diary,
+  tags: { tickedIds: readonly string[]; testedIds: readonly string[] },
   outlookDays: readonly Day[],
 ): Steps<Model> {
   const timeline = yield* layOut(history, outlookDays);
-  const suspects = yield* listSuspects(timeline, tagIds, sensitivities);
-  const severities = Float64Array.from(timeline.rows, ({ logged }) => logged?.severity ?? 0);
-  let explanations: Explanation[] = [];
+  const suspects = yield* listSuspects(timeline, diary, tags.testedIds);
+  const ticked = yield* tickSuspects(timeline, trustedTags(history, tags.tickedIds));
+  const regressions: Regression<Suspect>[] = [];
   for (const carryOver of CARRY_OVERS)
-    explanations = explanations.concat(yield* findExplanations(timeline, severities, suspects, carryOver));
+    regressions.push(yield* regression(timeline, [...suspects, ...ticked], carryOver));
 
-  const best = explanations.reduce((highest, { score }) => Math.max(highest, score), -Infinity);
-  const weighed: { weight: number; acting: { subject: string; rising: boolean }[] }[] = [];
-  let expected = outlookDays.map(() => 0);
-  let total = 0;
-  for (const { score, solve } of explanations) {
-    if (score < best - NEGLIGIBLE) continue;
-    const weight = Math.exp(score - best);
-    const { effects, outlook } = solve();
-    const acting = effects.filter(({ term, size }) => size * Math.sign(term.effect.mean) >= SMALLEST_EFFECT);
-    weighed.push({ weight, acting: acting.map(({ term }) => term) });
-    expected = expected.map((sum, day) => sum + weight * Math.min(5, Math.max(0, outlook[day] ?? 0)));
-    total += weight;
-    if (weighed.length % EXPLANATIONS_PER_STEP === 0) yield;
+  const closed = new Set(ticked);
+  const withoutTicks = yield* weigh(regressions, (suspect) => !closed.has(suspect));
+  const explained = yield* explainedBy(withoutTicks, timeline.rows.length);
+  const ticks: Model["ticks"] = new Map();
+  for (const { subject, dose } of ticked) {
+    if (!ticks.has(subject)) ticks.set(subject, follows(dose, explained) ? "followsConditions" : "trusted");
+    yield;
   }
-
-  return {
-    support(subjects, rising) {
-      const names = (suspect: { subject: string; rising: boolean }) =>
-        suspect.rising === rising && subjects.includes(suspect.subject);
-      return weighed.reduce((sum, { weight, acting }) => (acting.some(names) ? sum + weight : sum), 0) / total;
-    },
-    // A day's severity is its highest, so it cannot end below what is already logged.
-    outlook: outlookDays.map((day, at) => ({
-      day,
-      severity: roundToTenth(Math.max((expected[at] ?? 0) / total, severities[timeline.outlook.start + at] ?? 0)),
-    })),
-  };
+  const open = (suspect: Suspect) => !closed.has(suspect) || ticks.get(suspect.subject) === "trusted";
+  const withTicks = ticked.some(open) ? yield* weigh(regressions, open) : withoutTicks;
+  return { timeline, withoutTicks, withTicks, ticks };
 }

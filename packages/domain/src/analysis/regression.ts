@@ -42,10 +42,10 @@ const priorPrecision = ({ effect }: Term) => NOISE.variance / (effect.spread * e
 
 export function* regression<T extends Term>(
   timeline: Timeline,
-  severities: Float64Array,
   terms: readonly T[],
-  carryOver: CarryOver,
+  carryOver: CarryOver & { chance: number },
 ) {
+  const severities = Float64Array.from(timeline.rows, ({ untreated }) => untreated);
   const filter = carryOverFilter(timeline, carryOver);
   const observed = filter.surprises(severities);
   const candidates: Candidate<T>[] = [];
@@ -70,7 +70,7 @@ export function* regression<T extends Term>(
     members: [],
     candidates,
     unexplained: dot(observed.logged, observed.logged) + NOISE.variance * NOISE.days,
-    logWeight: -filter.logDeterminant / 2,
+    logWeight: Math.log(carryOver.chance) - filter.logDeterminant / 2,
   };
 
   // Few terms ever join a fit, so only their products with the others are worked out.
@@ -145,3 +145,5 @@ export function* regression<T extends Term>(
 
   return { empty, scoreWith, extend, solveWith };
 }
+
+export type Regression<T extends Term> = ReturnType<typeof regression<T>> extends Steps<infer Result> ? Result : never;

@@ -1,6 +1,6 @@
 import type { Day } from "../calendar";
-import type { Severity, Symptom } from "../vocabulary";
-import type { Factor } from "./factors";
+import type { Sensitivity, Severity, Symptom } from "../vocabulary";
+import type { Factor, TagFactor } from "./factors";
 import type { Unlock } from "./unlock";
 
 /** Weakest first. */
@@ -25,6 +25,7 @@ export interface SymptomChange {
 
 /** Something else that tended to come on a finding's days. */
 export type Companion = Factor & {
+  estimated: boolean;
   daysTogether: number;
   /** Days with the finding's factor but without this one. */
   daysApart: number;
@@ -32,7 +33,7 @@ export type Companion = Factor & {
 };
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
-export type NextStep = "settled" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+export type NextStep = "settled" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -41,21 +42,87 @@ export interface FindingDetail {
   /** Those that moved most with the severity. Null when too few days have rated symptoms. */
   symptoms: SymptomChange[] | null;
   companions: Companion[];
+  /** How many of the compared days had a medicine that is taken as needed. */
+  medicineDays: { with: number; without: number };
   nextStep: NextStep;
 }
+
+export type HintReason = "ticksOnBadDays" | "followsConditions" | "testNoSign" | "oneRun" | "sharedDays" | "chance";
+
+/**
+ * Which days stand behind a finding that the rule misses: those without another trigger, those on which the tag's
+ * question was answered, or all of them, with a difference of less than a point.
+ */
+export type Mask = { days: "apart"; from: Factor & { estimated: boolean } } | { days: "answered" } | { days: "all" };
 
 export type Finding = Factor &
   Comparison & {
     evidence: Evidence;
-    /** Rests on pollen that is typical for the season, so it is never more than a hint. */
+    /** Null unless it is a hint. */
+    whyHint: HintReason | null;
+    /** Rests on pollen that is typical for the season, so it is at most likely. */
     estimated: boolean;
+    /** A tag whose grade comes from the answers to its test. */
+    tested: boolean;
+    /** Null when the rule lists it. */
+    mask: Mask | null;
     detail: FindingDetail;
   };
+
+export interface SensitivityLine {
+  sensitivity: Sensitivity;
+  status: "backed" | "noSign" | "tooFewDays" | "noData";
+  /** Its finding's grade, if it has one. */
+  evidence: Evidence | null;
+  /** The status rests on the typical season. */
+  estimated: boolean;
+  /** The logged days that it rests on. */
+  days: number;
+}
+
+/** A tag that the app asks about, or once did. Only the days with an answer count. */
+export type TagTest = TagFactor & {
+  running: boolean;
+  result: "backed" | "noSign" | "unclear";
+  daysYes: number;
+  daysNo: number;
+  /** Null until there is a day with each answer. */
+  comparison: Comparison | null;
+  /** Roughly how many more answers it takes; 0 once there is a result. */
+  daysNeeded: number;
+};
+
+/** The logged days of a period, and their mean severity. */
+export interface Stretch {
+  from: Day;
+  to: Day;
+  days: number;
+  mean: number;
+  /** Days with a medicine that is taken as needed. */
+  medicineDays: number;
+}
+
+export interface RemedyResult {
+  id: string;
+  label: string;
+  from: Day;
+  until: Day | null;
+  verdict: "helped" | "noSign" | "unclear" | "tooEarly";
+  /** The side that has too few logged days for a verdict. */
+  lacking: "before" | "after" | null;
+  /** Up to a year before its start, and its own days. Null where no day was logged. */
+  before: Stretch | null;
+  after: Stretch | null;
+  /** Its latest weeks beside the same weeks of the year before its start. */
+  sameWeeks: { before: Stretch; after: Stretch } | null;
+}
 
 export interface OutlookDay {
   day: Day;
   /** The severity to expect, 0–5, to one decimal. */
   severity: number;
+  /** The day has no pollen reading or forecast, so the typical season stands in. */
+  estimated: boolean;
 }
 
 /** What could be checked, which says why a list is short or empty. */
@@ -66,19 +133,27 @@ export interface Coverage {
   /** Weather and dust mite could not be checked, because their values are estimates. */
   weatherOnlyEstimated: boolean;
   allDaysAlike: boolean;
-  /** The largest rise that stayed below the rule's threshold. */
+  /** The largest rise that came near the rule's threshold. */
   closest: (Factor & Comparison) | null;
 }
 
-/** Plain JSON, so that it can be stored as it is. The lists are empty while locked. */
+/** Plain JSON, so that it can be stored as it is. While it is locked, there are no findings and no outlook. */
 export interface Analysis extends Unlock {
   today: Day;
   /** The first and last logged day, and how many days were logged. Null for an empty diary. */
   span: { from: Day; to: Day; days: number } | null;
   /** What lines up with worse days, best backed first. */
   findings: Finding[];
+  /** What the model backs but the rule misses. */
+  maskedFindings: Finding[];
   /** What lines up with better days; their effects are negative. */
   betterDays: Finding[];
+  /** One for each stated sensitivity. */
+  sensitivities: SensitivityLine[];
+  /** The running test first. */
+  tagTests: TagTest[];
+  /** In the diary's order. */
+  remedies: RemedyResult[];
   /** Today and the four days after. */
   outlook: OutlookDay[];
   /** Null while locked. */

@@ -1,6 +1,14 @@
 import type { Tag } from "../records";
-import { defaultCodeOf } from "../tags";
-import { CONDITION_FACTORS, type Factor, meets, parseFactor, readerOf, sourceGroupOf, subjectOf } from "./factors";
+import {
+  CONDITION_FACTORS,
+  type Factor,
+  meets,
+  parseFactor,
+  readerOf,
+  sourceGroupOf,
+  subjectOf,
+  tagFactor,
+} from "./factors";
 import type { History } from "./history";
 import type { Comparison } from "./results";
 import type { Steps } from "./steps";
@@ -19,10 +27,14 @@ export interface Split {
   side: "worse" | "better" | null;
 }
 
-/** Null when either group has too few days. */
-function split(factor: Factor, presence: Presence, estimated: boolean, severities: readonly number[]): Split | null {
+/** The mean severity of the days with something and of those without. Null unless each group has `fewestDays`. */
+export function compareDays(
+  presence: Readonly<Presence>,
+  severities: readonly number[],
+  fewestDays: number = RULE.daysInGroup,
+): Comparison | null {
   let [daysWith, daysWithout, sumWith, sumWithout] = [0, 0, 0, 0];
-  for (let day = 0; day < presence.length; day++) {
+  for (let day = 0, count = presence.length; day < count; day++) {
     const present = presence[day];
     if (present === true) {
       daysWith++;
@@ -32,17 +44,29 @@ function split(factor: Factor, presence: Presence, estimated: boolean, severitie
       sumWithout += severities[day] ?? 0;
     }
   }
-  if (daysWith < RULE.daysInGroup || daysWithout < RULE.daysInGroup) return null;
+  if (daysWith < fewestDays || daysWithout < fewestDays) return null;
   // One division of whole numbers, so that a difference of exactly 1 is never lost to rounding.
   const effect = (sumWith * daysWithout - sumWithout * daysWith) / (daysWith * daysWithout);
-  const [meanWith, meanWithout] = [sumWith / daysWith, sumWithout / daysWithout];
-  const side = effect >= RULE.difference ? "worse" : effect <= -RULE.difference ? "better" : null;
-  return { factor, presence, estimated, side, comparison: { effect, meanWith, meanWithout, daysWith, daysWithout } };
+  return { effect, meanWith: sumWith / daysWith, meanWithout: sumWithout / daysWithout, daysWith, daysWithout };
+}
+
+/** Where the rule lists a comparison; null where it does not. */
+export const sideOf = ({ effect }: Comparison) =>
+  effect >= RULE.difference ? "worse" : effect <= -RULE.difference ? "better" : null;
+
+export function split(
+  factor: Factor,
+  presence: Presence,
+  estimated: boolean,
+  severities: readonly number[],
+  fewestDays?: number,
+): Split | null {
+  const comparison = compareDays(presence, severities, fewestDays);
+  return comparison && { factor, presence, estimated, comparison, side: sideOf(comparison) };
 }
 
 /** Every factor that has enough days on both sides. Pollen is compared with and without its estimated days. */
-export function* splitDays({ days, conditions }: History, tags: readonly Tag[]): Steps<Split[]> {
-  const severities = days.map(({ severity }) => severity);
+export function* splitDays({ days, severities, conditions }: History, tags: readonly Tag[]): Steps<Split[]> {
   const lived = days.map(({ day }) => conditions.get(day));
   const hasEstimates = lived.some((day) => day?.source.pollen === "estimate");
   const splits: (Split | null)[] = [];
@@ -62,16 +86,15 @@ export function* splitDays({ days, conditions }: History, tags: readonly Tag[]):
   }
 
   for (const tag of [...tags].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const factor: Factor = { kind: "tag", factor: tag.label, tagId: tag.id, defaultTag: defaultCodeOf(tag) };
     const presence = days.map(({ tagIds }) => tagIds.includes(tag.id));
-    splits.push(split(factor, presence, false, severities));
+    splits.push(split(tagFactor(tag), presence, false, severities));
     yield;
   }
   return splits.filter((candidate) => candidate !== null);
 }
 
 /** A difference counts for more the more days stand on both sides of it. */
-const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
+export const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
   Math.abs(effect) * Math.sqrt((daysWith * daysWithout) / (daysWith + daysWithout));
 
 /** One flagged split for each family or tag: from real readings where they suffice, and then the clearest. */
@@ -85,4 +108,12 @@ export function flagged(splits: readonly Split[], side: Split["side"]): Split[] 
     if (!chosen.has(subject)) chosen.set(subject, candidate);
   }
   return [...chosen.values()];
+}
+
+/** The means to one decimal, and the difference between those, so that the figures add up as they are shown. */
+export function shownFigures({ meanWith, meanWithout }: Pick<Comparison, "meanWith" | "meanWithout">) {
+  // The nudge makes 1.05 and 2.05 round the same way.
+  const tenths = (mean: number) => Math.round(10 * mean + 1e-9);
+  const [tenthsWith, tenthsWithout] = [tenths(meanWith), tenths(meanWithout)];
+  return { meanWith: tenthsWith / 10, meanWithout: tenthsWithout / 10, effect: (tenthsWith - tenthsWithout) / 10 };
 }

@@ -7,3 +7,12 @@ export function runThrough<Result>(steps: Steps<Result>): Result {
     if (step.done) return step.value;
   }
 }
+
+export function* mapInSteps<Item, Result>(items: readonly Item[], change: (item: Item) => Result): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(change(item));
+    yield;
+  }
+  return results;
+}

@@ -1,6 +1,9 @@
-import { isOneOf, SENSITIVITIES, type Sensitivity } from "../vocabulary";
-import { doseOf, doseOfTag, exposureTo, type Lag, type Ramp, readingsOf } from "./doses";
-import { FAMILIES, type Family, sourceGroupOf, tagSubject } from "./factors";
+import type { Day } from "../calendar";
+import type { Diary, Remedy } from "../records";
+import { isOneOf, SENSITIVITIES } from "../vocabulary";
+import { doseOf, doseOfDays, exposureTo, type Lag, type Ramp } from "./doses";
+import { FAMILIES, type Family, tagSubject } from "./factors";
+import { readingsOf } from "./readings";
 import type { Steps } from "./steps";
 import type { Timeline } from "./timeline";
 
@@ -42,79 +45,104 @@ const LAGS: { lag: Lag; chance: number }[] = [
   { lag: [0.35, 0.42, 0.23], chance: 0.25 },
 ];
 
+/** The typical season is smooth, so it peaks lower than readings do, and a day's delay makes no difference. */
+// prettier-ignore
+const SEASON_RAMPS: Ramp[] = [[0.5, 4], [1.5, 5.5], [3, 7], [4.5, 9]];
+const NO_LAG: typeof LAGS = [{ lag: [1, 0, 0], chance: 1 }];
+
 /** The odds that a subject matters to a person. Low odds are what allows for the number of factors tried. */
-const ODDS = { stated: 0.55, unstated: 0.07, weather: 0.08, tag: 0.07, relief: 0.02 };
+const ODDS = { stated: 0.55, unstated: 0.07, weather: 0.08, tag: 0.07, tested: 0.4, remedy: 0.3, relief: 0.02 };
+const SEASON_ODDS = { stated: 0.55, unstated: 0.04 };
 /** With more tags than this, each is less likely to matter. */
 const TAGS_AT_FULL_ODDS = 8;
 
 const EFFECTS = {
   condition: { mean: 1.9, spread: 0.55 },
+  season: { mean: 1.6, spread: 0.55 },
+  remedy: { mean: -0.8, spread: 0.4 },
   tag: { mean: 1.5, spread: 0.55 },
   relief: { mean: -1.4, spread: 0.55 },
 };
 
-/** Estimated pollen is a subject of its own, so that it never backs a finding from real readings. */
-const estimateOf = (family: Family) => `estimate:${family}`;
+/** The severity of a day with no trigger: slight for most people, but some are never free of symptoms. */
+const BASELINES = [
+  { effect: { mean: 1, spread: 0.5 }, chance: 0.95 },
+  { effect: { mean: 3, spread: 1 }, chance: 0.05 },
+];
+export const BASELINE = "baseline";
 
-function oddsOf(family: Family, sensitivities: readonly Sensitivity[]) {
-  if (!isOneOf(SENSITIVITIES, family)) return ODDS.weather;
-  return sensitivities.includes(family) ? ODDS.stated : ODDS.unstated;
-}
+export const remedySubject = ({ id }: Remedy) => `remedy:${id}`;
+
+export const isInUse = ({ from, until }: Remedy, day: Day) => day >= from && (until === null || day <= until);
 
 /** The harm that a dose may do, and the relief that it may bring instead. */
 function eitherWay(harm: Suspect, reliefOdds: number): Suspect[] {
   return [harm, { ...harm, rising: !harm.rising, effect: EFFECTS.relief, logOdds: Math.log(reliefOdds) }];
 }
 
-function* familySuspects(timeline: Timeline, family: Family, estimated: boolean, odds: number): Steps<Suspect[]> {
-  const readings = readingsOf(timeline, family, estimated);
-  if (!readings) return [];
-  const subject = estimated ? estimateOf(family) : family;
+function* familySuspects(timeline: Timeline, family: Family, stated: boolean): Steps<Suspect[]> {
+  const { series, seasonOnly } = readingsOf(timeline, family);
+  const allergen = isOneOf(SENSITIVITIES, family);
+  const odds = !allergen ? ODDS.weather : (seasonOnly ? SEASON_ODDS : ODDS)[stated ? "stated" : "unstated"];
+  const [ramps, lags] = seasonOnly ? [SEASON_RAMPS, NO_LAG] : [RAMPS[family], LAGS];
   const suspects: Suspect[] = [];
-  for (const ramp of RAMPS[family]) {
-    yield;
-    const exposure = exposureTo(readings, ramp);
-    if (!exposure.some((level) => level > 0)) continue;
-    for (const { lag, chance } of LAGS) {
-      const share = chance / RAMPS[family].length;
-      const dose = doseOf(exposure, timeline, lag);
-      const harm = {
-        subject,
-        dose,
-        rising: ramp[0] < ramp[1],
-        effect: EFFECTS.condition,
-        logOdds: Math.log(odds * share),
-      };
-      // Allergens bring no relief: where they seem to, something else is in season.
-      suspects.push(...(isOneOf(SENSITIVITIES, family) ? [harm] : eitherWay(harm, ODDS.relief * share)));
+  for (const readings of series) {
+    for (const ramp of ramps) {
+      yield;
+      const exposure = exposureTo(readings, ramp);
+      if (!exposure.some((level) => level > 0)) continue;
+      for (const { lag, chance } of lags) {
+        const share = chance / ramps.length / series.length;
+        const harm = {
+          subject: family,
+          dose: doseOf(exposure, timeline, lag),
+          rising: ramp[0] < ramp[1],
+          effect: seasonOnly ? EFFECTS.season : EFFECTS.condition,
+          logOdds: Math.log(odds * share),
+        };
+        // Allergens bring no relief: where they seem to, something else is in season.
+        suspects.push(...(allergen ? [harm] : eitherWay(harm, ODDS.relief * share)));
+      }
     }
   }
   return suspects;
 }
 
-export function* listSuspects(
-  timeline: Timeline,
-  tagIds: readonly string[],
-  sensitivities: readonly Sensitivity[],
-): Steps<Suspect[]> {
-  const suspects: Suspect[] = [];
-  for (const family of FAMILIES) {
-    for (const estimated of sourceGroupOf(family) === "pollen" ? [false, true] : [false]) {
-      suspects.push(...(yield* familySuspects(timeline, family, estimated, oddsOf(family, sensitivities))));
-      yield;
-    }
-  }
+/** Tags whose ticks can be trusted. */
+export function* tickSuspects(timeline: Timeline, tagIds: readonly string[]): Steps<Suspect[]> {
   const share = Math.min(1, TAGS_AT_FULL_ODDS / tagIds.length);
+  const suspects: Suspect[] = [];
   for (const tagId of tagIds) {
-    const dose = doseOfTag(tagId, timeline);
-    const harm = {
-      subject: tagSubject(tagId),
-      dose,
-      rising: true,
-      effect: EFFECTS.tag,
-      logOdds: Math.log(ODDS.tag * share),
-    };
+    const dose = doseOfDays(timeline, ({ tagIds }) => tagIds.includes(tagId));
+    const logOdds = Math.log(ODDS.tag * share);
+    const harm = { subject: tagSubject(tagId), dose, rising: true, effect: EFFECTS.tag, logOdds };
     suspects.push(...eitherWay(harm, ODDS.relief * share));
+    yield;
+  }
+  return suspects;
+}
+
+/** All that does not depend on what the person chose to tick: conditions, answered questions and remedies. */
+export function* listSuspects(timeline: Timeline, diary: Diary, testedIds: readonly string[]): Steps<Suspect[]> {
+  const everyDay = new Float64Array(timeline.rows.length).fill(1);
+  const suspects: Suspect[] = BASELINES.map(({ effect, chance }) => {
+    return { subject: BASELINE, rising: true, dose: everyDay, effect, logOdds: Math.log(chance) };
+  });
+  for (const family of FAMILIES) {
+    suspects.push(...(yield* familySuspects(timeline, family, isOneOf(diary.profile.sensitivities, family))));
+    yield;
+  }
+  for (const tagId of testedIds) {
+    const dose = doseOfDays(timeline, ({ tagAnswers }) => tagAnswers[tagId]);
+    const logOdds = Math.log(ODDS.tested);
+    suspects.push({ subject: tagSubject(tagId), dose, rising: true, effect: EFFECTS.tag, logOdds });
+    yield;
+  }
+  for (const remedy of diary.remedies) {
+    const dose = Float64Array.from(timeline.rows, ({ day }) => Number(isInUse(remedy, day)));
+    const logOdds = Math.log(ODDS.remedy);
+    if (dose.includes(0) && dose.includes(1))
+      suspects.push({ subject: remedySubject(remedy), dose, rising: false, effect: EFFECTS.remedy, logOdds });
     yield;
   }
   return suspects;

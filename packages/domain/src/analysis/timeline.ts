@@ -2,6 +2,7 @@ import { type Day, dayFromNumber, dayNumber } from "../calendar";
 import type { DiaryDay } from "../diary-days";
 import type { Conditions } from "../records";
 import type { History } from "./history";
+import { MEDICINE_RELIEF } from "./medicine";
 import type { Steps } from "./steps";
 
 /** Exposure is felt on its own day and this many after it. */
@@ -12,6 +13,8 @@ const DAYS_PER_STEP = 400;
 export interface Row {
   day: Day;
   logged: DiaryDay | undefined;
+  /** The severity that a logged day would have had without medicine. */
+  untreated: number;
   /** Days since the row before. */
   gap: number;
   /** The day's place in `Timeline.lived`, where the days just before it are its neighbours. */
@@ -28,20 +31,23 @@ export interface Timeline {
 }
 
 /** `outlookDays` are consecutive. */
-export function* layOut({ days, conditions }: History, outlookDays: readonly Day[]): Steps<Timeline> {
-  const logged = new Map<Day, DiaryDay | undefined>(outlookDays.map((day) => [day, undefined]));
-  for (const summary of days) logged.set(summary.day, summary);
+export function* layOut({ days, treated, conditions }: History, outlookDays: readonly Day[]): Steps<Timeline> {
+  const places = new Map<Day, number>(outlookDays.map((day) => [day, days.length]));
+  days.forEach(({ day }, place) => places.set(day, place));
   const rows: Row[] = [];
   const lived: Timeline["lived"] = [];
   let start = 0;
   yield;
-  for (const day of [...logged.keys()].sort()) {
+  for (const day of [...places.keys()].sort()) {
     const number = dayNumber(day);
     const gap = number - (lived.at(-1)?.number ?? number);
     for (let before = Math.min(LAG_DAYS, gap - 1); before > 0; before--)
       lived.push({ number: number - before, conditions: conditions.get(dayFromNumber(number - before)) });
     if (day === outlookDays[0]) start = rows.length;
-    rows.push({ day, logged: logged.get(day), gap, at: lived.length });
+    const place = places.get(day) ?? days.length;
+    const logged = days[place];
+    const untreated = (logged?.severity ?? 0) + (treated[place] ? MEDICINE_RELIEF : 0);
+    rows.push({ day, logged, untreated, gap, at: lived.length });
     lived.push({ number, conditions: conditions.get(day) });
     if (rows.length % DAYS_PER_STEP === 0) yield;
   }

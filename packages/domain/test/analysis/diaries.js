@@ -1,12 +1,19 @@
-import { addDays } from "../../src";
+import { addDays, NO_DETAILS } from "../../src";
 
 export const START = "2026-04-01";
 export const HOME = { lat: 49.6, lon: 6.1 };
 
 export function entryOn(offset, severity, fields = {}) {
   const loggedAt = `${addDays(START, offset)}T20:00:00+02:00`;
-  const blank = { symptoms: {}, triggerTags: [], medication: false, note: "" };
-  return { id: `entry-${offset}`, loggedAt, severity, ...blank, createdAt: loggedAt, updatedAt: loggedAt, ...fields };
+  return {
+    id: `entry-${offset}`,
+    loggedAt,
+    severity,
+    ...NO_DETAILS,
+    createdAt: loggedAt,
+    updatedAt: loggedAt,
+    ...fields,
+  };
 }
 
 export function conditionsOn(offset, { tree = null, grass = null, weed = null, source = "measured", ...fields } = {}) {
@@ -30,17 +37,20 @@ export function conditionsOn(offset, { tree = null, grass = null, weed = null, s
   };
 }
 
-/** One item a day from START: `severity`, `tags` and `symptoms` make its entry, the rest its conditions. */
+/** One item a day from START: `severity`, `tags`, `symptoms`, `answers` and `medication` make its entry, the rest its conditions. */
 export function diaryOf(days, sensitivities = ["grass"]) {
-  const tagIds = [...new Set(days.flatMap(({ tags = [] }) => tags))];
+  const tagIds = [...new Set(days.flatMap(({ tags = [], answers = {} }) => [...tags, ...Object.keys(answers)]))];
   const diary = {
-    profile: { sensitivities, homeLat: HOME.lat, homeLon: HOME.lon, pastHomes: [] },
+    profile: { sensitivities, homeLat: HOME.lat, homeLon: HOME.lon, pastHomes: [], tagTest: null },
     tags: tagIds.map((id) => ({ id, label: id, isDefault: false, removed: false })),
+    medicines: [],
+    remedies: [],
     entries: [],
     conditions: [],
   };
-  days.forEach(({ severity, tags = [], symptoms = {}, ...conditions }, offset) => {
-    if (severity !== undefined) diary.entries.push(entryOn(offset, severity, { triggerTags: tags, symptoms }));
+  days.forEach(({ severity, tags = [], symptoms = {}, answers = {}, medication = null, ...conditions }, offset) => {
+    if (severity !== undefined)
+      diary.entries.push(entryOn(offset, severity, { triggerTags: tags, symptoms, tagAnswers: answers, medication }));
     diary.conditions.push(conditionsOn(offset, conditions));
   });
   return diary;

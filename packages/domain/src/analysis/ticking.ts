@@ -1,0 +1,54 @@
+import { SEVERITIES } from "../vocabulary";
+import type { History } from "./history";
+
+/**
+ * Ways of ticking mostly on bad days: the chance of a tick on a good day, as a share of that on a bad one, and the
+ * severities between which it rises.
+ */
+const BLAMING = [0.03, 0.15, 0.3].flatMap((whenWell) =>
+  [1, 2].flatMap((wellUpTo) => [1.5, 3].map((span) => ({ whenWell, wellUpTo, span }))),
+);
+/** How many times better "ticks whatever the day" must fit the diary than those ways do. */
+const CONVINCING = 1.5;
+const FEWEST_ON_GOOD_DAYS = 2;
+
+const noCounts = () => SEVERITIES.map(() => 0);
+const total = (counts: readonly number[]) => counts.reduce((sum, count) => sum + count, 0);
+
+/** Both are counts by severity, from the person's usual good day upward. */
+function ticksWhateverTheDay(ticks: readonly number[], days: readonly number[], best: number) {
+  if (total(ticks.slice(0, best + 3)) < FEWEST_ON_GOOD_DAYS) return false;
+  const fits = BLAMING.map(({ whenWell, wellUpTo, span }) => {
+    const chances = SEVERITIES.map(
+      (severity) => whenWell + (1 - whenWell) * Math.min(1, Math.max(0, (severity - best - wellUpTo) / span)),
+    );
+    const usual = total(chances.map((chance, severity) => chance * (days[severity] ?? 0))) / total(days);
+    return Math.exp(total(chances.map((chance, severity) => (ticks[severity] ?? 0) * Math.log(chance / usual))));
+  });
+  return (CONVINCING * total(fits)) / fits.length < 1;
+}
+
+/**
+ * The tags whose ticks say what the person met, and not just how they felt. A tag cannot show this itself, since a true
+ * trigger is rare on good days too; the person's other tags have to.
+ */
+export function trustedTags({ days }: History, tagIds: readonly string[]) {
+  const [daysAt, allTicks] = [noCounts(), noCounts()];
+  const ticksOf = new Map<string, number[]>();
+  for (const { severity, tagIds: ticked, tagAnswers } of days) {
+    daysAt[severity] = (daysAt[severity] ?? 0) + 1;
+    for (const tagId of ticked) {
+      if (tagId in tagAnswers) continue;
+      const ticks = ticksOf.get(tagId) ?? noCounts();
+      ticksOf.set(tagId, ticks);
+      ticks[severity] = (ticks[severity] ?? 0) + 1;
+      allTicks[severity] = (allTicks[severity] ?? 0) + 1;
+    }
+  }
+  // Someone who is never below 3 has their good days there.
+  const usualGoodDay = SEVERITIES.find((severity) => total(daysAt.slice(0, severity + 1)) >= days.length / 5) ?? 0;
+  return tagIds.filter((tagId) => {
+    const others = allTicks.map((count, severity) => count - (ticksOf.get(tagId)?.[severity] ?? 0));
+    return ticksWhateverTheDay(others, daysAt, Math.max(0, usualGoodDay - 1));
+  });
+}

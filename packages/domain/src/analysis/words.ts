@@ -1,0 +1,51 @@
+import { capitalise } from "../text";
+import { isOneOf, POLLEN_TYPES } from "../vocabulary";
+import { type Factor, factorName, parseFactor } from "./factors";
+import type { Comparison, Finding, RemedyResult, SensitivityLine, TagTest } from "./results";
+import { shownFigures } from "./rule";
+
+/** One language's texts, by keys with their namespace, and its formats. */
+export interface AnalysisWording {
+  t: (key: string, values?: Record<string, string | number>) => string;
+  number: (value: number, digits?: number) => string;
+}
+
+/** What Insights and the doctor's report both say. None of it addresses the reader. */
+export function analysisWords({ t, number }: AnalysisWording) {
+  /** "high grass pollen", or "the usual grass season" where no readings stand behind it. */
+  function name(factor: Factor & { estimated?: boolean }) {
+    const family = factor.kind === "condition" && parseFactor(factor.factor).family;
+    return factor.estimated && isOneOf(POLLEN_TYPES, family) ? t(`insights:season.${family}`) : factorName(factor, t);
+  }
+
+  return {
+    name,
+    title: (factor: Factor & { estimated?: boolean }) =>
+      factor.kind === "tag" ? name(factor) : capitalise(name(factor)),
+    /** The two means and their signed difference, which add up as they are shown. */
+    figures(comparison: Pick<Comparison, "meanWith" | "meanWithout">) {
+      const { meanWith, meanWithout, effect } = shownFigures(comparison);
+      return {
+        with: number(meanWith, 1),
+        without: number(meanWithout, 1),
+        effect: `${effect < 0 ? "−" : "+"}${number(Math.abs(effect), 1)}`,
+      };
+    },
+    /** A sentence; null unless the finding is a hint. */
+    whyHint: ({ whyHint, detail: { companions } }: Finding) =>
+      whyHint && t(`insights:whyHint.${whyHint}`, { factor: companions[0] ? name(companions[0]) : "" }),
+    /** A sentence on the days behind a masked finding's figures; null for any other. */
+    mask: ({ mask }: Finding) =>
+      mask && t(`insights:mask.${mask.days}`, { factor: mask.days === "apart" ? name(mask.from) : "" }),
+    sensitivityStatus(line: SensitivityLine) {
+      const status = t(`insights:status.${line.status}`);
+      return line.estimated ? t("insights:sensitivity.status", { status }) : status;
+    },
+    sensitivityReason: ({ status, days }: SensitivityLine) =>
+      t(`insights:sensitivity.${status}`, { days: number(days) }),
+    testResult: ({ result }: TagTest) => t(`insights:status.${result}`),
+    testAnswers: ({ daysYes, daysNo }: TagTest) =>
+      t("insights:test.answers", { yes: number(daysYes), no: number(daysNo) }),
+    remedyVerdict: ({ verdict }: RemedyResult) => t(`remedies:verdict.${verdict}`),
+  };
+}
