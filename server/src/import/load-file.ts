@@ -56,7 +56,7 @@ export async function loadFile(
     if (cells === 0) throw new Refusal("The file holds no readings that give a day's value.");
   }
 
-  const changed = await store.write(source.fields, tallied()).finally(() => source.close?.());
+  const { changed } = await store.write(source.fields, tallied()).finally(() => source.close?.());
   const sorted = [...days].sort((a, b) => a - b).map(dayFromNumber);
   const notes = [...source.notes];
   if (shortDays.dropped) notes.push("Days with less than 18 hours of readings were left out.");

@@ -1,11 +1,20 @@
-import { connectPostgres, connectSqlite } from "./connection";
+import { join } from "node:path";
+import type { Connection, PreparedRead } from "./connection";
+import { storeError } from "./failure";
+import { prepareMapReads } from "./map-reads";
 import { migrate } from "./migrations";
+import { connectPostgres } from "./postgres";
 import { prepareReads } from "./reads";
+import { connectSqlite } from "./sqlite";
 import { prepareWrites } from "./writes";
 
+export { StoreError } from "./failure";
 export * from "./grid";
+export type { LoadedDay, LoadedSource } from "./loaded-day";
+export type { LoadedCell } from "./map-reads";
+export { type Part, type Run, WITHDRAWN } from "./offers";
 export { pollenIndex } from "./pollen-index";
-export type { LoadedCell, LoadedDay, LoadedMonth, LoadedSource } from "./reads";
+export type { LoadedMonth } from "./reads";
 export { type Field, FIELDS, rankOf } from "./schema";
 export type { CellDay } from "./writes";
 
@@ -15,16 +24,51 @@ export interface StoreSettings {
   databaseUrl?: string | undefined;
 }
 
-export async function openStore({ dataDir, databaseUrl }: StoreSettings) {
-  const connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(dataDir);
-  const close = () => connection.db.destroy();
-  try {
-    await migrate(connection);
-  } catch (error) {
-    await close();
-    throw error;
+const withoutCredentials = (address: string) => address.replace(/\/\/.*@/, "//").replace(/\?.*/, "");
+
+function storeOver(connection: Connection, place: string) {
+  let failedRead: (() => unknown) | undefined;
+
+  function prepare(query: Parameters<Connection["prepare"]>[0]): PreparedRead {
+    const read = connection.prepare(query);
+    return async (parameters) => {
+      try {
+        return await read(parameters);
+      } catch (error) {
+        failedRead = () => read(parameters);
+        throw storeError(place, error);
+      }
+    };
   }
-  return { ...prepareReads(connection), ...prepareWrites(connection), close };
+
+  return {
+    ...prepareReads({ ...connection, prepare }),
+    ...prepareMapReads({ ...connection, prepare }),
+    ...prepareWrites(connection, place),
+    /** Rejects while the store cannot be read. A read that failed is tried again, since damage may lie anywhere. */
+    async check() {
+      try {
+        await (failedRead ?? connection.probe)();
+        failedRead = undefined;
+      } catch (error) {
+        throw storeError(place, error);
+      }
+    },
+    close: () => connection.db.destroy(),
+  };
 }
 
-export type Store = Awaited<ReturnType<typeof openStore>>;
+export async function openStore({ dataDir, databaseUrl }: StoreSettings) {
+  const place = databaseUrl ? withoutCredentials(databaseUrl) : join(dataDir, "cells.sqlite");
+  let connection: Connection | undefined;
+  try {
+    connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(place);
+    await migrate(connection);
+    return storeOver(connection, place);
+  } catch (error) {
+    await connection?.db.destroy();
+    throw storeError(place, error);
+  }
+}
+
+export type Store = ReturnType<typeof storeOver>;

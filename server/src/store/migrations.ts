@@ -20,14 +20,27 @@ const migrations = (dialect: Connection["dialect"]): Record<string, Migration> =
         .execute();
     },
   },
+  "002-offers": {
+    async up(db: Kysely<unknown>) {
+      const offers = db.schema
+        .createTable("offers")
+        .addColumn("day", "integer", (column) => column.notNull())
+        .addColumn("cell", "integer", (column) => column.notNull())
+        .addColumn("packed", dialect === "sqlite" ? "blob" : "bytea", (column) => column.notNull())
+        .addPrimaryKeyConstraint("offers_key", ["day", "cell"]);
+      await (dialect === "sqlite" ? offers.modifyEnd(sql`without rowid`) : offers).execute();
+    },
+  },
 });
 
-export async function migrate({ db, dialect }: Connection) {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations(dialect) } });
+export async function migrate({ db, dialect, exclusively }: Connection) {
+  const provider = { getMigrations: async () => migrations(dialect) };
+  async function toLatest(within: typeof db) {
+    const { error } = await new Migrator({ db: within, provider }).migrateToLatest();
+    if (error) throw error;
+  }
   // Kysely locks and wraps migrations on PostgreSQL only. An up-to-date store must not wait for a running import.
-  const wrap = dialect === "sqlite" && (await migrator.getMigrations()).some((step) => !step.executedAt);
-  if (wrap) await sql`begin immediate`.execute(db);
-  const { error } = await migrator.migrateToLatest();
-  if (wrap) await sql.raw(error ? "rollback" : "commit").execute(db);
-  if (error) throw error;
+  const wrap =
+    dialect === "sqlite" && (await new Migrator({ db, provider }).getMigrations()).some((step) => !step.executedAt);
+  await (wrap ? exclusively((writer) => toLatest(writer.db)) : toLatest(db));
 }

@@ -14,10 +14,21 @@ export interface Tables {
   cells: { day: number; cell: number } & Record<Field | `${Field}Rank`, number | null>;
   /** The days that `cells` holds, which lets one cell's history be read by key. */
   days: { day: number };
+  /** What each station and grid gave, from which the row of `cells` is worked out. Only writers read it. */
+  offers: { day: number; cell: number; packed: Buffer };
 }
 
+const RANKED_FIELDS = FIELDS.flatMap((field) => [field, `${field}Rank`]);
+export const COLUMNS_OF = { cells: ["day", "cell", ...RANKED_FIELDS], offers: ["day", "cell", "packed"] };
+
+/** The query for `Writer.held`, given a table `asked` of keys. */
+export const selectHeld = (asked: string) =>
+  `select ${RANKED_FIELDS.map((name) => `"${name}"`).join()}, packed from ${asked}
+    left join cells on cells.day = asked.day and cells.cell = asked.cell
+    left join offers on offers.day = asked.day and offers.cell = asked.cell`;
+
 export const MEASURED_BIT = 20;
-const WHOLE_DAY_BIT = 21;
+export const WHOLE_DAY_BIT = 21;
 
 interface Provenance {
   measured: boolean;
@@ -27,6 +38,6 @@ interface Provenance {
   distanceKm: number;
 }
 
-/** Which of two values a cell keeps: a whole day's, then a measured one, then the nearer station's, then the later. */
+/** Which of two values a cell keeps: a whole day's, then a measured one, then the nearer station's. */
 export const rankOf = ({ measured, wholeDay, distanceKm }: Provenance) =>
   (Number(wholeDay) << WHOLE_DAY_BIT) + (Number(measured) << MEASURED_BIT) + Math.round((1000 - distanceKm) * 1000);

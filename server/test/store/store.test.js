@@ -1,34 +1,6 @@
-import { dayNumber } from "@allergy-diary/domain";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import pg from "pg";
-import { afterEach, beforeEach, describe, expect, test } from "vitest";
-import { cellAt, openStore, pollenIndex, rankOf } from "../../src/store";
-
-const POSTGRES = process.env.TEST_DATABASE_URL;
-const BERN = { lat: 46.9, lon: 7.4 };
-
-async function scratchSqlite() {
-  const dataDir = mkdtempSync(join(tmpdir(), "cells-"));
-  return { settings: { dataDir }, remove: () => rmSync(dataDir, { recursive: true }) };
-}
-
-async function scratchPostgres() {
-  const name = `cells_${crypto.randomUUID().replaceAll("-", "")}`;
-  const admin = new pg.Client(POSTGRES);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  const url = new URL(POSTGRES);
-  url.pathname = name;
-  const remove = () => admin.query(`drop database ${name}`).finally(() => admin.end());
-  return { settings: { dataDir: "", databaseUrl: url.href }, remove };
-}
-
-function row(point, date, values, provenance) {
-  const rank = rankOf({ measured: false, wholeDay: true, distanceKm: 0, ...provenance });
-  return { cell: cellAt(point), day: dayNumber(date), values, ranks: values.map(() => rank) };
-}
+import { afterEach, beforeEach, expect, test } from "vitest";
+import { openStore, pollenIndex } from "../../src/store";
+import { BERN, onEachDatabase, POSTGRES, row } from "./scratch-store";
 
 function storeTests(scratch) {
   let place, store;
@@ -62,13 +34,16 @@ function storeTests(scratch) {
   });
 
   test("takes a later forecast, but not one of a few hours, and counts only real changes", async () => {
-    const write = (count, provenance) => store.write(["tree"], [row(BERN, "2026-05-01", [count], provenance)]);
+    const write = async (count, provenance) =>
+      (await store.write(["tree"], [row(BERN, "2026-05-01", [count], provenance)])).changed;
     expect([await write(1), await write(2), await write(2), await write(3, { wholeDay: false })]).toEqual([1, 1, 0, 0]);
     expect((await mayDay()).counts.tree).toBe(2);
   });
 
   test("keeps the nearest station's value in whatever order they come", async () => {
-    const stations = [12, 3, 20].map((km) => row(BERN, "2026-05-01", [km], { measured: true, distanceKm: km }));
+    const stations = [12, 3, 20].map((km) =>
+      row(BERN, "2026-05-01", [km], { measured: true, distanceKm: km, station: km }),
+    );
     await store.write(["weed"], stations);
     expect((await mayDay()).counts.weed).toBe(3);
   });
@@ -95,6 +70,54 @@ function storeTests(scratch) {
     expect(cells[301]).toMatchObject({ humidityPct: 63, humidityBefore: [61, 62] });
   });
 
+  test("gives a coarse cell the highest pollen and AQI inside it, and its most humid cell's weather", async () => {
+    const [a, b] = [
+      { lat: 52.4, lon: 13.3 },
+      { lat: 52.7, lon: 13.7 },
+    ];
+    await store.write(["humidityPct"], [row(b, "2026-04-30", [65])]);
+    await store.write(
+      ["grass", "aqi", "humidityPct", "tempMinC"],
+      [
+        row(a, "2026-05-01", [63, 120, 40, 9], { measured: true }),
+        row(b, "2026-05-01", [5, 30, 80, -2]),
+        row({ lat: 52.8, lon: 13.7 }, "2026-05-01", [900, NaN, NaN, NaN]),
+      ],
+    );
+    const [inside, north, empty] = await store.readCells(
+      [52.5, 53, 53.5].map((lat) => ({ lat, lon: 13.5 })),
+      "2026-05-01",
+      0.5,
+    );
+    expect(inside).toMatchObject({
+      pollen: { grass: 7, tree: null },
+      aqi: 120,
+      humidityPct: 80,
+      tempMinC: -2,
+      humidityBefore: [null, 65],
+    });
+    expect(inside.source).toEqual({ pollen: "measured", weather: "forecast", air: "measured" });
+    expect(north).toMatchObject({ counts: { grass: 900 }, source: { weather: null }, humidityBefore: [null, null] });
+    expect(empty).toBeUndefined();
+  });
+
+  test.each([2, 3, 8, 25, 60])("puts each cell into the nearest square of side %i, anywhere", async (side) => {
+    const tenths = [
+      [-171, 1799],
+      [13, -1800],
+      [525, 134],
+      [-1, -2],
+      [839, -711],
+      [-630, 30],
+    ];
+    const cells = tenths.map(([lat, lon], at) => row({ lat: lat / 10, lon: lon / 10 }, "2026-05-01", [at]));
+    await store.write(["aqi"], cells);
+    for (const [at, point] of tenths.entries()) {
+      const [lat, lon] = point.map((value) => (Math.round(value / side) * side) / 10);
+      expect((await store.readCells([{ lat, lon }], "2026-05-01", side / 10))[0]?.aqi).toBe(at);
+    }
+  });
+
   test("averages a month's daily indexes over the years", async () => {
     const measured = { measured: true };
     await store.write(["grass"], [row(BERN, "1995-06-30", [5], measured), row(BERN, "2026-06-01", [200], measured)]);
@@ -117,9 +140,8 @@ function storeTests(scratch) {
   });
 }
 
-describe("on SQLite", () => storeTests(scratchSqlite));
+onEachDatabase(storeTests);
 if (!POSTGRES) console.warn("The store's PostgreSQL tests are left out: TEST_DATABASE_URL is not set.");
-describe.skipIf(!POSTGRES)("on PostgreSQL", () => storeTests(scratchPostgres));
 
 test.each([
   ["tree", [0, 7.5, 15, 90, 1500, 7500, 1e6]],

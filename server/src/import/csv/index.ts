@@ -5,7 +5,7 @@ import { QUANTITIES } from "../quantities";
 import { quoted, Refusal } from "../refusal";
 import type { SourceFile } from "../source-file";
 import { type Columns, headerScore, readHeader } from "./columns";
-import { cellsServed } from "./reach";
+import { cellsServed, stationAt } from "./reach";
 import { readRows, type Rows } from "./rows";
 import { groupByPlace, seriesOf } from "./series";
 import { findTable } from "./table";
@@ -90,7 +90,9 @@ export async function openCsv(path: string, options: ImportOptions): Promise<Sou
 
         // A forecast that lists its own points is a grid, and each point fills its own cell.
         const radius = options.radius ?? (measured || options.position ? STATION_RADIUS_KM : 0);
-        for (const { cell, km } of cellsServed(point, radius)) yield* table.rows(0, cell, measured, km);
+        const station = measured || radius > 0 ? stationAt(point) : undefined;
+        for (const { cell, km } of cellsServed(point, radius))
+          for (const row of table.rows(0, cell, measured, km)) yield { ...row, station };
         onProgress(share);
       }
     },

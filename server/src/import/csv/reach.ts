@@ -22,3 +22,7 @@ export function cellsServed(station: Point, radiusKm: number) {
   }
   return served;
 }
+
+/** A number for a station's position, to a hundredth of a degree, by which its later files are known. */
+export const stationAt = ({ lat, lon }: Point) =>
+  1 + Math.round((lat + 90) * 100) * 36_000 + (Math.round((lon + 360) * 100) % 36_000);
