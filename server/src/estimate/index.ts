@@ -1,8 +1,8 @@
-import { type PollenType, roundToTenth } from "@allergy-diary/domain";
+import { dustMiteRisk, type PollenType, roundToTenth } from "@allergy-diary/domain";
 import type { Climate } from "./climate";
 import { betweenKnots, DAYS_PER_YEAR, monthsInto, onWave, waveAt } from "./curves";
 
-export { type Climate, climateAt } from "./climate";
+export { type Climate, climateAt, climateWithoutOwnRegion } from "./climate";
 
 export type TypicalPollen = Record<PollenType, number>;
 
@@ -55,4 +55,15 @@ export function typicalWeather(climate: Climate, day: number) {
     precipMm: roundToTenth(Math.max(0, onWave(climate.rainMm, wave)) / DAYS_PER_MONTH),
     windKph: Math.round(climate.windKph),
   };
+}
+
+/** The mean of a month's daily dust mite risks; January is 0. */
+export function typicalDustMite(climate: Climate, month: number) {
+  const first = Math.round(month * DAYS_PER_MONTH);
+  let sum = 0;
+  for (let day = first; day < first + 30; day++) {
+    const before = [typicalHumidity(climate, day - 2), typicalHumidity(climate, day - 1)] as const;
+    sum += dustMiteRisk(typicalWeather(climate, day), before) ?? 0;
+  }
+  return roundToTenth(sum / 30);
 }
