@@ -41,7 +41,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     brief: (request, hungUp) => briefs.write(request, hungUp),
   };
 
-  const app = await createPublicApp(services, { settings, webRoot, log });
+  const app = await createPublicApp(services, { settings, webRoot, log, checkHealth: sources.store.check });
   app.addHook("onClose", () => Promise.all([briefs.close(), sources.store.close(), sources.atlas.close()]));
   const url = await app.listen({ port: settings.port, host: settings.host });
   const env = { DATA_DIR: settings.dataDir, DATABASE_URL: settings.databaseUrl };

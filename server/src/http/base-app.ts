@@ -8,10 +8,12 @@ import { addBrowserBuild } from "./web";
 interface Options extends FastifyServerOptions {
   corsOrigins?: Settings["corsOrigins"];
   log?: (message: string) => void;
+  /** Rejects while the server could not answer its calls. */
+  checkHealth?: () => Promise<unknown>;
 }
 
 /** The Fastify instance that the server and its stand-in share: strict validation, problem replies, CORS and /health. */
-export async function createBaseApp({ corsOrigins, log = console.error, ...options }: Options = {}) {
+export async function createBaseApp({ corsOrigins, log = console.error, checkHealth, ...options }: Options = {}) {
   const answerError = errorAnswerer(log);
   // Fastify's own logger stays off: it writes addresses and URLs.
   const app = Fastify({ frameworkErrors: answerError, ...options });
@@ -20,7 +22,10 @@ export async function createBaseApp({ corsOrigins, log = console.error, ...optio
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(answerError);
   await app.register(cors, { origin: corsOrigins ?? "*", methods: ["GET", "POST"], maxAge: 86_400 });
-  app.get("/health", (_request, reply) => reply.header("cache-control", "no-store").send({ status: "ok" }));
+  app.get("/health", async (_request, reply) => {
+    await checkHealth?.();
+    return reply.header("cache-control", "no-store").send({ status: "ok" });
+  });
   return app;
 }
 

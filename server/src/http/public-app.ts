@@ -10,15 +10,17 @@ interface Options {
   settings: Settings;
   webRoot?: string | undefined;
   log: (message: string) => void;
+  checkHealth: () => Promise<unknown>;
 }
 
 /** Five days of conditions fit in two packets, so compressing them would only cost time. */
 const COMPRESS_FROM_BYTES = 2800;
 
 /** The API as the world meets it, with limits, compression, cache headers and a log that holds nothing personal. */
-export async function createPublicApp(services: Services, { settings, webRoot, log }: Options) {
+export async function createPublicApp(services: Services, { settings, webRoot, log, checkHealth }: Options) {
   const app = await createBaseApp({
     log,
+    checkHealth,
     corsOrigins: settings.corsOrigins,
     bodyLimit: settings.bodyLimitBytes,
     trustProxy: settings.trustedProxies,

@@ -5,12 +5,12 @@ import { gridOver, middleOf } from "./cell-grid";
 import { timeZoneAt, todayIn } from "./local-day";
 import { climateOf, isWhole, readingsOf, type Sources } from "./readings";
 
-/** A coarse cell shows the 0.1° cell under its centre. Sea that no file covers has no cell. */
+/** A coarse cell shows the worst of the loaded cells inside it, or else the estimate at its centre. Sea that no file covers has no cell. */
 export async function cellsIn({ atlas, store, now }: Sources, box: Box, asked?: Day) {
   const date = asked ?? todayIn(timeZoneAt(middleOf(box)), now());
   const day = dayNumber(date);
   const { size, centres } = gridOver(box);
-  const loadedCells = await store.readCells(centres, date);
+  const loadedCells = await store.readCells(centres, date, size);
 
   const cells: Api["Cell"][] = [];
   centres.forEach((centre, at) => {

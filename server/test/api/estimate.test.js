@@ -1,7 +1,7 @@
 import { POLLEN_TYPES } from "@allergy-diary/domain";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { climateAt, typicalPollen, typicalWeather } from "../../src/estimate";
+import { climateAt, climateWithoutOwnRegion, typicalPollen, typicalWeather } from "../../src/estimate";
 import { gridOver } from "../../src/services/cell-grid";
 import { runningServer } from "./running-server";
 
@@ -42,6 +42,23 @@ test.each([
   ["Kansas City", "weed", [9]],
 ])("%s's %s peaks in its own season", async (town, type, months) => {
   expect(months).toContain(await peakMonth(town, type));
+});
+
+test("Madrid's dust mite season is the mean of its days: high in November, and low in summer", async () => {
+  const [season, year] = [await server.get("/places/40.4,-3.7/season"), await yearAt(40.4, -3.7)];
+  expect(season[10].dustMite).toBeGreaterThan(6);
+  expect(season[6].dustMite).toBeLessThanOrEqual(3);
+  for (const { month, dustMite } of season) {
+    const days = year.filter(({ date }) => Number(date.slice(5, 7)) === month);
+    expect(Math.abs(dustMite - mean(days, "dustMiteRisk"))).toBeLessThan(0.35);
+  }
+});
+
+test("leaving out a place's own region takes its calendar out of the blend", () => {
+  const madrid = { lat: 40.4, lon: -3.7 };
+  const [own] = climateAt(madrid, 660).floras;
+  expect(own.weight).toBeGreaterThan(0.99);
+  expect(climateWithoutOwnRegion(madrid, 660).floras.map(({ calendar }) => calendar)).not.toContain(own.calendar);
 });
 
 test("the open sea has no pollen and no weather, and Antarctica no pollen", async () => {
