@@ -1,31 +1,49 @@
-import { type Day, daysBetween, eachDay, monthStart, weekStart } from "./calendar";
+import { addDays, type Day, daysBetween, monthStart, weekStart } from "./calendar";
 import { roundToTenth } from "./scores";
 
 export type SeriesStep = "day" | "week" | "month";
 
-export interface SeveritySeries {
+/** A stretch of days, both ends included. */
+export interface DaySpan {
+  from: Day;
+  to: Day;
+}
+
+/** A period cut into the slots of a chart. The first and last may be short of a whole week or month. */
+export interface Slots {
   step: SeriesStep;
-  /** A step without entries is null: a gap, never 0. */
-  points: { start: Day; severity: number | null }[];
+  slots: DaySpan[];
 }
 
 const MOST_BARS = 100;
 const STEP_START = { day: (day: Day) => day, week: weekStart, month: monthStart };
+const LONGEST_STEP = { day: 1, week: 7, month: 31 };
 
-/** Each day's severity; over a long period, the mean of the logged days of each week or month. */
-export function severitySeries(severityByDay: ReadonlyMap<Day, number>, from: Day, to: Day): SeveritySeries {
+/** Days; over a long period, weeks or months. */
+export function slotsOf({ from, to }: DaySpan): Slots {
   const length = daysBetween(from, to) + 1;
   const step = length <= MOST_BARS ? "day" : length <= 7 * MOST_BARS ? "week" : "month";
-  const steps = new Map<Day, { total: number; logged: number }>();
-  for (const day of eachDay(from, to)) {
-    const start = STEP_START[step](day);
-    const { total, logged } = steps.get(start) ?? { total: 0, logged: 0 };
-    const severity = severityByDay.get(day);
-    steps.set(start, severity === undefined ? { total, logged } : { total: total + severity, logged: logged + 1 });
+  const startOf = STEP_START[step];
+  const slots: DaySpan[] = [];
+  for (let start = from; start <= to;) {
+    const next = startOf(addDays(startOf(start), LONGEST_STEP[step]));
+    slots.push({ from: start, to: next > to ? to : addDays(next, -1) });
+    start = next;
   }
-  const points = [...steps].map(([start, { total, logged }]) => ({
-    start,
-    severity: logged ? roundToTenth(total / logged) : null,
-  }));
-  return { step, points };
+  return { step, slots };
 }
+
+/** Each slot's mean over the days that have a value. A slot without any is null: a gap, never 0. */
+export function meansOver({ step, slots }: Slots, valueByDay: ReadonlyMap<Day, number>) {
+  const sums = new Map(slots.map(({ from }) => [STEP_START[step](from), { total: 0, count: 0 }]));
+  for (const [day, value] of valueByDay) {
+    const sum = sums.get(STEP_START[step](day));
+    if (!sum) continue;
+    sum.total += value;
+    sum.count += 1;
+  }
+  return [...sums.values()].map(({ total, count }) => (count ? roundToTenth(total / count) : null));
+}
+
+/** 52 weeks back, so that each day keeps its weekday. */
+export const yearBefore = ({ from, to }: DaySpan): DaySpan => ({ from: addDays(from, -364), to: addDays(to, -364) });

@@ -44,9 +44,13 @@ export const formatsFor = builtOnce((locale: string) => {
     const options = style === "time" ? timeOptions(locale) : DAY_STYLES[style];
     return new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
   });
+  const day = (date: string, style: DayStyle = "medium") => widenSpaces(dates(style).format(new Date(date)));
   return {
     number: (value: number, digits = 0) => widenSpaces(numbers(digits).format(rounded(value, digits))),
-    day: (day: string, style: DayStyle = "medium") => widenSpaces(dates(style).format(new Date(day))),
+    day,
+    /** "2 Jun – 1 Jul 2026". */
+    span: ({ from, to }: { from: string; to: string }) =>
+      from === to ? day(to) : `${day(from, from.slice(0, 4) === to.slice(0, 4) ? "short" : "medium")} – ${day(to)}`,
     time: (clockTime: string) => widenSpaces(dates("time").format(new Date(`2000-01-01T${clockTime}Z`))),
   };
 });

@@ -1,49 +1,78 @@
-import type { Day, Point } from "@allergy-diary/domain";
+import { type Day, type Point, SENSITIVITIES } from "@allergy-diary/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
-import { Divider } from "~/components/ui/row";
+import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
-import { NoAnswerYet } from "./no-answer-yet";
 import { DayLevels } from "./day-levels";
 import { DayStrip } from "./day-strip";
 import { Freshness } from "./freshness";
+import { AllergenRow } from "./level-row";
+import { NoAnswerYet } from "./no-answer-yet";
 import { RiskSummary, SensitivitiesPrompt } from "./risk-summary";
 import { useForecast } from "./use-forecast";
 
-/** A place's score and five days, then the readings of the day that is chosen among them. */
-export function Forecast({ point, header }: { point: Point; header?: ReactNode }) {
+interface ForecastProps {
+  point: Point;
+  header?: ReactNode;
+  /** What matters more than the readings that the person does not react to. */
+  children?: ReactNode;
+}
+
+/** A place's score, the person's own allergens and five days, then the other readings of the day that is chosen. */
+export function Forecast({ point, header, children }: ForecastProps) {
   const { t } = useTranslation("forecast");
+  const formats = useFormats();
   const { sensitivities } = useProfile();
   const { query, days } = useForecast(point);
   const [chosen, setChosen] = useState<Day>();
   const day = days.find(({ date }) => date === chosen) ?? days[0];
+  const conditions = day?.conditions;
+  const isPersonal = sensitivities.length > 0;
+  // More rows with bars would push the brief out of view.
+  const isCrowded = sensitivities.length > 2;
 
   return (
-    <View className="gap-3">
+    <View className="gap-4">
       <Card flush>
-        {header}
-        <View className={header ? "px-4 pb-3" : "px-4 pb-3 pt-4"}>
+        <View className="flex-row flex-wrap items-center pr-1">
+          {header}
+          {day && <Freshness query={query} />}
+        </View>
+        <View className="gap-3 px-4 pb-3">
           {!day ? (
             <NoAnswerYet queries={[query]} failed={t("failed")} offline={t("offline")} />
-          ) : sensitivities.length === 0 ? (
-            <SensitivitiesPrompt />
-          ) : (
+          ) : isPersonal ? (
             <RiskSummary day={day} isToday={day === days[0]} sensitivities={sensitivities} />
+          ) : (
+            <SensitivitiesPrompt />
+          )}
+          {conditions && isPersonal && (
+            <View role="group" aria-label={t("levels.yours")} className={isCrowded ? "gap-0.5" : "gap-2"}>
+              {sensitivities.map((type) => (
+                <AllergenRow key={type} day={conditions} type={type} compact={isCrowded} />
+              ))}
+            </View>
           )}
         </View>
-        {day && (
-          <>
-            <View className="px-2 pb-2">
-              <DayStrip days={days} sensitivities={sensitivities} chosen={day.date} onChoose={setChosen} />
-            </View>
-            <Divider />
-            <Freshness query={query} />
-          </>
-        )}
+        {day && <DayStrip days={days} sensitivities={sensitivities} chosen={day.date} onChoose={setChosen} />}
       </Card>
-      {day?.conditions && <DayLevels day={day.conditions} sensitivities={sensitivities} />}
+      {children}
+      {conditions && (
+        <Section
+          label={t(isPersonal ? "levels.others" : "levels.all")}
+          aside={
+            <Text variant="caption" tone="faint">
+              {formats.day(conditions.date, "withWeekday")}
+            </Text>
+          }
+        >
+          <DayLevels day={conditions} types={SENSITIVITIES.filter((type) => !sensitivities.includes(type))} />
+        </Section>
+      )}
     </View>
   );
 }

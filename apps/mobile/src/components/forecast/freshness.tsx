@@ -24,10 +24,10 @@ export function Freshness({ query: { dataUpdatedAt, isError, isFetching, refetch
   const when = day === localDay(now) ? time : `${formats.day(day, "short")}, ${time}`;
 
   return (
-    <View className="min-h-11 flex-row items-center pl-4 pr-1">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
+    <View className="min-h-11 shrink grow basis-36 flex-row items-center pl-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 py-1">
         {isStale(updatedAt, now, isOnline) && <Badge tone="chalk" label={t("stale")} />}
-        <Text variant="caption" tone="faint" className="shrink">
+        <Text variant="caption" tone="faint" className="shrink text-right">
           {t("updated", { when })}
         </Text>
         {isError && isOnline && (
@@ -38,8 +38,10 @@ export function Freshness({ query: { dataUpdatedAt, isError, isFetching, refetch
       </View>
       {isFetching ? (
         <ActivityIndicator aria-label={t("common:loading")} color={palette.faint} className="w-11" />
+      ) : isOnline ? (
+        <IconButton icon={RotateCw} tone="soft" label={t("refresh")} onPress={() => void refetch()} />
       ) : (
-        isOnline && <IconButton icon={RotateCw} tone="soft" label={t("refresh")} onPress={() => void refetch()} />
+        <View className="w-3" />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import House from "lucide-react-native/icons/house";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Navigation from "lucide-react-native/icons/navigation";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
@@ -24,7 +25,7 @@ function HomeName({ name }: { name: string }) {
     <Touchable
       aria-label={t("changeHome", { name })}
       onPress={chooseHome}
-      className="flex-row items-center gap-2 px-4 py-3"
+      className="flex-row items-center gap-2 py-2.5 pl-4"
     >
       <Icon of={House} size={16} />
       <Text variant="strong" className="shrink">
@@ -38,9 +39,9 @@ function HomeName({ name }: { name: string }) {
 function AwayName({ name }: { name: string }) {
   const { t } = useTranslation("forecast");
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 px-4 py-3">
+    <View className="max-w-full flex-row flex-wrap items-center gap-x-2 py-2.5 pl-4">
       <Icon of={Navigation} size={16} />
-      <Text variant="strong" className="shrink grow">
+      <Text variant="strong" className="shrink">
         {name}
       </Text>
       <Text variant="caption" tone="soft">
@@ -50,7 +51,8 @@ function AwayName({ name }: { name: string }) {
   );
 }
 
-export function HomeForecast() {
+/** `children` stand between the risk and the rest of the readings. */
+export function HomeForecast({ children }: { children: ReactNode }) {
   const { t } = useTranslation("forecast");
   const hasHome = homeOf(useProfile()) !== null;
   const place = useShownPlace();
@@ -59,10 +61,9 @@ export function HomeForecast() {
   return (
     <>
       {place && (
-        <Forecast
-          point={place}
-          header={place.isHome ? <HomeName name={place.name} /> : <AwayName name={place.name} />}
-        />
+        <Forecast point={place} header={place.isHome ? <HomeName name={place.name} /> : <AwayName name={place.name} />}>
+          {children}
+        </Forecast>
       )}
       {!hasHome && (
         <Card>
@@ -74,6 +75,7 @@ export function HomeForecast() {
           />
         </Card>
       )}
+      {!place && children}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type DayAhead, scoreSource } from "@allergy-diary/domain/places";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { Text } from "~/components/ui/text";
 import { useToday } from "~/hooks/use-clock";
@@ -31,6 +32,7 @@ export function RiskSummary({ day: { date, conditions }, isToday, sensitivities 
   const formats = useFormats();
   const phoneToday = useToday();
   const risk = conditions && riskScore(conditions, sensitivities);
+  const isEstimate = Boolean(risk && scoreSource(conditions, risk) === "estimate");
 
   const when = !isToday ? "onDay" : date === phoneToday ? "today" : "todayThere";
   const title = t(`risk.${when}`, { date: formats.day(date, "withWeekday") });
@@ -39,11 +41,9 @@ export function RiskSummary({ day: { date, conditions }, isToday, sensitivities 
     t("risk.missing", { types: types.map((type) => t(`common:allergen.${type}`)).join(", ") });
 
   function explain({ driver, score, raisedByAir, missing: unknown }: RiskScore) {
-    const source = conditions && scoreSource(conditions, { driver });
     return [
       score > (raisedByAir ? 1 : 0) ? t(`driver.${driver}`) : t("risk.nothing"),
       raisedByAir && t("risk.air"),
-      source === "estimate" && t("common:source.estimate"),
       unknown.length > 0 && missing(unknown),
     ].filter((reason) => reason !== false);
   }
@@ -54,17 +54,24 @@ export function RiskSummary({ day: { date, conditions }, isToday, sensitivities 
     <View
       accessible
       role="group"
-      aria-label={[title, score, verdict, ...reasons].filter(Boolean).join(", ")}
-      className="flex-row flex-wrap items-center gap-x-5 gap-y-2"
+      aria-label={[title, score, verdict, ...reasons, isEstimate && t("estimate")].filter(Boolean).join(", ")}
+      className="flex-row flex-wrap items-center gap-x-4 gap-y-2"
     >
-      <ScoreDial score={risk?.score ?? null} />
+      <ScoreDial score={risk?.score ?? null} isEstimate={isEstimate} />
       <View className="shrink grow basis-36">
         <Text variant="control" tone="soft">
           {title}
         </Text>
-        <Text variant="title" tone={risk?.band ?? "soft"}>
-          {verdict}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="title" tone={risk?.band ?? "soft"} className="shrink">
+            {verdict}
+          </Text>
+          {isEstimate && (
+            <View>
+              <Badge label={t("estimated")} />
+            </View>
+          )}
+        </View>
         {reasons.map((reason) => (
           <Text key={reason} variant="detail" tone="soft">
             {reason}

@@ -1,47 +1,41 @@
 import { bandOf } from "@allergy-diary/domain";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
+import { CircularProgress } from "react-native-circular-progress";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useTextScale } from "~/lib/text-scale";
-import { type Colour, palette } from "~/styles/tokens";
+import { palette } from "~/styles/tokens";
+import { ABOUT } from "./estimate-note";
 
-const SIZE = 96;
-const STROKE = 7;
-const RADIUS = (SIZE - STROKE) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const SIZE = 88;
 
 /** Three quarters of a circle, open at the bottom. */
-const Arc = ({ share, colour }: { share: number; colour: Colour }) => (
-  <Circle
-    cx={SIZE / 2}
-    cy={SIZE / 2}
-    r={RADIUS}
-    fill="none"
-    stroke={palette[colour]}
-    strokeWidth={STROKE}
-    strokeLinecap="round"
-    strokeDasharray={[Math.max(0.1, 0.75 * share * CIRCUMFERENCE), CIRCUMFERENCE]}
-    transform={`rotate(135 ${SIZE / 2} ${SIZE / 2})`}
-  />
-);
-
-export function ScoreDial({ score }: { score: number | null }) {
-  const formats = useFormats();
-  const size = SIZE * Math.min(2, Math.max(1, useTextScale()));
+export function ScoreDial({ score, isEstimate }: { score: number | null; isEstimate: boolean }) {
+  const { t } = useTranslation("forecast");
+  const { number } = useFormats();
   return (
-    <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View className="absolute">
-        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
-          <Arc share={1} colour="line" />
-          {score !== null && <Arc share={score / 10} colour={bandOf(score)} />}
-        </Svg>
-      </View>
-      <Text variant="hero" tone={score === null ? "faint" : "chalk"}>
-        {score === null ? "–" : formats.number(score, 1)}
+    <View className="items-center justify-center">
+      <CircularProgress
+        size={SIZE * Math.min(2, Math.max(1, useTextScale()))}
+        width={6}
+        arcSweepAngle={270}
+        rotation={225}
+        lineCap="round"
+        fill={10 * (score ?? 0)}
+        tintColor={palette[bandOf(score ?? 0)]}
+        backgroundColor={palette.line}
+      />
+      <Text variant="title" tone={score === null ? "faint" : "chalk"} className="absolute">
+        {isEstimate && (
+          <Text variant="detail" tone="soft">
+            {ABOUT}
+          </Text>
+        )}
+        {score === null ? "–" : number(score, 1)}
       </Text>
       <Text variant="caption" tone="faint" className="absolute bottom-0">
-        0–10
+        {t("ofTen")}
       </Text>
     </View>
   );

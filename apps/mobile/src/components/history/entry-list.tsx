@@ -1,21 +1,28 @@
 import { type Day, dayOf, type Entry } from "@allergy-diary/domain";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Heading, Text } from "~/components/ui/text";
-import { useEntryDeleter } from "~/hooks/use-entry-actions";
+import { Text } from "~/components/ui/text";
+import { Touchable } from "~/components/ui/touchable";
 import { useDayName } from "~/hooks/use-formats";
-import { useTags } from "~/hooks/use-tags";
+import { openRecord } from "~/lib/navigation";
 import { EntryRow } from "./entry-row";
+import { useEntryWords } from "./use-entry-words";
 
 interface EntryListProps {
+  /** Names what is listed. When it changes, the list goes back to its top. */
+  subject: string;
   /** Newest first. */
   pages: Entry[][];
   severityByDay: ReadonlyMap<Day, number>;
   header: ReactElement;
+  /** Stands in for the entries when there are none. */
+  empty: ReactElement;
   onEndReached: () => void;
 }
+
+const CONTENT = { paddingHorizontal: 20, paddingBottom: 16 };
 
 const groupByDay = (entries: Entry[]) =>
   entries.flatMap((entry, index): (Day | Entry)[] => {
@@ -23,42 +30,53 @@ const groupByDay = (entries: Entry[]) =>
     return entries[index - 1]?.loggedAt.startsWith(day) ? [entry] : [day, entry];
   });
 
-export function EntryList({ pages, severityByDay, header, onEndReached }: EntryListProps) {
+function DayHeading({ day, name, severity }: { day: Day; name: string; severity: number | undefined }) {
   const { t } = useTranslation("history");
+  const worst = t("dayWorst", { severity: severity ?? "" });
+  return (
+    <Touchable
+      aria-label={`${name}. ${worst}`}
+      onPress={() => openRecord("/day", day)}
+      className="flex-row flex-wrap content-end justify-between gap-x-3 pb-2 pt-4"
+    >
+      <Text variant="label" tone="faint" className="shrink">
+        {name}
+      </Text>
+      <Text variant="caption" tone="faint">
+        {`${worst} ›`}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function EntryList({ subject, pages, severityByDay, header, empty, onEndReached }: EntryListProps) {
   const dayName = useDayName();
-  const { byId } = useTags();
-  const deleteEntry = useEntryDeleter();
+  const wordsOf = useEntryWords();
   const items = useMemo(() => groupByDay(pages.flat()), [pages]);
+  const list = useRef<FlashListRef<Day | Entry>>(null);
+  useEffect(() => list.current?.scrollToTop(), [subject]);
 
   return (
     <FlashList
+      ref={list}
       data={items}
       ListHeaderComponent={header}
+      ListEmptyComponent={empty}
       keyExtractor={(item) => (typeof item === "string" ? item : `entry ${item.id}`)}
       getItemType={(item) => typeof item}
       drawDistance={120}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 16 }}
+      contentContainerStyle={CONTENT}
       renderItem={({ item }) =>
         typeof item === "string" ? (
-          <View className="flex-row flex-wrap justify-between gap-x-3 pb-2 pt-4">
-            <Heading variant="label" tone="faint" className="shrink">
-              {dayName(item)}
-            </Heading>
-            <Text variant="caption" tone="faint">
-              {t("dayWorst", { severity: severityByDay.get(item) ?? "" })}
-            </Text>
-          </View>
+          <DayHeading day={item} name={dayName(item)} severity={severityByDay.get(item)} />
         ) : (
           <View className="pb-2">
-            <EntryRow
-              entry={item}
-              dayName={dayName(dayOf(item.loggedAt))}
-              tags={byId}
-              onDelete={() => deleteEntry(item.id)}
-            />
+            <EntryRow entry={item} dayName={dayName(dayOf(item.loggedAt))} wordsOf={wordsOf} />
           </View>
         )
       }

@@ -1,36 +1,35 @@
-import { clockTimeOf, type Entry, SYMPTOMS } from "@allergy-diary/domain";
+import { clockTimeOf, type Entry } from "@allergy-diary/domain";
+import Pill from "lucide-react-native/icons/pill";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "~/components/ui/icon";
 import { SeverityMark } from "~/components/ui/severity-mark";
 import { SwipeToDelete } from "~/components/ui/swipe-to-delete";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
+import { useEntryDeleter } from "~/hooks/use-entry-actions";
 import { useFormats } from "~/hooks/use-formats";
-import type { NamedTag } from "~/hooks/use-tags";
 import { openRecord } from "~/lib/navigation";
+import type { EntryWords } from "./use-entry-words";
 
 interface EntryRowProps {
   entry: Entry;
   dayName: string;
-  tags: ReadonlyMap<string, NamedTag>;
-  onDelete: () => Promise<void>;
+  wordsOf: EntryWords;
 }
 
-export function EntryRow({ entry, dayName, tags, onDelete }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf }: EntryRowProps) {
   const { t } = useTranslation(["common", "log"]);
+  const deleteEntry = useEntryDeleter();
   const time = useFormats().time(clockTimeOf(entry.loggedAt));
   const word = t(`severity.${entry.severity}`);
-  const details = [
-    ...SYMPTOMS.filter((symptom) => entry.symptoms[symptom]).map(
-      (symptom) => `${t(`symptom.${symptom}`)}\u00a0${entry.symptoms[symptom]}`,
-    ),
-    ...entry.triggerTags.flatMap((id) => tags.get(id)?.name ?? []),
-    ...(entry.medication ? [t("log:medication")] : []),
-  ];
-  const spoken = [dayName, t("log:severity.option", { severity: entry.severity, word }), time, ...details, entry.note];
+  const { symptomsAndTags, medicines, impact } = wordsOf(entry);
+  const severity = t("log:severity.option", { severity: entry.severity, word });
+  const spoken = [dayName, severity, time, ...symptomsAndTags, medicines, impact, entry.note];
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={() => deleteEntry(entry.id)}>
       <Touchable
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => openRecord("/log", entry.id)}
@@ -44,9 +43,22 @@ export function EntryRow({ entry, dayName, tags, onDelete }: EntryRowProps) {
               {time}
             </Text>
           </View>
-          {details.length > 0 && (
+          {symptomsAndTags.length > 0 && (
             <Text variant="detail" tone="soft">
-              {details.join(" · ")}
+              {symptomsAndTags.join(" · ")}
+            </Text>
+          )}
+          {medicines && (
+            <View className="flex-row items-center gap-1.5">
+              <Icon of={Pill} size={14} colour="faint" />
+              <Text variant="detail" tone="soft" className="shrink">
+                {medicines}
+              </Text>
+            </View>
+          )}
+          {impact && (
+            <Text variant="detail" tone="soft">
+              {impact}
             </Text>
           )}
           {entry.note ? (
@@ -58,4 +70,4 @@ export function EntryRow({ entry, dayName, tags, onDelete }: EntryRowProps) {
       </Touchable>
     </SwipeToDelete>
   );
-}
+});

@@ -1,67 +1,37 @@
-import { dailySeverityQuery, entryPagesQuery, firstLoggedDayQuery } from "@allergy-diary/data";
-import { periodStart } from "@allergy-diary/domain";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { diaryExtentQuery, type EntryFilter, NO_FILTER } from "@allergy-diary/data";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Search from "lucide-react-native/icons/search";
 import Stethoscope from "lucide-react-native/icons/stethoscope";
-import { useState } from "react";
+import X from "lucide-react-native/icons/x";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "~/components/ui/button";
+import { Button, IconButton } from "~/components/ui/button";
 import { ChipChoice } from "~/components/ui/chip";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
-import { EntryList } from "./entry-list";
-import { SeverityChart } from "./severity-chart";
-
-const PERIODS = [7, 30, 90, "all"] as const;
-type Period = (typeof PERIODS)[number];
-
-function PeriodEntries({ period, onShowAll }: { period: Period; onShowAll: () => void }) {
-  const { t } = useTranslation("history");
-  const db = useDatabase();
-  const today = useToday();
-  const from = period === "all" ? undefined : periodStart(today, period);
-  const daily = useQuery(dailySeverityQuery(db, from));
-  const entries = useInfiniteQuery(entryPagesQuery(db, from));
-  if (!daily.data || !entries.data) return <PendingView reads={[daily, entries]} />;
-
-  const days = [...daily.data.keys()];
-  const [first, last] = [days[0], days.at(-1)];
-  if (!first || !last) {
-    return (
-      <View className="flex-1 px-5">
-        <EmptyView icon={CalendarOff} title={t("emptyPeriod")} action={{ label: t("showAll"), onPress: onShowAll }} />
-      </View>
-    );
-  }
-  const weekAgo = periodStart(today, 7);
-  return (
-    <EntryList
-      pages={entries.data.pages}
-      severityByDay={daily.data}
-      header={
-        <SeverityChart
-          severityByDay={daily.data}
-          from={from ?? (first < weekAgo ? first : weekAgo)}
-          to={last > today ? last : today}
-        />
-      }
-      onEndReached={() => entries.hasNextPage && void entries.fetchNextPage({ cancelRefetch: false })}
-    />
-  );
-}
+import { FilterPanel } from "./filter-panel";
+import { MisdatedNotice } from "./misdated-notice";
+import { type Period, PERIODS } from "./period";
+import { PeriodEntries } from "./period-entries";
 
 export function HistoryScreen() {
   const { t } = useTranslation(["history", "common"]);
   const [period, setPeriod] = useState<Period>(30);
-  const firstDay = useQuery(firstLoggedDayQuery(useDatabase()));
+  const [filter, setFilter] = useState<EntryFilter | null>(null);
+  const changeFilter = useCallback(
+    (change: Partial<EntryFilter>) => setFilter((current) => current && { ...current, ...change }),
+    [],
+  );
+  const extent = useQuery(diaryExtentQuery(useDatabase(), useToday()));
+  const { firstDay, misdatedCount = 0, misdated = [] } = extent.data ?? {};
   const title = t("common:screens.history");
 
-  if (firstDay.data === null) {
+  if (firstDay === null && misdatedCount === 0) {
     return (
       <Screen title={title}>
         <EmptyView
@@ -73,23 +43,40 @@ export function HistoryScreen() {
       </Screen>
     );
   }
-  const openExport = () => router.navigate({ pathname: "/export", params: { period } });
+  const choice = typeof period === "object" ? null : period;
+  const openExport = () => router.navigate({ pathname: "/export", params: { period: choice ?? "all" } });
   return (
     <Screen
       title={title}
       scroll={false}
-      footer={<Button look="secondary" icon={Stethoscope} label={t("export")} onPress={openExport} />}
+      action={
+        <IconButton
+          icon={filter ? X : Search}
+          tone="soft"
+          label={t(filter ? "filter.close" : "filter.open")}
+          onPress={() => setFilter(filter ? null : NO_FILTER)}
+        />
+      }
+      // An export takes no notice of the filters, and the keyboard needs the room.
+      footer={!filter && <Button look="secondary" icon={Stethoscope} label={t("export")} onPress={openExport} />}
     >
-      <View className="px-5 pb-2">
+      <View className="gap-1 px-5 pb-2">
         <ChipChoice
           label={t("period")}
           options={PERIODS}
-          value={period}
+          value={choice}
           nameOf={(option) => (option === "all" ? t("all") : t("common:days", { count: option }))}
           onChange={setPeriod}
         />
+        {filter && <FilterPanel filter={filter} onChange={changeFilter} />}
       </View>
-      <PeriodEntries period={period} onShowAll={() => setPeriod("all")} />
+      <PeriodEntries period={period} onPeriod={setPeriod} filter={filter} firstDay={firstDay}>
+        {extent.isError ? (
+          <PendingView reads={[extent]} />
+        ) : (
+          <MisdatedNotice count={misdatedCount} entries={misdated} />
+        )}
+      </PeriodEntries>
     </Screen>
   );
 }

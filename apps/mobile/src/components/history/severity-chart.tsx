@@ -1,58 +1,67 @@
-import { type Day, severityBand, severitySeries } from "@allergy-diary/domain";
-import { useMemo } from "react";
+import { dailySeverityQuery } from "@allergy-diary/data";
+import {
+  type Day,
+  type DaySpan,
+  daysBetween,
+  SENSITIVITIES,
+  type Sensitivity,
+  yearBefore,
+} from "@allergy-diary/domain";
+import { useQuery } from "@tanstack/react-query";
+import { type ComponentProps, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { BarPlot } from "~/components/ui/bar-plot";
 import { Card } from "~/components/ui/card";
-import { Heading, Text } from "~/components/ui/text";
-import { useFormats } from "~/hooks/use-formats";
-import { palette } from "~/styles/tokens";
+import { Chip, ChipRow } from "~/components/ui/chip";
+import { Divider } from "~/components/ui/row";
+import { PendingView } from "~/components/ui/states";
+import { useDatabase } from "~/hooks/use-database";
+import { useProfile } from "~/hooks/use-profile";
+import { PeriodPlot } from "./period-plot";
 
-interface SeverityChartProps {
-  severityByDay: ReadonlyMap<Day, number>;
-  from: Day;
-  to: Day;
+type PlotProps = ComponentProps<typeof PeriodPlot>;
+
+function EarlierPlot(plot: Omit<PlotProps, "severityByDay">) {
+  const daily = useQuery(dailySeverityQuery(useDatabase(), plot.span));
+  return daily.data ? <PeriodPlot {...plot} severityByDay={daily.data} /> : <PendingView reads={[daily]} />;
 }
 
-export function SeverityChart({ severityByDay, from, to }: SeverityChartProps) {
+interface SeverityChartProps extends Pick<PlotProps, "severityByDay" | "onZoom"> {
+  span: DaySpan;
+  /** The diary's first logged day. */
+  firstDay: Day;
+}
+
+/** A period's plot, with the choice of an allergen to lay over it and of the same weeks a year before. */
+export function SeverityChart({ span: { from, to }, firstDay, ...plot }: SeverityChartProps) {
   const { t } = useTranslation(["history", "common"]);
-  const formats = useFormats();
-  const { step, points } = useMemo(() => severitySeries(severityByDay, from, to), [severityByDay, from, to]);
-  const severities = [...severityByDay.values()];
-  const summary = t("chart.summary", {
-    days: t("common:days", { count: severities.length }),
-    mean: formats.number(severities.reduce((sum, severity) => sum + severity, 0) / severities.length, 1),
-    worst: Math.max(...severities),
-  });
-  const style = step === "day" ? "short" : "monthYear";
+  const { sensitivities } = useProfile();
+  const [allergen, setAllergen] = useState<Sensitivity | null>(null);
+  const [wantsEarlier, setWantsEarlier] = useState(false);
+  const [span, earlier] = useMemo(() => [{ from, to }, yearBefore({ from, to })] as const, [from, to]);
+  const hasEarlier = firstDay <= earlier.to && daysBetween(earlier.to, from) > 0;
 
   return (
-    <Card>
-      <View>
-        <Heading variant="control">{t(`chart.${step}`)}</Heading>
-        <Text variant="caption" tone="soft">
-          {summary}
-        </Text>
-      </View>
-      <BarPlot
-        description={`${t(`chart.${step}`)}. ${summary}`}
-        data={points}
-        xKey="start"
-        yKey="severity"
-        height={156}
-        yDomain={[0, 5]}
-        yTickCount={6}
-        barWidthRatio={0.72}
-        showXAxisLabels={false}
-        colourOf={(severity) => palette[severityBand(severity)]}
-      />
-      <View className="-mt-8 flex-row justify-between gap-3 pl-6 pr-3">
-        {[from, to].map((day, end) => (
-          <Text key={end} variant="caption" tone="faint" className="shrink">
-            {formats.day(day, style)}
-          </Text>
+    <Card className="pb-2">
+      <PeriodPlot {...plot} span={span} allergen={allergen} />
+      <ChipRow label={t("chart.overlays")}>
+        {(sensitivities.length > 0 ? sensitivities : SENSITIVITIES).map((type) => (
+          <Chip
+            key={type}
+            label={t(`common:allergen.${type}`)}
+            selected={type === allergen}
+            onPress={() => setAllergen(type === allergen ? null : type)}
+          />
         ))}
-      </View>
+        {hasEarlier && (
+          <Chip label={t("chart.yearBefore")} selected={wantsEarlier} onPress={() => setWantsEarlier(!wantsEarlier)} />
+        )}
+      </ChipRow>
+      {hasEarlier && wantsEarlier && (
+        <>
+          <Divider />
+          <EarlierPlot title={t("chart.yearBefore")} span={earlier} allergen={allergen} onZoom={plot.onZoom} />
+        </>
+      )}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
+import { RefreshControl, View } from "react-native";
 import { BackupReminder } from "~/components/backup/backup-reminder";
 import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
 import { HomeForecast } from "~/components/forecast/home-forecast";
@@ -16,6 +16,7 @@ import { useFormats } from "~/hooks/use-formats";
 import { palette } from "~/styles/tokens";
 import { HubLinks } from "./hub-links";
 import { QuickLog } from "./quick-log";
+import { WeekStrip } from "./week-strip";
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -43,9 +44,13 @@ export function HomeScreen() {
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={palette.soft} />}
       footer={<QuickLog />}
     >
-      <HubLinks />
-      <HomeForecast />
-      <MorningBriefCard />
+      <View className="-mt-2 gap-3">
+        <WeekStrip />
+        <HubLinks />
+        <HomeForecast>
+          <MorningBriefCard />
+        </HomeForecast>
+      </View>
       <BackupReminder />
     </Screen>
   );

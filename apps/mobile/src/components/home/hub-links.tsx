@@ -27,9 +27,9 @@ export function HubLinks() {
           <Touchable
             aria-label={t(`screens.${screen}`)}
             onPress={() => router.navigate(`/${screen}`)}
-            className="items-center gap-1 rounded-lg border border-line bg-card py-2.5"
+            className="items-center gap-0.5 rounded-lg border border-line bg-card py-1.5"
           >
-            <Icon of={icon} size={20} colour="chalk" />
+            <Icon of={icon} size={18} colour="chalk" />
             <Text variant="caption" tone="soft">
               {t(`screens.${screen}`)}
             </Text>

@@ -14,6 +14,7 @@ import { Section } from "~/components/ui/section";
 import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { LanguageChoice } from "./language-choice";
 import { SensitivityChips } from "./sensitivity-chips";
+import { UnitsChoice } from "./units-choice";
 
 export function SettingsScreen() {
   const { t } = useTranslation(["settings", "common"]);
@@ -22,6 +23,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t("common:screens.settings")}>
       <LanguageChoice onChange={(language) => setProfile({ language })} />
+      <UnitsChoice />
       <Section label={t("sensitivities")}>
         <SensitivityChips
           chosen={profile.sensitivities}

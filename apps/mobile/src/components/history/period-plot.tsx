@@ -1,0 +1,112 @@
+import { type Day, type DaySpan, meansOver, type Sensitivity, severityBand, slotsOf } from "@allergy-diary/domain";
+import { useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { BarPlot } from "~/components/ui/bar-plot";
+import { PendingView } from "~/components/ui/states";
+import { Heading, Text } from "~/components/ui/text";
+import { Touchable } from "~/components/ui/touchable";
+import { useFormats } from "~/hooks/use-formats";
+import { openRecord } from "~/lib/navigation";
+import { palette } from "~/styles/tokens";
+import { plotFrame } from "./plot-frame";
+import { PlotLegend } from "./plot-legend";
+import { PlotOverlay } from "./plot-overlay";
+import { usePlotLayers } from "./use-plot-layers";
+
+const HEIGHT = 168;
+const SCALE: [number, number] = [0, 5];
+const colourOf = (severity: number) => palette[severityBand(severity)];
+
+interface PeriodPlotProps {
+  /** By default, what a bar stands for. */
+  title?: string;
+  span: DaySpan;
+  severityByDay: ReadonlyMap<Day, number>;
+  allergen: Sensitivity | null;
+  /** A tap on a week or a month. */
+  onZoom: (span: DaySpan) => void;
+}
+
+function useSummary(severityByDay: ReadonlyMap<Day, number>) {
+  const { t } = useTranslation(["history", "common"]);
+  const { number } = useFormats();
+  const severities = [...severityByDay.values()];
+  if (severities.length === 0) return t("emptyPeriod");
+  return t("chart.summary", {
+    days: t("common:days", { count: severities.length }),
+    mean: number(severities.reduce((sum, severity) => sum + severity, 0) / severities.length, 1),
+    worst: Math.max(...severities),
+  });
+}
+
+/** One period's bars, with what is laid over them. A tap opens the day under the finger, logged or not. */
+export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: PeriodPlotProps) {
+  const { t } = useTranslation("history");
+  const formats = useFormats();
+  const summary = useSummary(severityByDay);
+  const slots = useMemo(() => slotsOf(span), [span]);
+  const bars = useMemo(
+    () => meansOver(slots, severityByDay).map((severity, index) => ({ index, severity })),
+    [slots, severityByDay],
+  );
+  const { medicineDays, levels, failed } = usePlotLayers(span, slots, allergen);
+  const [width, setWidth] = useState(0);
+  const frame = plotFrame(width, HEIGHT, bars.length);
+  const heading = title ?? t(`chart.${slots.step}`);
+
+  // A keyboard or a screen reader has no finger, and gets the last bar.
+  const touchedAt = useRef(Infinity);
+  function open() {
+    const slot = slots.slots[frame.indexAt(touchedAt.current)];
+    touchedAt.current = Infinity;
+    if (slot && slots.step === "day") openRecord("/day", slot.from);
+    else if (slot) onZoom(slot);
+  }
+
+  return (
+    <View className="gap-2">
+      <View>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Heading variant="control" className="shrink">
+            {heading}
+          </Heading>
+          <Text variant="caption" tone="faint" className="shrink">
+            {formats.span(span)}
+          </Text>
+        </View>
+        <Text variant="caption" tone="soft">
+          {summary}
+        </Text>
+      </View>
+      <View className="-mt-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <BarPlot
+          description={`${heading}. ${summary}`}
+          data={bars}
+          xKey="index"
+          yKey="severity"
+          height={HEIGHT}
+          yDomain={SCALE}
+          yTickCount={6}
+          barWidthRatio={0.72}
+          showXAxisLabels={false}
+          colourOf={colourOf}
+        />
+        <View aria-hidden className="absolute">
+          {width > 0 && <PlotOverlay frame={frame} slots={slots} medicineDays={medicineDays} levels={levels} />}
+        </View>
+        <View
+          className="absolute bottom-0 left-0 right-0 top-0"
+          onStartShouldSetResponderCapture={({ nativeEvent }) => {
+            touchedAt.current = nativeEvent.locationX;
+            return false;
+          }}
+        >
+          <Touchable fill aria-label={t(slots.step === "day" ? "chart.open" : "chart.zoom")} onPress={open} />
+        </View>
+      </View>
+      <PlotLegend slots={slots} hasMedicineDays={medicineDays.length > 0} allergen={allergen} levels={levels} />
+      {failed.length > 0 && <PendingView reads={failed} />}
+    </View>
+  );
+}
