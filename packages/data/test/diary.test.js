@@ -30,7 +30,10 @@ test("batches and pages meet every entry once, also when many share a moment", a
   const twins = Array.from({ length: 620 }, (_, n) => sampleEntry("2026-06-01T08:00:00+02:00", 1, { id: `twin-${n}` }));
   const entries = [...simulateDiary({ days: 400, entries: 900 }).entries, ...twins];
   const db = await diaryOf(entries);
-  const { pages } = await new QueryClient().fetchInfiniteQuery({ ...data.entryPagesQuery(db), pages: 99 });
+  const { pages } = await new QueryClient().fetchInfiniteQuery({
+    ...data.entryPagesQuery(db, { from: "2000-01-01", to: "2099-12-31" }),
+    pages: 99,
+  });
   expect(ids(await data.readEntries(db))).toEqual(ids(entries));
   expect(ids(pages.flat())).toEqual(ids(entries));
 });
