@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 
 const developmentHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
 
-/** A development build looks for the backend on the computer that serves its code. */
+/** A development build looks for the backend on the computer that serves its code. metro.config.js refuses a release without an address. */
 export const backend = {
   baseUrl:
     process.env.EXPO_PUBLIC_API_URL ??
