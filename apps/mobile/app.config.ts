@@ -7,6 +7,7 @@ import pt from "../../packages/locales/src/pt/privacy.json";
 import ru from "../../packages/locales/src/ru/privacy.json";
 
 const APP_ID = "app.allergydiary.forecast";
+const SCHEME = "allergy-diary";
 const BACKGROUND = "#0a0a0a";
 
 const locales = Object.fromEntries(
@@ -19,7 +20,7 @@ const locales = Object.fromEntries(
 const config: ExpoConfig = {
   name: "Allergy Diary",
   slug: "allergy-diary",
-  scheme: "allergy-diary",
+  scheme: SCHEME,
   version: "1.0.0",
   orientation: "portrait",
   userInterfaceStyle: "dark",
@@ -47,6 +48,9 @@ const config: ExpoConfig = {
     "./plugins/with-fewest-permissions.ts",
     "./plugins/with-no-system-backup.ts",
     "./plugins/with-blank-recents.ts",
+    ["./plugins/with-shortcut-as-link.ts", { link: `${SCHEME}://log` }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-router",
     ["expo-sqlite", { useSQLCipher: true }],
     ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: en.permission.faceId }],

@@ -7,6 +7,9 @@ import { fileURLToPath } from "node:url";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import withBlankRecents from "../../apps/mobile/plugins/with-blank-recents";
 import withNoSystemBackup from "../../apps/mobile/plugins/with-no-system-backup";
+import withShortcutAsLink from "../../apps/mobile/plugins/with-shortcut-as-link";
+
+const QUICK_ACTIONS_MODULE = "android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt";
 
 const app = fileURLToPath(new URL("../../apps/mobile/", import.meta.url));
 const resolve = createRequire(app).resolve;
@@ -28,6 +31,17 @@ beforeAll(() => {
   const { dependencies } = run("expo/bin/autolinking", "react-native-config", "--platform", "android");
   linked = { ...expoModules, ...dependencies };
 });
+
+const fromTemplate = (file) =>
+  execFileSync("tar", ["-xzOf", join(resolve("expo/package.json"), "../template.tgz"), `package/${file}`], {
+    encoding: "utf8",
+  });
+const MAIN_ACTIVITY = "android/app/src/main/java/com/helloworld/MainActivity.kt";
+
+async function changed(mod, file) {
+  const { modResults } = await mod({ modRequest: {}, modResults: { contents: fromTemplate(file) } });
+  return modResults.contents;
+}
 
 const metaData = () =>
   Object.fromEntries(application["meta-data"].map(({ $ }) => [$["android:name"], $["android:value"]]));
@@ -71,13 +85,9 @@ describe("Android", () => {
   });
 
   test("gives the app switcher no picture", async () => {
-    const activity = "package/android/app/src/main/java/com/helloworld/MainActivity.kt";
-    const template = join(resolve("expo/package.json"), "../template.tgz");
-    const contents = execFileSync("tar", ["-xzOf", template, activity], { encoding: "utf8" });
-    const change = withBlankRecents({}).mods.android.mainActivity;
-    const { modResults } = await change({ modRequest: {}, modResults: { contents } });
-
-    expect(modResults.contents).toMatch(/super\.onCreate\([^}]*setRecentsScreenshotEnabled\(false\)[^}]*FLAG_SECURE/);
+    expect(await changed(withBlankRecents({}).mods.android.mainActivity, MAIN_ACTIVITY)).toMatch(
+      /super\.onCreate\([^}]*setRecentsScreenshotEnabled\(false\)[^}]*FLAG_SECURE/,
+    );
     expect(config.plugins).toContain("./plugins/with-blank-recents.ts");
   });
 
@@ -89,6 +99,12 @@ describe("Android", () => {
 });
 
 describe("iOS", () => {
+  test("has the scene manifest without which it stops at launch", () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    });
+  });
+
   test("asks for reduced, foreground location and Face ID, in six languages", () => {
     // The development launcher adds the local network's key, and strips it from a release build.
     const asked = Object.keys(ios.infoPlist).filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key));
@@ -103,6 +119,19 @@ describe("iOS", () => {
     expect(ios.infoPlist.UIFileSharingEnabled).toBeFalsy();
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
+});
+
+test("both builds turn the icon's shortcut into a link to the form", async () => {
+  const [, options] = config.plugins.find(([name]) => name === "./plugins/with-shortcut-as-link.ts");
+  const { mods } = withShortcutAsLink({}, options);
+  expect(await changed(mods.ios.appDelegate, "ios/HelloWorld/AppDelegate.swift")).toMatch(
+    /class AppDelegate[^]*performActionFor[^]*"allergy-diary:\/\/log"[^]*class ReactNativeDelegate/,
+  );
+  const library = join(linked["expo-quick-actions"].path ?? linked["expo-quick-actions"].root, QUICK_ACTIONS_MODULE);
+  const [, action] = readFileSync(library, "utf8").match(/UNIQ_ACTION_ID = (".*")/);
+  const activity = await changed(mods.android.mainActivity, MAIN_ACTIVITY);
+  expect(activity).toContain(`launch.action != ${action}`);
+  expect(activity).toMatch(/"allergy-diary:\/\/log"[^]*override fun onCreate[^}]*adoptShortcut[^}]*super\.onCreate/);
 });
 
 test("both builds link SQLCipher", () => {

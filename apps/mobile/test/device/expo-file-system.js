@@ -2,7 +2,8 @@ import fs from "node:fs";
 import { join } from "node:path";
 import { phone, phoneState } from "../support/phone";
 
-phoneState(() => ({ diskIsFull: false }));
+// `picksFolder` is false when the person closes the folder picker.
+phoneState(() => ({ diskIsFull: false, picksFolder: true }));
 
 class Item {
   constructor(...parts) {
@@ -22,6 +23,21 @@ class Item {
 export class Directory extends Item {
   create() {
     fs.mkdirSync(this.path, { recursive: true });
+  }
+  /** As Android's providers do, it numbers a name that is taken. */
+  createFile(name) {
+    let file = new File(this, name);
+    for (let copy = 1; file.exists; copy++) file = new File(this, name.replace(/(\.\w+)?$/, ` (${copy})$1`));
+    fs.writeFileSync(file.path, "");
+    return file;
+  }
+  /** The folder is the person's own, outside the app. */
+  static async pickDirectoryAsync() {
+    if (!phone.picksFolder)
+      throw Object.assign(new Error("The file picker was cancelled by the user"), { code: "ERR_PICKER_CANCELLED" });
+    const folder = new Directory(phone.folder, "picked-folder");
+    folder.create();
+    return folder;
   }
 }
 

@@ -1,15 +1,32 @@
 import { phone, phoneState } from "../support/phone";
 
-// `secureStoreFailures` is how many of the next reads fail.
-phoneState(() => ({ secureStore: new Map(), secureStoreFailures: 0 }));
+phoneState(() => ({
+  secureStore: new Map(),
+  /** How many of the next reads throw. */
+  secureStoreFailures: 0,
+  /** How many of the next items read fail to decrypt, which Android answers by deleting them. */
+  undecryptableReads: 0,
+  /** Services whose Keystore key has broken for good. Their items can still be deleted. */
+  brokenServices: new Set(),
+}));
 
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = "afterFirstUnlockThisDeviceOnly";
 
-export async function getItemAsync(key) {
+const serviceOf = ({ keychainService = "key_v1" } = {}) => keychainService;
+const placeOf = (key, options) => `${serviceOf(options)}-${key}`;
+
+export async function getItemAsync(key, options) {
   if (phone.secureStoreFailures-- > 0) throw new Error("User interaction is not allowed");
-  return phone.secureStore.get(key)?.value ?? null;
+  const place = placeOf(key, options);
+  if (!phone.secureStore.has(place)) return null;
+  if (phone.brokenServices.has(serviceOf(options))) throw new Error("Could not decrypt the value");
+  if (phone.undecryptableReads-- > 0) phone.secureStore.delete(place);
+  return phone.secureStore.get(place)?.value ?? null;
 }
 
-export const setItemAsync = async (key, value, options) => void phone.secureStore.set(key, { value, options });
+export async function setItemAsync(key, value, options) {
+  if (phone.brokenServices.has(serviceOf(options))) throw new Error("Could not encrypt the value");
+  phone.secureStore.set(placeOf(key, options), { value, options });
+}
 
-export const deleteItemAsync = async (key) => void phone.secureStore.delete(key);
+export const deleteItemAsync = async (key, options) => void phone.secureStore.delete(placeOf(key, options));

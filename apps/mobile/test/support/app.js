@@ -9,9 +9,9 @@ import { dismissToasts } from "~/components/ui/toast";
 import { openDeviceStorage } from "~/lib/device-storage";
 import { i18n } from "~/lib/i18n";
 import { closeSession, openSession } from "~/lib/session";
+import { phone } from "./phone";
 
-export { backend, screen };
-export { phone } from "./phone";
+export { backend, phone, screen };
 
 export const NOW = "2026-07-01T12:00:00+02:00";
 
@@ -38,16 +38,23 @@ export function setClock(moment) {
 
 let app;
 
-/** Starts the app on whatever the phone has stored. */
+/** Starts the app on whatever the phone has stored. With a `path` of null it starts where the system's link says. */
 export function launch(path = "/") {
   app = render(jsx(ExpoRoot, { context: getMockContext("./app"), location: path }));
 }
 
-export async function quit() {
+/** Ends Android's activity or iOS's scene. JavaScript lives on, with the diary open. */
+export function closeWindow() {
   if (!screen.isDetached) app?.unmount();
   app = undefined;
+  phone.windowClosed();
+}
+
+export async function quit() {
+  closeWindow();
   dismissToasts();
   await closeSession();
+  phone.processEnded();
   await i18n.changeLanguage("en");
 }
 
@@ -69,6 +76,19 @@ export const find = (role, name) => screen.findByRole(role, { name });
 export async function tap(name, role = "button") {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
+}
+
+/** Goes through onboarding to Home, refusing both permissions. */
+export async function onboard() {
+  await tap("I understand and accept");
+  await tap(/^Grass/, "checkbox");
+  for (const name of ["Continue", "Not now", "Continue", "Not now"]) await tap(name);
+  await find("button", "Log now");
+}
+
+/** Takes the app through the system's states, as in `goThrough("inactive", "background", "active")`. */
+export async function goThrough(...states) {
+  for (const state of states) await act(async () => phone.setAppState(state));
 }
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

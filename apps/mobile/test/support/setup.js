@@ -1,7 +1,10 @@
 import { readdirSync } from "node:fs";
 import "react-native-gesture-handler/jestSetup";
+import "./app-state";
 import { dialogModule } from "./date-dialogs";
+import "./links";
 import { discardPhone, resetPhone } from "./phone";
+import "./share-sheet";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({
@@ -15,7 +18,7 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), useFonts: ()
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `allergy-diary://${path}`,
-  addEventListener: () => ({ remove() {} }),
+  ...require("./links").linking,
 }));
 jest.mock("../../node_modules/expo-quick-actions/build/index", () => require("expo-quick-actions"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -1,0 +1,32 @@
+import { Linking, Platform } from "react-native";
+import { phoneState } from "./phone";
+
+const listeners = new Set();
+
+let lastLink;
+
+function openLink(url) {
+  lastLink = url;
+  listeners.forEach((listener) => listener({ url }));
+}
+
+/** Android's link belongs to its activity. iOS keeps the last one for as long as the process lives. */
+function windowClosed() {
+  if (Platform.OS === "android") lastLink = null;
+}
+
+phoneState(() => ((lastLink = null), { openLink, windowClosed }));
+
+Linking.getInitialURL = async () => lastLink;
+
+/** What expo-linking asks of the system. */
+export const linking = {
+  getLinkingURL: () => lastLink,
+  clearInitialURL() {
+    if (Platform.OS === "ios") lastLink = null;
+  },
+  addEventListener(_, listener) {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+};
