@@ -11,32 +11,56 @@ export interface DeviceKeys {
 
 const ITEM = "diary-keys";
 const RETRY_DELAYS_MS = [100, 300, 900];
-// Readable by a background task, and never restored to another device.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-const randomHex = (bytes: number) =>
-  Array.from(getRandomValues(new Uint8Array(bytes)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+/** Android deletes an item that it fails to decrypt, so one copy is not enough. */
+const COPIES = 2;
 
-const randomBase64 = (bytes: number) => btoa(String.fromCharCode(...getRandomValues(new Uint8Array(bytes))));
+/** On Android each service has a Keystore key of its own, which can break for good. The spare ones then take over. */
+const SLOTS = [undefined, "diary-keys-2", "diary-keys-3", "diary-keys-4"].map((keychainService) => ({
+  // Readable by a background task, and never restored to another device.
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  ...(keychainService && { keychainService }),
+}));
 
-async function readStored([delay, ...later] = RETRY_DELAYS_MS): Promise<string | null> {
-  try {
-    return await SecureStore.getItemAsync(ITEM, OPTIONS);
-  } catch (cause) {
-    if (delay === undefined) throw new OpenError("keyUnavailable", cause);
-    await new Promise((resolve) => setTimeout(resolve, delay));
-    return readStored(later);
+const randomBytes = (count: number) => getRandomValues(new Uint8Array(count));
+
+const newDatabaseKey = () => Array.from(randomBytes(32), (byte) => byte.toString(16).padStart(2, "0")).join("");
+
+export const newCacheKey = () => btoa(String.fromCharCode(...randomBytes(24)));
+
+/** What each slot holds. A slot that fails counts as empty only if another has the keys. */
+async function readSlots([delay, ...later] = RETRY_DELAYS_MS): Promise<(string | null)[]> {
+  const reads = await Promise.allSettled(SLOTS.map((slot) => SecureStore.getItemAsync(ITEM, slot)));
+  const held = reads.map((read) => (read.status === "fulfilled" ? read.value : null));
+  const failed = reads.find((read) => read.status === "rejected");
+  if (!failed || held.some(Boolean)) return held;
+  if (delay === undefined) throw new OpenError("keyUnavailable", failed.reason);
+  await new Promise((resolve) => setTimeout(resolve, delay));
+  return readSlots(later);
+}
+
+async function replenish(keys: string, held: (string | null)[]) {
+  let copies = held.filter(Boolean).length;
+  for (const slot of SLOTS.filter((_, index) => !held[index])) {
+    if (copies >= COPIES) break;
+    await SecureStore.setItemAsync(ITEM, keys, slot).then(
+      () => copies++,
+      () => undefined,
+    );
   }
+  if (copies === 0) throw new OpenError("keyUnavailable");
 }
 
 /** New keys are made only for a new diary, never in place of lost ones. */
 export async function loadKeys({ diaryExists }: { diaryExists: boolean }): Promise<DeviceKeys> {
-  const stored = await readStored();
-  if (stored) return JSON.parse(stored) as DeviceKeys;
-  if (diaryExists) throw new OpenError("keyMissing");
-  const keys = { database: randomHex(32), cache: randomBase64(24) };
-  await SecureStore.setItemAsync(ITEM, JSON.stringify(keys), OPTIONS);
-  return keys;
+  const held = await readSlots();
+  const stored = held.find(Boolean);
+  if (!stored && diaryExists) throw new OpenError("keyMissing");
+  const keys = stored ?? JSON.stringify({ database: newDatabaseKey(), cache: newCacheKey() });
+  await replenish(keys, held);
+  return JSON.parse(keys) as DeviceKeys;
 }
 
-export const deleteKeys = () => SecureStore.deleteItemAsync(ITEM, OPTIONS);
+export async function deleteKeys() {
+  for (const slot of SLOTS) await SecureStore.deleteItemAsync(ITEM, slot);
+}
