@@ -1,7 +1,8 @@
-import { openDatabase, putRecords, saveEntry } from "@allergy-diary/data";
+import { deleteEntry, openDatabase, putRecords, saveEntry } from "@allergy-diary/data";
 import {
-  backUp,
   dismissBackupReminder,
+  makeBackup,
+  previewRestore,
   readBackupStatus,
   readHoldings,
   restoreBackup,
@@ -22,9 +23,9 @@ const now = new Date("2026-07-01T12:00:00Z");
 const locking = { passphrase: "birch pollen meadow", randomBytes, cost: 1024 };
 
 async function fileOf(db, lock = null) {
-  let text;
-  await backUp(db, { now, locking: lock, deliver: async ({ content }) => void (text = content) });
-  return Buffer.from(text);
+  const { content, confirm } = await makeBackup(db, now, lock);
+  await confirm();
+  return Buffer.from(content);
 }
 
 async function open(bytes) {
@@ -62,6 +63,44 @@ test("an entry edited after the backup keeps its edit", async () => {
   expect((await readHoldings(db)).entries).toMatchObject([{ severity: 5 }]);
 });
 
+test("a preview writes nothing, and a deleted entry comes back only when asked for", async () => {
+  const entry = sampleEntry("2026-06-30T08:00:00+02:00", 2);
+  const db = await databaseWith({ profile: sampleProfile(), entries: [entry] });
+  const backup = await open(await fileOf(db));
+  await deleteEntry(db, entry.id);
+  expect(await previewRestore(db, backup, { bringBackDeleted: true })).toMatchObject({ entriesAdded: 1 });
+  expect(await restoreBackup(db, backup)).toMatchObject({ entriesAdded: 0, stayDeleted: [entry] });
+  expect((await readHoldings(db)).entries).toEqual([]);
+  await restoreBackup(db, backup, { bringBackDeleted: true });
+  expect((await readHoldings(db)).entries).toEqual([entry]);
+  expect(await db.all("SELECT * FROM deletions")).toEqual([]);
+});
+
+describe("a backup made while the clock ran a year ahead", () => {
+  const ahead = "2027-07-01T08:00:00+02:00";
+  const entry = sampleEntry(ahead, 2);
+  const backupFrom = async (db) => open(Buffer.from((await makeBackup(db, new Date(ahead), null)).content));
+
+  test.each([
+    ["the same day", now],
+    ["two years on", new Date("2028-07-01T12:00:00Z")],
+  ])("does not undo the date's correction, restored %s", async (_, restoredAt) => {
+    const db = await databaseWith({ profile: sampleProfile(), entries: [entry] });
+    const backup = await backupFrom(db);
+    await saveEntry(db, entry.id, { ...entry, loggedAt: "2026-07-01T08:00:00+02:00" }, now);
+    expect((await restoreBackup(db, backup, { now: restoredAt })).changedAnything).toBe(false);
+    expect((await readHoldings(db)).entries).toMatchObject([{ loggedAt: expect.stringMatching(/^2026-07-01T08/) }]);
+  });
+
+  test("restores whole on a new phone, whose last backup is not dated in the future", async () => {
+    const backup = await backupFrom(await databaseWith({ profile: sampleProfile(), entries: [entry] }));
+    const db = await openDatabase(nodeDriver());
+    await restoreBackup(db, backup, { now });
+    expect((await readHoldings(db)).entries).toEqual([entry]);
+    expect(Date.parse((await readBackupStatus(db)).lastAt)).toBe(+now);
+  });
+});
+
 test.each(["profile", "tags", "entries", "conditions", "app_state"])(
   "a restore that fails at %s changes nothing",
   async (table) => {
@@ -93,11 +132,9 @@ describe("the reminder", () => {
     expect(await readBackupStatus(db)).toEqual({ lastAt: null, entriesSince: 3, isReminderDue: false });
   });
 
-  test("stays when the file could not be handed over", async () => {
+  test("stays until the file is known to be kept", async () => {
     const db = await databaseWith(simulateDiary({ days: 100 }));
-    await expect(backUp(db, { now, locking: null, deliver: () => Promise.reject(new Error("full")) })).rejects.toThrow(
-      "full",
-    );
+    await makeBackup(db, now, null);
     expect(await readBackupStatus(db)).toMatchObject({ lastAt: null, isReminderDue: true });
   });
 });

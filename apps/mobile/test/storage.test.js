@@ -1,6 +1,7 @@
 import { MIGRATIONS, readEntries, readProfile } from "@allergy-diary/data";
 import { sampleEntry, simulateDiary } from "@allergy-diary/tools/simulation";
 import { act, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { api } from "~/lib/api";
 import { eraseEverything } from "~/lib/erase";
 import { shareFile } from "~/lib/files";
@@ -8,7 +9,7 @@ import { i18n } from "~/lib/i18n";
 import { openSession } from "~/lib/session";
 import { useDraftStore } from "~/stores/draft-store";
 import { useRequestLogStore } from "~/stores/request-log-store";
-import { backend, database, find, launch, openApp, phone, quit, screen, tap } from "./support/app";
+import { backend, database, find, goThrough, launch, onboard, openApp, phone, quit, screen, tap } from "./support/app";
 
 const MARKER = "zebrafinch";
 const entries = [sampleEntry("2026-06-30T08:00:00+02:00", 4, { note: MARKER })];
@@ -40,9 +41,9 @@ describe("encryption", () => {
       expect([...filesHolding(MARKER), ...filesHolding("SQLite format")]).toEqual([]);
     });
 
-    const [{ value, options }] = phone.secureStore.values();
-    expect(options).toEqual({ keychainAccessible: "afterFirstUnlockThisDeviceOnly" });
-    const keys = JSON.parse(value);
+    const accessibility = [...phone.secureStore.values()].map(({ options }) => options.keychainAccessible);
+    expect(accessibility).toEqual(Array(2).fill("afterFirstUnlockThisDeviceOnly"));
+    const keys = JSON.parse(storedKeys()[0]);
     expect(keys.database).toMatch(/^[0-9a-f]{64}$/);
     expect([...phone.mmkv.values()].map(({ config }) => config)).toEqual([
       { id: "query-cache", encryptionKey: keys.cache, encryptionType: "AES-256" },
@@ -54,8 +55,8 @@ describe("encryption", () => {
   test("an unlocked backup that was shared is gone at the next start", async () => {
     await openApp("/backup", { diary });
     await tap(/^Lock with a passphrase/, "switch");
-    await tap("Save backup file");
-    await screen.findByText(/^Backup made/);
+    await tap(Platform.OS === "ios" ? "Save backup file" : "Send with another app");
+    await waitFor(() => expect(phone.shared).toHaveLength(1));
     expect(phone.shared[0].bytes.includes(MARKER)).toBe(true);
     await quit();
     launch();
@@ -74,7 +75,7 @@ describe("encryption", () => {
 describe("a secure store that fails", () => {
   test("briefly is tried again", async () => {
     await useAndQuit();
-    phone.secureStoreFailures = 2;
+    phone.secureStoreFailures = 8;
     launch();
     await atHome();
     expect(await readEntries(await database())).toEqual(entries);
@@ -90,6 +91,62 @@ describe("a secure store that fails", () => {
     phone.secureStoreFailures = 0;
     await tap("Try again");
     await atHome();
+  });
+
+  test("to decrypt one copy of the keys, and deletes it, costs nothing, time after time", async () => {
+    await useAndQuit();
+    const keys = storedKeys();
+    for (let start = 0; start < 3; start++) {
+      phone.undecryptableReads = 1;
+      expect(await readEntries(await database())).toEqual(entries);
+      await quit();
+    }
+    expect(storedKeys()).toEqual(keys);
+  });
+
+  test("keeps a second copy of keys that the first release stored once", async () => {
+    await useAndQuit();
+    const [keys] = storedKeys();
+    phone.secureStore = new Map([["key_v1-diary-keys", { value: keys }]]);
+    expect(await readEntries(await database())).toEqual(entries);
+    expect(storedKeys()).toEqual([keys, keys]);
+  });
+
+  describe("for good", () => {
+    async function failRepeatedly() {
+      const files = await useAndQuit();
+      phone.brokenServices = new Set(["key_v1", "diary-keys-2"]);
+      launch();
+      await tap("Try again");
+      await screen.findByRole("button", { name: "Try again", disabled: false });
+      expect(screen.queryByText("Start again")).toBeNull();
+      await tap("Try again");
+      await screen.findByText("The diary still does not open");
+      expect(phone.files()).toEqual(files);
+    }
+
+    test("can still be tried again", async () => {
+      await failRepeatedly();
+      phone.brokenServices.clear();
+      await tap("Try again");
+      await atHome();
+    });
+
+    test("offers to start again", async () => {
+      await failRepeatedly();
+      await tap("Start again");
+      await tap("Delete and start again");
+      await atOnboarding();
+    });
+
+    test("offers to restore", async () => {
+      await failRepeatedly();
+      const backup = simulateDiary({ days: 10 });
+      phone.fileToPick = JSON.stringify(backup);
+      for (const button of ["Restore a backup", "Choose file", "Restore", "Done"]) await tap(button);
+      await atHome();
+      expect(await readEntries(await database())).toEqual(backup.entries);
+    });
   });
 });
 
@@ -170,11 +227,32 @@ describe("Delete all", () => {
     await atOnboarding();
     expect([await readProfile(await database()), await readEntries(await database())]).toEqual([null, []]);
     expect(phone.files().map(({ path }) => path.split("/").pop())).toEqual(["diary.db"]);
-    expect(storedKeys()).not.toEqual(keys);
+    expect(storedKeys()).not.toContain(keys[0]);
+    expect(phone.mmkv.get("query-cache").config.encryptionKey).toBe(JSON.parse(storedKeys()[0]).cache);
+    expect(phone.quickActions).toEqual([]);
     expect(cachedText()).not.toContain(MARKER);
     expect(queryClient.getQueryCache().getAll()).toEqual([]);
     expect(phone.notifications.scheduled.size).toBe(0);
     expect([useDraftStore.getState().recovered, useRequestLogStore.getState().requests]).toEqual([null, []]);
+  });
+
+  test("logging works before it, and again after it and a return to the foreground", async () => {
+    async function log(severity) {
+      await tap(new RegExp(`^Log severity ${severity}`));
+      await waitFor(async () => expect(await readEntries(await database())).toMatchObject([{ severity }]));
+    }
+    await openApp();
+    await log(4);
+    await tap("Settings");
+    await deleteAll();
+    await atOnboarding();
+    await goThrough("background", "active");
+    await onboard();
+    await log(2);
+    await quit();
+    launch();
+    await atHome();
+    expect(await readEntries(await database())).toMatchObject([{ severity: 2 }]);
   });
 
   test("closing the sheet deletes nothing", async () => {
@@ -219,7 +297,7 @@ describe("Delete all", () => {
     await deleteAll();
     await screen.findByText("Not everything could be deleted.");
     await tap("Try again");
-    await waitFor(() => expect([storedKeys().length, storedKeys()[0] === keys[0]]).toEqual([1, false]));
+    await waitFor(() => expect([storedKeys().length, storedKeys()[0] === keys[0]]).toEqual([2, false]));
     await atOnboarding();
   });
 });

@@ -18,5 +18,5 @@ export function useKeyProgress() {
     if (step !== lastStep.current) setShare(step / STEPS);
     lastStep.current = step;
   }
-  return { share, onProgress };
+  return { share, onProgress, isShown: () => isShown.current };
 }

@@ -1,11 +1,12 @@
 import { openDatabase } from "@allergy-diary/data";
 import { restoreBackup } from "@allergy-diary/data/backup";
-import type { Backup } from "@allergy-diary/domain/backup";
+import type { Restorable } from "@allergy-diary/domain/backup";
 import { useDraftStore } from "~/stores/draft-store";
 import { eraseDeviceStorage, openDeviceStorage } from "./device-storage";
 import { clearSharedFiles } from "./files";
 import { deviceLanguage, i18n } from "./i18n";
 import { cancelAllNotifications } from "./notifications";
+import { removeLogShortcut } from "./quick-actions";
 import { whileClosed } from "./session";
 
 const forgetDraft = () => useDraftStore.setState(useDraftStore.getInitialState());
@@ -13,7 +14,14 @@ const forgetLanguage = () => i18n.changeLanguage(deviceLanguage);
 
 /** One step's failure does not spare the others. Closing the session has already emptied the caches in memory. */
 async function eraseTraces() {
-  const steps = [eraseDeviceStorage, clearSharedFiles, cancelAllNotifications, forgetDraft, forgetLanguage];
+  const steps = [
+    eraseDeviceStorage,
+    clearSharedFiles,
+    cancelAllNotifications,
+    removeLogShortcut,
+    forgetDraft,
+    forgetLanguage,
+  ];
   const results = await Promise.allSettled(steps.map(async (step) => step()));
   const failed = results.find((result) => result.status === "rejected");
   if (failed) throw failed.reason;
@@ -22,8 +30,8 @@ async function eraseTraces() {
 /** Leaves the app as it was installed. */
 export const eraseEverything = () => whileClosed(eraseTraces);
 
-/** For a diary whose key is lost: a backup takes its place, under new keys. */
-export async function replaceUnreadableDiary(backup: Backup) {
+/** For a diary that does not open: a backup takes its place, under new keys. */
+export async function replaceUnreadableDiary(backup: Restorable) {
   await eraseDeviceStorage();
   const db = await openDatabase((await openDeviceStorage()).driver);
   try {

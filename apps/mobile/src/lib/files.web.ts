@@ -1,4 +1,4 @@
-import type { OutgoingFile } from "./outgoing-file";
+import type { Delivery, OutgoingFile, TextFile } from "./outgoing-file";
 
 const downloads = new Set<string>();
 
@@ -13,3 +13,6 @@ export async function shareFile({ name, mimeType, content }: OutgoingFile) {
   downloads.add(href);
   Object.assign(document.createElement("a"), { href, download: name }).click();
 }
+
+/** A page is not told whether a download was saved. */
+export const keepFile = (file: TextFile) => shareFile(file).then((): Delivery => "unknown");

@@ -6,6 +6,11 @@ export interface OutgoingFile {
   content: string | Uint8Array;
 }
 
+export type TextFile = OutgoingFile & { content: string };
+
+/** What the system says became of a file. */
+export type Delivery = "kept" | "cancelled" | "unknown";
+
 export class ShareError extends Error {
   constructor(
     readonly reason: "write" | "unavailable",

@@ -1,15 +1,15 @@
-import { dayOf, localTimestamp } from "@allergy-diary/domain";
+import { dayOf, localDay, localTimestamp } from "@allergy-diary/domain";
 import {
-  type Backup,
   BACKUP_HEADER,
   type Holdings,
   type Locking,
   planRestore,
+  type Restorable,
   writeBackup,
 } from "@allergy-diary/domain/backup";
 import type { Database, Sql } from "../database/connection";
-import { putRecords, readRecords } from "../database/records";
-import { newId } from "../ids";
+import { putRecords, readDeletedIds, readRecords } from "../database/records";
+import { noteRestore } from "../insights/unlock-notice";
 import { readMedicines } from "../medicines";
 import { putProfile, readProfile } from "../profile";
 import { readRemedies } from "../remedies";
@@ -32,36 +32,54 @@ export async function readHoldings(sql: Sql): Promise<Holdings> {
   };
 }
 
-interface BackUpOptions {
-  now: Date;
-  locking: Locking | null;
-  deliver: (file: { name: string; content: string }) => Promise<void>;
+export interface BackupFile {
+  name: string;
+  content: string;
+  /** Call it once the file is known to be kept. Until then the backup does not count. */
+  confirm: () => Promise<void>;
 }
 
-/** The backup counts as made only once `deliver` has succeeded. */
-export async function backUp(db: Database, { now, locking, deliver }: BackUpOptions) {
+export async function makeBackup(db: Database, now: Date, locking: Locking | null): Promise<BackupFile> {
   const { profile, mark, ...lists } = await db.transaction(async (sql) => ({
     ...(await readHoldings(sql)),
     mark: await readEntryMark(sql),
   }));
   if (!profile) throw new Error("There is no diary to back up");
   const exportedAt = localTimestamp(now);
-  const content = await writeBackup({ ...BACKUP_HEADER, exportedAt, profile, ...lists }, locking);
-  await deliver({ name: `allergy-diary-backup-${dayOf(exportedAt)}.json`, content });
-  await backupMarks.write(db, { lastAt: exportedAt, backedUpThrough: mark, dismissedThrough: mark });
+  return {
+    name: `allergy-diary-backup-${dayOf(exportedAt)}.json`,
+    content: await writeBackup({ ...BACKUP_HEADER, exportedAt, profile, ...lists }, locking),
+    confirm: () => backupMarks.write(db, { lastAt: exportedAt, backedUpThrough: mark, dismissedThrough: mark }),
+  };
 }
 
+interface RestoreChoices {
+  now?: Date;
+  bringBackDeleted?: boolean;
+}
+
+async function plan(sql: Sql, backup: Restorable, { now = new Date(), bringBackDeleted }: RestoreChoices) {
+  const deleted = { entries: await readDeletedIds(sql, "entries"), remedies: await readDeletedIds(sql, "remedies") };
+  return planRestore(await readHoldings(sql), backup, { today: localDay(now), deleted, bringBackDeleted });
+}
+
+/** What a restore would do. Nothing is written. */
+export const previewRestore = async (db: Database, backup: Restorable, choices: RestoreChoices = {}) =>
+  (await db.transaction((sql) => plan(sql, backup, choices))).outcome;
+
 /** All or nothing. */
-export function restoreBackup(db: Database, backup: Backup) {
+export function restoreBackup(db: Database, backup: Restorable, { now = new Date(), ...choices }: RestoreChoices = {}) {
   return db.transaction(async (sql) => {
-    const { writes, outcome } = planRestore(await readHoldings(sql), backup, newId);
+    const { writes, outcome } = await plan(sql, backup, { now, ...choices });
     if (writes.profile) await putProfile(sql, writes.profile);
     for (const list of LISTS) if (writes[list].length > 0) await putRecords(sql, list, writes[list]);
+    await noteRestore(sql);
 
     // What came out of a backup needs no reminder to make one.
     const { lastAt, backedUpThrough, dismissedThrough } = await backupMarks.read(sql);
+    const madeAt = Date.parse(backup.exportedAt) > +now ? localTimestamp(now) : backup.exportedAt;
     await backupMarks.write(sql, {
-      lastAt: writes.profile ? backup.exportedAt : lastAt,
+      lastAt: writes.profile ? madeAt : lastAt,
       backedUpThrough: backedUpThrough + outcome.entriesAdded,
       dismissedThrough: dismissedThrough + outcome.entriesAdded,
     });

@@ -1,16 +1,17 @@
 import { z } from "zod";
-import { dayOf } from "../calendar";
+import { believableDays, type Day, dayOf } from "../calendar";
 import {
   briefSchema,
   conditionsSchema,
   entrySchema,
   medicineSchema,
+  type Profile,
   profileSchema,
   remedySchema,
   savedPlaceSchema,
   tagSchema,
 } from "../records";
-import { RATINGS, type Symptom, SYMPTOMS } from "../vocabulary";
+import { IMPACTS, isOneOf, MEDICINE_KINDS, RATINGS, type Symptom, SYMPTOMS } from "../vocabulary";
 
 export const BACKUP_HEADER = { format: "allergy-diary", version: 2 } as const;
 
@@ -20,30 +21,61 @@ export const MAX_BACKUP_BYTES = 50_000_000;
 const rating = z.literal(RATINGS).exactOptional();
 const symptoms = z.object(Object.fromEntries(SYMPTOMS.map((code) => [code, rating])) as Record<Symptom, typeof rating>);
 
+function knownImpact(listed: string[] | null | undefined) {
+  if (!listed) return null;
+  const known = listed.filter((value) => isOneOf(IMPACTS, value));
+  // An empty list would say that nothing was affected.
+  return known.length === 0 && listed.length > 0 ? null : known;
+}
+
+/** The records as a file may hold them: values from a later app are passed over. */
+export const FILE_RECORDS = {
+  tags: tagSchema,
+  medicines: medicineSchema.extend({
+    kind: z.string().transform((kind) => (isOneOf(MEDICINE_KINDS, kind) ? kind : "other")),
+  }),
+  remedies: remedySchema,
+  entries: entrySchema.extend({
+    symptoms: symptoms.default({}),
+    impact: z.array(z.string()).nullish().transform(knownImpact),
+  }),
+  conditions: conditionsSchema,
+  places: savedPlaceSchema,
+  briefs: briefSchema,
+};
+
 export const backupSchema = z.object({
   format: z.literal(BACKUP_HEADER.format),
   version: z.literal(BACKUP_HEADER.version),
   exportedAt: z.iso.datetime({ offset: true }),
   profile: profileSchema,
-  tags: z.array(tagSchema),
-  medicines: z.array(medicineSchema).default([]),
-  remedies: z.array(remedySchema).default([]),
-  entries: z.array(entrySchema.extend({ symptoms: symptoms.default({}) })),
-  conditions: z.array(conditionsSchema).default([]),
-  places: z.array(savedPlaceSchema).default([]),
-  briefs: z.array(briefSchema).default([]),
+  tags: z.array(FILE_RECORDS.tags),
+  medicines: z.array(FILE_RECORDS.medicines).default([]),
+  remedies: z.array(FILE_RECORDS.remedies).default([]),
+  entries: z.array(FILE_RECORDS.entries),
+  conditions: z.array(FILE_RECORDS.conditions).default([]),
+  places: z.array(FILE_RECORDS.places).default([]),
+  briefs: z.array(FILE_RECORDS.briefs).default([]),
 });
 export type Backup = z.infer<typeof backupSchema>;
 
+/** A backup, or what is left of a damaged one. */
+export type Restorable = Omit<Backup, "profile"> & { profile: Profile | null };
+
 /** What a file holds, to show before it is restored. */
-export function summariseBackup({ exportedAt, entries, tags, conditions, places }: Backup) {
+export function summariseBackup(backup: Restorable, today: Day) {
+  const { exportedAt, entries, tags, medicines, remedies, conditions, places } = backup;
   const days = entries.map(({ loggedAt }) => dayOf(loggedAt)).sort();
-  const [first, last] = [days[0], days.at(-1)];
+  const { from, to } = believableDays(today);
+  const believable = days.filter((day) => day >= from && day <= to);
+  const [first, last] = [believable[0], believable.at(-1)];
   return {
     madeOn: dayOf(exportedAt),
     entries: entries.length,
     span: first && last ? { first, last } : null,
-    ownTags: tags.filter(({ isDefault }) => !isDefault).length,
+    ownTags: tags.filter(({ isDefault, removed }) => !isDefault && !removed).length,
+    medicines: medicines.filter(({ removed }) => !removed).length,
+    remedies: remedies.length,
     conditionDays: new Set(conditions.map(({ date }) => date)).size,
     places: places.length,
   };

@@ -1,4 +1,4 @@
-export * from "./backup-error";
+export { BackupError, type BackupFailure, type DamagedRecord, DamagedRecordsError } from "./backup-error";
 export * from "./document";
 export * from "./file";
 export {

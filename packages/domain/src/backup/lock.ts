@@ -73,7 +73,7 @@ function orDamaged<Result>(work: () => Result) {
   try {
     return work();
   } catch {
-    throw new BackupError("damaged", "locked");
+    throw new BackupError("damaged", "its locked part has been altered");
   }
 }
 

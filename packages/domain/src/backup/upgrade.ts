@@ -1,14 +1,13 @@
-import { z } from "zod";
+import { dayOf } from "../calendar";
 import { upgradeEntry } from "../version-1";
-
-const version1 = z.looseObject({ version: z.literal(1), entries: z.array(z.unknown()) });
 
 const isDated = (entry: unknown): entry is { loggedAt: string } =>
   typeof entry === "object" && entry !== null && "loggedAt" in entry && typeof entry.loggedAt === "string";
 
-/** A document of any earlier version, as the present one. Whatever is wrong with it is left for the schema to name. */
-export function upgradeBackup(document: unknown): unknown {
-  const old = version1.safeParse(document).data;
-  if (!old) return document;
-  return { ...old, version: 2, entries: old.entries.map((entry) => (isDated(entry) ? upgradeEntry(entry) : entry)) };
+/** An entry of a version 1 file, as version 2 holds it. Whatever is wrong with it is left for the schema to name. */
+export function upgradeFileEntry(entry: unknown): unknown {
+  if (!isDated(entry)) return entry;
+  const upgraded = upgradeEntry(entry);
+  // A database keeps an entry whose time cannot be read under a stand-in day. In a file that would hide the damage.
+  return dayOf(upgraded.loggedAt) === dayOf(entry.loggedAt) ? upgraded : entry;
 }

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { addDays, LANGUAGES, labelKey, SENSITIVITIES, SOURCES, SYMPTOMS } from "../../src";
+import { addDays, IMPACTS, LANGUAGES, labelKey, MEDICINE_KINDS, SENSITIVITIES, SOURCES, SYMPTOMS } from "../../src";
 import { backupSchema } from "../../src/backup";
 
 const record = (shape, constraints) => fc.record(shape, { noNullPrototype: true, ...constraints });
@@ -36,14 +36,24 @@ const label = fc.oneof(
   fc.constantFrom("Cat", "cat", "Mowing", "Кошка"),
   text(29).map((rest) => `#${rest}`),
 );
-const tags = fc
-  .uniqueArray(record({ id: id("t"), label, isDefault: fc.constant(false), removed: fc.boolean() }), {
-    selector: (tag) => tag.id,
-    maxLength: 6,
-  })
-  .filter((list) => new Set(list.map((tag) => labelKey(tag.label))).size === list.length);
 
-const entry = (tagIds) =>
+/** A few records with distinct ids and names, some of them changed since they were made. */
+const named = (prefix, nameField, shape) =>
+  fc
+    .uniqueArray(
+      record(
+        { id: fc.nat(8).map((number) => prefix + number), [nameField]: label, ...shape, updatedAt: timestamp },
+        { requiredKeys: ["id", nameField, ...Object.keys(shape)] },
+      ),
+      { selector: (item) => item.id, maxLength: 6 },
+    )
+    .filter((list) => new Set(list.map((item) => labelKey(item[nameField]))).size === list.length);
+
+const tags = named("t", "label", { isDefault: fc.constant(false), removed: fc.boolean() });
+const medicines = named("m", "name", { kind: fc.constantFrom(...MEDICINE_KINDS), daily: fc.boolean() });
+const remedies = named("r", "label", { from: day(2) });
+
+const entry = (tagIds, medicineIds) =>
   fc
     .tuple(
       record({
@@ -52,14 +62,23 @@ const entry = (tagIds) =>
         severity: fc.nat(5),
         symptoms: record(Object.fromEntries(SYMPTOMS.map((code) => [code, fc.nat(3)])), { requiredKeys: [] }),
         triggerTags: fc.subarray(tagIds),
-        medication: fc.boolean(),
+        medication: orNull(fc.boolean()),
+        medicines: fc.subarray(medicineIds),
+        impact: orNull(fc.subarray([...IMPACTS])),
         note: text(280),
         createdAt: timestamp,
         updatedAt: timestamp,
       }),
       orNull(point),
+      fc.subarray(tagIds),
     )
-    .map(([fields, place]) => ({ ...fields, ...place }));
+    .map(([fields, place, asked]) => ({
+      ...fields,
+      ...place,
+      tagAnswers: Object.fromEntries(asked.map((tagId) => [tagId, fields.triggerTags.includes(tagId)])),
+    }));
+
+const idsOf = (list) => list.map((item) => item.id);
 
 const conditions = record({
   date: day(5),
@@ -92,13 +111,16 @@ const brief = record({
 });
 
 /** Any diary that the app could hold. Ids, labels and days come from small sets, so that two diaries overlap. */
-export const anyBackup = tags.chain((ownTags) =>
+export const anyBackup = fc.tuple(tags, medicines).chain(([ownTags, ownMedicines]) =>
   record({
     exportedAt: timestamp,
     profile,
-    entries: fc.uniqueArray(entry(ownTags.map((tag) => tag.id)), { selector: (item) => item.id }),
+    remedies,
+    entries: fc.uniqueArray(entry(idsOf(ownTags), idsOf(ownMedicines)), { selector: (item) => item.id }),
     conditions: fc.uniqueArray(conditions, { selector: ({ date, lat }) => date + lat }),
     places: fc.uniqueArray(place, { selector: (item) => item.providerId, maxLength: 10 }),
     briefs: fc.uniqueArray(brief, { selector: ({ kind, periodStart }) => kind + periodStart }),
-  }).map((rest) => backupSchema.parse({ format: "allergy-diary", version: 2, tags: ownTags, ...rest })),
+  }).map((rest) =>
+    backupSchema.parse({ format: "allergy-diary", version: 2, tags: ownTags, medicines: ownMedicines, ...rest }),
+  ),
 );

@@ -4,6 +4,8 @@ const AT = "2026-06-19T20:00:00+02:00";
 
 export const entry = (fields) => ({ id: "e1", loggedAt: AT, severity: 3, createdAt: AT, updatedAt: AT, ...fields });
 export const tag = (id, label, fields) => ({ id, label, isDefault: false, ...fields });
+export const medicine = (id, name, fields) => ({ id, name, kind: "antihistamine", ...fields });
+export const remedy = (id, label, fields) => ({ id, label, from: "2026-03-01", ...fields });
 export const place = (name) => ({ id: name, providerId: name, name, lat: 1, lon: 2, createdAt: AT });
 export const brief = (status, text) => ({
   id: text,

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { isLocked, passphraseProblem, readBackup, summariseBackup, unlockBackup, writeBackup } from "../../src/backup";
 import { anyBackup } from "./arbitraries";
-import { backupOf, entry, tag } from "./examples";
+import { backupOf, entry, medicine, tag } from "./examples";
 
 const PASSPHRASE = "birch café meadow";
 const locking = { passphrase: PASSPHRASE, randomBytes, cost: 1024 };
@@ -45,6 +45,34 @@ describe("reading", () => {
     expect(read({ ...diary, entries, locked: false, doctor: {} })).toStrictEqual(diary);
   });
 
+  test("values that it does not know are passed over, and never read as “nothing affected”", () => {
+    const impacts = [["sleep", "mood"], ["mood"], [], null, undefined];
+    const entries = impacts.map((impact) => entry({ impact }));
+    const file = read({ ...diary, entries, medicines: [medicine("m1", "Omalizumab", { kind: "biologic" })] });
+    expect(file.entries.map(({ impact }) => impact)).toEqual([["sleep"], null, [], null, null]);
+    expect(file.medicines).toMatchObject([{ name: "Omalizumab", kind: "other" }]);
+  });
+
+  test("an impact that was not recorded is left out of a written file", async () => {
+    const { version, entries } = JSON.parse(
+      await writeBackup(backupOf({ entries: [entry(), entry({ impact: [] })] }), null),
+    );
+    expect([version, "impact" in entries[0], entries[1].impact]).toEqual([2, false, []]);
+  });
+
+  test("in version 1, “no medication” stands only beside another detail, and a mistyped year opens", () => {
+    const entries = [
+      entry({ medication: false }),
+      entry({ medication: false, note: "Windy" }),
+      entry({ medication: true, loggedAt: "0002-01-04T03:54:00.000-04:56.03333333333336" }),
+    ];
+    expect(read({ ...diary, version: 1, entries }).entries).toMatchObject([
+      { medication: null },
+      { medication: false },
+      { medication: true, loggedAt: "0002-01-04T03:54:00.000-04:56" },
+    ]);
+  });
+
   test("a file cut at any byte is called cut off", async () => {
     for (const text of [JSON.stringify(diary, null, 2), await writeBackup(diary, locking)]) {
       const bytes = Buffer.from(text);
@@ -57,16 +85,28 @@ describe("reading", () => {
     ["a spreadsheet", "date,severity\n2026-06-19,3", "foreign", "not an Allergy Diary backup"],
     ["another app's JSON", { format: "pollen-log", version: 9 }, "foreign", "not an Allergy Diary backup"],
     ["JSON that is no object", "null", "foreign", "not an Allergy Diary backup"],
-    ["a newer version", { format: "allergy-diary", version: 2 }, "newer", "version 2"],
-    ["broken JSON", JSON.stringify(diary).replace(',"tags"', '"tags"'), "damaged", "JSON"],
-    ["an impossible value", { ...diary, entries: [entry(), entry({ severity: 9 })] }, "damaged", "entries[1].severity"],
+    ["a newer version", { format: "allergy-diary", version: 3 }, "newer", "version 3"],
+    ["broken JSON", JSON.stringify(diary).replace(',"tags"', '"tags"'), "damaged", "garbled"],
+    [
+      "an impossible value",
+      { ...diary, entries: [entry(), entry({ severity: 9 })] },
+      "damaged",
+      'entry 2 has no valid "severity"',
+    ],
     ["an impossible day", { ...diary, entries: [entry({ loggedAt: "2026-02-30T10:00:00Z" })] }, "damaged", "loggedAt"],
+    [
+      "an unreadable time in version 1",
+      { ...diary, version: 1, entries: [entry({ loggedAt: "yesterday" })] },
+      "damaged",
+      "loggedAt",
+    ],
+    ["a file without entries", { ...diary, entries: undefined }, "damaged", 'no valid "entries"'],
   ])("%s is refused by name", (_, content, reason, words) => {
     expect(failureOf(() => read(content))).toEqual({ reason, message: expect.stringContaining(words) });
   });
 
   test("another encoding is refused, not misread", () => {
-    expect(failureOf(() => readBackup(Buffer.from(JSON.stringify(diary), "latin1"))).reason).toBe("notUtf8");
+    expect(failureOf(() => readBackup(Buffer.from(JSON.stringify(diary), "latin1"))).reason).toBe("encoding");
   });
 
   test("a file over 50 MB is neither read nor written", async () => {
@@ -75,12 +115,16 @@ describe("reading", () => {
     await expect(writeBackup(huge, null)).rejects.toMatchObject({ reason: "tooLarge" });
   });
 
-  test("the summary counts what the file holds", () => {
+  test("the summary counts what the file holds, and its period leaves out misdated entries", () => {
     const entries = [entry(), entry({ id: "e2", loggedAt: "2019-01-01T00:30:00+08:00" })];
+    entries.push(
+      entry({ id: "mistyped", loggedAt: "0002-01-04T03:54:00Z" }),
+      entry({ id: "ahead", loggedAt: "2027-06-19T20:00:00Z" }),
+    );
     const tags = [tag("t1", "Cat"), tag("pets", "Pets", { isDefault: true })];
-    expect(summariseBackup(backupOf({ entries, tags }))).toMatchObject({
+    expect(summariseBackup(backupOf({ entries, tags }), "2026-07-01")).toMatchObject({
       madeOn: "2026-06-20",
-      entries: 2,
+      entries: 4,
       span: { first: "2019-01-01", last: "2026-06-19" },
       ownTags: 1,
     });
@@ -117,6 +161,15 @@ describe("locking", () => {
     expect((await unlockBackup(file, PASSPHRASE)).entries).toMatchObject([{ severity: 3, note: "Grün" }]);
   });
 
+  test("a file locked by version 2 still opens", async () => {
+    const file = readBackup(readFileSync(new URL("locked-version-2.json", import.meta.url)));
+    expect(await unlockBackup(file, PASSPHRASE)).toMatchObject({
+      medicines: [{ name: "Cetirizin", daily: true }],
+      remedies: [{ label: "Mattress covers" }],
+      entries: [{ note: "Grün", medicines: ["m1"], impact: ["sleep"], tagAnswers: { t1: false } }, { impact: null }],
+    });
+  });
+
   test("a wrong passphrase and altered data are told apart", async () => {
     const { locked } = read(await writeBackup(diary, locking));
     await expect(unlockBackup({ locked }, "Birch café meadow")).rejects.toMatchObject({ reason: "wrongPassphrase" });
@@ -133,7 +186,9 @@ describe("locking", () => {
 
   test("a file cannot ask for more memory than a phone has", async () => {
     const file = JSON.parse(await writeBackup(diary, locking));
-    expect(failureOf(() => read({ ...file, locked: { ...file.locked, N: 2 ** 24 } })).message).toContain("locked.N");
+    expect(failureOf(() => read({ ...file, locked: { ...file.locked, N: 2 ** 24 } })).message).toContain(
+      'no valid "N"',
+    );
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { LIMITS } from "@allergy-diary/domain";
-import { type Backup, isLocked, type RestoreOutcome } from "@allergy-diary/domain/backup";
+import { type RestoreOutcome } from "@allergy-diary/domain/backup";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import FolderOpen from "lucide-react-native/icons/folder-open";
@@ -12,16 +12,17 @@ import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
-import { useRestoreSteps } from "~/hooks/use-restore-steps";
+import { type RestoreTarget, useRestoreSteps } from "~/hooks/use-restore-steps";
 import { requestNotificationPermission } from "~/lib/notifications";
 import { BackupContents } from "./backup-contents";
+import { DamagedRecords } from "./damaged-records";
 import { PassphraseField } from "./passphrase-field";
+import { RestoreChanges } from "./restore-changes";
 import { WorkProgress } from "./work-progress";
 
-interface RestoreFlowProps {
+interface RestoreFlowProps extends RestoreTarget {
   /** What restoring will do to the diary that is here. */
   effect: "merge" | "fresh" | "replace";
-  apply: (backup: Backup) => Promise<RestoreOutcome>;
   onBack: () => void;
   onDone: () => void;
 }
@@ -29,9 +30,9 @@ interface RestoreFlowProps {
 function Outcome({ outcome }: { outcome: RestoreOutcome }) {
   const { t } = useTranslation("backup");
   const { number } = useFormats();
-  const { entriesAdded, entriesUpdated, placesLeftOut, changedAnything } = outcome;
+  const { entriesAdded, entriesUpdated, stayDeleted, placesLeftOut, changedAnything } = outcome;
   const counts = t("restore.counts", { added: number(entriesAdded), updated: number(entriesUpdated) });
-  const hadEverything = !changedAnything && placesLeftOut.length === 0;
+  const hadEverything = !changedAnything && placesLeftOut.length + stayDeleted.length === 0;
   return (
     <EmptyView icon={CircleCheck} title={t("restore.done")} body={hadEverything ? t("restore.nothingNew") : counts}>
       {placesLeftOut.length > 0 && (
@@ -43,16 +44,21 @@ function Outcome({ outcome }: { outcome: RestoreOutcome }) {
   );
 }
 
-export function RestoreFlow({ effect, apply, onBack, onDone }: RestoreFlowProps) {
+export function RestoreFlow({ effect, preview, apply, onBack, onDone }: RestoreFlowProps) {
   const { t } = useTranslation(["backup", "common"]);
-  const { file, outcome, failure, running, share, choose, unlock, restore } = useRestoreSteps(async (backup) => {
-    const restored = await apply(backup);
-    // The profile's notifications come back with it, but the phone's permission does not.
-    const { notifyBrief, notifyInsights } = backup.profile;
-    if (effect !== "merge" && (notifyBrief || notifyInsights))
-      void requestNotificationPermission().catch(() => undefined);
-    return restored;
+  const { locked, opened, outcome, failure, running, share, choose, unlock, restore } = useRestoreSteps({
+    preview,
+    async apply(backup, choices) {
+      const restored = await apply(backup, choices);
+      // The profile's notifications come back with it, but the phone's permission does not.
+      const { profile } = backup;
+      if (effect !== "merge" && (profile?.notifyBrief || profile?.notifyInsights || profile?.notifyReminder))
+        void requestNotificationPermission().catch(() => undefined);
+      return restored;
+    },
   });
+  // It holds the file that was ticked, so that choosing another starts unticked.
+  const [bringBackFrom, setBringBackFrom] = useState<typeof opened>();
   const [passphrase, setPassphrase] = useState("");
   const title = t("restore.title");
   const refusal = failure && t(`refused.${failure.reason}`, { detail: failure.detail });
@@ -68,25 +74,8 @@ export function RestoreFlow({ effect, apply, onBack, onDone }: RestoreFlowProps)
     );
   }
 
-  if (!file) {
-    const label = t(failure ? "restore.chooseAnother" : "restore.choose");
-    return (
-      <Screen title={title} onBack={onBack} footer={<Button label={label} busy={Boolean(running)} onPress={choose} />}>
-        {failure ? (
-          <EmptyView icon={CircleAlert} title={t("refused.title")}>
-            <Card>
-              <FieldError message={refusal} />
-            </Card>
-          </EmptyView>
-        ) : (
-          <EmptyView icon={FolderOpen} title={t("restore.chooseTitle")} body={t("restore.chooseBody")} />
-        )}
-      </Screen>
-    );
-  }
-
-  if (isLocked(file)) {
-    const submit = () => unlock(file, passphrase);
+  if (locked) {
+    const submit = () => unlock(locked, passphrase);
     const footer = (
       <>
         {running === "unlock" && <WorkProgress label={t("restore.unlocking")} share={share} />}
@@ -110,16 +99,48 @@ export function RestoreFlow({ effect, apply, onBack, onDone }: RestoreFlowProps)
     );
   }
 
+  if (!opened) {
+    const label = t(failure ? "restore.chooseAnother" : "restore.choose");
+    return (
+      <Screen title={title} onBack={onBack} footer={<Button label={label} busy={Boolean(running)} onPress={choose} />}>
+        {failure ? (
+          <EmptyView icon={CircleAlert} title={t("refused.title")}>
+            <Card>
+              <FieldError message={refusal} />
+            </Card>
+          </EmptyView>
+        ) : (
+          <EmptyView icon={FolderOpen} title={t("restore.chooseTitle")} body={t("restore.chooseBody")} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { backup, damaged, changes } = opened;
+  const bringBackDeleted = bringBackFrom === opened;
   const footer = (
     <>
       <FieldError message={refusal} />
-      <Button label={t("restore.confirm")} busy={Boolean(running)} onPress={() => restore(file)} />
+      <Button
+        label={t(damaged.length > 0 ? "restore.confirmRest" : "restore.confirm")}
+        busy={Boolean(running)}
+        onPress={() => restore(backup, { bringBackDeleted })}
+      />
     </>
   );
   return (
     <Screen title={title} onBack={running === "restore" ? null : onBack} footer={footer}>
-      <BackupContents backup={file} />
-      <Text tone="soft">{t(`restore.effect.${effect}`)}</Text>
+      {damaged.length > 0 && <DamagedRecords records={damaged} />}
+      {changes && (
+        <RestoreChanges
+          changes={changes}
+          bringBack={bringBackDeleted}
+          onBringBack={(isTicked) => setBringBackFrom(isTicked ? opened : undefined)}
+          disabled={Boolean(running)}
+        />
+      )}
+      {(backup.profile || effect !== "fresh") && <Text tone="soft">{t(`restore.effect.${effect}`)}</Text>}
+      <BackupContents backup={backup} />
       {chooseAnother}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { restoreBackup } from "@allergy-diary/data/backup";
+import { previewRestore, restoreBackup } from "@allergy-diary/data/backup";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useDatabase } from "~/hooks/use-database";
@@ -13,7 +13,8 @@ export function RestoreScreen() {
   return (
     <RestoreFlow
       effect={effect}
-      apply={(backup) => restoreBackup(db, backup)}
+      preview={effect === "merge" ? (backup) => previewRestore(db, backup) : undefined}
+      apply={(backup, choices) => restoreBackup(db, backup, choices)}
       onBack={goBack}
       onDone={() => router.dismissTo("/")}
     />

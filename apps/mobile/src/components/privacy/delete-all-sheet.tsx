@@ -1,14 +1,12 @@
 import { router } from "expo-router";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
+import { useBackupStatus, useLastBackupText } from "~/hooks/use-backup-status";
 import { goBack } from "~/lib/navigation";
 import { eraseWithNotice } from "./erase-with-notice";
-
-// The sheet opens under the finger, where the second half of a double tap would delete everything.
-const ARMING_MS = 700;
 
 function backUpFirst() {
   goBack();
@@ -16,12 +14,9 @@ function backUpFirst() {
 }
 
 export function DeleteAllSheet() {
-  const { t } = useTranslation("privacy");
-  const [isArmed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { t } = useTranslation(["privacy", "backup"]);
+  const status = useBackupStatus();
+  const lastBackup = useLastBackupText();
 
   return (
     <Sheet
@@ -29,11 +24,15 @@ export function DeleteAllSheet() {
       footer={
         <>
           <Button look="secondary" label={t("erase.backUpFirst")} onPress={backUpFirst} />
-          <Button look="danger" label={t("erase.confirm")} disabled={!isArmed} onPress={eraseWithNotice} />
+          <Button look="danger" label={t("erase.confirm")} onPress={eraseWithNotice} />
         </>
       }
     >
       <Text>{t("erase.body")}</Text>
+      <View>
+        <Text variant="strong">{lastBackup}</Text>
+        {status && status.entriesSince > 0 && <Text>{t("backup:reminder.text", { count: status.entriesSince })}</Text>}
+      </View>
       <Text tone="soft">{t("erase.elsewhere")}</Text>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import KeyRound from "lucide-react-native/icons/key-round";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RestoreFlow } from "~/components/backup/restore-flow";
 import { Button } from "~/components/ui/button";
@@ -11,16 +11,23 @@ import { replaceUnreadableDiary } from "~/lib/erase";
 import { openSession } from "~/lib/session";
 import { eraseWithNotice } from "./erase-with-notice";
 
-const retry = () => void openSession();
+interface RecoveryScreenProps {
+  title: string;
+  body: string;
+  /** For a failure that may yet pass. */
+  retryButton?: ReactNode;
+}
 
-/** The database is here but its key is not. Nothing is deleted until the person confirms it. */
-export function RecoveryScreen() {
+/** For a diary that is here but does not open. Nothing is deleted until the person confirms it. */
+export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps) {
   const { t } = useTranslation(["privacy", "backup", "common"]);
   const [choice, setChoice] = useState<"restore" | "startAgain" | null>(null);
   const cancel = () => setChoice(null);
 
   if (choice === "restore")
-    return <RestoreFlow effect="replace" apply={replaceUnreadableDiary} onBack={cancel} onDone={retry} />;
+    return (
+      <RestoreFlow effect="replace" apply={replaceUnreadableDiary} onBack={cancel} onDone={() => void openSession()} />
+    );
   return (
     <>
       <Screen
@@ -28,12 +35,17 @@ export function RecoveryScreen() {
         onBack={null}
         footer={
           <>
-            <Button label={t("backup:restore.title")} onPress={() => setChoice("restore")} />
+            {retryButton}
+            <Button
+              look={retryButton ? "secondary" : "primary"}
+              label={t("backup:restore.title")}
+              onPress={() => setChoice("restore")}
+            />
             <Button look="secondary" label={t("recovery.startAgain")} onPress={() => setChoice("startAgain")} />
           </>
         }
       >
-        <EmptyView icon={KeyRound} title={t("recovery.title")} body={t("recovery.body")} />
+        <EmptyView icon={KeyRound} title={title} body={body} />
       </Screen>
       {choice === "startAgain" && (
         <Sheet
