@@ -16,12 +16,6 @@ function lastChange(folder) {
   return Math.max(0, ...times);
 }
 
-export const exportApp = (platforms, folder, flags = "") =>
-  run(`expo export ${platforms.map((name) => `--platform ${name}`).join(" ")} --output-dir ${folder} ${flags}`, {
-    cwd: mobile,
-    env: { EXPO_OFFLINE: "1" },
-  });
-
 /** Builds the app for the browser, unless the last build is newer than every source file. */
 export function buildWebIfNeeded() {
   const page = join(root, WEB_BUILD, "index.html");
@@ -29,5 +23,6 @@ export function buildWebIfNeeded() {
     statSync(join(root, "pnpm-lock.yaml")).mtimeMs,
     ...SOURCES.map((folder) => lastChange(join(root, folder))),
   );
-  if (!existsSync(page) || statSync(page).mtimeMs < changed) exportApp(["web"], "dist/web");
+  if (!existsSync(page) || statSync(page).mtimeMs < changed)
+    run("expo export --platform web --output-dir dist/web", { cwd: mobile, env: { EXPO_OFFLINE: "1" } });
 }

@@ -22,7 +22,7 @@ export async function storeDiary(page: Page, origin: string, diary: StoredDiary)
   await page.evaluate(replaceDatabase, base64);
 }
 
-async function replaceDatabase(base64: string) {
+export async function replaceDatabase(base64: string) {
   const HEADER = 4096;
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
   for await (const handle of pool.values()) {
