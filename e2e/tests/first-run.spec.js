@@ -7,7 +7,7 @@ test("a person onboards, logs offline, reloads and finds the entry in History", 
   await context.setOffline(true);
   await expect(page.getByText("Offline. Logging still works.")).toBeVisible();
   await app.tap(/Log severity 3/);
-  await expect(page.getByText("Today: 3 · 1 entry")).toBeVisible();
+  await expect(page.getByText("You logged 3 today")).toBeVisible();
   await context.setOffline(false);
   await page.reload();
   await app.tap("History");

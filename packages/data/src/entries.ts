@@ -5,10 +5,14 @@ import {
   EARLIEST_DAY,
   type Entry,
   type EntryChange,
+  type EntryDetails,
   entryFrom,
+  NO_DETAILS,
   type Point,
+  REPEATED_FIELDS,
   roundPoint,
   stampAfter,
+  type Tag,
 } from "@allergy-diary/domain";
 import type { Database, Sql } from "./database/connection";
 import { type Period, readInOrder } from "./database/in-order";
@@ -44,16 +48,29 @@ export const entryQuery = (db: Database, id: string) => localQuery(["entries"], 
 export const dayEntriesQuery = (db: Database, day: Day) =>
   localQuery(["entries"], ["day", day], () => readEntries(db, { from: day, to: day }));
 
-export const lastEntryQuery = (db: Database) =>
-  localQuery(
-    ["entries"],
-    ["lastEntry"],
-    async () => (await readRecords(db, "entries", `${NEWEST_FIRST} LIMIT 1`))[0] ?? null,
-  );
+// A tag that was an answer does not count, since it is not repeated.
+const HAS_TICKED_TAG = `EXISTS (SELECT 1 FROM json_each(record, '$.triggerTags')
+  WHERE value NOT IN (SELECT key FROM json_each(record, '$.tagAnswers')))`;
+const isRecorded = (field: keyof EntryDetails) =>
+  field === "triggerTags" ? HAS_TICKED_TAG : `record -> '$.${field}' <> '${JSON.stringify(NO_DETAILS[field])}'`;
 
-/** Creates the entry or edits it; saving one id twice never makes two. An edit keeps the location. */
-export function saveEntry(db: Database, id: string, draft: CompleteDraft, now: Date) {
+/** What "Same as last time" repeats: the latest entry that has details and is not in the future. */
+export async function readLastDetailedEntry(sql: Sql, now: Date) {
+  const clause = `WHERE day >= ? AND moment <= julianday(?) AND (${REPEATED_FIELDS.map(isRecorded).join(" OR ")})
+    ${NEWEST_FIRST} LIMIT 1`;
+  return (await readRecords(sql, "entries", clause, [EARLIEST_DAY, now.toISOString()]))[0] ?? null;
+}
+
+export const lastDetailedEntryQuery = (db: Database) =>
+  localQuery(["entries"], ["lastDetailedEntry"], () => readLastDetailedEntry(db, new Date()));
+
+/**
+ * Creates the entry or edits it; saving one id twice never makes two. An edit keeps the location. `newTags` are stored
+ * with it, or not at all.
+ */
+export function saveEntry(db: Database, id: string, draft: CompleteDraft, now: Date, newTags: Tag[] = []) {
   return db.transaction(async (sql) => {
+    if (newTags.length > 0) await putRecords(sql, "tags", newTags);
     await putRecords(sql, "entries", [entryFrom(draft, now, (await readEntry(sql, id)) ?? { id })]);
   });
 }

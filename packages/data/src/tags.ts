@@ -1,5 +1,4 @@
-import type { Tag } from "@allergy-diary/domain";
-import { useMutation } from "@tanstack/react-query";
+import { stampAfter, type Tag } from "@allergy-diary/domain";
 import type { Database, Sql } from "./database/connection";
 import { localQuery } from "./database/queries";
 import { putRecords, readRecords } from "./database/records";
@@ -12,21 +11,21 @@ export const readTags = (sql: Sql) => readRecords(sql, "tags", "ORDER BY rowid")
 
 export const tagsQuery = (db: Database) => localQuery(["tags"], ["tags"], () => readTags(db));
 
-/** Tag ids, the most used of late first. Among equals the person's own come before the defaults. */
-export function tagOrderQuery(db: Database) {
-  return localQuery(["tags", "entries"], ["tagOrder"], async () => {
-    const rows = await db.all<{ id: string }>(
-      `SELECT tags.id FROM tags LEFT JOIN (
-         SELECT value, count(*) AS uses
-         FROM (SELECT record FROM entries ${NEWEST_FIRST} LIMIT ${RECENT_ENTRIES}), json_each(record, '$.triggerTags')
-         GROUP BY value
-       ) ON value = tags.id
-       ORDER BY coalesce(uses, 0) DESC, json_extract(tags.record, '$.isDefault'), tags.rowid`,
+/** How many of the latest entries have each tag. */
+export function tagUsesQuery(db: Database) {
+  return localQuery(["entries"], ["tagUses"], async () => {
+    const rows = await db.all<{ id: string; uses: number }>(
+      `SELECT value AS id, count(*) AS uses
+       FROM (SELECT record FROM entries ${NEWEST_FIRST} LIMIT ${RECENT_ENTRIES}), json_each(record, '$.triggerTags')
+       GROUP BY value`,
     );
-    return rows.map(({ id }) => id);
+    return Object.fromEntries(rows.map(({ id, uses }) => [id, uses]));
   });
 }
 
-export const putTag = (db: Database, tag: Tag) => putRecords(db, "tags", [tag]);
-
-export const usePutTag = (db: Database) => useMutation({ mutationFn: (tag: Tag) => putTag(db, tag) });
+/** Stores the tag as changed now, and returns it. */
+export async function putTag(db: Database, tag: Tag): Promise<Tag> {
+  const stamped = { ...tag, updatedAt: stampAfter(tag.updatedAt, new Date()) };
+  await putRecords(db, "tags", [stamped]);
+  return stamped;
+}

@@ -1,10 +1,22 @@
+import { min } from "date-fns/min";
 import { startOfDay } from "date-fns/startOfDay";
 import { subHours } from "date-fns/subHours";
 import { subMinutes } from "date-fns/subMinutes";
+import { subMonths } from "date-fns/subMonths";
 import { subYears } from "date-fns/subYears";
-import { addDays, type Day, localDay, localTimestamp, offsetOf, stampAfter } from "./calendar";
-import { detailsOf, NO_DETAILS } from "./entry-details";
-import type { Entry, EntryDetails } from "./records";
+import {
+  addDays,
+  type Day,
+  dayOf,
+  EARLIEST_DAY,
+  isMisdated,
+  localDay,
+  localTimestamp,
+  offsetOf,
+  stampAfter,
+} from "./calendar";
+import { DETAIL_FIELDS, detailsOf, NO_DETAILS } from "./entry-details";
+import { type Entry, type EntryDetails, isTimestamp } from "./records";
 import { characterCount } from "./text";
 import { LIMITS, type Rating, type Severity } from "./vocabulary";
 
@@ -21,7 +33,7 @@ export type EntryChange = Pick<Entry, "id"> & Partial<Entry>;
 
 export interface DraftProblems {
   severity?: "missing";
-  time?: "future" | "tooOld";
+  time?: "future" | "tooOld" | "invalid";
   note?: "tooLong";
 }
 
@@ -33,17 +45,38 @@ export const draftOf = (entry: Entry): EntryDraft => ({
   loggedAt: entry.loggedAt,
 });
 
-/** An unchanged time is not checked, so an entry that has aged past a year can still be edited. */
+/** Whether the entry's date came from a wrong clock or a mistyped year. */
+export const needsNewDate = (entry: Entry, now: Date) => isMisdated(dayOf(entry.loggedAt), localDay(now));
+
+/** When the entry was really made, as far as can be told. */
+const madeAt = ({ createdAt }: Entry, now: Date) =>
+  dayOf(createdAt) < EARLIEST_DAY ? now : min([new Date(createdAt), now]);
+
+function timeProblem(loggedAt: string, now: Date, original?: Entry): DraftProblems["time"] {
+  const isMending = original !== undefined && needsNewDate(original, now);
+  // An entry that has aged past a year can still be edited.
+  if (loggedAt === original?.loggedAt && !isMending) return undefined;
+  if (!isTimestamp(loggedAt)) return "invalid";
+  if (new Date(loggedAt) > now) return "future";
+  return new Date(loggedAt) < subYears(isMending ? madeAt(original, now) : now, 1) ? "tooOld" : undefined;
+}
+
 export function problemsOf(draft: EntryDraft, now: Date, original?: Entry): DraftProblems {
-  const problems: DraftProblems = {};
-  if (draft.severity === null) problems.severity = "missing";
-  if (draft.loggedAt !== null && draft.loggedAt !== original?.loggedAt) {
-    const moment = new Date(draft.loggedAt);
-    if (moment > now) problems.time = "future";
-    if (moment < subYears(now, 1)) problems.time = "tooOld";
-  }
-  if (characterCount(draft.note.trim()) > LIMITS.noteLength) problems.note = "tooLong";
-  return problems;
+  const time = draft.loggedAt !== null && timeProblem(draft.loggedAt, now, original);
+  return {
+    ...(draft.severity === null && { severity: "missing" }),
+    ...(time && { time }),
+    ...(characterCount(draft.note.trim()) > LIMITS.noteLength && { note: "tooLong" }),
+  };
+}
+
+/** A suggestion for a misdated entry: its day and time in the year that fits, or else the moment it was made. */
+export function likelyTimeOf(entry: Entry, now: Date) {
+  const made = madeAt(entry, now);
+  const sameDate = [0, 1]
+    .map((back) => timestampAt(`${made.getFullYear() - back}${entry.loggedAt.slice(4, 16)}`))
+    .find((guess) => isTimestamp(guess) && new Date(guess) <= made && new Date(guess) > subMonths(made, 6));
+  return sameDate ?? localTimestamp(made);
 }
 
 export function entryFrom(draft: CompleteDraft, now: Date, base: EntryChange): Entry {
@@ -81,7 +114,55 @@ export const endOfDayBefore = (now: Date) =>
  * The timestamp for a picked `YYYY-MM-DDTHH:mm`. An entry from another time zone keeps its offset, because the picker
  * showed that zone's clock.
  */
-export function timestampAt(wallClock: string, previous: string | null) {
-  const isFromElsewhere = previous !== null && offsetOf(localTimestamp(new Date(previous))) !== offsetOf(previous);
-  return isFromElsewhere ? `${wallClock}:00${offsetOf(previous)}` : localTimestamp(new Date(wallClock));
+export function timestampAt(wallClock: string, original?: string) {
+  // A year that is still being typed has no offset in whole minutes. It is kept as typed, to be refused.
+  const asTyped = `${wallClock}:00+00:00`;
+  if (wallClock < EARLIEST_DAY || !isTimestamp(asTyped)) return asTyped;
+  const isFromElsewhere = original && offsetOf(localTimestamp(new Date(original))) !== offsetOf(original);
+  return isFromElsewhere ? `${wallClock}:00${offsetOf(original)}` : localTimestamp(new Date(wallClock));
+}
+
+export const toggled = <Item>(list: readonly Item[], item: Item) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+
+/** Ticking a tag that was answered with no makes that a yes. Unticking one takes its answer back. */
+export function withTags({ tagAnswers }: EntryDetails, triggerTags: string[]) {
+  const answers = Object.entries(tagAnswers).filter(([id, yes]) => !yes || triggerTags.includes(id));
+  return { triggerTags, tagAnswers: Object.fromEntries(answers.map(([id]) => [id, triggerTags.includes(id)])) };
+}
+
+/** With no medicine left, nothing is recorded: that is not the person's "none". */
+export const withMedicines = (medicines: string[]) => ({ medicines, medication: medicines.length > 0 || null });
+
+/** A day's answer about a tag goes into its last entry. A no also takes back that day's ticks. */
+export function answerChanges(dayEntries: Entry[], tagId: string, yes: boolean): EntryChange[] {
+  return dayEntries.flatMap((entry) => {
+    const { id, triggerTags, tagAnswers } = entry;
+    const others = triggerTags.filter((other) => other !== tagId);
+    if (entry === dayEntries.at(-1))
+      return { id, triggerTags: yes ? [...others, tagId] : others, tagAnswers: { ...tagAnswers, [tagId]: yes } };
+    return !yes && triggerTags.includes(tagId) ? { id, ...withTags(entry, others) } : [];
+  });
+}
+
+/** What "Same as last time" copies. A note and an answer belong to their own day. */
+export const REPEATED_FIELDS = DETAIL_FIELDS.filter((field) => field !== "note" && field !== "tagAnswers");
+
+/** Fills the draft's gaps from an earlier entry, without the symptoms, tags and medicines no longer offered. */
+export function repeated(draft: EntryDraft, last: Entry, isOffered: (id: string) => boolean): EntryDraft {
+  const rated = Object.entries(last.symptoms).filter(([symptom]) => isOffered(symptom));
+  const ticked = last.triggerTags.filter((id) => isOffered(id) && !(id in last.tagAnswers));
+  const taken = last.medicines.length > 0 ? withMedicines(last.medicines.filter(isOffered)) : last;
+  const { medication, medicines } = draft.medication === null ? taken : draft;
+  // Every field is named, so that a new one cannot be forgotten here.
+  return {
+    severity: draft.severity ?? last.severity,
+    symptoms: { ...Object.fromEntries(rated), ...draft.symptoms },
+    ...withTags(draft, [...new Set([...draft.triggerTags, ...ticked])]),
+    medication,
+    medicines,
+    impact: draft.impact ?? last.impact,
+    note: draft.note,
+    loggedAt: draft.loggedAt,
+  };
 }

@@ -6,7 +6,7 @@ import {
   reinstateEntry,
   saveEntry,
 } from "@allergy-diary/data";
-import { clockTimeOf, type CompleteDraft, dayOf, endOfDayBefore, localDay } from "@allergy-diary/domain";
+import { clockTimeOf, type CompleteDraft, dayOf, endOfDayBefore, localDay, type Tag } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { showToast, showWriteFailure, type ToastAction, undoAction } from "~/components/ui/toast";
 import { haptics } from "~/lib/haptics";
@@ -19,9 +19,9 @@ import { useDayName, useFormats } from "./use-formats";
 /** Saves a new entry or an edit. It waits for the database alone, and rejects if that fails. */
 export function useEntrySaver() {
   const db = useDatabase();
-  return async (id: string, draft: CompleteDraft, { isNew }: { isNew: boolean }) => {
+  return async (id: string, draft: CompleteDraft, { isNew, newTags }: { isNew: boolean; newTags?: Tag[] }) => {
     // Not a mutation, whose changes of status would each draw the whole form again.
-    await saveEntry(db, id, draft, new Date());
+    await saveEntry(db, id, draft, new Date(), newTags);
     haptics.saved();
     if (!isNew) return;
     noteLoggedDay(draft.loggedAt ? dayOf(draft.loggedAt) : localDay(new Date()));

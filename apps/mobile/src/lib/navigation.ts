@@ -1,3 +1,4 @@
+import type { Day } from "@allergy-diary/domain";
 import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
@@ -12,6 +13,11 @@ export function goBack() {
 export function openRecord(pathname: `/${string}`, key: string | undefined) {
   router.navigate(key ? `${pathname}#${encodeURIComponent(key)}` : pathname);
 }
+
+/** Opens the form for a new entry on a day. */
+export const openFormFor = (day: Day) => openRecord("/log", `on:${day}`);
+
+export const dayInFormKey = (key: string | undefined) => key?.match(/^on:(\d{4}-\d\d-\d\d)$/)?.[1];
 
 export const useRecordKey = () => useLocalSearchParams<{ "#"?: string }>()["#"] || undefined;
 

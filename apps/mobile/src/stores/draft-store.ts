@@ -1,5 +1,14 @@
-import type { EntryDraft } from "@allergy-diary/domain";
+import type { EntryDraft, Tag } from "@allergy-diary/domain";
 import { create } from "zustand";
 
-/** A draft on its way back into the form, after Undo on "Changes discarded". */
-export const useDraftStore = create<{ recovered: EntryDraft | null }>(() => ({ recovered: null }));
+/** All that the form holds. None of it is stored before Save. */
+export interface FormContent {
+  draft: EntryDraft;
+  /** The tags that were made, or brought back, in this form. */
+  newTags: Tag[];
+  /** What is in the field for a new tag, or null while that is closed. */
+  typedTag: string | null;
+}
+
+/** A form on its way back, after Undo on "Changes discarded". */
+export const useDraftStore = create<{ recovered: FormContent | null }>(() => ({ recovered: null }));

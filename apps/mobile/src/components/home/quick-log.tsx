@@ -1,12 +1,14 @@
 import { dayEntriesQuery } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import Plus from "lucide-react-native/icons/plus";
+import ListPlus from "lucide-react-native/icons/list-plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FollowUp } from "~/components/log/follow-up";
 import { SeverityPicker } from "~/components/log/severity-picker";
-import { Button } from "~/components/ui/button";
+import { Icon } from "~/components/ui/icon";
 import { Heading, Text } from "~/components/ui/text";
+import { Touchable } from "~/components/ui/touchable";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useSeverityLogger } from "~/hooks/use-severity-logger";
@@ -18,7 +20,9 @@ function TodaySoFar() {
     if (!entries) return t(isError ? "common:readFailed.title" : "common:loading");
     if (entries.length === 0) return t("quick.nothingToday");
     const worst = Math.max(...entries.map(({ severity }) => severity));
-    return t("quick.today", { severity: worst, entries: t("common:entries", { count: entries.length }) });
+    return entries.length === 1
+      ? t("quick.todayOnce", { severity: worst })
+      : t("quick.todayWorst", { severity: worst, count: entries.length });
   }
   return (
     <Text variant="caption" tone="soft">
@@ -27,18 +31,44 @@ function TodaySoFar() {
   );
 }
 
+/** The button is 32 px high, at the foot of a 44 px target, so that its caption makes the footer no taller. */
+function FormButton() {
+  const { t } = useTranslation("log");
+  return (
+    <View className="-mt-3 items-center">
+      <Touchable
+        aria-label={t("quick.logNow")}
+        accessibilityHint={t("quick.withDetails")}
+        onPress={() => router.navigate("/log")}
+        className="justify-end"
+      >
+        <View className="min-h-8 flex-row items-center gap-1.5 rounded-md bg-chalk px-3">
+          <Icon of={ListPlus} colour="page" />
+          <Text variant="control" tone="page">
+            {t("quick.logNow")}
+          </Text>
+        </View>
+      </Touchable>
+      <Text aria-hidden variant="caption" tone="soft">
+        {t("quick.withDetails")}
+      </Text>
+    </View>
+  );
+}
+
 /** One tap saves a severity for the present moment. */
 export function QuickLog() {
-  const { t } = useTranslation(["log", "common"]);
+  const { t } = useTranslation("log");
   const log = useSeverityLogger();
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <FollowUp />
+      <View className="flex-row items-end justify-between gap-x-3">
         <View className="shrink">
           <Heading variant="strong">{t("quick.question")}</Heading>
           <TodaySoFar />
         </View>
-        <Button icon={Plus} label={t("quick.logNow")} onPress={() => router.navigate("/log")} />
+        <FormButton />
       </View>
       <SeverityPicker label={t("quick.question")} onPick={(severity) => void log(severity)} />
     </>

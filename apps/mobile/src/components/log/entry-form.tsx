@@ -1,59 +1,109 @@
-import { characterCount, type Entry, LIMITS } from "@allergy-diary/domain";
-import Pill from "lucide-react-native/icons/pill";
+import {
+  characterCount,
+  CORE_SYMPTOMS,
+  type Entry,
+  type EntryDraft,
+  EXTRA_SYMPTOMS,
+  LIMITS,
+  needsNewDate,
+  withTags,
+} from "@allergy-diary/domain";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { Button } from "~/components/ui/button";
 import { Field, FieldError } from "~/components/ui/field";
-import { SwitchRow } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
-import { useTags } from "~/hooks/use-tags";
+import { useProfile } from "~/hooks/use-profile";
 import { useTextScale } from "~/lib/text-scale";
+import { ImpactPicker } from "./impact-picker";
+import { MedicinePicker, useMedicineRows } from "./medicine-picker";
 import { NewTagField } from "./new-tag-field";
 import { SeverityPicker } from "./severity-picker";
 import { SymptomGrid } from "./symptom-grid";
 import { TagPicker } from "./tag-picker";
 import { TimeField } from "./time-field";
+import { useSpareRows } from "./use-chip-layout";
 import { useEntryForm } from "./use-entry-form";
 
-interface EntryFormProps {
+export interface EntryFormProps {
+  initial: EntryDraft;
+  /** The entry being edited. */
   original?: Entry;
-  lastEntry: Entry | null;
-  tagOrder: string[];
+  /** What "Same as last time" repeats. */
+  lastEntry?: Entry;
+  /** The ids of the tags on offer, in order. */
+  offeredTags: string[];
 }
 
-export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
+const ONE_LINE_OF_NOTE = /^.{0,32}$/;
+
+/** The time and the note stand last, out of sight on a small phone. Each new reason scrolls to them. */
+function useScrollToEnd(reason: string | false) {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (!reason) return;
+    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [reason]);
+  return scroller;
+}
+
+export function EntryForm({ initial, original, lastEntry, offeredTags }: EntryFormProps) {
   const { t } = useTranslation(["log", "common"]);
-  const { byId } = useTags();
+  const { extraSymptoms } = useProfile();
   // Two buttons no longer fit side by side, and the footer must stay one line high above the keyboard.
   const isTextLarge = useTextScale() > 1.4;
-  const form = useEntryForm(original);
-  const { draft, change, problems } = form;
+  const form = useEntryForm(initial, original);
+  const { draft, change, problems, undoRepeat } = form;
 
-  function repeat({ severity, symptoms, triggerTags, medication }: Entry) {
-    change({ severity, symptoms, medication, triggerTags: triggerTags.filter((id) => !byId.get(id)?.removed) });
-  }
+  const extras = EXTRA_SYMPTOMS.filter((symptom) => extraSymptoms || symptom in initial.symptoms);
+  const symptoms = [...CORE_SYMPTOMS, ...extras];
+  const spareRows = useSpareRows(Number(extras.length > 0) + Number(initial.loggedAt !== null));
+  const medicineRows = Math.min(useMedicineRows(), spareRows - 1, 3);
+
+  const [isMending] = useState(() => original !== undefined && needsNewDate(original, new Date()));
+  const [timeChanges, setTimeChanges] = useState(0);
+  const hasLowProblem = Boolean(problems.time ?? problems.note);
+  const scroller = useScrollToEnd(
+    (isMending || timeChanges > 0 || hasLowProblem) &&
+      [timeChanges, hasLowProblem && form.refusals, problems.time, problems.note].join(),
+  );
 
   const secondAction = original ? (
     <Button fill look="danger" label={t("common:actions.delete")} onPress={form.remove} />
   ) : (
-    lastEntry && <Button fill look="secondary" label={t("repeat")} onPress={() => repeat(lastEntry)} />
+    lastEntry && (
+      <Button
+        fill
+        look="secondary"
+        label={t(undoRepeat ? "common:actions.undo" : "repeat")}
+        onPress={undoRepeat ?? (() => form.repeat(lastEntry, symptoms))}
+      />
+    )
   );
 
   return (
     <Sheet
       full
+      dense
+      scrollRef={scroller}
       title={t(original ? "editTitle" : "title")}
       pinned={
         <Section
+          dense
           label={t("severity.label")}
           aside={<FieldError message={problems.severity && t("severity.missing")} />}
         >
-          <SeverityPicker
-            label={t("severity.label")}
-            value={draft.severity}
-            onPick={(severity) => change({ severity })}
-          />
+          <View className="pt-0.5">
+            <SeverityPicker
+              label={t("severity.label")}
+              value={draft.severity}
+              onPick={(severity) => change({ severity })}
+            />
+          </View>
         </Section>
       }
       footer={
@@ -67,43 +117,44 @@ export function EntryForm({ original, lastEntry, tagOrder }: EntryFormProps) {
       }
     >
       {isTextLarge && <View className="flex-row">{secondAction}</View>}
-      <SymptomGrid ratings={draft.symptoms} onChange={(symptoms) => change({ symptoms })} />
+      <SymptomGrid symptoms={symptoms} ratings={draft.symptoms} onChange={(ratings) => change({ symptoms: ratings })} />
+      <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
       <TagPicker
-        order={tagOrder}
+        offered={offeredTags}
+        nameOf={form.tagName}
+        rows={Math.min(2, spareRows - medicineRows)}
         selected={draft.triggerTags}
-        onChange={(triggerTags) => change({ triggerTags })}
-        onAdd={() => form.setNewTagLabel("")}
+        onChange={(ticked) => change(withTags(initial, ticked))}
+        onAdd={() => form.typeTag("")}
         adding={
-          form.newTagLabel !== null && (
-            <NewTagField label={form.newTagLabel} onChange={form.setNewTagLabel} onDone={form.addNewTag} />
+          form.typedTag !== null && (
+            <NewTagField label={form.typedTag} onChange={form.typeTag} onDone={form.addTypedTag} />
           )
         }
       />
+      <MedicinePicker taken={draft} rows={medicineRows} onChange={change} />
       <TimeField
         loggedAt={draft.loggedAt}
-        onChange={(loggedAt) => change({ loggedAt })}
+        initial={initial.loggedAt}
+        onChange={(loggedAt) => {
+          change({ loggedAt });
+          setTimeChanges(timeChanges + 1);
+        }}
+        notice={isMending && t("time.mend")}
         error={problems.time && t(`time.${problems.time}`)}
       />
-      <View className="gap-1">
-        <SwitchRow
-          bare
-          icon={Pill}
-          title={t("medication")}
-          value={draft.medication === true}
-          onChange={(medication) => change({ medication })}
-        />
-        <Field
-          hideLabel
-          multiline
-          label={t("note.label")}
-          placeholder={t("note.label")}
-          value={draft.note}
-          onChangeText={(note) => change({ note })}
-          error={
-            problems.note && t("note.tooLong", { length: characterCount(draft.note.trim()), limit: LIMITS.noteLength })
-          }
-        />
-      </View>
+      <Field
+        hideLabel
+        multiline
+        numberOfLines={ONE_LINE_OF_NOTE.test(draft.note) ? 1 : 4}
+        label={t("note.label")}
+        placeholder={t("note.label")}
+        value={draft.note}
+        onChangeText={(note) => change({ note })}
+        error={
+          problems.note && t("note.tooLong", { length: characterCount(draft.note.trim()), limit: LIMITS.noteLength })
+        }
+      />
     </Sheet>
   );
 }

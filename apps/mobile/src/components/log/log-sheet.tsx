@@ -1,23 +1,48 @@
-import { entryQuery, lastEntryQuery, tagOrderQuery } from "@allergy-diary/data";
+import { entryQuery, lastDetailedEntryQuery, tagUsesQuery } from "@allergy-diary/data";
+import {
+  type Day,
+  draftOf,
+  EARLIEST_DAY,
+  EMPTY_DRAFT,
+  type Entry,
+  eveningOf,
+  isTimestamp,
+  likelyTimeOf,
+  localDay,
+  needsNewDate,
+  orderTags,
+} from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ComponentProps, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "~/components/ui/sheet";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useDatabase } from "~/hooks/use-database";
+import { useMedicines } from "~/hooks/use-medicines";
+import { useProfile } from "~/hooks/use-profile";
 import { useTags } from "~/hooks/use-tags";
-import { useRecordKey } from "~/lib/navigation";
-import { EntryForm } from "./entry-form";
+import { dayInFormKey, useRecordKey } from "~/lib/navigation";
+import { EntryForm, type EntryFormProps } from "./entry-form";
 
-function EntryLoader({ id }: { id?: string }) {
+function openingDraft(original: Entry | undefined, day: Day | undefined) {
+  const now = new Date();
+  if (original)
+    return { ...draftOf(original), ...(needsNewDate(original, now) && { loggedAt: likelyTimeOf(original, now) }) };
+  const isPastDay = day && day < localDay(now) && day >= EARLIEST_DAY && isTimestamp(`${day}T00:00:00Z`);
+  return isPastDay ? { ...EMPTY_DRAFT, loggedAt: eveningOf(day) } : EMPTY_DRAFT;
+}
+
+function EntryLoader({ id, day }: { id?: string; day?: Day }) {
   const { t } = useTranslation("log");
   const db = useDatabase();
+  const { sensitivities } = useProfile();
   // The form keeps what it opened with, whatever its own writes change.
-  const [opened, setOpened] = useState<ComponentProps<typeof EntryForm>>();
-  const entry = useQuery({ ...(id ? entryQuery(db, id) : lastEntryQuery(db)), subscribed: !opened });
-  const order = useQuery({ ...tagOrderQuery(db), subscribed: !opened });
+  const [opened, setOpened] = useState<EntryFormProps>();
+  const entry = useQuery({ ...(id ? entryQuery(db, id) : lastDetailedEntryQuery(db)), subscribed: !opened });
+  const uses = useQuery({ ...tagUsesQuery(db), subscribed: !opened });
   const tags = useTags().query;
+  const medicines = useMedicines().query;
   if (opened) return <EntryForm {...opened} />;
 
   if (id && entry.data === null) {
@@ -27,10 +52,14 @@ function EntryLoader({ id }: { id?: string }) {
       </Sheet>
     );
   }
-  if (entry.isSuccess && order.isSuccess && tags.isSuccess) {
-    setOpened({ original: (id && entry.data) || undefined, lastEntry: entry.data, tagOrder: order.data });
+  if (entry.isSuccess && uses.isSuccess && tags.isSuccess && medicines.isSuccess) {
+    const found = entry.data ?? undefined;
+    const original = id ? found : undefined;
+    const current = tags.data.filter(({ removed }) => !removed);
+    const offeredTags = orderTags(current, uses.data, sensitivities).map((tag) => tag.id);
+    setOpened({ initial: openingDraft(original, day), original, lastEntry: found, offeredTags });
   }
-  const reads = [entry, order, tags];
+  const reads = [entry, uses, tags, medicines];
   // These reads take a few milliseconds, so a spinner would only flash.
   return reads.some(({ isError }) => isError) ? (
     <Sheet title={t("title")}>
@@ -39,8 +68,9 @@ function EntryLoader({ id }: { id?: string }) {
   ) : null;
 }
 
-/** A new entry, or an edit of the one named. */
+/** A new entry, for now or for a day, or an edit of the one named. */
 export function LogSheet() {
-  const id = useRecordKey();
-  return <EntryLoader key={id} id={id} />;
+  const key = useRecordKey();
+  const day = dayInFormKey(key);
+  return <EntryLoader key={key} id={day ? undefined : key} day={day} />;
 }

@@ -34,7 +34,7 @@ export function SeverityPicker({ label, value, onPick }: SeverityPickerProps) {
               aria-checked={isChoice ? selected : undefined}
               aria-label={t(isChoice ? "log:severity.option" : "log:quick.option", words)}
               onPress={() => onPick(severity)}
-              className="items-center gap-1"
+              className="items-center gap-0.5"
             >
               <View
                 className="min-h-11 items-center justify-center self-stretch rounded-md border"

@@ -1,16 +1,16 @@
+import { toggled } from "@allergy-diary/domain";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { Section } from "~/components/ui/section";
-import { useTags } from "~/hooks/use-tags";
-import { useTextScale } from "~/lib/text-scale";
-import { chipsThatFit } from "./chips-that-fit";
+import { ICON, useShownChips } from "./use-chip-layout";
 
 interface TagPickerProps {
   /** Tag ids, the most used first. */
-  order: string[];
+  offered: string[];
+  nameOf: (id: string) => string | undefined;
+  rows: number;
   selected: string[];
   onChange: (selected: string[]) => void;
   onAdd: () => void;
@@ -18,44 +18,23 @@ interface TagPickerProps {
   adding: ReactNode;
 }
 
-const GUTTERS = 40;
-const WIDEST_PAGE = 560;
-
-export function TagPicker({ order, selected, onChange, onAdd, adding }: TagPickerProps) {
+export function TagPicker({ offered, nameOf, rows, selected, onChange, onAdd, adding }: TagPickerProps) {
   const { t } = useTranslation("log");
-  const { byId } = useTags();
-  const rowWidth = Math.min(useWindowDimensions().width, WIDEST_PAGE) - GUTTERS;
-  const textScale = useTextScale();
-  const nameOf = (id: string) => byId.get(id)?.name ?? "";
-  const offered = order.filter((id) => byId.get(id)?.removed === false);
-
-  // Chips are only ever appended, so none moves during a visit.
-  const [shown, setShown] = useState(() => {
-    const trailing = [t("tags.more"), `++${t("tags.add")}`];
-    return offered.slice(0, chipsThatFit(offered.map(nameOf), trailing, rowWidth, textScale));
-  });
-  const notShown = (ids: string[]) => ids.filter((id) => byId.has(id) && !shown.includes(id));
-  if (notShown(selected).length > 0) setShown([...shown, ...notShown(selected)]);
-
-  const toggle = (id: string) =>
-    onChange(selected.includes(id) ? selected.filter((other) => other !== id) : [...selected, id]);
+  const [more, add] = [t("more"), t("tags.add")];
+  const { shown, showRest } = useShownChips({ ids: offered, selected, nameOf, fixed: [ICON + add], more, rows });
   return (
-    <Section label={t("tags.label")}>
+    <Section dense label={t("tags.label")} aside={t("tags.hint")}>
       <ChipRow label={t("tags.label")}>
         {shown.map((id) => (
-          <Chip key={id} label={nameOf(id)} selected={selected.includes(id)} onPress={() => toggle(id)} />
-        ))}
-        {notShown(offered).length > 0 && (
           <Chip
-            role="button"
-            label={t("tags.more")}
-            aria-label={t("tags.moreLabel")}
-            onPress={() => setShown([...shown, ...notShown(offered)])}
+            key={id}
+            label={nameOf(id) ?? ""}
+            selected={selected.includes(id)}
+            onPress={() => onChange(toggled(selected, id))}
           />
-        )}
-        {!adding && (
-          <Chip role="button" icon={Plus} label={t("tags.add")} aria-label={t("tags.addLabel")} onPress={onAdd} />
-        )}
+        ))}
+        {showRest && <Chip role="button" label={more} aria-label={t("tags.moreLabel")} onPress={showRest} />}
+        {!adding && <Chip role="button" icon={Plus} label={add} aria-label={t("tags.addLabel")} onPress={onAdd} />}
       </ChipRow>
       {adding}
     </Section>

@@ -5,47 +5,53 @@ import { ChipChoice } from "~/components/ui/chip";
 import { FieldError } from "~/components/ui/field";
 import { MomentPicker } from "~/components/ui/moment-picker";
 import { Section } from "~/components/ui/section";
+import { Text } from "~/components/ui/text";
 
-const SHORTCUTS = {
-  now: () => null,
-  earlier: earlierToday,
-  yesterday: yesterdayEvening,
-  other: (now: Date, current: string | null) => current ?? localTimestamp(now),
-};
-type Shortcut = keyof typeof SHORTCUTS;
+const OPTIONS = ["now", "earlier", "yesterday", "other"] as const;
+type Option = (typeof OPTIONS)[number];
 
 interface TimeFieldProps {
   loggedAt: string | null;
+  /** The time that the form opened with, whose time zone a picked time keeps. */
+  initial: string | null;
   onChange: (loggedAt: string | null) => void;
+  notice?: string | false;
   error?: string;
 }
 
-export function TimeField({ loggedAt, onChange, error }: TimeFieldProps) {
+export function TimeField({ loggedAt, initial, onChange, notice, error }: TimeFieldProps) {
   const { t } = useTranslation("log");
-  const [shortcut, setShortcut] = useState<Shortcut>(loggedAt ? "other" : "now");
+  const [option, setOption] = useState<Option>(loggedAt ? "other" : "now");
+  // "Other" leads back to the entry's own time, or to the last one picked.
+  const [ownTime, setOwnTime] = useState(loggedAt ?? initial);
+
+  function choose(chosen: Option) {
+    const now = new Date();
+    const other = ownTime ?? loggedAt ?? localTimestamp(now);
+    setOption(chosen);
+    onChange({ now: null, earlier: earlierToday(now), yesterday: yesterdayEvening(now), other }[chosen]);
+  }
+
+  function pick(wallClock: string) {
+    const picked = timestampAt(wallClock, initial ?? undefined);
+    setOption("other");
+    setOwnTime(picked);
+    onChange(picked);
+  }
+
   return (
-    <Section label={t("time.label")}>
+    <Section dense label={t("time.label")}>
       <ChipChoice
         label={t("time.label")}
-        options={Object.keys(SHORTCUTS) as Shortcut[]}
-        value={shortcut}
-        nameOf={(option) => t(`time.${option}`)}
-        onChange={(option) => {
-          setShortcut(option);
-          onChange(SHORTCUTS[option](new Date(), loggedAt));
-        }}
+        options={OPTIONS}
+        value={option}
+        nameOf={(name) => t(`time.${name}`)}
+        onChange={choose}
       />
       {loggedAt && (
-        <MomentPicker
-          mode="datetime"
-          label={t("time.picker")}
-          value={loggedAt.slice(0, 16)}
-          onChange={(wallClock) => {
-            setShortcut("other");
-            onChange(timestampAt(wallClock, loggedAt));
-          }}
-        />
+        <MomentPicker mode="datetime" label={t("time.picker")} value={loggedAt.slice(0, 16)} onChange={pick} />
       )}
+      {notice && !error ? <Text variant="detail">{notice}</Text> : null}
       <FieldError message={error} />
     </Section>
   );

@@ -1,15 +1,14 @@
-import type { EntryDraft } from "@allergy-diary/domain";
 import { useEffect, useRef } from "react";
 import { dismissToast, showToast } from "~/components/ui/toast";
 import { i18n } from "~/lib/i18n";
 import { openRecord } from "~/lib/navigation";
-import { useDraftStore } from "~/stores/draft-store";
+import { type FormContent, useDraftStore } from "~/stores/draft-store";
 
 /**
  * However the form is left with unsaved changes (a swipe, Back, a tap outside), a toast offers them back.
  * Returns a function to call once they are stored.
  */
-export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | undefined) {
+export function useDiscardUndo(unsaved: FormContent | null, formKey: string | undefined) {
   const leaving = useRef({ unsaved, isStored: false });
   useEffect(() => {
     leaving.current.unsaved = unsaved;
@@ -18,10 +17,11 @@ export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | und
   useEffect(() => {
     const state = leaving.current;
     useDraftStore.setState({ recovered: null });
-    dismissToast("logging");
+    // What these offer would change an entry behind the form's back.
+    for (const topic of ["logging", "answer"]) dismissToast(topic);
     function reopen() {
       useDraftStore.setState({ recovered: state.unsaved });
-      openRecord("/log", entryId);
+      openRecord("/log", formKey);
     }
     return () => {
       if (!state.unsaved || state.isStored) return;
@@ -30,7 +30,7 @@ export function useDiscardUndo(unsaved: EntryDraft | null, entryId: string | und
         actions: [{ label: i18n.t("actions.undo"), onPress: reopen }],
       });
     };
-  }, [entryId]);
+  }, [formKey]);
 
   return () => void (leaving.current.isStored = true);
 }

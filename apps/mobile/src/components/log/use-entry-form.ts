@@ -1,93 +1,107 @@
-import { newId, usePutTag } from "@allergy-diary/data";
+import { newId } from "@allergy-diary/data";
 import {
-  draftOf,
-  EMPTY_DRAFT,
   type Entry,
   type EntryDraft,
+  labelKey,
   labelProblem,
   problemsOf,
+  repeated,
+  stampAfter,
   tidyLabel,
+  withTags,
 } from "@allergy-diary/domain";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
-import { useEntryDeleter, useEntrySaver } from "~/hooks/use-entry-actions";
+import { dayBeforeOffer, useEntryDeleter, useEntrySaver } from "~/hooks/use-entry-actions";
+import { useMedicines } from "~/hooks/use-medicines";
 import { useTags } from "~/hooks/use-tags";
 import { haptics } from "~/lib/haptics";
-import { goBack } from "~/lib/navigation";
-import { useDraftStore } from "~/stores/draft-store";
+import { goBack, useRecordKey } from "~/lib/navigation";
+import { type FormContent, useDraftStore } from "~/stores/draft-store";
 import { useDiscardUndo } from "./use-discard-undo";
 
 /** The form's state and what it can do. `original` is the entry being edited, if any. */
-export function useEntryForm(original: Entry | undefined) {
+export function useEntryForm(initial: EntryDraft, original: Entry | undefined) {
   const { t } = useTranslation("log");
+  const db = useDatabase();
   const saveEntry = useEntrySaver();
   const deleteEntry = useEntryDeleter();
-  const putTag = usePutTag(useDatabase());
-  const { findByName } = useTags();
+  const tags = useTags();
+  const medicines = useMedicines();
 
-  const [{ id, initial }] = useState(() =>
-    original ? { id: original.id, initial: draftOf(original) } : { id: newId(), initial: EMPTY_DRAFT },
+  const [id] = useState(() => original?.id ?? newId());
+  const [content, setContent] = useState<FormContent>(
+    () => useDraftStore.getState().recovered ?? { draft: initial, newTags: [], typedTag: null },
   );
-  const [draft, setDraft] = useState(() => useDraftStore.getState().recovered ?? initial);
-  const [newTagLabel, setNewTagLabel] = useState<string | null>(null);
-  const [wasRefused, setWasRefused] = useState(false);
+  const { draft, newTags, typedTag } = content;
+  const [lastRepeat, setLastRepeat] = useState<{ before: EntryDraft; after: EntryDraft }>();
+  const [refusals, setRefusals] = useState(0);
   const [writeFailed, setWriteFailed] = useState(false);
   const isWriting = useRef(false);
-  const isFinished = useRef(false);
-  const keepChanges = useDiscardUndo(draft === initial ? null : draft, original?.id);
+  const keepChanges = useDiscardUndo(draft === initial && !typedTag ? null : content, useRecordKey());
 
-  const change = (changes: Partial<EntryDraft>) => setDraft((current) => ({ ...current, ...changes }));
+  const change = (changes: Partial<EntryDraft>) =>
+    setContent((current) => ({ ...current, draft: { ...current.draft, ...changes } }));
 
-  /** One write at a time, so that a double tap does nothing twice. */
-  async function write(work: () => Promise<void>) {
-    if (isWriting.current || isFinished.current) return;
+  /** One write at a time, and none after the one that closes the form. */
+  function writeAndClose(work: () => Promise<void>) {
+    if (isWriting.current) return;
     isWriting.current = true;
     setWriteFailed(false);
-    await work().catch(() => setWriteFailed(true));
-    isWriting.current = false;
+    work().then(
+      () => {
+        keepChanges();
+        goBack();
+      },
+      () => {
+        isWriting.current = false;
+        setWriteFailed(true);
+      },
+    );
   }
 
-  /** Stores and selects the tag that is being typed, and returns the selection. */
-  async function adoptNewTag() {
-    const label = tidyLabel(newTagLabel ?? "");
-    let { triggerTags } = draft;
-    if (label) {
-      const known = findByName(label);
-      const tag = {
-        id: known?.id ?? newId(),
-        label: known?.label ?? label,
-        isDefault: known?.isDefault ?? false,
-        removed: false,
-      };
-      await putTag.mutateAsync(tag);
-      triggerTags = [...new Set([...triggerTags, tag.id])];
-      change({ triggerTags });
-    }
-    setNewTagLabel(null);
-    return triggerTags;
+  /** The form with the typed tag ticked: one that has its name already, or a new one. */
+  function withTypedTag(): FormContent {
+    const label = tidyLabel(typedTag ?? "");
+    if (!label) return { ...content, typedTag: null };
+    const known = newTags.find((tag) => labelKey(tag.label) === labelKey(label)) ?? tags.findByName(label);
+    const tag = known ?? { id: newId(), label, isDefault: false, removed: false };
+    const toStore = { ...tag, removed: false, updatedAt: stampAfter(tag.updatedAt, new Date()) };
+    return {
+      draft: { ...draft, ...withTags(initial, [...new Set([...draft.triggerTags, tag.id])]) },
+      newTags: known && !known.removed ? newTags : [...newTags, toStore],
+      typedTag: null,
+    };
   }
 
-  function finish() {
-    isFinished.current = true;
-    keepChanges();
-    goBack();
+  function repeat(last: Entry, symptoms: string[]) {
+    const isOffered = (key: string) =>
+      symptoms.includes(key) || (tags.byId.get(key) ?? medicines.byId.get(key))?.removed === false;
+    const after = repeated(draft, last, isOffered);
+    setLastRepeat({ before: draft, after });
+    setContent({ ...content, draft: after });
   }
 
-  const newTagIsTooLong = labelProblem(newTagLabel ?? "") === "tooLong";
+  const tagIsTooLong = labelProblem(typedTag ?? "") === "tooLong";
 
   function save() {
     const { severity } = draft;
-    const hasProblems = newTagIsTooLong || Object.keys(problemsOf(draft, new Date(), original)).length > 0;
-    if (severity === null || hasProblems) {
-      setWasRefused(true);
+    if (severity === null || tagIsTooLong || Object.keys(problemsOf(draft, new Date(), original)).length > 0) {
+      setRefusals(refusals + 1);
       return haptics.refused();
     }
-    void write(async () => {
-      await saveEntry(id, { ...draft, severity, triggerTags: await adoptNewTag() }, { isNew: !original });
-      finish();
-      showToast(t("saved"));
+    const whole = withTypedTag();
+    const ticked = whole.newTags.filter((tag) => whole.draft.triggerTags.includes(tag.id));
+    writeAndClose(async () => {
+      await saveEntry(id, { ...whole.draft, severity }, { isNew: !original, newTags: ticked });
+      const isWheezing = draft.symptoms.wheeze === 3 && original?.symptoms.wheeze !== 3;
+      const offers = !original && draft.loggedAt === null ? dayBeforeOffer(db, id) : [];
+      showToast(t("saved"), {
+        ...(isWheezing && { detail: t("wheezeCare"), topic: "care" }),
+        ...(offers.length > 0 && { actions: offers, topic: "logging" }),
+      });
     });
   }
 
@@ -95,13 +109,18 @@ export function useEntryForm(original: Entry | undefined) {
   return {
     draft,
     change,
-    problems: wasRefused ? problems : { ...problems, severity: undefined },
-    isBlocked: wasRefused && (newTagIsTooLong || Boolean(problems.time ?? problems.note)),
+    problems: refusals > 0 ? problems : { ...problems, severity: undefined },
+    refusals,
+    isBlocked: refusals > 0 && (tagIsTooLong || Boolean(problems.time ?? problems.note)),
     writeFailed,
-    newTagLabel,
-    setNewTagLabel,
-    addNewTag: () => !newTagIsTooLong && void write(async () => void (await adoptNewTag())),
+    tagName: (key: string) => tags.byId.get(key)?.name ?? newTags.find((tag) => tag.id === key)?.label,
+    typedTag,
+    typeTag: (text: string) => setContent({ ...content, typedTag: text }),
+    addTypedTag: () => void (tagIsTooLong || setContent(withTypedTag())),
+    repeat,
+    /** Present until something else is changed. */
+    undoRepeat: lastRepeat?.after === draft ? () => setContent({ ...content, draft: lastRepeat.before }) : undefined,
     save,
-    remove: () => void write(() => deleteEntry(id).then(finish)),
+    remove: () => writeAndClose(() => deleteEntry(id)),
   };
 }

@@ -1,17 +1,11 @@
-import { newId, useCreateProfile } from "@allergy-diary/data";
-import {
-  localTimestamp,
-  type Point,
-  profileSchema,
-  roundPoint,
-  type Sensitivity,
-  toggleSensitivity,
-} from "@allergy-diary/domain";
-import { useState } from "react";
+import { localTimestamp, roundPoint, toggleSensitivity } from "@allergy-diary/domain";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RestoreLink } from "~/components/backup/restore-link";
 import { HomePlacePicker } from "~/components/places/home-place-picker";
+import { usePlaceName } from "~/components/places/use-place-name";
 import { PrivacyPromises } from "~/components/privacy/privacy-promises";
+import { ReminderOffer } from "~/components/reminder/reminder-rows";
 import { Disclaimer } from "~/components/settings/disclaimer";
 import { LanguageChoice } from "~/components/settings/language-choice";
 import { Button } from "~/components/ui/button";
@@ -19,48 +13,42 @@ import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage } from "~/hooks/use-formats";
 import { requestNotificationPermission } from "~/lib/notifications";
+import { finishOnboarding, NO_ANSWERS, type OnboardingAnswers, onboardingAnswers } from "./answers";
 import { NotificationPreview } from "./notification-preview";
 import { SensitivityList } from "./sensitivity-list";
 import { StepFrame } from "./step-frame";
 
 const STEPS = ["welcome", "sensitivities", "place", "privacy", "notifications"] as const;
 
-export function Onboarding() {
+function Steps({ saved }: { saved: OnboardingAnswers }) {
   const { t, i18n } = useTranslation(["onboarding", "common"]);
+  const db = useDatabase();
   const language = useLanguage();
-  const createProfile = useCreateProfile(useDatabase());
-  const [index, setIndex] = useState(0);
-  const [disclaimerAcceptedAt, setDisclaimerAcceptedAt] = useState("");
-  const [sensitivities, setSensitivities] = useState<Sensitivity[]>([]);
-  const [home, setHome] = useState<Point & { name: string }>();
-  const [diaryInBriefs, setDiaryInBriefs] = useState(true);
-  const next = () => setIndex(index + 1);
+  const [answers, setAnswers] = useState(saved);
+  const { index, sensitivities, home, diaryInBriefs, reminder } = answers;
+  const homeName = usePlaceName(home);
 
-  function accept() {
-    setDisclaimerAcceptedAt(localTimestamp(new Date()));
-    next();
+  function answer(changes: Partial<OnboardingAnswers>) {
+    setAnswers((current) => ({ ...current, ...changes }));
   }
+  const next = () => answer({ index: index + 1 });
+  const accept = () => answer({ index: index + 1, disclaimerAcceptedAt: localTimestamp(new Date()) });
+  const finish = (notify: boolean) => void finishOnboarding(db, answers, language, notify).catch(showWriteFailure);
 
-  function finish(notify: boolean) {
-    const point = home && roundPoint(home);
-    const place = { homeLat: point?.lat, homeLon: point?.lon, homeName: home?.name };
-    const answers = {
-      language,
-      sensitivities,
-      diaryInBriefs,
-      disclaimerAcceptedAt,
-      notifyBrief: notify,
-      notifyInsights: notify,
-    };
-    createProfile.mutate(profileSchema.parse({ id: newId(), ...answers, ...place }), { onError: showWriteFailure });
-  }
+  useEffect(() => {
+    // They are still on screen if this fails, and the last step says so if it cannot store them.
+    if (answers !== saved) onboardingAnswers.write(db, answers).catch(() => undefined);
+  }, [db, answers, saved]);
+  useLayoutEffect(() => {
+    if (answers.language) void i18n.changeLanguage(answers.language);
+  }, [i18n, answers.language]);
 
   const steps = {
     welcome: {
       content: (
         <>
           <Disclaimer />
-          <LanguageChoice onChange={(chosen) => void i18n.changeLanguage(chosen)} />
+          <LanguageChoice onChange={(chosen) => answer({ language: chosen })} />
           <RestoreLink />
         </>
       ),
@@ -70,7 +58,7 @@ export function Onboarding() {
       content: (
         <SensitivityList
           chosen={sensitivities}
-          onToggle={(type) => setSensitivities(toggleSensitivity(sensitivities, type))}
+          onToggle={(type) => answer({ sensitivities: toggleSensitivity(sensitivities, type) })}
         />
       ),
       footer:
@@ -83,22 +71,29 @@ export function Onboarding() {
     place: {
       content: (
         <HomePlacePicker
-          onChoose={(place) => {
-            setHome(place);
-            next();
-          }}
+          onChoose={(place) => answer({ index: index + 1, home: { ...roundPoint(place), name: place.name } })}
         />
       ),
       footer: (
-        <Button look="secondary" label={home ? t("place.keep", { name: home.name }) : t("later")} onPress={next} />
+        <Button look="secondary" label={home ? t("place.keep", { name: homeName }) : t("later")} onPress={next} />
       ),
     },
     privacy: {
-      content: <PrivacyPromises diaryInBriefs={diaryInBriefs} onDiaryInBriefsChange={setDiaryInBriefs} />,
+      content: (
+        <PrivacyPromises
+          diaryInBriefs={diaryInBriefs}
+          onDiaryInBriefsChange={(chosen) => answer({ diaryInBriefs: chosen })}
+        />
+      ),
       footer: <Button label={t("common:actions.continue")} onPress={next} />,
     },
     notifications: {
-      content: <NotificationPreview />,
+      content: (
+        <>
+          <NotificationPreview />
+          <ReminderOffer value={reminder} onChange={(chosen) => answer({ reminder: chosen })} />
+        </>
+      ),
       footer: (
         <>
           <Button
@@ -120,9 +115,17 @@ export function Onboarding() {
       title={t(`${step}.title`)}
       body={t(`${step}.body`)}
       footer={steps[step].footer}
-      onBack={() => setIndex(index - 1)}
+      onBack={() => answer({ index: index - 1 })}
     >
       {steps[step].content}
     </StepFrame>
   );
+}
+
+/** Goes on where it was left, also after a restart. */
+export function Onboarding() {
+  const db = useDatabase();
+  const [saved, setSaved] = useState<OnboardingAnswers>();
+  useEffect(() => void onboardingAnswers.read(db).then(setSaved, () => setSaved(NO_ANSWERS)), [db]);
+  return saved ? <Steps saved={saved} /> : null;
 }

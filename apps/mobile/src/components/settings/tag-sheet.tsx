@@ -1,57 +1,34 @@
-import { putTag, usePutTag } from "@allergy-diary/data";
-import { labelProblem, LIMITS, tidyLabel } from "@allergy-diary/domain";
+import { putTag } from "@allergy-diary/data";
+import { labelProblem, LIMITS, type Tag, tidyLabel } from "@allergy-diary/domain";
 import { Redirect } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Button } from "~/components/ui/button";
+import { EditorButtons, useRecordEditor } from "~/components/log/record-editor";
 import { Field } from "~/components/ui/field";
 import { Sheet } from "~/components/ui/sheet";
-import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { type NamedTag, useTags } from "~/hooks/use-tags";
-import { goBack, useRecordKey } from "~/lib/navigation";
+import { useRecordKey } from "~/lib/navigation";
 
 function TagForm({ tag: { name, ...tag } }: { tag: NamedTag }) {
-  const { t } = useTranslation(["settings", "log", "common"]);
+  const { t } = useTranslation(["settings", "log"]);
   const db = useDatabase();
-  const { mutate, isPending } = usePutTag(db);
   const { findByName } = useTags();
   const [typed, setTyped] = useState(name);
+  const { save, remove } = useRecordEditor((changed: Tag) => putTag(db, changed));
 
-  const namesake = findByName(typed);
+  const label = tidyLabel(typed);
+  const namesake = label !== name && findByName(typed);
   const problem =
     labelProblem(typed) ?? (namesake && namesake.id !== tag.id && (namesake.removed ? "takenByRemoved" : "taken"));
 
   function rename() {
-    if (problem) return;
-    const label = tidyLabel(typed);
     // A renamed default tag becomes the person's own, and is no longer translated.
-    mutate(label === name ? tag : { ...tag, label, isDefault: false }, {
-      onSuccess: goBack,
-      onError: showWriteFailure,
-    });
-  }
-
-  function remove() {
-    function onSuccess() {
-      goBack();
-      showToast(t("tags.removed"), { actions: [undoAction(() => putTag(db, tag))] });
-    }
-    mutate({ ...tag, removed: true }, { onSuccess, onError: showWriteFailure });
+    if (!problem) save(label === name ? tag : { ...tag, label, isDefault: false });
   }
 
   return (
-    <Sheet
-      full
-      title={t("tags.edit")}
-      footer={
-        <View className="flex-row gap-2">
-          <Button fill look="danger" label={t("tags.remove")} disabled={isPending} onPress={remove} />
-          <Button fill label={t("common:actions.save")} disabled={isPending} onPress={rename} />
-        </View>
-      }
-    >
+    <Sheet full title={t("tags.edit")} footer={<EditorButtons onSave={rename} onRemove={() => remove(tag, name)} />}>
       <Field
         label={t("tags.name")}
         value={typed}

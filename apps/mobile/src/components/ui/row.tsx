@@ -1,7 +1,10 @@
 import clsx from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { View } from "react-native";
+import { selectableBox } from "./chip";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -40,6 +43,28 @@ export function Row({ onPress, role, ...content }: RowContent & { onPress: () =>
     <Touchable role={role} aria-label={spoken(content)} onPress={onPress} className={ROW}>
       <RowBody {...content} />
       <Icon of={ChevronRight} colour="faint" />
+    </Touchable>
+  );
+}
+
+interface OptionRowProps extends RowContent {
+  role: "checkbox" | "radio";
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** A choice that needs a line of explanation, which a chip has no room for. */
+export function OptionRow({ role, selected, onPress, ...content }: OptionRowProps) {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      aria-label={spoken(content)}
+      onPress={onPress}
+      className={clsx("flex-row items-center gap-3 rounded-lg border px-4 py-2.5", selectableBox(selected))}
+    >
+      <RowBody {...content} />
+      <Icon of={selected ? CircleCheck : Circle} size={22} colour={selected ? "chalk" : "faint"} />
     </Touchable>
   );
 }

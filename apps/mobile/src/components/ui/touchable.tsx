@@ -1,9 +1,9 @@
-import { holdBackgroundWork } from "@allergy-diary/data";
 import clsx from "clsx";
 import { createContext, useContext } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { haptics } from "~/lib/haptics";
+import { noteTouch } from "~/lib/touches";
 import { PRESS_SPRING } from "~/styles/tokens";
 import { isSecondTap, shieldSpot } from "./tap-shield";
 
@@ -43,14 +43,14 @@ export function Touchable({
         disabled={disabled}
         className={clsx("min-h-11 min-w-11 grow", disabled ? "opacity-40" : "opacity-100", className)}
         onPressIn={() => {
-          holdBackgroundWork();
+          noteTouch();
           pressed.set(withSpring(1, PRESS_SPRING));
         }}
         onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
         onPress={(event) => {
           if (isDragged || isSecondTap(event)) return;
           if (!repeatable) shieldSpot(event);
-          holdBackgroundWork();
+          noteTouch();
           haptics.tap();
           onPress();
         }}

@@ -1,0 +1,1 @@
+export { MedicineSheet as default } from "~/components/medicines/medicine-sheet";

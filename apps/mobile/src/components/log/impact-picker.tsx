@@ -1,0 +1,42 @@
+import { type Impact, IMPACTS } from "@allergy-diary/domain";
+import clsx from "clsx";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Section } from "~/components/ui/section";
+import { useTextScale } from "~/lib/text-scale";
+import { Tile } from "./tile";
+
+/** Null is not recorded, and an empty list is the person's "nothing". */
+type Affected = Impact[] | null;
+
+export function ImpactPicker({ affected, onChange }: { affected: Affected; onChange: (affected: Affected) => void }) {
+  const { t } = useTranslation(["log", "common"]);
+  const isTextLarge = useTextScale() > 1.1;
+  const isNothing = affected?.length === 0;
+
+  function toggle(tapped: Impact) {
+    const rest = IMPACTS.filter((impact) => Boolean(affected?.includes(impact)) !== (impact === tapped));
+    onChange(rest.length > 0 ? rest : null);
+  }
+  // Only a name of several words gives way, by taking a second line.
+  const option = (name: string, selected: boolean, onPress: () => void) => (
+    <View key={name} className={clsx("max-w-full grow p-0.5", name.includes(" ") && "shrink")}>
+      <Tile name={name} selected={selected} onPress={onPress} />
+    </View>
+  );
+
+  return (
+    <Section dense label={t("impact.label")}>
+      <View
+        role="group"
+        aria-label={t("impact.label")}
+        className={clsx("-mx-0.5 flex-row", isTextLarge && "flex-wrap")}
+      >
+        {IMPACTS.map((impact) =>
+          option(t(`common:impact.${impact}`), Boolean(affected?.includes(impact)), () => toggle(impact)),
+        )}
+        {option(t("impact.nothing"), isNothing, () => onChange(isNothing ? null : []))}
+      </View>
+    </Section>
+  );
+}
