@@ -3,13 +3,13 @@ import type { Diary } from "../records";
 import { FORECAST_DAYS } from "../places/forecast";
 import { coverageOf } from "./coverage";
 import { findingOf } from "./detail";
-import { grade } from "./grade";
-import { type History, readHistory } from "./history";
+import { grade, type Grounds } from "./grade";
+import { readHistory } from "./history";
 import { maskedSplits } from "./masked";
-import { fitModel, type Model } from "./model";
+import { fitModel } from "./model";
 import { outlookOf } from "./outlook";
 import { remedyResult } from "./remedies";
-import { type Analysis, EVIDENCE, type Finding, isBacked, type TagTest } from "./results";
+import { type Analysis, EVIDENCE, type Finding, isBacked } from "./results";
 import { flagged, type Split, splitDays } from "./rule";
 import { sensitivityLine } from "./sensitivities";
 import { mapInSteps, runThrough, type Steps } from "./steps";
@@ -30,16 +30,17 @@ export interface Scope {
 const bestBackedFirst = (a: Finding, b: Finding) =>
   EVIDENCE.indexOf(b.evidence) - EVIDENCE.indexOf(a.evidence) || Math.abs(b.effect) - Math.abs(a.effect);
 
-function* listFindings(splits: readonly Split[], history: History, model: Model, tests: readonly TagTest[]) {
+function* listFindings(grounds: Grounds) {
+  const { history, splits } = grounds;
   function* graded(chosen: readonly Split[]): Steps<Finding[]> {
     const findings: Finding[] = [];
     for (const split of chosen)
-      findings.push(yield* findingOf(split, grade(split, history, model, tests), history, splits));
+      findings.push(yield* findingOf(split, grade(split, grounds), history, splits));
     return findings.sort(bestBackedFirst);
   }
   return {
     findings: yield* graded(flagged(splits, "worse")),
-    maskedFindings: (yield* graded(yield* maskedSplits(splits, history, model, tests))).filter(isBacked),
+    maskedFindings: (yield* graded(yield* maskedSplits(grounds))).filter(isBacked),
     betterDays: yield* graded(flagged(splits, "better")),
   };
 }
@@ -68,7 +69,7 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
   const shownTests = tested.filter(({ id }) => isShown(id));
   const tagTests = yield* mapInSteps(shownTests, (tag) => tagTestOf(tag, history, diary.profile, model));
   const lists = model
-    ? yield* listFindings(splits, history, model, tagTests)
+    ? yield* listFindings({ splits, history, model, tests: tagTests })
     : { findings: [], maskedFindings: [], betterDays: [] };
   const findings = [...lists.findings, ...lists.maskedFindings];
   const sensitivities = yield* mapInSteps(diary.profile.sensitivities, (sensitivity) =>

@@ -96,6 +96,7 @@ function medicineDays(treated: readonly boolean[], presence: Presence) {
 
 function nextStep({ factor, estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep {
   if (grade.evidence === "strong") return "settled";
+  if (grade.whyHint === "testNoSign") return "cleared";
   if (estimated) return "realReadings";
   if (factor.kind === "tag" && comparison.effect > 0) return "test";
   if (grade.whyHint === "oneRun") return "anotherSpell";

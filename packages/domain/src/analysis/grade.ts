@@ -1,11 +1,12 @@
 import { daysBetween } from "../calendar";
-import { parseFactor, subjectOf } from "./factors";
+import { isOneOf, SENSITIVITIES } from "../vocabulary";
+import { type Factor, parseFactor, subjectOf } from "./factors";
 import type { History } from "./history";
 import type { Model } from "./model";
 import type { Evidence, Finding, HintReason, TagTest } from "./results";
 import { type Presence, RULE, type Split } from "./rule";
 
-export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
+export const SUPPORT = { none: 0.1, likely: 0.75, unlisted: 0.83, strong: 0.97 };
 /** A run of up to this many days could be a cold. */
 const COLD_DAYS = 7;
 /** Beside more estimated days than real ones, it takes this many real ones to be strong. */
@@ -13,6 +14,13 @@ const REAL_DAYS = 30;
 
 /** The dust mite risk is worked out from humidity, so a diary can seldom tell the two apart. */
 const DAMP = ["dustMite", "humidity"];
+
+/** Whether the factor's days are those with more of its subject. */
+export const risesWith = (factor: Factor) => factor.kind === "tag" || parseFactor(factor.factor).sign === ">";
+
+/** The subjects that pool their weight behind a factor. */
+export const kinOf = (factor: Factor) =>
+  risesWith(factor) && DAMP.includes(subjectOf(factor)) ? DAMP : [subjectOf(factor)];
 
 export type Grade = Pick<Finding, "evidence" | "whyHint" | "tested">;
 
@@ -44,20 +52,28 @@ function gradeTag({ factor, presence, comparison }: Split, model: Model, test: T
   return model.withTicks.support([subject], rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
 }
 
-export function grade(split: Split, history: History, model: Model, tests: readonly TagTest[]): Grade {
-  const { factor, comparison, presence, estimated } = split;
-  if (factor.kind === "tag")
-    return gradeTag(
-      split,
-      model,
-      tests.find(({ tagId }) => tagId === factor.tagId),
-    );
-  if (couldBeACold(presence, history)) return hint("oneRun");
-  const { family, sign } = parseFactor(factor.factor);
-  const rising = (sign === ">") === comparison.effect > 0;
+/** All that a grade is worked out from. */
+export interface Grounds {
+  history: History;
+  splits: readonly Split[];
+  model: Model;
+  tests: readonly TagTest[];
+}
+
+export function grade(split: Split, { history, splits, model, tests }: Grounds): Grade {
+  const { factor, comparison, estimated } = split;
+  const test = tests.find(({ tagId }) => tagId === factor.tagId);
+  if (factor.kind === "tag") return gradeTag(split, model, test);
+  const [family, worse] = [subjectOf(factor), comparison.effect > 0];
+  if (!worse && isOneOf(SENSITIVITIES, family)) return hint("noRelief");
+  const levels = splits.filter(
+    (other) => subjectOf(other.factor) === family && risesWith(other.factor) === risesWith(factor),
+  );
+  if (levels.every(({ presence }) => couldBeACold(presence, history))) return hint("oneRun");
+  const rising = risesWith(factor) === worse;
   const realDays = estimated ? 0 : comparison.daysWith + comparison.daysWithout;
   const measured = realDays >= Math.min(REAL_DAYS, history.days.length / 2);
   if (measured && supportFor(model, [family], rising) >= SUPPORT.strong) return backed("strong");
-  const shared = rising && DAMP.includes(family) ? DAMP : [family];
-  return supportFor(model, shared, rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
+  const support = supportFor(model, worse ? kinOf(factor) : [family], rising);
+  return support >= SUPPORT.likely ? backed("likely") : hint("chance");
 }

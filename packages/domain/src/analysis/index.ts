@@ -1,6 +1,7 @@
 export * from "./analyse";
 export * from "./conditions-plan";
 export * from "./factors";
+export * from "./remedy-draft";
 export * from "./results";
 export { compareDays, RULE, shownFigures, sideOf } from "./rule";
 export * from "./steps";

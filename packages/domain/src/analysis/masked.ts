@@ -1,7 +1,6 @@
-import { FAMILIES, type Factor, subjectOf } from "./factors";
-import { SUPPORT, supportFor } from "./grade";
+import { FAMILIES, subjectOf } from "./factors";
+import { type Grounds, kinOf, risesWith, SUPPORT, supportFor } from "./grade";
 import type { History } from "./history";
-import type { Model } from "./model";
 import type { Mask, TagTest } from "./results";
 import { clarity, type Split, split } from "./rule";
 import type { Steps } from "./steps";
@@ -10,51 +9,57 @@ import { answersTo } from "./tag-tests";
 /** A smaller difference is no figure that a person could check a finding by. */
 const VISIBLE = 0.3;
 
-export type MaskedSplit = Split & { mask: Mask };
+type MaskedSplit = Split & { mask: Mask };
 
-const masked = (found: Split | null, mask: Mask): MaskedSplit[] =>
-  found && found.comparison.effect >= VISIBLE ? [{ ...found, mask }] : [];
-
-/** The subject's clearest comparison, on all days or on those without one of the other triggers. */
-function* clearestFor(own: readonly Split[], rivals: readonly Split[], { severities }: History): Steps<MaskedSplit[]> {
+/** The clearest of a family's comparisons, on all days or on those without one of the other triggers. */
+function* clearestOf(own: readonly Split[], rivals: readonly Split[], { severities }: History): Steps<MaskedSplit[]> {
   const options: MaskedSplit[] = [];
   for (const whole of own) {
-    options.push(...masked(whole, { days: "all" }));
-    for (const rival of rivals) {
-      const apart = whole.presence.map((present, at) => (rival.presence[at] === false ? present : null));
-      const found = split(whole.factor, apart, whole.estimated, severities);
-      if (found && found.comparison.effect >= whole.comparison.effect + VISIBLE)
-        options.push(...masked(found, { days: "apart", from: { ...rival.factor, estimated: rival.estimated } }));
+    options.push({ ...whole, mask: { days: "all" } });
+    for (const { factor, estimated, presence } of rivals) {
+      const days = whole.presence.map((present, at) => (presence[at] === false ? present : null));
+      const apart = split(whole.factor, days, whole.estimated, severities);
+      if (apart && apart.comparison.effect >= whole.comparison.effect + VISIBLE)
+        options.push({ ...apart, mask: { days: "apart", from: { ...factor, estimated } } });
       yield;
     }
   }
   const rank = ({ comparison, side }: Split) => clarity(comparison) * (side ? 2 : 1);
-  return options.sort((a, b) => Number(a.estimated) - Number(b.estimated) || rank(b) - rank(a)).slice(0, 1);
+  return options
+    .filter(({ comparison }) => comparison.effect >= VISIBLE)
+    .sort((a, b) => Number(a.estimated) - Number(b.estimated) || rank(b) - rank(a))
+    .slice(0, 1);
 }
 
-const factorOf = ({ kind, factor, tagId, defaultTag }: TagTest): Factor => ({ kind, factor, tagId, defaultTag });
+function answeredDays({ kind, factor, tagId, defaultTag }: TagTest, history: History): MaskedSplit[] {
+  const answered = split({ kind, factor, tagId, defaultTag }, answersTo(tagId, history), false, history.severities, 1);
+  return answered ? [{ ...answered, mask: { days: "answered" } }] : [];
+}
 
 /** What the model backs and the rule does not list, each with the days that show it. */
-export function* maskedSplits(
-  splits: readonly Split[],
-  history: History,
-  model: Model,
-  tests: readonly TagTest[],
-): Steps<MaskedSplit[]> {
+export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps<MaskedSplit[]> {
   const listed = new Set(splits.filter(({ side }) => side === "worse").map(({ factor }) => subjectOf(factor)));
-  const passed = tests.filter((test) => test.result === "backed" && !listed.has(subjectOf(test)));
-  const found = passed.flatMap((test): MaskedSplit[] => {
-    const answered = split(factorOf(test), answersTo(test.tagId, history), false, history.severities, 1);
-    return answered ? [{ ...answered, mask: { days: "answered" } }] : [];
-  });
-
-  const harms = (factor: Factor) =>
-    supportFor(model, [subjectOf(factor)], !factor.factor.includes("<") || factor.kind === "tag");
-  const triggers = splits.filter(({ factor }) => harms(factor) >= SUPPORT.likely);
-  for (const family of FAMILIES) {
+  const found = tests
+    .filter((test) => test.result === "backed" && !listed.has(subjectOf(test)))
+    .flatMap((test) => answeredDays(test, history));
+  const triggers: Split[] = [];
+  for (const candidate of splits) {
+    const rising = risesWith(candidate.factor);
+    if (supportFor(model, kinOf(candidate.factor), rising) >= SUPPORT.unlisted) triggers.push(candidate);
+    yield;
+  }
+  const bestBackedFirst = FAMILIES.map((family) => ({ family, support: supportFor(model, [family], true) })).sort(
+    (a, b) => b.support - a.support,
+  );
+  for (const { family } of bestBackedFirst) {
     const own = triggers.filter(({ factor }) => subjectOf(factor) === family);
-    const rivals = triggers.filter((trigger) => !own.includes(trigger));
-    if (!listed.has(family)) found.push(...(yield* clearestFor(own, rivals, history)));
+    const kin = own.flatMap(({ factor }) => kinOf(factor));
+    if (kin.some((subject) => listed.has(subject))) continue;
+    const rivals = triggers.filter(({ factor }) => !kin.includes(subjectOf(factor)));
+    for (const clearest of yield* clearestOf(own, rivals, history)) {
+      found.push(clearest);
+      listed.add(family);
+    }
   }
   return found;
 }

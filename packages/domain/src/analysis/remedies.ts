@@ -3,11 +3,9 @@ import type { Remedy } from "../records";
 import type { History } from "./history";
 import type { Model } from "./model";
 import { remedyLogOdds } from "./remedy-odds";
-import type { RemedyResult, Stretch } from "./results";
+import { REMEDY_DAYS, type RemedyResult, type Stretch } from "./results";
 import type { Steps } from "./steps";
 
-/** A verdict takes this many logged days on each side of the start. */
-export const REMEDY_DAYS = 14;
 const LOG_ODDS = { helped: Math.log(6), noSign: Math.log(1 / 6) };
 const YEAR = 365;
 
@@ -47,8 +45,8 @@ export function* remedyResult(remedy: Remedy, history: History, model: Model | n
   yield;
   const result = { id, label, from, until, before, after, sameWeeks: sameWeeksOf(history, from, end) };
   const isShort = (stretch: Stretch | null) => (stretch?.days ?? 0) < REMEDY_DAYS;
-  if (isShort(after) || !model) return { ...result, verdict: ended ? "unclear" : "tooEarly", lacking: "after" };
-  if (isShort(before)) return { ...result, verdict: "unclear", lacking: "before" };
+  if (isShort(after)) return { ...result, verdict: ended ? "unclear" : "tooEarly", lacking: "after" };
+  if (isShort(before) || !model) return { ...result, verdict: "unclear", lacking: "before" };
   const logOdds = yield* remedyLogOdds(remedy, model);
   const verdict = logOdds >= LOG_ODDS.helped ? "helped" : logOdds <= LOG_ODDS.noSign ? "noSign" : "unclear";
   return { ...result, verdict, lacking: null };

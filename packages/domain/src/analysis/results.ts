@@ -33,7 +33,7 @@ export type Companion = Factor & {
 };
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
-export type NextStep = "settled" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+export type NextStep = "settled" | "cleared" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -47,7 +47,7 @@ export interface FindingDetail {
   nextStep: NextStep;
 }
 
-export type HintReason = "ticksOnBadDays" | "followsConditions" | "testNoSign" | "oneRun" | "sharedDays" | "chance";
+export type HintReason = "ticksOnBadDays" | "followsConditions" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
 
 /**
  * Which days stand behind a finding that the rule misses: those without another trigger, those on which the tag's
@@ -88,6 +88,8 @@ export type TagTest = TagFactor & {
   daysNo: number;
   /** Null until there is a day with each answer. */
   comparison: Comparison | null;
+  /** Plenty of answers, but nearly all the same. */
+  oneSided: boolean;
   /** Roughly how many more answers it takes; 0 once there is a result. */
   daysNeeded: number;
 };
@@ -101,6 +103,9 @@ export interface Stretch {
   /** Days with a medicine that is taken as needed. */
   medicineDays: number;
 }
+
+/** A verdict takes this many logged days on each side of a remedy's start. */
+export const REMEDY_DAYS = 14;
 
 export interface RemedyResult {
   id: string;
@@ -130,11 +135,13 @@ export interface Coverage {
   /** Families and tags with enough days on both sides. */
   compared: number;
   daysWithoutConditions: number;
+  /** Logged days whose pollen is the typical season's. */
+  seasonalDays: number;
   /** Weather and dust mite could not be checked, because their values are estimates. */
   weatherOnlyEstimated: boolean;
   allDaysAlike: boolean;
   /** The largest rise that came near the rule's threshold. */
-  closest: (Factor & Comparison) | null;
+  closest: (Factor & Comparison & { estimated: boolean }) | null;
 }
 
 /** Plain JSON, so that it can be stored as it is. While it is locked, there are no findings and no outlook. */

@@ -1,4 +1,5 @@
 import type { Tag } from "../records";
+import { roundToTenth } from "../scores";
 import {
   CONDITION_FACTORS,
   type Factor,
@@ -110,10 +111,11 @@ export function flagged(splits: readonly Split[], side: Split["side"]): Split[] 
   return [...chosen.values()];
 }
 
+/** The nudge makes 1.05 and 2.05 round the same way. */
+export const shownMean = (mean: number) => roundToTenth(mean + 1e-9);
+
 /** The means to one decimal, and the difference between those, so that the figures add up as they are shown. */
-export function shownFigures({ meanWith, meanWithout }: Pick<Comparison, "meanWith" | "meanWithout">) {
-  // The nudge makes 1.05 and 2.05 round the same way.
-  const tenths = (mean: number) => Math.round(10 * mean + 1e-9);
-  const [tenthsWith, tenthsWithout] = [tenths(meanWith), tenths(meanWithout)];
-  return { meanWith: tenthsWith / 10, meanWithout: tenthsWithout / 10, effect: (tenthsWith - tenthsWithout) / 10 };
+export function shownFigures(comparison: Pick<Comparison, "meanWith" | "meanWithout">) {
+  const [meanWith, meanWithout] = [shownMean(comparison.meanWith), shownMean(comparison.meanWithout)];
+  return { meanWith, meanWithout, effect: roundToTenth(meanWith - meanWithout) };
 }

@@ -51,7 +51,7 @@ const SEASON_RAMPS: Ramp[] = [[0.5, 4], [1.5, 5.5], [3, 7], [4.5, 9]];
 const NO_LAG: typeof LAGS = [{ lag: [1, 0, 0], chance: 1 }];
 
 /** The odds that a subject matters to a person. Low odds are what allows for the number of factors tried. */
-const ODDS = { stated: 0.55, unstated: 0.07, weather: 0.08, tag: 0.07, tested: 0.4, remedy: 0.3, relief: 0.02 };
+const ODDS = { stated: 0.8, unstated: 0.08, weather: 0.1, rain: 0.025, tag: 0.09, tested: 0.7, remedy: 0.3, relief: 0.02 };
 const SEASON_ODDS = { stated: 0.55, unstated: 0.04 };
 /** With more tags than this, each is less likely to matter. */
 const TAGS_AT_FULL_ODDS = 8;
@@ -83,7 +83,7 @@ function eitherWay(harm: Suspect, reliefOdds: number): Suspect[] {
 function* familySuspects(timeline: Timeline, family: Family, stated: boolean): Steps<Suspect[]> {
   const { series, seasonOnly } = readingsOf(timeline, family);
   const allergen = isOneOf(SENSITIVITIES, family);
-  const odds = !allergen ? ODDS.weather : (seasonOnly ? SEASON_ODDS : ODDS)[stated ? "stated" : "unstated"];
+  const odds = !allergen ? ODDS[family === "rain" ? "rain" : "weather"] : (seasonOnly ? SEASON_ODDS : ODDS)[stated ? "stated" : "unstated"];
   const [ramps, lags] = seasonOnly ? [SEASON_RAMPS, NO_LAG] : [RAMPS[family], LAGS];
   const suspects: Suspect[] = [];
   for (const readings of series) {

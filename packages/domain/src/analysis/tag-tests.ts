@@ -10,6 +10,7 @@ import { compareDays, type Presence } from "./rule";
 const DAYS_FOR_NO_SIGN = 5;
 /** A test tends to be clear once it has as much to go on as 10 days with and 10 without. */
 const CLEAR_AT = 5;
+const ONE_SIDED_FROM = 14;
 const DAYS_NEEDED = { step: 5, most: 60 };
 
 export const answersTo = (tagId: string, { days }: History): Presence =>
@@ -50,6 +51,7 @@ export function tagTestOf(tag: Tag, history: History, { tagTest }: Profile, mode
     daysYes,
     daysNo,
     comparison,
+    oneSided: daysYes + daysNo >= ONE_SIDED_FROM && Math.min(daysYes, daysNo) < 2,
     daysNeeded: result === "unclear" ? daysNeeded(daysYes, daysNo) : 0,
   };
 }

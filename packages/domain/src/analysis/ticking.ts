@@ -9,7 +9,7 @@ const BLAMING = [0.03, 0.15, 0.3].flatMap((whenWell) =>
   [1, 2].flatMap((wellUpTo) => [1.5, 3].map((span) => ({ whenWell, wellUpTo, span }))),
 );
 /** How many times better "ticks whatever the day" must fit the diary than those ways do. */
-const CONVINCING = 1.5;
+const CONVINCING = 1.25;
 const FEWEST_ON_GOOD_DAYS = 2;
 
 const noCounts = () => SEVERITIES.map(() => 0);

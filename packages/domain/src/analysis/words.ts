@@ -2,7 +2,7 @@ import { capitalise } from "../text";
 import { isOneOf, POLLEN_TYPES } from "../vocabulary";
 import { type Factor, factorName, parseFactor } from "./factors";
 import type { Comparison, Finding, RemedyResult, SensitivityLine, TagTest } from "./results";
-import { shownFigures } from "./rule";
+import { shownFigures, shownMean } from "./rule";
 
 /** One language's texts, by keys with their namespace, and its formats. */
 export interface AnalysisWording {
@@ -22,6 +22,7 @@ export function analysisWords({ t, number }: AnalysisWording) {
     name,
     title: (factor: Factor & { estimated?: boolean }) =>
       factor.kind === "tag" ? name(factor) : capitalise(name(factor)),
+    mean: (mean: number) => number(shownMean(mean), 1),
     /** The two means and their signed difference, which add up as they are shown. */
     figures(comparison: Pick<Comparison, "meanWith" | "meanWithout">) {
       const { meanWith, meanWithout, effect } = shownFigures(comparison);

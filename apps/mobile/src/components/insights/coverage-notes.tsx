@@ -6,7 +6,9 @@ import { View } from "react-native";
 import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
 import { Heading, Text } from "~/components/ui/text";
+import { useOnline } from "~/hooks/use-online";
 import { useProfile } from "~/hooks/use-profile";
+import { Note } from "./note";
 import { useFindingWords } from "./use-finding-words";
 
 export function NothingYet({ allDaysAlike, compared, closest }: Coverage) {
@@ -18,29 +20,23 @@ export function NothingYet({ allDaysAlike, compared, closest }: Coverage) {
       <Heading level={3} variant="lead">
         {t("nothing.title")}
       </Heading>
-      <Text variant="detail" tone="soft">
-        {t(`nothing.${reason}`)}
-      </Text>
+      <Note>{t(`nothing.${reason}`)}</Note>
       {closest && (
-        <Text variant="detail" tone="soft">
-          {/* Rounded down, so that 0.96 does not read as the full point that it missed. */}
-          {t("nothing.closest", {
-            factor: words.name(closest),
-            strength: words.strength({ ...closest, effect: Math.floor(closest.effect * 10) / 10 }),
-          })}
-        </Text>
+        <Note>{t("nothing.closest", { factor: words.name(closest), strength: words.strength(closest) })}</Note>
       )}
     </Card>
   );
 }
 
 /** What could not be checked, and why. */
-export function CoverageGaps({ weatherOnlyEstimated, daysWithoutConditions: days }: Coverage) {
+export function CoverageGaps({ weatherOnlyEstimated, seasonalDays, daysWithoutConditions: days }: Coverage) {
   const { t } = useTranslation("insights");
   const hasHome = homeOf(useProfile()) !== null;
+  const online = useOnline();
   const gaps = [
+    seasonalDays > 0 && t("gaps.seasonal", { days: seasonalDays }),
     weatherOnlyEstimated && t("gaps.estimates"),
-    days > 0 && (hasHome ? t("gaps.missing", { days }) : t("gaps.noHome")),
+    days > 0 && (hasHome ? t(online ? "gaps.missing" : "gaps.offline", { days }) : t("gaps.noHome")),
   ];
   return gaps
     .filter((gap) => gap !== false)

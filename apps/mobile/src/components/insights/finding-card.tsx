@@ -2,6 +2,7 @@ import { type Finding, isBacked } from "@allergy-diary/domain/analysis";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TestOffer } from "~/components/suspects/test-offer";
 import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
@@ -39,7 +40,7 @@ export function FindingCard({ finding }: { finding: Finding }) {
       <Text variant={backed ? "body" : "detail"} tone={backed ? "chalk" : "soft"}>
         {sentence}
       </Text>
-      {backed && <MeanBars comparison={finding} />}
+      {backed && <MeanBars groups={words.groups(finding)} />}
       {cautions.map((caution) => (
         <Text key={caution} variant="caption" tone="faint">
           {caution}
@@ -54,10 +55,18 @@ export function FindingCard({ finding }: { finding: Finding }) {
     </Touchable>
   );
 
-  if (!backed) return <View className="rounded-lg border border-dashed border-edge">{summary}</View>;
+  if (!backed) {
+    return (
+      <View className="rounded-lg border border-dashed border-edge">
+        {summary}
+        <TestOffer finding={finding} />
+      </View>
+    );
+  }
   return (
     <Card flush>
       {summary}
+      <TestOffer finding={finding} />
       <ProfileOffer finding={finding} />
     </Card>
   );

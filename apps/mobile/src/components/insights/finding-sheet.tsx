@@ -10,14 +10,9 @@ import { findingKey } from "./finding-key";
 import { FindingCharts } from "./finding-charts";
 import { GradeMark } from "./grade-mark";
 import { MeanBars } from "./mean-bars";
+import { Note } from "./note";
 import { useAnalysis } from "./use-analysis";
 import { useFindingWords } from "./use-finding-words";
-
-const Note = ({ children }: { children: string }) => (
-  <Text variant="detail" tone="soft">
-    {children}
-  </Text>
-);
 
 function Line({ name, figure }: { name: string; figure: string }) {
   return (
@@ -87,7 +82,13 @@ function NextStep({ finding }: { finding: Finding }) {
 function FindingDetails({ finding }: { finding: Finding }) {
   const { t } = useTranslation("insights");
   const words = useFindingWords();
-  const notes = [t(`meaning.${finding.evidence}`), ...words.cautions(finding), words.definition(finding)];
+  const { evidence, detail } = finding;
+  const notes = [
+    evidence !== "hint" && t(`meaning.${evidence}`),
+    ...words.cautions(finding),
+    words.definition(finding),
+    detail.medicineDays.with + detail.medicineDays.without > 0 && t("sheet.medicine", detail.medicineDays),
+  ];
   return (
     <Sheet full title={words.title(finding)}>
       <View className="gap-6 pb-3">
@@ -97,7 +98,7 @@ function FindingDetails({ finding }: { finding: Finding }) {
             <Text variant="control">{words.strength(finding)}</Text>
           </View>
           <Text>{words.sentence(finding)}</Text>
-          <MeanBars comparison={finding} />
+          <MeanBars groups={words.groups(finding)} />
           <Note>{notes.filter(Boolean).join(" ")}</Note>
         </View>
         <Section label={t("sheet.days")}>
@@ -111,13 +112,16 @@ function FindingDetails({ finding }: { finding: Finding }) {
   );
 }
 
-/** The route's `subject` names a family or a tag, and `side` is "better" for a finding about better days. */
+/** The route holds a `findingKey`. */
 export function FindingSheet() {
   const { t } = useTranslation(["insights", "common"]);
   const key = useRecordKey();
   const { analysis, query } = useAnalysis();
   const finding =
-    analysis && [...analysis.findings, ...analysis.betterDays].find((listed) => findingKey(listed) === key);
+    analysis &&
+    [...analysis.findings, ...analysis.maskedFindings, ...analysis.betterDays].find(
+      (listed) => findingKey(listed) === key,
+    );
   if (finding) return <FindingDetails finding={finding} />;
   return (
     <Sheet title={t("common:screens.insights")}>

@@ -1,18 +1,17 @@
 import { severityBand } from "@allergy-diary/domain";
-import type { Comparison } from "@allergy-diary/domain/analysis";
 import { View } from "react-native";
 import { ProgressLine } from "~/components/ui/progress-line";
 import { Text } from "~/components/ui/text";
 import { useFindingWords } from "./use-finding-words";
 
-/** The mean severity with the factor and without, on the 0–5 scale. */
-export function MeanBars({ comparison }: { comparison: Comparison }) {
+/** The mean severities of groups of days, on the 0–5 scale. */
+export function MeanBars({ groups }: { groups: { label: string; mean: number }[] }) {
   const words = useFindingWords();
   return (
     <View className="gap-2">
-      {words.groups(comparison).map(({ label, mean }) => (
+      {groups.map(({ label, mean }) => (
         <View key={label} className="gap-1">
-          <View className="flex-row items-end justify-between gap-3">
+          <View accessible className="flex-row items-end justify-between gap-3">
             <Text variant="caption" tone="soft" className="shrink">
               {label}
             </Text>

@@ -29,15 +29,18 @@ export function OutlookStrip({ outlook }: { outlook: OutlookDay[] }) {
                 <Text variant="caption" tone={day === today ? "chalk" : "soft"}>
                   {day === today ? t("common:today") : formats.day(day, "weekday")}
                 </Text>
-                <Text variant="heading" tone={severityBand(nearest)}>
+                <Text variant="lead" tone={severityBand(nearest)}>
                   {figure}
+                  <Text variant="caption" tone="faint">
+                    /5
+                  </Text>
                 </Text>
               </View>
             );
           })}
         </View>
         <Text variant="caption" tone="faint">
-          {t("outlook.note")}
+          {t("outlook.note")} {coming.some(({ estimated }) => estimated) && t("outlook.estimated")}
         </Text>
       </Card>
     </Section>

@@ -1,7 +1,6 @@
 import type { Unlock } from "@allergy-diary/domain/analysis";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Check from "lucide-react-native/icons/check";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -18,17 +17,9 @@ export function UnlockProgress({ daysNeeded, entriesNeeded, progress }: Unlock) 
   const formats = useFormats();
   const percent = Math.floor(100 * progress);
   const needs = [
-    {
-      icon: CalendarDays,
-      left: daysNeeded,
-      words: daysNeeded ? t("locked.days", { count: daysNeeded }) : t("locked.daysDone"),
-    },
-    {
-      icon: NotebookPen,
-      left: entriesNeeded,
-      words: entriesNeeded ? t("locked.entries", { count: entriesNeeded }) : t("locked.entriesDone"),
-    },
-  ];
+    { icon: CalendarDays, left: daysNeeded, words: t("locked.days", { count: daysNeeded }) },
+    { icon: NotebookPen, left: entriesNeeded, words: t("locked.entries", { count: entriesNeeded }) },
+  ].filter(({ left }) => left > 0);
   return (
     <Card>
       <View className="items-center gap-3 py-2">
@@ -60,10 +51,10 @@ export function UnlockProgress({ daysNeeded, entriesNeeded, progress }: Unlock) 
           {t("locked.title")}
         </Heading>
         <View className="max-w-full flex-row flex-wrap justify-center gap-x-5 gap-y-1">
-          {needs.map(({ icon, left, words }) => (
+          {needs.map(({ icon, words }) => (
             <View key={words} className="max-w-full flex-row items-center gap-1.5">
-              <Icon of={left ? icon : Check} size={16} colour={left ? "chalk" : "soft"} />
-              <Text variant="control" tone={left ? "chalk" : "soft"} className="shrink">
+              <Icon of={icon} size={16} colour="chalk" />
+              <Text variant="control" className="shrink">
                 {words}
               </Text>
             </View>

@@ -1,53 +1,66 @@
-import { capitalise, isOneOf, SENSITIVITIES } from "@allergy-diary/domain";
-import { type Comparison, type Factor, factorName, type Finding, parseFactor } from "@allergy-diary/domain/analysis";
+import { isOneOf, POLLEN_TYPES, SENSITIVITIES } from "@allergy-diary/domain";
+import {
+  type AnalysisWording,
+  analysisWords,
+  type Comparison,
+  type Finding,
+  isBacked,
+  parseFactor,
+  subjectOf,
+} from "@allergy-diary/domain/analysis";
+import { QUANTITIES } from "@allergy-diary/locales/formats";
 import { useTranslation } from "react-i18next";
-import { useFormats } from "~/hooks/use-formats";
+import { useFormats, useMeasures } from "~/hooks/use-formats";
 
+/** The words that Insights shares with the doctor's report, and those that address the person. */
 export function useFindingWords() {
   const { t } = useTranslation(["insights", "common"]);
   const formats = useFormats();
-  const name = (factor: Factor) => factorName(factor, (key) => t(key));
-  const mean = (value: number) => formats.number(value, 1);
+  const { measure } = useMeasures();
+  const shared = analysisWords({ t: t as AnalysisWording["t"], number: formats.number });
   const days = (count: number) => t("common:days", { count });
-  const signed = (effect: number) => `${effect < 0 ? "−" : "+"}${mean(Math.abs(effect))}`;
+
+  function onDays(finding: Finding) {
+    if (finding.kind === "tag") return t("onDays.tag", { tag: shared.name(finding) });
+    return t(`onDays.${finding.estimated ? "season" : finding.factor}`);
+  }
 
   return {
-    name,
-    mean,
-    title(factor: Factor) {
-      const words = name(factor);
-      return factor.kind === "tag" ? words : capitalise(words);
+    ...shared,
+    days,
+    sentence(finding: Finding) {
+      const averages = t("sentence", { onDays: onDays(finding), ...shared.figures(finding) });
+      const pollen = subjectOf(finding);
+      const follows = finding.estimated && isBacked(finding) && isOneOf(POLLEN_TYPES, pollen);
+      return [follows && t(`followsSeason.${pollen}`), averages, shared.mask(finding)].filter(Boolean).join(" ");
     },
-    sentence: (finding: Finding) =>
-      t("sentence", {
-        onDays: finding.kind === "tag" ? t("onDays.tag", { tag: name(finding) }) : t(`onDays.${finding.factor}`),
-        with: mean(finding.meanWith),
-        without: mean(finding.meanWithout),
-      }),
-    strength: ({ effect }: Comparison) => t("strength", { effect: signed(effect) }),
+    strength: (comparison: Comparison) => t("strength", shared.figures(comparison)),
     sampleSizes: ({ daysWith, daysWithout }: Pick<Comparison, "daysWith" | "daysWithout">) =>
       t("sampleSizes", { with: days(daysWith), without: days(daysWithout) }),
     /** The two groups that were compared, each with its size. */
-    groups: ({ meanWith, daysWith, meanWithout, daysWithout }: Comparison) => [
-      { label: `${t("with")} · ${days(daysWith)}`, mean: meanWith },
-      { label: `${t("without")} · ${days(daysWithout)}`, mean: meanWithout },
+    groups: (comparison: Comparison, [first, second]: readonly string[] = [t("with"), t("without")]) => [
+      { label: `${first} · ${days(comparison.daysWith)}`, mean: comparison.meanWith },
+      { label: `${second} · ${days(comparison.daysWithout)}`, mean: comparison.meanWithout },
     ],
     /** What counts as a day with the factor; null for a tag. */
-    definition(factor: Factor) {
-      if (factor.kind === "tag") return null;
-      const { family, sign, limit } = parseFactor(factor.factor);
-      if (isOneOf(SENSITIVITIES, family)) return t("definition.index", { limit });
+    definition(finding: Finding) {
+      if (finding.kind === "tag") return null;
+      const { family, sign, limit } = parseFactor(finding.factor);
+      if (isOneOf(SENSITIVITIES, family)) return t(`definition.${finding.estimated ? "season" : "index"}`, { limit });
+      const value = isOneOf(QUANTITIES, family) ? measure(family, limit) : formats.number(limit);
       return t(sign === ">" ? "definition.above" : "definition.below", {
-        limit: t(`unit.${family}`, { value: limit }),
+        limit: family === "wind" || family === "rain" ? value : t(`unit.${family}`, { value }),
       });
     },
-    /** The reasons for caution, each a sentence. */
+    /** Why it has its grade and no better, each a sentence. */
     cautions(finding: Finding) {
-      const rival = finding.detail.companions.find(({ hardToTellApart }) => hardToTellApart);
+      const isBackedTag = finding.kind === "tag" && isBacked(finding) && finding.effect > 0 && !finding.mask;
+      const rival = isBacked(finding) && finding.detail.companions.find(({ hardToTellApart }) => hardToTellApart);
       return [
+        shared.whyHint(finding),
         finding.estimated && t("estimated"),
-        rival && t("hardToTellApart", { factor: name(rival) }),
-        finding.kind === "tag" && finding.effect > 0 && t("tagNote"),
+        rival && t("whyHint.sharedDays", { factor: shared.name(rival) }),
+        isBackedTag && t(finding.tested ? "tagGrade.tested" : "tagGrade.ticked"),
       ].filter((caution) => typeof caution === "string");
     },
   };

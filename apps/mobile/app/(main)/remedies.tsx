@@ -1,0 +1,1 @@
+export { RemediesScreen as default } from "~/components/remedies/remedies-screen";

@@ -1,0 +1,1 @@
+export { RemedySheet as default } from "~/components/remedies/remedy-sheet";

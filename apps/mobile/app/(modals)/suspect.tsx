@@ -1,0 +1,1 @@
+export { SuspectSheet as default } from "~/components/suspects/suspect-sheet";
