@@ -111,11 +111,12 @@ test("each layer has its own colours, scale and source; a cell without data is b
   await app.tap("Dust mite", "radio");
   await expect(page.getByTestId(/^cells-/)).toHaveAttribute("data-testid", "cells-veryHigh");
   await expect(page.getByText(/1 Jul · Typical for the season/)).toBeVisible();
+  await expect(app.control("button", /^Centre: ≈9.0 Very high/)).toBeVisible();
 
   await app.tap("AQI", "radio");
   await expect(page.getByText("No air quality data for this area")).toBeVisible();
   await expect(page.getByTestId(/^cells-/)).toHaveCount(0);
-  await expect(app.control("list", "Legend")).toContainText("101–150");
+  await expect(app.control("list", "Legend")).toContainText(/Good\s0–50.*Poor\s101–150/);
   expect(boxes(backend)).toHaveLength(1);
 });
 
@@ -127,7 +128,7 @@ test("a tap opens the cell under it, across the date line too", async ({ app, pa
 
   await page.touchscreen.tap(x + 48, y);
   const sheet = page.getByRole("dialog");
-  for (const text of ["Dominant allergen: Tree", "10 per m³", "8.5 Very high", /Mould.*No data/, "120 High"]) {
+  for (const text of ["Dominant allergen: Tree", "10 per m³", "8.5 Very high", /Mould.*No data/, "120 Poor"]) {
     await expect(sheet).toContainText(text);
   }
   await expectAccessible(page);
@@ -136,12 +137,7 @@ test("a tap opens the cell under it, across the date line too", async ({ app, pa
   await expect(sheet).toContainText("Dominant allergen: Grass");
 });
 
-test("says that it is unavailable offline or when the backend fails, and comes back", async ({
-  app,
-  page,
-  context,
-  backend,
-}) => {
+test("tells being offline from a backend that fails, and comes back", async ({ app, page, context, backend }) => {
   await openMap({ app, page });
   const notice = app.control("heading", "Offline — map unavailable");
   await context.setOffline(true);
@@ -150,10 +146,26 @@ test("says that it is unavailable offline or when the backend fails, and comes b
 
   backend.fail("/cells");
   await app.tap("Zoom in");
+  await expect(app.control("heading", "The map could not be loaded")).toBeVisible();
+  backend.recover();
+  backend.fail("/cells", { reply: "drop" });
+  await app.tap("Try again");
   await expect(notice).toBeVisible();
   backend.recover();
   await app.tap("Try again");
   await expect(app.control("button", /^Centre: 5.0 Moderate/)).toBeVisible();
+});
+
+test("moves to the new day at midnight, also when the backend's clock is behind", async ({ app, page, backend }) => {
+  await app.open("/map", { now: "2026-07-01T23:58:00+02:00" });
+  await expect(page.getByText(/1 Jul · Forecast/)).toBeVisible();
+  backend.setNow("2026-07-01T23:59:50+02:00");
+  await expectOneMoreRequest({ page, backend }, () => page.clock.fastForward("02:05"));
+  await app.travelTo("2026-07-02T00:01:30+02:00");
+  await expect(page.getByText(/2 Jul · Forecast/)).toBeVisible();
+  await app.travelTo("2026-07-02T23:59:00+02:00");
+  await app.travelTo("2026-07-03T00:00:05+02:00");
+  await expect(page.getByText(/3 Jul · Forecast/)).toBeVisible();
 });
 
 test("without a home or a location it asks for one, and requests nothing", async ({ app, backend }) => {

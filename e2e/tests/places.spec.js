@@ -87,9 +87,9 @@ test("Compare takes two or three places, for my allergens or one type", async ({
   const profile = sampleProfile({ sensitivities: ["tree", "grass", "dustMite"] });
   await app.open("/compare", { diary: { profile, places: savedPlaces("lisbon", "sydney", "paris", "tokyo") } });
   await app.tap("Paris", "checkbox");
-  await expect(app.control("img", "April: Lisbon 7.0, High; Sydney 0.0, Low; Paris 7.0, High")).toBeVisible();
-  await expect(page.getByText("Easiest: October–December")).toHaveCount(2);
-  await expect(page.getByText(/Dust mites are not included/)).toBeVisible();
+  await expect(app.control("img", "April: Lisbon 7.0, High; Sydney 5.0, Moderate; Paris 7.0, High")).toBeVisible();
+  await expect(page.getByText("Easiest: January–February, August")).toHaveCount(2);
+  await expect(page.getByText(/dust mite risk comes from outdoor weather/)).toBeVisible();
   await expectAccessible(page);
   await app.tap("Mould", "radio");
   await expect(app.control("img", "April: Lisbon 1.0, Low; Sydney 2.0, Low; Paris 1.0, Low")).toBeVisible();
@@ -100,8 +100,50 @@ test("Compare takes two or three places, for my allergens or one type", async ({
   await expect(app.control("heading", "Pick at least two places")).toBeVisible();
 });
 
-test("a broken link to a place leads to Places", async ({ app }) => {
-  await app.open("/place?providerId=lisbon&name=Lisbon&lat=north");
+test("Compare offers home beside a single saved place, and with all ten saved", async ({ app }) => {
+  await app.open("/places", withPlaces("sydney"));
+  await app.tap("Compare");
+  await expect(app.control("img", "June: Sydney 0.0, Low; Luxembourg (home) 7.0, High")).toBeVisible();
+
+  const away = TOWNS.filter(({ providerId }) => providerId !== "luxembourg").slice(0, 10);
+  await app.open("/compare", withPlaces(...away.map(({ providerId }) => providerId)));
+  await app.tap("Luxembourg (home)", "checkbox");
+  await expect(app.control("img", /; Luxembourg \(home\) /)).toHaveCount(12);
+});
+
+test("a tap anywhere above a month gives its value beside home's", async ({ app, page }) => {
+  await app.open("/places", withPlaces("sydney"));
+  await app.tap(/^Sydney/);
+  const [bars, reading] = [page.getByTestId("bar"), page.getByRole("status").filter({ hasText: "(home)" })];
+  await expect(bars).toHaveCount(12);
+  await page.getByText("Tap a month for its value.").scrollIntoViewIfNeeded();
+  await page.waitForTimeout(1000);
+  const { y } = await page.getByTestId("season-months").boundingBox();
+  for (const [at, name] of [
+    [0, "January"],
+    [11, "December"],
+    [5, "June"],
+  ]) {
+    const { x, width } = await bars.nth(at).boundingBox();
+    for (const edge of [x, x + width]) {
+      await page.touchscreen.tap(edge, y + 20);
+      await expect(reading).toContainText(name);
+    }
+  }
+  await expect(reading).toHaveText("JuneSydney · ≈0.0, LowLuxembourg (home) · ≈7.0, High");
+  await app.tap("Dust mite", "radio");
+  await expect(reading).toHaveText("JuneSydney · ≈4.0, ModerateLuxembourg (home) · ≈2.0, Low");
+  await app.control("button", "Next month’s value").press("Enter");
+  await expect(reading).toContainText("July");
+});
+
+test("no place is in an address or a title, so a reload leads to Places", async ({ app, page, backend }) => {
+  await app.open("/places", withPlaces("lisbon"));
+  await app.tap(/^Lisbon/);
+  await expect(app.control("heading", "Lisbon")).toBeVisible();
+  await expect(page).toHaveURL(`${backend.url}/place`);
+  expect(await page.evaluate(() => document.title + JSON.stringify(history.state))).not.toMatch(/lisbon|38\.7/i);
+  await page.reload();
   await expect(app.control("heading", "Places")).toBeVisible();
 });
 

@@ -2,14 +2,15 @@ import { act } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { cameraOn, offsetOf, pointAt, zoomed } from "~/components/map/camera";
 import { nearestTown } from "~/lib/towns";
-import { backend, find, openApp, phone, screen, tap } from "./support/app";
+import { useClockStore } from "~/stores/clock-store";
+import { backend, find, openApp, phone, screen, setClock, tap } from "./support/app";
 
 test("the map opens on home, changes layer, and tells a screen reader about its centre cell", async () => {
   backend.setConditions({ aqi: 120 });
   await openApp("/map");
   await find("button", "Centre: 5.0 Moderate, Near Luxembourg");
   await tap("AQI", "radio");
-  await tap("Centre: 120 High, Near Luxembourg");
+  await tap("Centre: 120 Poor, Near Luxembourg");
   expect(await screen.findByText("Dominant allergen: Grass")).toBeTruthy();
   expect(screen.getByText("13 per m³")).toBeTruthy();
 });
@@ -25,6 +26,24 @@ test("it goes to the phone's location, follows a pan, and is unavailable offline
 
   act(() => phone.setOnline(false));
   expect(await screen.findByText("Offline — map unavailable")).toBeTruthy();
+});
+
+test("a backend that answers 500 is not called offline", async () => {
+  backend.fail("/cells");
+  await openApp("/map");
+  await screen.findByText("The map could not be loaded");
+  backend.recover();
+  await tap("Try again");
+  await find("button", /^Centre: 5.0/);
+});
+
+test("it moves to the new day at midnight", async () => {
+  backend.setConditions({ pollen: { grass: 9 } }, { date: "2026-07-02" });
+  await openApp("/map", { now: "2026-07-01T23:58:00+02:00" });
+  await find("button", /^Centre: 5.0/);
+  setClock("2026-07-02T00:00:00+02:00");
+  act(() => useClockStore.setState({ now: new Date() }));
+  await find("button", /^Centre: 9.0/);
 });
 
 test("zooming keeps the spot under the fingers, up to the limit", () => {

@@ -1,7 +1,7 @@
 import { readProfile } from "@allergy-diary/data";
 import { readSavedPlaces } from "@allergy-diary/data/places";
 import { sampleProfile } from "@allergy-diary/tools/simulation";
-import { act, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { backend, database, find, launch, openApp, phone, quit, screen, setClock, tap, type } from "./support/app";
 
 const MADRID = { latitude: 40.41678, longitude: -3.70379 };
@@ -78,4 +78,42 @@ test("two places are saved and compared, and a deletion is undone", async () => 
   await tap("Undo");
   const names = async () => (await readSavedPlaces(await database())).map(({ name }) => name);
   await waitFor(async () => expect(await names()).toEqual(["Lisbon", "Sydney"]));
+});
+
+test("a home found by location is near its town, in the language of the moment", async () => {
+  phone.location = { granted: true, coords: { latitude: 45.899, longitude: 6.129 } };
+  await openApp("/settings");
+  await tap("Home place, Luxembourg");
+  await tap("Use my location");
+  await find("button", "Home place, Near Genève");
+  await tap("Deutsch", "radio");
+  await find("button", "Wohnort, Nahe Genève");
+});
+
+test("the results of an earlier search go with the next letter", async () => {
+  await openApp("/places");
+  await type("Search for a town", "lisb");
+  await find("button", /^Lisbon/);
+  await type("Search for a town", "syd");
+  expect(screen.queryByRole("button", { name: /^Lisbon/ })).toBeNull();
+  await find("button", /^Sydney/);
+});
+
+test("someone allergic only to dust mites gets their season, each month beside home's", async () => {
+  await openApp("/places", { diary: { profile: sampleProfile({ sensitivities: ["dustMite"] }) } });
+  await type("Search for a town", "Sydney");
+  await tap(/^Sydney/);
+  await screen.findByText("Easiest: October–November");
+  const months = screen.getByTestId("season-months");
+  fireEvent(months, "layout", { nativeEvent: { layout: { width: 240 } } });
+  months.props.onStartShouldSetResponderCapture({ nativeEvent: { locationX: 70 } });
+  await tap("Next month’s value");
+  await screen.findByText("Luxembourg (home) · ≈1.0, Low");
+  expect(screen.getByText("April")).toBeTruthy();
+  expect(screen.getByText("Sydney · ≈5.0, Moderate")).toBeTruthy();
+
+  await tap("Save place");
+  await tap("Back");
+  await tap("Compare");
+  await find("img", "April: Sydney 5.0, Moderate; Luxembourg (home) 1.0, Low");
 });

@@ -52,7 +52,6 @@ export function placeSearchQuery(api: ApiClient, text: string, language: Languag
   return queryOptions({
     queryKey: ["search", language, text],
     queryFn: ({ signal }) => api.searchPlaces(text, language, signal),
-    enabled: text !== "",
     networkMode: "always",
     refetchOnReconnect: true,
     retry: false,

@@ -1,5 +1,5 @@
 import { type Point, roundPoint } from "../coordinates";
-import { type SavedPlace, savedPlaceSchema } from "../records";
+import type { SavedPlace } from "../records";
 
 /** A town as search finds it, saved or not. */
 export type Place = Omit<SavedPlace, "id" | "createdAt">;
@@ -15,19 +15,6 @@ export function distinctName(place: Place, among: readonly Place[]) {
   return [place.name, hasNamesake && (place.region ?? place.country)].filter(Boolean).join(", ");
 }
 
-export function placeToLink(place: Place) {
-  const { providerId, name, region, country } = place;
-  return { providerId, name, ...(region && { region }), ...(country && { country }), ...roundPoint(place) };
-}
-
-const placeSchema = savedPlaceSchema.omit({ id: true, createdAt: true });
-const degrees = (text: unknown) => parseFloat(String(text));
-
-/** Null for a link that was cut short or edited. */
-export function placeFromLink(params: Record<string, unknown>): Place | null {
-  return placeSchema.safeParse({ ...params, lat: degrees(params.lat), lon: degrees(params.lon) }).data ?? null;
-}
-
 /** Stands for a `providerId` where there is no town to name, as for home: "49.6,6.1". */
 export function idOfPoint(point: Point) {
   const { lat, lon } = roundPoint(point);
@@ -38,3 +25,10 @@ export function pointOfId(id: string): Point | null {
   const [, lat = NaN, lon = NaN] = /^(-?\d+(?:\.\d+)?),(-?\d+(?:\.\d+)?)$/.exec(id)?.map(Number) ?? [];
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
+
+export const isHome = (place: Place, home: Place | null) =>
+  place.name === home?.name && idOfPoint(place) === home.providerId;
+
+/** What Compare offers: the saved places, and home unless it is one of them. */
+export const withHome = (saved: readonly Place[], home: Place | null) =>
+  home && !saved.some((place) => isHome(place, home)) ? [...saved, home] : saved;

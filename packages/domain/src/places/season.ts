@@ -1,37 +1,39 @@
 import { roundToTenth } from "../scores";
-import { POLLEN_TYPES, type PollenType, type Sensitivity, type Source } from "../vocabulary";
+import type { PollenType, Sensitivity, Source } from "../vocabulary";
 
-/** Each type's mean daily index in one month; January is 1. */
-export type SeasonMonth = Record<PollenType, number | null> & { month: number; source: Source | null };
+/** Each allergen's mean daily index in one month; January is 1. An older backend leaves dust mite out. */
+export interface SeasonMonth extends Record<PollenType, number | null> {
+  month: number;
+  source: Source | null;
+  dustMite?: number | null;
+  dustMiteSource?: Source | null;
+}
 
 /** The first and last of consecutive months, which may run over the new year. */
 export type MonthSpan = [first: number, last: number];
 
 const AS_EASY_WITHIN = 0.5;
 
-/** Dust mite has no season. */
-export const pollenAmong = (sensitivities: readonly Sensitivity[]) =>
-  POLLEN_TYPES.filter((type) => sensitivities.includes(type));
-
-const readings = (month: SeasonMonth, types: readonly PollenType[]) => types.flatMap((type) => month[type] ?? []);
-
 /** The highest of the types, as in the risk score; null when none has a value. */
-export function monthLevel(month: SeasonMonth, types: readonly PollenType[]) {
-  const known = readings(month, types);
+export function monthLevel(month: SeasonMonth | undefined, types: readonly Sensitivity[]) {
+  const known = types.flatMap((type) => month?.[type] ?? []);
   return known.length > 0 ? roundToTenth(Math.max(...known)) : null;
 }
 
-/**
- * The months within half a point of the lowest. A month that lacks a type which others have may only look easy, so it
- * is left out.
- */
-export function easiestMonths(season: readonly SeasonMonth[], types: readonly PollenType[]) {
-  const mostKnown = Math.max(1, ...season.map((month) => readings(month, types).length));
-  const comparable = season
-    .filter((month) => readings(month, types).length === mostKnown)
-    .map((month) => ({ month: month.month, level: monthLevel(month, types) ?? 0 }));
-  const lowest = Math.min(...comparable.map(({ level }) => level));
-  return comparable.filter(({ level }) => roundToTenth(level - lowest) <= AS_EASY_WITHIN).map(({ month }) => month);
+/** The source of the reading that a month's level rests on. */
+export function monthSource(month: SeasonMonth, types: readonly Sensitivity[]) {
+  const level = monthLevel(month, types);
+  if (level === null) return null;
+  const driver = types.find((type) => monthLevel(month, [type]) === level);
+  return (driver === "dustMite" ? month.dustMiteSource : month.source) ?? null;
+}
+
+/** The months whose level is within half a point of the lowest. */
+export function easiestMonths(season: readonly SeasonMonth[], types: readonly Sensitivity[]) {
+  const known = season.filter((month) => monthLevel(month, types) !== null);
+  const levelOf = (month: SeasonMonth) => monthLevel(month, types) ?? 0;
+  const lowest = Math.min(...known.map(levelOf));
+  return known.filter((month) => roundToTenth(levelOf(month) - lowest) <= AS_EASY_WITHIN).map(({ month }) => month);
 }
 
 export function monthSpans(months: readonly number[]): MonthSpan[] {

@@ -78,10 +78,26 @@ describe("a season", () => {
     expect(places.monthSpans(places.easiestMonths(season(SUMMER), ["grass"]))).toEqual([[11, 2]]);
   });
 
-  test("does not call a month easy because a reading is missing", () => {
-    const tree = [null, 5, 5, 5, 1, 0, 0, 0, 0, 0, 0, 0];
-    expect(places.easiestMonths(season(SUMMER, tree), ["grass", "tree"])).toEqual([11, 12]);
+  test("names as easiest no month that the table shows as harder than another, or as unknown", () => {
+    const levels = fc.array(fc.option(fc.nat(100).map((tenths) => tenths / 10)), { minLength: 12, maxLength: 12 });
+    const check = (grass, tree) => {
+      const [year, types] = [season(grass, tree), ["grass", "tree", "mould"]];
+      const easiest = places.easiestMonths(year, types);
+      const shown = (isEasy) =>
+        year.filter(({ month }) => easiest.includes(month) === isEasy).map((month) => places.monthLevel(month, types));
+      expect(shown(true)).not.toContain(null);
+      const others = shown(false).filter((level) => level !== null);
+      expect(easiest.length).toBeGreaterThan(0);
+      expect(Math.max(...shown(true))).toBeLessThan(Math.min(...others));
+    };
+    fc.assert(fc.property(levels, levels, check), { seed: 1 });
     expect(places.easiestMonths(season(SUMMER), ["mould"])).toEqual([]);
+  });
+
+  test("takes a month's source from the allergen that sets its level", () => {
+    const month = { grass: 4, tree: 6, dustMite: 5, source: "measured", dustMiteSource: "estimate" };
+    const choices = [["grass", "dustMite"], ["tree", "dustMite"], ["mould"]];
+    expect(choices.map((types) => places.monthSource(month, types))).toEqual(["estimate", "measured", null]);
   });
 
   test("tells no data from 0", () => {
@@ -109,13 +125,13 @@ describe("a season", () => {
 describe("a place", () => {
   const paris = { providerId: "1", name: "Paris", region: "Texas", country: "United States", lat: 33.66, lon: -95.55 };
 
-  test("survives a link, rounded", () => {
-    const params = Object.fromEntries(new URLSearchParams(places.placeToLink({ ...paris, region: null })));
-    expect(places.placeFromLink(params)).toEqual({ ...paris, region: null, lat: 33.7, lon: -95.5 });
-  });
-
-  test.each([{ lat: "" }, { lat: "91" }, { lon: undefined }, { providerId: "" }])("is refused with %o", (broken) => {
-    expect(places.placeFromLink({ ...paris, ...broken })).toBeNull();
+  test("is offered beside home, unless it is home", () => {
+    const home = { name: "Paris", providerId: places.idOfPoint(paris), lat: 33.7, lon: -95.5 };
+    const french = { ...paris, providerId: "2", lat: 48.9, lon: 2.3 };
+    expect(places.withHome([french], home)).toEqual([french, home]);
+    expect(places.withHome([french, paris], home)).toEqual([french, paris]);
+    expect(places.withHome([french], null)).toEqual([french]);
+    expect(places.pointOfId(home.providerId)).toEqual({ lat: 33.7, lon: -95.5 });
   });
 
   test("takes its region beside a namesake", () => {

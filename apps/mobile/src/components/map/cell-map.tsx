@@ -10,6 +10,7 @@ import { Card } from "~/components/ui/card";
 import { ChipChoice } from "~/components/ui/chip";
 import { Row } from "~/components/ui/row";
 import { Screen } from "~/components/ui/screen";
+import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useOnline } from "~/hooks/use-online";
 import { api } from "~/lib/api";
@@ -18,7 +19,7 @@ import { centreOf, drawnBox, keyOf, pointAt } from "./camera";
 import { CellSheet, useLevelText } from "./cell-sheet";
 import { Drawing } from "./drawing";
 import { GestureSurface } from "./gesture-surface";
-import { type Cell, cellUnder, type Layer, LAYERS, valueIn } from "./layers";
+import { type Cell, cellUnder, type Layer, LAYERS, sourceIn, valueIn } from "./layers";
 import { Legend } from "./legend";
 import { MapButtons } from "./map-buttons";
 import { MapUnavailable } from "./map-unavailable";
@@ -32,7 +33,7 @@ const NO_CELLS: Cell[] = [];
 const NEAR_KM = 100;
 
 export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whereabouts }) {
-  const { t } = useTranslation(["map", "common"]);
+  const { t } = useTranslation(["map", "places", "common"]);
   const formats = useFormats();
   const levelText = useLevelText();
   const isOnline = useOnline();
@@ -43,20 +44,21 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const control = useCamera(start);
   const { camera, live } = control;
   const basemap = useQuery(BASEMAP);
-  const cells = useQuery(cellsQuery(api, drawnBox(camera, screen)));
+  const cells = useQuery(cellsQuery(api, drawnBox(camera, screen), useNow()));
+  const error = cells.error ?? basemap.error;
 
-  if (!isOnline || cells.isError || basemap.isError) {
+  if (!isOnline || error) {
     const retry = () => [cells, basemap].forEach((read) => void read.refetch());
     return (
       <Screen title={t("common:screens.map")}>
-        <MapUnavailable onRetry={isOnline ? retry : undefined} />
+        <MapUnavailable failure={isOnline && error ? { error, retry } : undefined} />
       </Screen>
     );
   }
 
   function nameOf(point: Point) {
     const town = basemap.data?.nearestTown(point);
-    if (town && town.distanceKm <= NEAR_KM) return t("near", { town: town.name });
+    if (town && town.distanceKm <= NEAR_KM) return t("places:near", { name: town.name });
     return `${formats.number(point.lat, 1)}° / ${formats.number(point.lon, 1)}°`;
   }
 
@@ -66,8 +68,9 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const centreIsMarked = centreCell && whereabouts.marks.some((mark) => cellUnder(mark, [centreCell]));
   const selected = opened ? cellUnder(opened, shown) : undefined;
   const isWaiting = cells.isPending || cells.isPlaceholderData || basemap.isPending;
-  const centreLevel =
-    isWaiting && !centreCell ? t("common:loading") : levelText(layer, centreCell ? valueIn(layer, centreCell) : null);
+  const centreLevel = centreCell
+    ? levelText(layer, valueIn(layer, centreCell), sourceIn(layer, centreCell))
+    : t(isWaiting ? "common:loading" : "common:noData");
   // Until its cells arrive, a spot cannot be said to have no data.
   const open = (point: Point) => (!isWaiting || cellUnder(point, shown)) && setOpened(point);
 

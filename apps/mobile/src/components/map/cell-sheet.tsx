@@ -1,24 +1,43 @@
-import { isOneOf, POLLEN_TYPES, type Source } from "@allergy-diary/domain";
+import { type Band, isOneOf, POLLEN_TYPES, type Source } from "@allergy-diary/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { EstimateNote, marked } from "~/components/forecast/estimate-note";
 import { Badge } from "~/components/ui/badge";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
-import { bandIn, type Cell, digitsIn, type Layer, sourceIn } from "./layers";
+import { bandIn, type Cell, digitsIn, isSummary, type Layer, sourceIn } from "./layers";
+
+/** A band in the words that Home uses, where air is "Good" and not "Low". */
+export function useBandWord() {
+  const { t } = useTranslation(["common", "forecast"]);
+  return (layer: Layer, band: Band) => (layer === "aqi" ? t(`forecast:air.${band}`) : t(`band.${band}`));
+}
 
 /** A value and its band in words, or "No data". */
 export function useLevelText() {
   const { t } = useTranslation();
+  const bandWord = useBandWord();
   const formats = useFormats();
-  return (layer: Layer, value: number | null) =>
-    value === null ? t("noData") : `${formats.number(value, digitsIn(layer))} ${t(`band.${bandIn(layer, value)}`)}`;
+  return (layer: Layer, value: number | null, source: Source | null) => {
+    if (value === null) return t("noData");
+    const figure = marked(formats.number(value, digitsIn(layer)), source === "estimate");
+    return `${figure} ${bandWord(layer, bandIn(layer, value))}`;
+  };
 }
 
-function Level({ name, detail, layer, value }: { name: string; detail?: string; layer: Layer; value: number | null }) {
-  const level = useLevelText()(layer, value);
+interface LevelProps {
+  name: string;
+  detail?: string;
+  cell: Cell;
+  layer: Layer;
+  value: number | null;
+}
+
+function Level({ name, detail, cell, layer, value }: LevelProps) {
+  const level = useLevelText()(layer, value, sourceIn(layer, cell));
   return (
     <View accessible className="min-h-8 flex-row flex-wrap items-center gap-x-3">
       <Text className="max-w-full grow">{name}</Text>
@@ -69,6 +88,11 @@ function Readings({ cell }: { cell: Cell }) {
           {formats.day(cell.date, "long")}
         </Text>
         <Text variant="strong">{t("dominant", { allergen: dominant })}</Text>
+        {isSummary(cell) && (
+          <Text variant="caption" tone="soft">
+            {t("highest")}
+          </Text>
+        )}
       </View>
       <Group label={t("layer.pollen")} source={sourceIn("pollen", cell)}>
         {POLLEN_TYPES.map((type) => (
@@ -76,17 +100,19 @@ function Readings({ cell }: { cell: Cell }) {
             key={type}
             name={t(`common:allergen.${type}`)}
             detail={countOf(cell.counts?.[type])}
+            cell={cell}
             layer="pollen"
             value={cell.pollen[type]}
           />
         ))}
       </Group>
       <Group label={t("layer.dustMite")} source={sourceIn("dustMite", cell)}>
-        <Level name={t("risk")} layer="dustMite" value={cell.dustMiteRisk} />
+        <Level name={t("risk")} cell={cell} layer="dustMite" value={cell.dustMiteRisk} />
       </Group>
       <Group label={t("airQuality")} source={sourceIn("aqi", cell)}>
-        <Level name={t("layer.aqi")} layer="aqi" value={cell.aqi} />
+        <Level name={t("layer.aqi")} cell={cell} layer="aqi" value={cell.aqi} />
       </Group>
+      {Object.values(cell.source).includes("estimate") && <EstimateNote />}
     </>
   );
 }

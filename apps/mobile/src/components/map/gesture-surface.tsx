@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { shieldSpot } from "~/components/ui/tap-shield";
 import { type Offset, panned, type Size, zoomed, zoomLimits } from "./camera";
 import type { CameraControl } from "./use-camera";
 import { useBrowserInput } from "./use-browser-input";
@@ -58,7 +59,10 @@ export function GestureSurface({ label, control: { live, settle }, screen, onTap
     .withTestId("map-tap")
     .maxDistance(TAP_SLOP)
     .runOnJS(true)
-    .onStart(({ x, y }) => onTap({ x: x - view.width / 2, y: y - view.height / 2 }));
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      shieldSpot({ nativeEvent: { pageX: absoluteX, pageY: absoluteY } });
+      onTap({ x: x - view.width / 2, y: y - view.height / 2 });
+    });
 
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>

@@ -28,6 +28,12 @@ const GROUPS = { pollen: "pollen", dustMite: "weather", aqi: "air" } as const;
 
 export const sourceIn = (layer: Layer, cell: Cell) => cell.source[GROUPS[layer]];
 
+const FINEST_DEGREES = 0.1;
+
+/** Whether a cell sums up finer ones that were loaded from files. */
+export const isSummary = ({ size, source }: Cell) =>
+  size > FINEST_DEGREES && Object.values(source).some((of) => of !== null && of !== "estimate");
+
 /** The sources behind a layer's colours, best first. */
 export const sourcesIn = (layer: Layer, cells: readonly Cell[]) =>
   SOURCES.filter((source) =>

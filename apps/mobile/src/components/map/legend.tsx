@@ -5,6 +5,7 @@ import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useTextScale } from "~/lib/text-scale";
 import { palette } from "~/styles/tokens";
+import { useBandWord } from "./cell-sheet";
 import { CELL_OPACITY } from "./drawing";
 import { type Cell, type Layer, rangesOf, sourcesIn } from "./layers";
 
@@ -12,6 +13,7 @@ import { type Cell, type Layer, rangesOf, sourcesIn } from "./layers";
 export function Legend({ layer, cells }: { layer: Layer; cells: readonly Cell[] | undefined }) {
   const { t } = useTranslation(["map", "common"]);
   const formats = useFormats();
+  const bandWord = useBandWord();
   const width = useTextScale() > 1.15 ? "50%" : "25%";
   const edge = (value: number) => formats.number(value, Number.isInteger(value) ? 0 : 1);
   const rangeText = (from: number, to?: number) => (to === undefined ? `${edge(from)}+` : `${edge(from)}–${edge(to)}`);
@@ -26,7 +28,7 @@ export function Legend({ layer, cells }: { layer: Layer; cells: readonly Cell[] 
           <View key={band} role="listitem" className="gap-1 px-[1px]" style={{ width }}>
             <View className="h-2 rounded-full" style={{ backgroundColor: palette[band], opacity: CELL_OPACITY }} />
             <Text variant="caption" tone="soft" className="text-center">
-              {t(`common:band.${band}`)}
+              {bandWord(layer, band)}
               {"\n"}
               {rangeText(...rangesOf(layer)[band])}
             </Text>

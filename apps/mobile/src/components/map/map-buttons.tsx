@@ -30,8 +30,15 @@ export function MapButtons({ control: { camera, live, jumpTo }, screen, locate }
 
   return (
     <View className="absolute bottom-3 right-3 rounded-lg border border-edge bg-card">
-      <IconButton icon={Plus} label={t("zoomIn")} disabled={camera.zoom >= limits.most} onPress={() => zoomBy(2)} />
       <IconButton
+        repeatable
+        icon={Plus}
+        label={t("zoomIn")}
+        disabled={camera.zoom >= limits.most}
+        onPress={() => zoomBy(2)}
+      />
+      <IconButton
+        repeatable
         icon={Minus}
         label={t("zoomOut")}
         disabled={camera.zoom <= limits.least}

@@ -1,6 +1,6 @@
 import { seasonQuery } from "@allergy-diary/data/forecast";
-import type { SavedPlace } from "@allergy-diary/domain";
-import { distinctName } from "@allergy-diary/domain/places";
+import type { Sensitivity } from "@allergy-diary/domain";
+import { distinctName, type Place, withHome } from "@allergy-diary/domain/places";
 import { useQueries } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Columns from "lucide-react-native/icons/columns-3";
@@ -16,16 +16,17 @@ import { EmptyView, PendingView } from "~/components/ui/states";
 import { Heading, Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
 import { api } from "~/lib/api";
-import { PollenChoice, usePollenChoice } from "./pollen-choice";
+import { AllergenChoice, useAllergenChoice } from "./allergen-choice";
 import { SeasonScale } from "./season-scale";
 import { SeasonTable } from "./season-table";
 import { useSeasonWords } from "./season-words";
+import { useHomePlace } from "./use-home-place";
 import { useSavedPlaces } from "./use-saved-places";
 
 const FEWEST = 2;
 const MOST = 3;
 
-function Seasons({ places, choice }: { places: SavedPlace[]; choice: ReturnType<typeof usePollenChoice> }) {
+function Seasons({ places, types }: { places: Place[]; types: readonly Sensitivity[] }) {
   const { t } = useTranslation("places");
   const words = useSeasonWords();
   const queries = useQueries({ queries: places.map(({ providerId }) => seasonQuery(api, providerId)) });
@@ -45,8 +46,8 @@ function Seasons({ places, choice }: { places: SavedPlace[]; choice: ReturnType<
   return (
     <>
       <Card>
-        <SeasonTable places={seasons} types={choice.types} />
-        <SeasonScale omitsDustMite={choice.omitsDustMite} />
+        <SeasonTable places={seasons} types={types} />
+        <SeasonScale types={types} />
       </Card>
       <Card>
         {seasons.map(({ providerId, name, season }) => (
@@ -54,9 +55,9 @@ function Seasons({ places, choice }: { places: SavedPlace[]; choice: ReturnType<
             <Heading level={3} variant="strong">
               {name}
             </Heading>
-            <Text variant="detail">{words.easiest(season, choice.types)}</Text>
+            <Text variant="detail">{words.easiest(season, types)}</Text>
             <Text variant="caption" tone="soft">
-              {words.notes(season, choice.types)}
+              {words.notes(season, types)}
             </Text>
           </View>
         ))}
@@ -65,11 +66,10 @@ function Seasons({ places, choice }: { places: SavedPlace[]; choice: ReturnType<
   );
 }
 
-function Comparison({ saved }: { saved: SavedPlace[] }) {
+function Comparison({ places }: { places: Place[] }) {
   const { t } = useTranslation("places");
-  const choice = usePollenChoice();
-  const [ids, setIds] = useState(() => saved.slice(0, FEWEST).map(({ providerId }) => providerId));
-  const places = saved.map((place) => ({ ...place, name: distinctName(place, saved) }));
+  const choice = useAllergenChoice();
+  const [ids, setIds] = useState(() => places.slice(0, FEWEST).map(({ providerId }) => providerId));
   const chosen = places.filter(({ providerId }) => ids.includes(providerId));
 
   function toggle(id: string) {
@@ -96,8 +96,8 @@ function Comparison({ saved }: { saved: SavedPlace[] }) {
         <EmptyView icon={Columns} title={t("compare.tooFew")} />
       ) : (
         <Section label={t("season.title")}>
-          <PollenChoice {...choice} />
-          <Seasons places={chosen} choice={choice} />
+          <AllergenChoice {...choice} />
+          <Seasons places={chosen} types={choice.types} />
         </Section>
       )}
     </>
@@ -107,15 +107,21 @@ function Comparison({ saved }: { saved: SavedPlace[] }) {
 export function CompareScreen() {
   const { t } = useTranslation("places");
   const query = useSavedPlaces();
+  const home = useHomePlace();
+  const saved = query.data ?? [];
+  const places = withHome(saved, home).map((place) => ({
+    ...place,
+    name: place === home ? t("home.named", { name: place.name }) : distinctName(place, saved),
+  }));
   const search = { label: t("search.label"), onPress: () => router.dismissTo("/places") };
   return (
     <Screen title={t("compare.title")}>
       {!query.data ? (
         <PendingView reads={[query]} />
-      ) : query.data.length < FEWEST ? (
+      ) : places.length < FEWEST ? (
         <EmptyView icon={Columns} title={t("compare.saveFirst")} action={search} />
       ) : (
-        <Comparison saved={query.data} />
+        <Comparison places={places} />
       )}
     </Screen>
   );

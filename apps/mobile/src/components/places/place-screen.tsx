@@ -1,5 +1,5 @@
-import { type Place, placeFromLink, whereIs } from "@allergy-diary/domain/places";
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { type Place, whereIs } from "@allergy-diary/domain/places";
+import { Redirect } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
+import { useOpenedPlace } from "./open-place";
 import { PlaceSeason } from "./place-season";
 import { usePlaceActions, useSavedPlaces } from "./use-saved-places";
 
@@ -28,18 +29,18 @@ function SaveOrDelete({ place }: { place: Place }) {
 }
 
 export function PlaceScreen() {
-  const place = placeFromLink(useLocalSearchParams());
+  const place = useOpenedPlace();
   if (!place) return <Redirect href="/places" />;
   const where = whereIs(place);
   const header = where && (
-    <Text variant="control" tone="soft" className="px-4 py-3">
+    <Text variant="control" tone="soft" className="shrink py-3 pl-4">
       {where}
     </Text>
   );
   return (
     <Screen title={place.name} footer={<SaveOrDelete place={place} />}>
       <Forecast point={place} header={header || undefined} />
-      <PlaceSeason providerId={place.providerId} />
+      <PlaceSeason place={place} />
     </Screen>
   );
 }

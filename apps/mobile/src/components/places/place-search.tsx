@@ -1,6 +1,6 @@
 import { placeSearchQuery } from "@allergy-diary/data/places";
 import { type Place, whereIs } from "@allergy-diary/domain/places";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { Fragment, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -33,7 +33,7 @@ export function SearchField({ text, onChange }: { text: string; onChange: (text:
   );
 }
 
-/** The towns that match `text`, asked for whenever typing pauses. */
+/** The towns that match `text`, asked for whenever typing pauses. Those of an earlier text are never shown. */
 export function SearchResults({ text, onChoose }: { text: string; onChoose: (place: Place) => void }) {
   const { t } = useTranslation("places");
   const [asked, setAsked] = useState("");
@@ -41,7 +41,7 @@ export function SearchResults({ text, onChoose }: { text: string; onChoose: (pla
     const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  const search = useQuery({ ...placeSearchQuery(api, asked, useLanguage()), placeholderData: keepPreviousData });
+  const search = useQuery({ ...placeSearchQuery(api, text, useLanguage()), enabled: asked === text });
 
   if (search.isError) {
     return (
@@ -50,7 +50,7 @@ export function SearchResults({ text, onChoose }: { text: string; onChoose: (pla
       </Card>
     );
   }
-  if (!search.data || (search.data.length === 0 && search.isPlaceholderData)) return <LoadingView />;
+  if (!search.data) return <LoadingView />;
   if (search.data.length === 0) {
     return (
       <Text role="status" tone="soft">

@@ -1,4 +1,5 @@
 import { LIMITS } from "@allergy-diary/domain";
+import { withHome } from "@allergy-diary/domain/places";
 import { router } from "expo-router";
 import Columns from "lucide-react-native/icons/columns-3";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -12,12 +13,14 @@ import { Screen } from "~/components/ui/screen";
 import { Section } from "~/components/ui/section";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { openPlace } from "./open-place";
+import { useOpenPlace } from "./open-place";
 import { SearchField, SearchResults } from "./place-search";
 import { SavedPlaceRow } from "./saved-place-row";
+import { useHomePlace } from "./use-home-place";
 import { useSavedPlaces } from "./use-saved-places";
+import { useSeasonOf } from "./use-season-of";
 
-const SavedPlaces = memo(function SavedPlaces() {
+const SavedPlaces = memo(function SavedPlaces({ canCompare }: { canCompare: boolean }) {
   const { t } = useTranslation("places");
   const query = useSavedPlaces();
   const places = query.data;
@@ -41,7 +44,7 @@ const SavedPlaces = memo(function SavedPlaces() {
         ))}
       </Card>
       <Text variant="caption" tone="faint">
-        {t(places.length === 1 ? "saved.oneMore" : "saved.hint")}
+        {t(canCompare ? "saved.hint" : "saved.oneMore")}
       </Text>
     </Section>
   );
@@ -51,7 +54,11 @@ export function PlacesScreen() {
   const { t } = useTranslation(["places", "common"]);
   const [text, setText] = useState("");
   const isSearching = text.trim() !== "";
-  const canCompare = (useSavedPlaces().data?.length ?? 0) >= 2;
+  const openPlace = useOpenPlace();
+  const home = useHomePlace();
+  const canCompare = withHome(useSavedPlaces().data ?? [], home).length >= 2;
+  // So that home can be compared offline too.
+  useSeasonOf(canCompare ? home : null);
 
   return (
     <Screen
@@ -73,7 +80,7 @@ export function PlacesScreen() {
       )}
       {/* Hidden, not unmounted: building ten rows anew would slow the tap that ends a search. */}
       <View className="grow" style={{ display: isSearching ? "none" : "flex" }}>
-        <SavedPlaces />
+        <SavedPlaces canCompare={canCompare} />
       </View>
     </Screen>
   );

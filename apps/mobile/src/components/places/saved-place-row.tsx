@@ -5,6 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { marked } from "~/components/forecast/estimate-note";
 import { useForecast } from "~/components/forecast/use-forecast";
 import { Badge } from "~/components/ui/badge";
 import { Icon } from "~/components/ui/icon";
@@ -17,10 +18,10 @@ import { useOnline } from "~/hooks/use-online";
 import { useProfile } from "~/hooks/use-profile";
 import { api } from "~/lib/api";
 import { useTextScale } from "~/lib/text-scale";
-import { openPlace } from "./open-place";
+import { useOpenPlace } from "./open-place";
 import { usePlaceActions } from "./use-saved-places";
 
-/** Today's score at a place, with a word of caution where it is stale or only typical. */
+/** Today's score at a place, with a word of caution where it is stale or only estimated. */
 function useTodayAt(place: SavedPlace) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
@@ -33,13 +34,14 @@ function useTodayAt(place: SavedPlace) {
   const isEstimate = scoreSource(today, risk) === "estimate";
   return {
     band: risk.band,
-    score: `${formats.number(risk.score, 1)} ${t(`common:band.${risk.band}`)}`,
-    caution: isOld ? t("stale") : isEstimate ? t("typical") : null,
+    score: `${marked(formats.number(risk.score, 1), isEstimate)} ${t(`common:band.${risk.band}`)}`,
+    caution: isOld ? t("stale") : isEstimate ? t("estimated") : null,
   };
 }
 
 export function SavedPlaceRow({ place }: { place: SavedPlace }) {
   const { remove } = usePlaceActions();
+  const openPlace = useOpenPlace();
   const today = useTodayAt(place);
   // So that a place which came with a backup opens offline too.
   useQuery({ ...seasonQuery(api, place.providerId), notifyOnChangeProps: [] });

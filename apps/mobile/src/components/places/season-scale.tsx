@@ -1,11 +1,11 @@
-import { BANDS } from "@allergy-diary/domain";
+import { BANDS, type Sensitivity } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
 import { palette } from "~/styles/tokens";
 
 /** What a season's bars and their colours stand for. */
-export function SeasonScale({ omitsDustMite }: { omitsDustMite: boolean }) {
+export function SeasonScale({ types }: { types: readonly Sensitivity[] }) {
   const { t } = useTranslation(["places", "common"]);
   return (
     <View className="gap-1.5">
@@ -20,7 +20,7 @@ export function SeasonScale({ omitsDustMite }: { omitsDustMite: boolean }) {
         ))}
       </View>
       <Text variant="caption" tone="faint">
-        {omitsDustMite ? `${t("season.scale")} ${t("season.noDustMite")}` : t("season.scale")}
+        {types.includes("dustMite") ? `${t("season.scale")} ${t("season.dustMite")}` : t("season.scale")}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { bandOf, type PollenType } from "@allergy-diary/domain";
+import { bandOf, type Sensitivity } from "@allergy-diary/domain";
 import { monthLevel, type SeasonMonth } from "@allergy-diary/domain/places";
 import clsx from "clsx";
 import { View } from "react-native";
@@ -40,7 +40,7 @@ function MonthBar({ level, isStacked }: { level: number | null; isStacked: boole
 }
 
 /** A row for each month and a column for each place: 36 upright bars would be too thin to read on a phone. */
-export function SeasonTable({ places, types }: { places: NamedSeason[]; types: readonly PollenType[] }) {
+export function SeasonTable({ places, types }: { places: NamedSeason[]; types: readonly Sensitivity[] }) {
   const words = useSeasonWords();
   const scale = Math.min(2, useTextScale());
   const monthColumn = { width: MONTH_WIDTH * scale };
@@ -67,7 +67,7 @@ export function SeasonTable({ places, types }: { places: NamedSeason[]; types: r
       {MONTHS.map((at) => {
         const levels = places.map(({ season, ...place }) => ({
           ...place,
-          level: season[at] ? monthLevel(season[at], types) : null,
+          level: monthLevel(season[at], types),
         }));
         const spoken = levels.map(({ name, level }) => `${name} ${words.level(level)}`).join("; ");
         return (
