@@ -20,8 +20,5 @@ export function changeProfile(db: Database, change: ProfileChange) {
   });
 }
 
-export const useCreateProfile = (db: Database) =>
-  useMutation({ mutationFn: (profile: Profile) => putProfile(db, profile) });
-
 export const useChangeProfile = (db: Database) =>
   useMutation({ mutationFn: (change: ProfileChange) => changeProfile(db, change) });
