@@ -23,8 +23,8 @@ test("the score and five days are in view above the footer, and a tap shows anot
   expect(lastDay.y + lastDay.height).toBeLessThan(footer.y);
   await expectAccessible(page);
 
-  await app.tap("Thu, 2 Jul, 8.6, Very high", "radio");
-  await expect(risk(app)).toHaveAccessibleName(/on Thu,? 2 Jul, 8.6 out of 10, Very high, .*Typical for the season/);
+  await app.tap("Thu, 2 Jul, 8.6, Very high, Estimated", "radio");
+  await expect(risk(app)).toHaveAccessibleName(/on Thu,? 2 Jul, 8.6 out of 10, Very high, .*Estimate, not a reading/);
   await expect(app.control("group", /^Grass, 8.6, Very high/)).toBeVisible();
 });
 

@@ -64,7 +64,7 @@ test("a form opened at 23:59 and saved at 00:01 makes one entry on the new day",
   await app.tap(/Severity 4/, "radio");
   await app.travelTo("2026-07-02T00:01:00+02:00");
   await app.tap("Save");
-  await expect(page.getByText("Today: 4 · 1 entry")).toBeVisible();
+  await expect(page.getByText("You logged 4 today")).toBeVisible();
   await app.tap("History");
   await expect(rows(app)).toHaveText([/4Severe00:01/, /1Slight09:00/]);
 });
