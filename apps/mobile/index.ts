@@ -1,5 +1,5 @@
 import "./src/lib/polyfills";
 import "expo-router/entry";
-import { defineBackgroundTask } from "./src/lib/background-task";
+import { defineBackgroundJobs } from "./src/jobs/background";
 
-defineBackgroundTask();
+defineBackgroundJobs();

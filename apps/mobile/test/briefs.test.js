@@ -2,10 +2,10 @@ import { readRecords } from "@allergy-diary/data";
 import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
-import { defineBackgroundTask } from "~/lib/background-task";
+import { defineBackgroundJobs } from "~/jobs/background";
 import { backend, database, find, launch, openApp, phone, quit, screen, setClock, tap } from "./support/app";
 
-defineBackgroundTask();
+defineBackgroundJobs();
 
 const MORNING = "Stand-in morning brief (en).";
 const sentBriefs = () => backend.requests.filter(({ path }) => path === "/briefs").map(({ body }) => body);

@@ -1,8 +1,8 @@
 import { EXACT_FIX, leaksIn, markedDiary, MARKER, screenPaths } from "@allergy-diary/tools/leaks";
 import { act, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { runInBackground } from "~/jobs/background";
 import { backend as address } from "~/lib/backend-address";
-import { runTimedJobs } from "~/lib/timed-jobs";
 import { useRequestLogStore } from "~/stores/request-log-store";
 import { find, launch, openApp, phone, quit, screen, tap } from "./support/app";
 
@@ -47,7 +47,7 @@ test("no screen, job, notification or log gives the diary away", async () => {
     await act(async () => router.dismissTo("/"));
     await find("button", "Log now");
   }
-  await act(runTimedJobs);
+  await act(runInBackground);
 
   const requests = await traffic();
   expect(requests.flatMap(({ request, sent }) => leaksIn(sent, Object.fromEntries(request.headers)))).toEqual([]);

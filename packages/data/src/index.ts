@@ -1,5 +1,4 @@
 export * from "./app-state";
-export { holdBackgroundWork } from "./database/background";
 export * from "./database/connection";
 export * from "./database/in-order";
 export * from "./database/migrations";

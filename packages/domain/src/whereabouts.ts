@@ -1,10 +1,14 @@
-import type { Day } from "./calendar";
+import { type Day, dayOf } from "./calendar";
 import { distanceKm, type Point, roundPoint } from "./coordinates";
 import type { DiaryDay } from "./diary-days";
 import type { Conditions, Profile } from "./records";
 
 /** Places this close share their pollen and weather. */
 export const SAME_AREA_KM = 30;
+
+export const isSamePlace = (a: Point, b: Point) => a.lat === b.lat && a.lon === b.lon;
+
+export const isNear = (a: Point, b: Point) => isSamePlace(a, b) || distanceKm(a, b) <= SAME_AREA_KM;
 
 export const homeOf = ({ homeLat, homeLon }: Profile): Point | null =>
   homeLat === null || homeLon === null ? null : { lat: homeLat, lon: homeLon };
@@ -13,18 +17,28 @@ export const homeOf = ({ homeLat, homeLon }: Profile): Point | null =>
 export const homeOn = (profile: Profile, day: Day): Point | null =>
   profile.pastHomes.find(({ until }) => day < until) ?? homeOf(profile);
 
-/** The profile after a move. The old home is remembered if the diary has days that were spent there. */
-export function moveHome(
-  profile: Profile,
-  to: Point & { name: string },
-  today: Day,
-  firstLoggedDay: Day | null,
-): Profile {
-  const old = homeOf(profile);
-  const livedThere = firstLoggedDay !== null && firstLoggedDay < today && profile.pastHomes.at(-1)?.until !== today;
-  const pastHomes = old && livedThere ? [...profile.pastHomes, { until: today, ...old }] : profile.pastHomes;
+/** The first day at the present home; null if there was none before it. */
+export const homeSince = ({ pastHomes }: Profile): Day | null => pastHomes.at(-1)?.until ?? null;
+
+/** Whether days have gone by at the present home, which a change of home could either keep or replace. */
+export function homeHasPast(profile: Profile, today: Day, firstLoggedDay: Day | null) {
+  const since = homeSince(profile);
+  const starts = since ? [since] : [dayOf(profile.disclaimerAcceptedAt), firstLoggedDay ?? today];
+  return homeOf(profile) !== null && starts.some((day) => day < today);
+}
+
+/** The profile with another place as the present home, for all of its days. */
+export function correctHome(profile: Profile, to: Point & { name: string }): Profile {
   const { lat, lon } = roundPoint(to);
-  return { ...profile, homeLat: lat, homeLon: lon, homeName: to.name, pastHomes };
+  return { ...profile, homeLat: lat, homeLon: lon, homeName: to.name };
+}
+
+/** The profile after a move today. The old home is remembered for the days before. */
+export function moveHome(profile: Profile, to: Point & { name: string }, today: Day): Profile {
+  const old = homeOf(profile);
+  const livedThere = old && (homeSince(profile) ?? "") < today;
+  const pastHomes = livedThere ? [...profile.pastHomes, { until: today, ...old }] : profile.pastHomes;
+  return { ...correctHome(profile, to), pastHomes };
 }
 
 /**
@@ -36,7 +50,7 @@ export function conditionsByDay(profile: Profile, days: readonly DiaryDay[], sto
   const chosen = new Map<Day, Conditions>();
   for (const candidate of stored) {
     const logged = loggedAt.get(candidate.date);
-    if (logged && distanceKm(logged, candidate) > SAME_AREA_KM) continue;
+    if (logged && !isNear(logged, candidate)) continue;
     const rival = chosen.get(candidate.date);
     if (!rival || isNearer(candidate, rival, logged ?? homeOn(profile, candidate.date)))
       chosen.set(candidate.date, candidate);

@@ -43,11 +43,16 @@ const anyDay = fc.record({
   tags: fc.array(tag, { maxLength: 3 }),
   conditions: fc.option(anyConditions),
 });
-const weight = { effect: fc.constantFrom(-2, -1, 1, 2.5), evidence: fc.constantFrom("hint", "likely", "strong") };
+const weight = {
+  effect: fc.constantFrom(-2, -1, 1, 2.5),
+  evidence: fc.constantFrom("hint", "likely", "strong"),
+  estimated: fc.boolean(),
+};
 
 export const anyRequest = fc.record({
   kind: fc.constantFrom("morning", "weekly"),
   language: fc.constantFrom(...LANGUAGES),
+  units: fc.constantFrom("metric", "us"),
   sensitivities: fc.subarray([...SENSITIVITIES]),
   days: fc
     .array(anyDay, { maxLength: 16, size: "max" })

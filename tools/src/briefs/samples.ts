@@ -41,5 +41,6 @@ export function sampleRequest(seed: number, language: Language): Api["BriefReque
   }
 
   const period = seed % 3 === 0 ? lastWeek(today) : { kind: "morning" as const, periodStart: today };
-  return briefInput(period, diary, analyse(diary, today)).request;
+  const conditions = new Map(diary.conditions.map((day) => [day.date, day]));
+  return briefInput(period, { ...diary, conditions, units: "metric", analysis: analyse(diary, today) }).request;
 }

@@ -1,5 +1,11 @@
 import { createApiClient } from "@allergy-diary/data/api";
+import { Platform } from "react-native";
 import { backend } from "./backend-address";
-import { logRequest } from "./request-log";
+import { logNoAnswer, logRequest } from "./request-log";
 
-export const api = createApiClient({ ...backend, onRequest: logRequest });
+export const api = createApiClient({
+  ...backend,
+  cache: Platform.OS === "web" ? "no-store" : undefined,
+  onRequest: logRequest,
+  onNoAnswer: logNoAnswer,
+});

@@ -10,8 +10,15 @@ export async function requestLocationPermission() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
+/** A browser that cannot say counts as a no. */
+export const mayLocate = () =>
+  Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
 async function takeFix() {
-  if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
+  if (!(await mayLocate())) return null;
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
     (await Location.getCurrentPositionAsync(FIX_OPTIONS));

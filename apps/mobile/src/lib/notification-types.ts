@@ -6,11 +6,13 @@ export interface Notice {
   href: string;
 }
 
-export interface DailyNotice extends Notice {
+export interface TimedNotice extends Notice {
   /** `HH:mm` on the device's clock, wherever it is. */
   time: string;
-  /** The button that opens the log sheet. */
-  logLabel: string;
+  /** Its one day. Without it, it comes every day. */
+  day?: string;
+  /** A button that opens the log sheet. */
+  logLabel?: string;
 }
 
 /** `refused` can be undone only in the system's settings, while `unasked` can still be prompted for. */

@@ -1,6 +1,6 @@
 import { localDay } from "@allergy-diary/domain";
 import { useClockStore } from "~/stores/clock-store";
-import type { DailyNotice, Notice } from "./notification-types";
+import type { Notice } from "./notification-types";
 import type * as Native from "./notifications";
 
 const ACCESS = { granted: "granted", default: "unasked", denied: "refused" } as const;
@@ -8,7 +8,7 @@ const ACCESS = { granted: "granted", default: "unasked", denied: "refused" } as 
 const isSupported = "Notification" in window;
 const shown = new Set<Notification>();
 let openScreen: ((href: string) => void) | undefined;
-let stopDaily: (() => void) | undefined;
+let stopTimed: (() => void) | undefined;
 
 export const notificationAccess: typeof Native.notificationAccess = async () =>
   isSupported ? ACCESS[Notification.permission] : "unsupported";
@@ -34,17 +34,17 @@ export const notifyAt: typeof Native.notifyAt = async () => false;
 export const cancelNotification: typeof Native.cancelNotification = async () => undefined;
 
 /** Follows the app's clock for as long as the page is open. */
-export async function notifyDaily(notice: DailyNotice | null) {
-  stopDaily?.();
-  if (!notice) return;
-  stopDaily = useClockStore.subscribe(({ now }, { now: before }) => {
-    const due = new Date(`${localDay(now)}T${notice.time}`);
-    // Chrome on Android allows notifications only from a service worker.
-    if (before < due && due <= now) notifyNow(notice).catch(() => undefined);
+export const setTimedNotices: typeof Native.setTimedNotices = async (notices) => {
+  stopTimed?.();
+  stopTimed = useClockStore.subscribe(({ now }, { now: before }) => {
+    const today = localDay(now);
+    for (const notice of notices) {
+      const due = new Date(`${today}T${notice.time}`);
+      // Chrome on Android allows notifications only from a service worker.
+      if ((notice.day ?? today) === today && before < due && due <= now) notifyNow(notice).catch(() => undefined);
+    }
   });
-}
-
-export const isDailySetForThisZone = async () => true;
+};
 
 export const onNotificationTap: typeof Native.onNotificationTap = (open) => {
   openScreen = open;
@@ -52,7 +52,7 @@ export const onNotificationTap: typeof Native.onNotificationTap = (open) => {
 };
 
 export async function cancelAllNotifications() {
-  stopDaily?.();
+  stopTimed?.();
   shown.forEach((notification) => notification.close());
   shown.clear();
 }

@@ -1,17 +1,10 @@
-import { type Database, openDatabase, OpenError, profileQuery } from "@allergy-diary/data";
-import type { QueryClient } from "@tanstack/react-query";
-import { useSessionStore } from "~/stores/session-store";
+import { openDatabase, OpenError, profileQuery } from "@allergy-diary/data";
+import { whereaboutsQuery } from "@allergy-diary/data/conditions";
+import { type Session, useSessionStore } from "~/stores/session-store";
 import { openDeviceStorage } from "./device-storage";
 import { i18n } from "./i18n";
 import { openQueryCache } from "./query-cache";
 import { closeRequestLog, openRequestLog } from "./request-log";
-
-/** The open diary. Screens and the background task share one. */
-export interface Session {
-  db: Database;
-  queryClient: QueryClient;
-  close(): Promise<void>;
-}
 
 let opening: Promise<Session | null> | undefined;
 
@@ -28,6 +21,8 @@ async function open(): Promise<Session> {
     openRequestLog(cache);
     const profile = await queryClient.fetchQuery(profileQuery(db));
     if (profile) await i18n.changeLanguage(profile.language);
+    // Or Home would show home for a moment, on a trip.
+    await queryClient.prefetchQuery(whereaboutsQuery(db));
     return { db, queryClient, close };
   } catch (error) {
     await close();

@@ -1,6 +1,13 @@
-import type { OpenFailure } from "@allergy-diary/data";
+import type { Database, OpenFailure } from "@allergy-diary/data";
+import type { QueryClient } from "@tanstack/react-query";
 import { create } from "zustand";
-import type { Session } from "~/lib/session";
+
+/** The open diary. Screens and the background task share one. */
+export interface Session {
+  db: Database;
+  queryClient: QueryClient;
+  close(): Promise<void>;
+}
 
 /** Both are null while the diary opens. */
 export const useSessionStore = create<{ session: Session | null; failure: OpenFailure | null }>(() => ({

@@ -24,7 +24,7 @@ phoneState(() => ({
 }));
 
 export const AndroidImportance = { DEFAULT: 5 };
-export const SchedulableTriggerInputTypes = { DAILY: "daily", DATE: "date" };
+export const SchedulableTriggerInputTypes = { CALENDAR: "calendar", DAILY: "daily", DATE: "date" };
 export const setNotificationHandler = () => undefined;
 export const setNotificationChannelAsync = async () => undefined;
 export const setNotificationCategoryAsync = async (id, actions) => void phone.notifications.categories.set(id, actions);

@@ -19,7 +19,12 @@ export interface ApiOptions {
   baseUrl: string;
   /** With any other address, every call is refused and nothing is sent. */
   requireHttps?: boolean;
+  /** For a browser's own cache. A phone must leave it out: React Native turns it into a query parameter. */
+  cache?: "no-store";
+  /** Told of each request as it is handed to the system. */
   onRequest?: (request: SentRequest) => void;
+  /** Told of the same object, if no answer to it came. */
+  onNoAnswer?: (request: SentRequest) => void;
   timeoutMs?: number;
   briefTimeoutMs?: number;
 }
@@ -33,7 +38,7 @@ const EVERY_CALL = {
   referrerPolicy: "no-referrer",
   // A redirect could lead to another host, or off HTTPS.
   redirect: "error",
-  // The system's HTTP cache is not encrypted. The `cache` option is no use: React Native turns it into a query parameter.
+  // The system's HTTP cache is not encrypted. This has the backend forbid it to keep the answer.
   headers: { "Cache-Control": "no-store" },
   parseAs: "text",
 } as const;
@@ -57,8 +62,8 @@ const statusError = (status: number) =>
 
 /** The only code in the app that makes requests. It never retries: each caller has its own rule for that. */
 export function createApiClient(options: ApiOptions) {
-  const { baseUrl, requireHttps = false, onRequest, timeoutMs = 15_000, briefTimeoutMs = 60_000 } = options;
-  const backend = createClient<paths>({ baseUrl });
+  const { baseUrl, requireHttps = false, cache, timeoutMs = 15_000, briefTimeoutMs = 60_000 } = options;
+  const backend = createClient<paths>({ baseUrl, ...(cache && { cache }) });
 
   async function call<Reply>(shape: z.ZodType<Reply>, send: Send, signal?: AbortSignal, limitMs = timeoutMs) {
     if (requireHttps && !/^https:\/\//i.test(baseUrl)) throw new ApiError("refused", "The backend must use HTTPS.");
@@ -72,8 +77,14 @@ export function createApiClient(options: ApiOptions) {
 
     async function reportAndFetch(request: Request) {
       const body = request.method === "GET" ? null : await request.clone().text();
-      onRequest?.({ method: request.method, url: request.url, body });
-      return (head = await fetch(request));
+      const sent = { method: request.method, url: request.url, body };
+      options.onRequest?.(sent);
+      try {
+        return (head = await fetch(request));
+      } catch (error) {
+        options.onNoAnswer?.(sent);
+        throw error;
+      }
     }
 
     const { data, response } = await send({ ...EVERY_CALL, signal: controller.signal, fetch: reportAndFetch })

@@ -1,2 +1,4 @@
 export * from "./records";
+export * from "./reminder";
+export * from "./sources";
 export * from "./write";

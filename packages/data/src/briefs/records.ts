@@ -1,11 +1,10 @@
-import { homeOf, localDay, localTimestamp } from "@allergy-diary/domain";
-import { type BriefPeriod, dueMorning, dueWeekly } from "@allergy-diary/domain/brief";
+import { type Brief, localDay, localTimestamp, type Profile } from "@allergy-diary/domain";
+import { type BriefPeriod, dueMorning, dueWeekly, stillHolds } from "@allergy-diary/domain/brief";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
 import { putRecords, readRecords } from "../database/records";
 import { readFirstLoggedDay } from "../entries";
 import { newId } from "../ids";
-import { readProfile } from "../profile";
 
 export const readBrief = async (sql: Sql, { kind, periodStart }: BriefPeriod) =>
   (await readRecords(sql, "briefs", "WHERE kind = ? AND period_start = ?", [kind, periodStart]))[0] ?? null;
@@ -13,35 +12,29 @@ export const readBrief = async (sql: Sql, { kind, periodStart }: BriefPeriod) =>
 export const briefQuery = (db: Database, period: BriefPeriod) =>
   localQuery(["briefs"], ["brief", period.kind, period.periodStart], () => readBrief(db, period));
 
-/** Adds the briefs that have fallen due, and reopens current ones in another language. Returns those to be written. */
-export function openDueBriefs(db: Database, now: Date) {
-  return db.transaction(async (sql) => {
-    const profile = await readProfile(sql);
-    if (!profile) return [];
-    const today: BriefPeriod = { kind: "morning", periodStart: localDay(now) };
-    // Once today's has been begun it stays current, even if the brief time is then moved later.
-    const morning = (await readBrief(sql, today)) ? today : homeOf(profile) && dueMorning(profile, now);
-    const weekly = dueWeekly(await readFirstLoggedDay(sql), now);
+/** The brief of this kind that is current, if one is due. */
+export async function readDuePeriod(sql: Sql, kind: Brief["kind"], profile: Profile, now: Date) {
+  if (kind === "weekly") return dueWeekly(profile, await readFirstLoggedDay(sql), now);
+  const today: BriefPeriod = { kind, periodStart: localDay(now) };
+  // Once today's has been begun it stays current, even if the brief time is then moved later.
+  return dueMorning(profile, now) ?? ((await readBrief(sql, today)) && today);
+}
 
-    const pending: BriefPeriod[] = [];
-    for (const period of [morning, weekly].filter((due) => due !== null)) {
-      const stored = await readBrief(sql, period);
-      const isNeeded = stored?.language !== profile.language;
-      if (isNeeded) {
-        const blank = {
-          text: "",
-          status: "pending",
-          writer: null,
-          basis: null,
-          createdAt: localTimestamp(now),
-        } as const;
-        await putRecords(sql, "briefs", [
-          { ...period, ...blank, id: stored?.id ?? newId(), language: profile.language },
-        ]);
-      }
-      if (isNeeded || stored.status === "pending") pending.push(period);
-    }
-    return pending;
+function reviewed(brief: Brief, basis: string): Brief {
+  if (stillHolds(brief, basis)) return { ...brief, status: "ready", basis };
+  return brief.status === "ready" ? { ...brief, status: "pending" } : brief;
+}
+
+/** Holds a brief against the facts as they now are. One that no longer fits keeps its text, and is pending again. */
+export function reviewBrief(db: Database, period: BriefPeriod, basis: string, now: Date) {
+  return db.transaction(async (sql) => {
+    const stored = await readBrief(sql, period);
+    const blank = { text: "", status: "pending", language: null, writer: null, basis: null } as const;
+    const brief = stored
+      ? reviewed(stored, basis)
+      : { ...period, ...blank, id: newId(), createdAt: localTimestamp(now) };
+    if (brief.status !== stored?.status || brief.basis !== stored.basis) await putRecords(sql, "briefs", [brief]);
+    return brief;
   });
 }
 

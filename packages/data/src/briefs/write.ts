@@ -1,64 +1,68 @@
-import { type Brief, homeOf, localDay } from "@allergy-diary/domain";
-import { briefInput, type BriefPeriod, briefWindow, fillPlaceholders } from "@allergy-diary/domain/brief";
+import { type Brief, localTimestamp } from "@allergy-diary/domain";
+import {
+  basisOf,
+  briefInput,
+  type BriefPeriod,
+  type BriefSources,
+  fillPlaceholders,
+} from "@allergy-diary/domain/brief";
 import { type ApiClient, ApiError } from "../api";
 import type { Database } from "../database/connection";
 import { putRecords } from "../database/records";
-import { readDiary } from "../diary";
-import { currentAnalysis, syncConditions } from "../insights";
-import { inTurn } from "../insights/in-turn";
-import { openDueBriefs, readBrief } from "./records";
+import { readBrief, reviewBrief } from "./records";
+import { readBriefSources, type Screens } from "./sources";
 
-export interface BriefLink {
+export interface BriefLink extends Screens {
   api: ApiClient;
   isOnline(): boolean;
+  /** Whether the brief's card is on screen. */
+  isShown(): boolean;
   /** Waits before retry 1 or 2. */
   pause(retry: number): Promise<void>;
   /** Nobody is there to see a failure, so a backend that cannot be reached leaves the brief pending. */
-  unattended?: boolean;
+  isUnattended: boolean;
 }
 
 const RETRIES = 2;
 
-type Outcome = Partial<Pick<Brief, "status" | "text" | "writer" | "language">>;
+type Outcome = Partial<Brief>;
 
-/** The input is built anew for each try, so that a diary switched out of briefs meanwhile is not sent. */
-async function ask(db: Database, api: ApiClient, period: BriefPeriod, now: Date): Promise<Outcome> {
-  const isSynced = await syncConditions(db, api, now);
-  const analysis = await currentAnalysis(db, localDay(now));
-  const diary = await readDiary(db, briefWindow(period));
-  if (!diary) return {};
-  const { request, labels } = briefInput(period, diary, analysis);
-
-  // Otherwise a passing fault would leave "no data" on the card for a whole day or week.
-  const hasConditions = request.days.some((day) => day.conditions && (period.kind === "weekly" || day.offset === 0));
-  if (!isSynced && !hasConditions && homeOf(diary.profile))
-    throw new ApiError("unreachable", "The conditions for the brief could not be fetched.");
-
+async function ask(api: ApiClient, period: BriefPeriod, sources: BriefSources, now: Date): Promise<Outcome> {
+  const { request, labels } = briefInput(period, sources);
   const { text, writer } = await api.brief(request);
-  return { status: "ready", text: fillPlaceholders(text, labels), writer, language: request.language };
+  const written = { text: fillPlaceholders(text, labels), writer, language: request.language };
+  return { ...written, status: "ready", basis: basisOf(period, sources), createdAt: localTimestamp(now) };
 }
 
-async function askWithRetries(db: Database, link: BriefLink, period: BriefPeriod, now: Date): Promise<Outcome | null> {
-  for (let retries = 0; link.isOnline(); await link.pause(++retries)) {
+/** The sources are read anew for each try, so that a diary switched out of briefs meanwhile is not sent. */
+async function tryToWrite(db: Database, link: BriefLink, period: BriefPeriod, now: Date): Promise<Outcome | null> {
+  for (let retries = 0; ; await link.pause(++retries)) {
+    const sources = await readBriefSources(db, period, link);
+    if (!sources) return null;
+    const brief = await reviewBrief(db, period, basisOf(period, sources), now);
+    if (brief.status !== "pending" || !link.isOnline() || (brief.text && !link.isShown())) return null;
+    if (period.kind === "morning" && !sources.conditions.get(period.periodStart))
+      throw new Error("The morning brief needs the day's forecast");
+
     try {
-      return await ask(db, link.api, period, now);
+      return await ask(link.api, period, sources, now);
     } catch (error) {
-      const kind = error instanceof ApiError ? error.kind : null;
-      if (!link.isOnline() || (kind === "unreachable" && link.unattended)) break;
-      if (kind === null || kind === "refused" || retries === RETRIES) return { status: "failed" };
+      if (!(error instanceof ApiError)) throw error;
+      if (!link.isOnline() || (error.kind === "unreachable" && link.isUnattended)) return null;
+      if (error.kind === "refused" || retries === RETRIES) return { status: "failed" };
     }
   }
-  return null;
 }
 
-/** Writes whatever is due or pending. A brief that is ready or has failed is left alone, so it is cheap to call often. */
-export const writeDueBriefs = inTurn(async (db, link: BriefLink, now: Date) => {
-  for (const period of await openDueBriefs(db, now)) {
-    const outcome = await askWithRetries(db, link, period, now);
-    if (!outcome) return;
-    await db.transaction(async (sql) => {
-      const brief = await readBrief(sql, period);
-      if (brief) await putRecords(sql, "briefs", [{ ...brief, ...outcome }]);
-    });
-  }
-});
+/**
+ * Writes a brief that is due. One whose facts have changed is marked, and written again once its card is on screen.
+ * One that still holds or has failed is left alone, so it is cheap to call often.
+ */
+export async function keepBrief(db: Database, link: BriefLink, period: BriefPeriod, now: Date) {
+  const outcome = await tryToWrite(db, link, period, now);
+  if (!outcome) return;
+  await db.transaction(async (sql) => {
+    const brief = await readBrief(sql, period);
+    if (brief) await putRecords(sql, "briefs", [{ ...brief, ...outcome }]);
+  });
+}

@@ -1,7 +1,6 @@
 import type { Day } from "@allergy-diary/domain";
 import { type Analysis, ANALYSIS_VERSION, analyseInSteps, type Steps } from "@allergy-diary/domain/analysis";
 import { appState } from "../app-state";
-import { inBackground } from "../database/background";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
 import { DIARY_TABLES, readDiary } from "../diary";
@@ -46,14 +45,24 @@ export async function storedAnalysis(sql: Sql, today: Day) {
   return last?.basis === (await readBasis(sql, today)) ? last.analysis : null;
 }
 
-/** The analysis of the diary as it is now: the stored one if nothing has changed, else a new one, which is stored. */
-export const currentAnalysis = inTurn(async (db, today: Day): Promise<Analysis> => {
+/**
+ * The analysis of the diary as it is now: the stored one if nothing has changed, else a new one, which is stored. Each
+ * read and each slice of a new one first waits for `giveWay`.
+ */
+export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Promise<void>): Promise<Analysis> => {
   const known = await storedAnalysis(db, today);
   if (known) return known;
-  const basis = await readBasis(db, today);
-  const diary = await readDiary(inBackground(db));
+  const reader: Sql = {
+    write: db.write,
+    async all(statement, params) {
+      await giveWay?.();
+      return db.all(statement, params);
+    },
+  };
+  const basis = await readBasis(reader, today);
+  const diary = await readDiary(reader);
   if (!diary) throw new Error("There is no diary to analyse");
-  const analysis = await runInSlices(inBackground(db), analyseInSteps(diary, today));
+  const analysis = await runInSlices(reader, analyseInSteps(diary, today));
   // On a full disk the result is still good; it is only worked out again next time.
   await stored.write(db, { version: ANALYSIS_VERSION, basis, analysis }).catch(() => undefined);
   return analysis;

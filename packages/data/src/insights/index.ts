@@ -1,3 +1,2 @@
 export * from "./analysis";
-export * from "./conditions-sync";
 export * from "./unlock-notice";

@@ -5,7 +5,13 @@ import { sampleEntry, sampleProfile, simulateDiary } from "../../../../tools/src
 import { databaseWith } from "../../../../tools/src/sqlite";
 import { changeProfile, deleteEntry, putRecords, putTag } from "../../src";
 import { readDiary } from "../../src/diary";
-import { currentAnalysis, settleUnlockNotice } from "../../src/insights";
+import {
+  currentAnalysis,
+  dismissUnlockNews,
+  noteRestore,
+  settleUnlockNotice,
+  unlockNewsQuery,
+} from "../../src/insights";
 
 const TODAY = "2026-07-01";
 const LATER = "2026-07-01T09:00:00+02:00";
@@ -121,6 +127,26 @@ describe("the unlock notice", () => {
     await change(phone.db);
     await phone.open("2026-06-10T21:00");
     expect(phone.scheduled).toBeNull();
+  });
+
+  test("is news on Home with notifications off, until it is seen", async () => {
+    const phone = await phoneWith(10, { profile: { notifyInsights: false } });
+    const isNews = () => phone.open("2026-06-21T12:00").then(unlockNewsQuery(phone.db).queryFn);
+    expect(await isNews()).toBe(true);
+    await dismissUnlockNews(phone.db);
+    expect(await isNews()).toBe(false);
+  });
+
+  test.each([
+    [10, 0],
+    [9, 1],
+  ])("after a restore of %i entries comes %i times", async (restored, times) => {
+    const phone = await phoneWith(restored);
+    await noteRestore(phone.db);
+    await phone.open("2026-06-21T12:00");
+    await putRecords(phone.db, "entries", entries(11));
+    await phone.open("2026-06-21T12:00");
+    expect([phone.shown, await unlockNewsQuery(phone.db).queryFn()]).toEqual([times, times > 0]);
   });
 
   test("never comes if the toggle was off at the unlock", async () => {

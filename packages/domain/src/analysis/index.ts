@@ -1,5 +1,4 @@
 export * from "./analyse";
-export * from "./conditions-plan";
 export * from "./factors";
 export * from "./remedy-draft";
 export * from "./results";

@@ -1,4 +1,4 @@
-import { addDays, clockTimeOf, type Day, localDay, localTimestamp, weekStart } from "../calendar";
+import { addDays, clockTimeOf, type Day, dayOf, localDay, localTimestamp, weekStart } from "../calendar";
 import type { Brief, Profile } from "../records";
 
 export type BriefPeriod = Pick<Brief, "kind" | "periodStart">;
@@ -14,8 +14,13 @@ export function dueMorning({ briefTime }: Pick<Profile, "briefTime">, now: Date)
 
 export const lastWeek = (today: Day): BriefPeriod => ({ kind: "weekly", periodStart: addDays(weekStart(today), -7) });
 
-/** Last Monday to Sunday, unless the diary began after it. */
-export function dueWeekly(firstLoggedDay: Day | null, now: Date): BriefPeriod | null {
+/** Last Monday to Sunday, unless the diary began after it. With the diary switched out, onboarding counts instead. */
+export function dueWeekly(
+  profile: Pick<Profile, "diaryInBriefs" | "disclaimerAcceptedAt">,
+  firstLoggedDay: Day | null,
+  now: Date,
+): BriefPeriod | null {
   const today = localDay(now);
-  return firstLoggedDay !== null && firstLoggedDay < weekStart(today) ? lastWeek(today) : null;
+  const began = profile.diaryInBriefs ? firstLoggedDay : dayOf(profile.disclaimerAcceptedAt);
+  return began !== null && began < weekStart(today) ? lastWeek(today) : null;
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { briefInput, dueMorning, dueWeekly, fillPlaceholders } from "../../src/brief";
+import { NO_DETAILS } from "../../src";
+import { briefInput, dueMorning, dueWeekly, fillPlaceholders, reminderDays } from "../../src/brief";
 
 const HOME = { lat: 49.6, lon: 6.1 };
 const TRIP = { lat: 41.4, lon: 2.2 };
@@ -23,9 +24,12 @@ const entry = (loggedAt, severity, fields) => ({
   id: `secret-${loggedAt}`,
   loggedAt,
   severity,
+  ...NO_DETAILS,
   symptoms: { cough: 2 },
-  triggerTags: [],
   medication: true,
+  medicines: ["secret-spray"],
+  impact: ["sleep"],
+  tagAnswers: { "secret-1": false },
   note: "secret note",
   ...fields,
 });
@@ -50,7 +54,9 @@ const diary = (diaryInBriefs) => ({
     entry("2026-06-16T23:30:00-07:00", 2, { triggerTags: ["secret-2", "pets", "gone"] }),
     entry("2026-06-16T08:00:00-07:00", 4, TRIP),
   ],
-  conditions: [stored("2026-06-16", TRIP, 9), stored("2026-06-17", HOME, 7)],
+  conditions: new Map([stored("2026-06-16", TRIP, 9), stored("2026-06-17", HOME, 7)].map((day) => [day.date, day])),
+  units: "metric",
+  analysis,
 });
 const analysis = {
   unlocked: true,
@@ -68,7 +74,7 @@ const MORNING = { kind: "morning", periodStart: "2026-06-17" };
 
 describe("a brief's input", () => {
   test("holds each day's highest severity, codes, placeholders and backed findings", () => {
-    const { request, labels } = briefInput(MORNING, diary(true), analysis);
+    const { request, labels } = briefInput(MORNING, diary(true));
     expect(request.days.find(({ offset }) => offset === -1)).toMatchObject({
       severity: 4,
       tags: ["own:1", "pets"],
@@ -80,16 +86,27 @@ describe("a brief's input", () => {
       { kind: "condition", factor: "rain>1", effect: -1.5, evidence: "likely" },
     ]);
     expect([...labels.values()]).toEqual(["Secret Anna's cat", "Secret attic"]);
-    expect(JSON.stringify(request)).not.toMatch(/secret|2026|49\.6|41\.4|cough|medication/i);
+    expect(JSON.stringify(request)).not.toMatch(/secret|2026|49\.6|41\.4|cough|medic|sleep/i);
   });
 
   test("with the diary switched out, is that of an empty diary", () => {
-    const empty = { ...diary(true), entries: [], tags: [], conditions: [stored("2026-06-17", HOME, 7)] };
-    expect(briefInput(MORNING, diary(false), analysis)).toEqual(briefInput(MORNING, empty, null));
+    const empty = { ...diary(true), entries: [], tags: [], analysis: null };
+    expect(briefInput(MORNING, diary(false))).toEqual(briefInput(MORNING, empty));
+  });
+
+  test("leaves the morning's own entries out", () => {
+    const entries = [...diary(true).entries, entry("2026-06-17T06:00:00+02:00", 5)];
+    expect(briefInput(MORNING, { ...diary(true), entries })).toEqual(briefInput(MORNING, diary(true)));
+  });
+
+  test("says when a finding rests on the typical season", () => {
+    const findings = [{ kind: "condition", factor: "grass>6", effect: 2, evidence: "likely", estimated: true }];
+    const { request } = briefInput(MORNING, { ...diary(true), analysis: { ...analysis, findings } });
+    expect(request.findings[0]).toEqual(findings[0]);
   });
 
   test("counts a week from the Monday after it, with the week before", () => {
-    const { request } = briefInput({ kind: "weekly", periodStart: "2026-06-15" }, diary(true), analysis);
+    const { request } = briefInput({ kind: "weekly", periodStart: "2026-06-15" }, diary(true));
     expect([request.days[0].offset, request.days.at(-1).offset]).toEqual([-14, -1]);
     expect(request.days.filter(({ severity }) => severity !== null).map(({ offset }) => offset)).toEqual([-6]);
   });
@@ -126,8 +143,28 @@ describe("what is due", () => {
   });
 
   test("the weekly brief, from Monday, for the Monday to Sunday before", () => {
-    expect(dueWeekly("2026-06-01", new Date(2026, 5, 21, 23, 59)).periodStart).toBe("2026-06-08");
-    expect(dueWeekly("2026-06-01", new Date(2026, 5, 22, 0, 0)).periodStart).toBe("2026-06-15");
-    expect(dueWeekly("2026-06-22", new Date(2026, 5, 28))).toBeNull();
+    expect(dueWeekly({ diaryInBriefs: true }, "2026-06-01", new Date(2026, 5, 21, 23, 59)).periodStart).toBe(
+      "2026-06-08",
+    );
+    expect(dueWeekly({ diaryInBriefs: true }, "2026-06-01", new Date(2026, 5, 22, 0, 0)).periodStart).toBe(
+      "2026-06-15",
+    );
+    expect(dueWeekly({ diaryInBriefs: true }, "2026-06-22", new Date(2026, 5, 28))).toBeNull();
+  });
+
+  test("with the diary switched out, the weekly brief, from the Monday after onboarding", () => {
+    const profile = { diaryInBriefs: false, disclaimerAcceptedAt: "2026-06-17T08:00:00+02:00" };
+    expect(dueWeekly(profile, "2020-01-01", new Date(2026, 5, 21))).toBeNull();
+    expect(dueWeekly(profile, null, new Date(2026, 5, 22)).periodStart).toBe("2026-06-15");
+  });
+
+  test.each([
+    ["two weeks from being switched on", "2026-06-10", [], ["2026-06-10", "2026-06-23"]],
+    ["from tomorrow once today is logged", "2026-01-01", ["2026-06-10"], ["2026-06-11", "2026-06-24"]],
+    ["up to two weeks after the last entry", "2026-01-01", ["2026-05-27"], ["2026-06-10", "2026-06-10"]],
+    ["no more after that", "2026-01-01", [], [undefined, undefined]],
+  ])("the evening reminder, %s", (_, switchedOn, logged, ends) => {
+    const days = reminderDays(switchedOn, logged, "2026-06-10");
+    expect([days[0], days.at(-1)]).toEqual(ends);
   });
 });

@@ -1,8 +1,6 @@
 import type { Api } from "@allergy-diary/contract";
 import type { Language } from "@allergy-diary/domain";
-import { readRequest } from "../facts/days";
-import { morningFacts } from "../facts/morning";
-import { weeklyFacts } from "../facts/weekly";
+import { morningFacts, readRequest, weeklyFacts } from "@allergy-diary/domain/brief";
 import { morningStatements } from "./morning";
 import { weeklyStatements } from "./weekly";
 import { type Statement, wordingIn } from "./wording";
@@ -15,8 +13,8 @@ export interface Draft {
 }
 
 export function draftBrief(request: Api["BriefRequest"]): Draft {
-  const { kind, language } = request;
-  const [input, wording] = [readRequest(request), wordingIn(language)];
+  const { kind, language, units = "metric" } = request;
+  const [input, wording] = [readRequest(request), wordingIn(language, units)];
   const statements =
     kind === "morning"
       ? morningStatements(morningFacts(input), wording)

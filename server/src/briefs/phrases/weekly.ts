@@ -1,4 +1,4 @@
-import type { WeeklyFacts } from "../facts/weekly";
+import type { WeeklyFacts } from "@allergy-diary/domain/brief";
 import type { Statement, Wording } from "./wording";
 
 function* symptomStatements(facts: WeeklyFacts, wording: Wording): Generator<Statement> {
@@ -31,15 +31,18 @@ function* linedUpStatements({ linedUp }: WeeklyFacts, wording: Wording): Generat
   if (linedUp.worse || linedUp.better) yield { text: say("weekly.chance") };
 }
 
-function* riskStatements({ peak, typicalLevels, average }: WeeklyFacts, wording: Wording): Generator<Statement> {
+function* riskStatements({ peak, average, isUnsure }: WeeklyFacts, wording: Wording): Generator<Statement> {
   const { say } = wording;
   const optional = average !== null;
   if (!peak) yield { text: say("weekly.noRisk"), optional };
-  else if (peak.estimated) yield* wording.levels("morning.typicalLevels", typicalLevels);
-  else if (peak.band === "low") yield { text: say("weekly.calm"), optional };
+  else if (peak.estimated) yield* wording.levels("morning.typicalLevels", peak.typicalLevels);
+  else if (peak.band === "low" && !isUnsure) yield { text: say("weekly.calm"), optional };
   else {
     const [day, allergen] = [wording.weekdays([peak.weekday]), wording.allergens([peak.driver])];
-    yield { text: say("weekly.peak", { score: wording.tenths(peak.score), day, allergen }), optional };
+    yield {
+      text: say(isUnsure ? "weekly.highest" : "weekly.peak", { score: wording.tenths(peak.score), day, allergen }),
+      optional,
+    };
   }
 }
 
@@ -49,5 +52,6 @@ export function* weeklyStatements(facts: WeeklyFacts, wording: Wording): Generat
   yield* linedUpStatements(facts, wording);
   if (facts.pattern.length > 0)
     yield { text: wording.say("pattern.worse", { days: wording.daysWith(facts.pattern) }), optional: true };
+  yield* wording.seasons(facts.seasons);
   if (!facts.usesDiary) yield { text: wording.say("conditionsOnly") };
 }

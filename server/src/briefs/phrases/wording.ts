@@ -1,8 +1,15 @@
-import { DEFAULT_TAGS, isOneOf, type Language, SENSITIVITIES, type Sensitivity } from "@allergy-diary/domain";
+import {
+  DEFAULT_TAGS,
+  isOneOf,
+  type Language,
+  SENSITIVITIES,
+  type Sensitivity,
+  type UnitSystem,
+} from "@allergy-diary/domain";
 import { parseFactor } from "@allergy-diary/domain/analysis";
-import { formatsFor } from "@allergy-diary/locales/formats";
+import type { Factor, Level } from "@allergy-diary/domain/brief";
+import { formatsFor, measuresFor } from "@allergy-diary/locales/formats";
 import { phrasesIn } from "@allergy-diary/locales/phrases";
-import type { Factor, Level } from "../facts/days";
 
 /** One fact as a sentence. */
 export interface Statement {
@@ -14,7 +21,7 @@ export interface Statement {
 }
 
 /** The pieces that both kinds of brief are worded with. */
-export function wordingIn(language: Language) {
+export function wordingIn(language: Language, units: UnitSystem) {
   const say = phrasesIn(language);
 
   function list(items: string[], conjunction = "and") {
@@ -45,6 +52,9 @@ export function wordingIn(language: Language) {
     say,
     allergens,
     levels,
+    seasons: (types: Sensitivity[]): Statement[] =>
+      types.length > 0 ? [{ text: say("pattern.season", { allergens: allergens(types) }), optional: true }] : [],
+    measure: measuresFor(language, units).measure,
     tenths: (value: number) => formatsFor(language).number(value, 1),
     daysWith: (factors: Factor[]) => list(factors.map(daysWith)),
     weekdays: (weekdays: number[]) => list(weekdays.map((weekday) => say(`weekday.${weekday}`))),

@@ -1,29 +1,33 @@
 import { briefQuery, reopenBrief } from "@allergy-diary/data/briefs";
 import type { Brief } from "@allergy-diary/domain";
-import type { BriefPeriod } from "@allergy-diary/domain/brief";
+import { type BriefPeriod, fitsSurroundings, type Surroundings } from "@allergy-diary/domain/brief";
 import { useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import PenLine from "lucide-react-native/icons/pen-line";
+import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
-import { Section } from "~/components/ui/section";
-import { Text } from "~/components/ui/text";
+import { Heading, Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
+import { useUnits } from "~/hooks/use-formats";
+import { useHasFailed, useRunner } from "~/hooks/use-jobs";
 import { useOnline } from "~/hooks/use-online";
-import { catchUpBriefs } from "~/lib/brief-work";
+import { useProfile } from "~/hooks/use-profile";
+import { setBriefOnScreen } from "~/stores/shown-briefs-store";
 
 function Status({ icon, text, onRetry }: { icon: LucideIcon; text: string; onRetry?: () => void }) {
   const { t } = useTranslation();
   return (
-    <>
+    <View className="gap-3">
       <View className="flex-row items-center gap-3">
         <Icon of={icon} />
         <Text variant="detail" tone="soft" className="flex-1">
@@ -31,60 +35,88 @@ function Status({ icon, text, onRetry }: { icon: LucideIcon; text: string; onRet
         </Text>
       </View>
       {onRetry && <Button look="secondary" label={t("actions.tryAgain")} onPress={onRetry} />}
-    </>
+    </View>
   );
 }
 
-function Written({ brief: { text, writer } }: { brief: Brief }) {
+function Written({ brief: { text, writer }, isCurrent }: { brief: Brief; isCurrent: boolean }) {
   const { t } = useTranslation(["briefs", "common"]);
   return (
-    <>
-      <Text>{text}</Text>
+    <View className="gap-2">
+      <Text tone={isCurrent ? "chalk" : "faint"}>{text}</Text>
       {writer && <Badge label={t(`writer.${writer}`)} />}
       <Text variant="caption" tone="faint">
         {t("common:disclaimer.short")}
       </Text>
-    </>
+    </View>
   );
+}
+
+/** Whether the brief's job failed, and how to have the brief written after that or a failure of the backend. */
+function useRetry(period: BriefPeriod) {
+  const db = useDatabase();
+  const { run } = useRunner();
+  const job = `${period.kind}Brief` as const;
+  const [hasJobFailed, lacksConditions] = [useHasFailed(job), useHasFailed("conditions")];
+  const ask = () => run([hasJobFailed && lacksConditions ? "conditions" : job], "asked");
+  return { hasJobFailed, tryAgain: () => void reopenBrief(db, period).then(ask, showWriteFailure) };
 }
 
 interface BriefCardProps {
   period: BriefPeriod;
+  /** The conditions that the screen shows beside it. */
+  conditions: Surroundings["conditions"];
   /** When it was written, or the days that it covers. */
   dateOf: (brief: Brief) => string;
-  /** Why the brief is not due yet; null once it is. */
+  /** Why the brief is not due; null once it is. */
   notDue: string | null;
 }
 
-export function BriefCard({ period, dateOf, notDue }: BriefCardProps) {
+export function BriefCard({ period, conditions, dateOf, notDue }: BriefCardProps) {
   const { t } = useTranslation(["briefs", "common"]);
-  const db = useDatabase();
-  const isOnline = useOnline();
-  const { data: brief, isPending, isError, refetch } = useQuery(briefQuery(db, period));
+  const [profile, units, isOnline] = [useProfile(), useUnits(), useOnline()];
+  const { data: brief, isPending, isError, refetch } = useQuery(briefQuery(useDatabase(), period));
+  const { hasJobFailed, tryAgain } = useRetry(period);
+  const isCurrent = useMemo(
+    () => brief?.status === "ready" && fitsSurroundings(brief, { profile, units, conditions }),
+    [brief, profile, units, conditions],
+  );
+  useFocusEffect(
+    useCallback(() => {
+      setBriefOnScreen(period.kind, true);
+      return () => setBriefOnScreen(period.kind, false);
+    }, [period.kind]),
+  );
 
-  const tryAgain = () =>
-    void reopenBrief(db, period)
-      .then(() => catchUpBriefs(db))
-      .catch(showWriteFailure);
-
-  function body() {
+  function status() {
     if (isError)
       return <Status icon={CircleAlert} text={t("common:readFailed.title")} onRetry={() => void refetch()} />;
     if (isPending) return <Status icon={Clock} text={t("common:loading")} />;
-    if (brief?.status === "ready") return <Written brief={brief} />;
-    if (brief?.status === "failed") return <Status icon={CircleAlert} text={t("failed")} onRetry={tryAgain} />;
-    if (!brief && notDue) return <Status icon={Clock} text={notDue} />;
+    if (notDue && (!brief || period.kind === "weekly")) return <Status icon={Clock} text={notDue} />;
+    if (isCurrent) return null;
+    if (brief?.status === "failed" || (hasJobFailed && isOnline))
+      return <Status icon={CircleAlert} text={t("failed")} onRetry={tryAgain} />;
     return isOnline ? <Status icon={PenLine} text={t("writing")} /> : <Status icon={CloudOff} text={t("offline")} />;
   }
 
-  const date = brief?.status === "ready" && (
-    <Text variant="caption" tone="faint">
-      {dateOf(brief)}
-    </Text>
-  );
+  // A weekly brief stops being due when the entries that it speaks of are deleted.
+  const written = brief?.text && !(notDue && period.kind === "weekly") ? brief : null;
   return (
-    <Section label={t(`title.${period.kind}`)} aside={date}>
-      <Card aria-live="polite">{body()}</Card>
-    </Section>
+    <Card flush aria-live="polite">
+      <View className="gap-2 px-4 py-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Heading variant="label" tone="faint" className="shrink">
+            {t(`title.${period.kind}`)}
+          </Heading>
+          {written && (
+            <Text variant="caption" tone={isCurrent ? "faint" : "chalk"}>
+              {isCurrent ? dateOf(written) : t("outOfDate")}
+            </Text>
+          )}
+        </View>
+        {status()}
+        {written && <Written brief={written} isCurrent={isCurrent} />}
+      </View>
+    </Card>
   );
 }

@@ -1,13 +1,20 @@
+import { reminderDaysQuery } from "@allergy-diary/data/briefs";
+import type { Profile } from "@allergy-diary/domain";
+import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ReminderRows } from "~/components/reminder/reminder-rows";
+import { JobFailure } from "~/components/shell/job-failure";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
-import { MomentPicker } from "~/components/ui/moment-picker";
 import { Divider, SwitchRow } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
+import { useToday } from "~/hooks/use-clock";
+import { useDatabase } from "~/hooks/use-database";
 import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { openNotificationSettings } from "~/lib/notifications";
+import { TimeRow } from "./time-row";
 import { useNotificationAccess } from "./use-notification-access";
 
 const TOGGLES = ["notifyBrief", "notifyInsights"] as const;
@@ -48,21 +55,21 @@ export function BriefSettings() {
   const profile = useProfile();
   const setProfile = useProfileSetter();
   const { access, ask } = useNotificationAccess();
+  const reminderDays = useQuery(reminderDaysQuery(useDatabase(), useToday())).data;
+
+  function change(fields: Partial<Profile>, switchesOn: boolean) {
+    setProfile(fields);
+    if (switchesOn && access === "unasked") ask();
+  }
 
   return (
     <Section label={t("settings.title")}>
       <Card flush>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2">
-          <Text variant="strong" className="shrink">
-            {t("settings.time")}
-          </Text>
-          <MomentPicker
-            label={t("settings.time")}
-            mode="time"
-            value={profile.briefTime}
-            onChange={(briefTime) => setProfile({ briefTime })}
-          />
-        </View>
+        <TimeRow
+          label={t("settings.time")}
+          value={profile.briefTime}
+          onChange={(briefTime) => setProfile({ briefTime })}
+        />
         {TOGGLES.map((toggle) => (
           <View key={toggle}>
             <Divider />
@@ -70,15 +77,19 @@ export function BriefSettings() {
               title={t(`settings.${toggle}`)}
               detail={t(`settings.${toggle}Detail`)}
               value={profile[toggle]}
-              onChange={(isOn) => {
-                setProfile({ [toggle]: isOn });
-                if (isOn && access === "unasked") ask();
-              }}
+              onChange={(isOn) => change({ [toggle]: isOn }, isOn)}
             />
           </View>
         ))}
-        <AccessNotice isWanted={profile.notifyBrief || profile.notifyInsights} />
+        <Divider />
+        <ReminderRows
+          value={profile}
+          isPaused={reminderDays?.length === 0}
+          onChange={(choice) => change(choice, choice.notifyReminder && !profile.notifyReminder)}
+        />
+        <AccessNotice isWanted={profile.notifyBrief || profile.notifyInsights || profile.notifyReminder} />
       </Card>
+      <JobFailure job="notifications" />
     </Section>
   );
 }

@@ -1,6 +1,9 @@
-import { clockTimeOf, homeOf, localDay } from "@allergy-diary/domain";
-import { dueMorning } from "@allergy-diary/domain/brief";
+import { clockTimeOf, localDay } from "@allergy-diary/domain";
+import { dueMorning, morningConditions } from "@allergy-diary/domain/brief";
+import { daysAhead } from "@allergy-diary/domain/places";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { useCachedForecast, useShownPoint } from "~/components/forecast/use-shown-place";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
@@ -11,12 +14,18 @@ export function MorningBriefCard() {
   const formats = useFormats();
   const profile = useProfile();
   const now = useNow();
+  const { point } = useShownPoint();
+  const forecast = useCachedForecast(point);
+  const shown = useMemo(() => {
+    const period = { kind: "morning", periodStart: localDay(now) } as const;
+    return { period, conditions: morningConditions(period, daysAhead(forecast ?? [], now)) };
+  }, [forecast, now]);
   const tooEarly = dueMorning(profile, now) ? null : t("notYet.morning", { time: formats.time(profile.briefTime) });
   return (
     <BriefCard
-      period={{ kind: "morning", periodStart: localDay(now) }}
+      {...shown}
       dateOf={({ createdAt }) => formats.time(clockTimeOf(createdAt))}
-      notDue={homeOf(profile) ? tooEarly : t("needsHome")}
+      notDue={point ? tooEarly : t("needsHome")}
     />
   );
 }

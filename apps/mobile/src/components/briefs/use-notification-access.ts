@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useRunner } from "~/hooks/use-jobs";
 import { notificationAccess, requestNotificationPermission } from "~/lib/notifications";
 
 /** Read again whenever the app comes back, since it is changed in the system's settings. */
@@ -8,6 +9,7 @@ export function useNotificationAccess() {
     queryFn: notificationAccess,
     networkMode: "always",
   });
-  const reread = () => refetch();
+  const { run } = useRunner();
+  const reread = () => Promise.all([refetch(), run(["notifications", "analysis"], "change")]);
   return { access, ask: () => void requestNotificationPermission().then(reread, reread) };
 }

@@ -1,40 +1,36 @@
+import { whereaboutsQuery } from "@allergy-diary/data/conditions";
 import { forecastQuery } from "@allergy-diary/data/forecast";
-import { distanceKm, homeOf, SAME_AREA_KM } from "@allergy-diary/domain";
+import { homeOf, type Point } from "@allergy-diary/domain";
+import { awayPoint, pointOnCard } from "@allergy-diary/domain/conditions";
 import { useQueries, useQuery } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { useMemo } from "react";
+import { useHomePlace } from "~/components/places/use-home-place";
+import { usePlaceName } from "~/components/places/use-place-name";
+import { useToday } from "~/hooks/use-clock";
+import { useDatabase } from "~/hooks/use-database";
 import { useProfile } from "~/hooks/use-profile";
 import { api } from "~/lib/api";
-import { currentLocation } from "~/lib/location";
 import { nearestTown } from "~/lib/towns";
 
-const IN_TOWN_KM = 15;
-
-/** Where the phone is, named, if location is allowed and that is away from home. */
-function useAwayPlace() {
-  const home = homeOf(useProfile());
-  const { data } = useQuery({
-    queryKey: ["away", home],
-    networkMode: "always",
-    async queryFn() {
-      const fix = await currentLocation();
-      if (!fix || (home && distanceKm(home, fix) <= SAME_AREA_KM)) return null;
-      return { ...fix, town: nearestTown(fix) };
-    },
-  });
-  return data ?? null;
+/** A place's forecast as far as it has arrived, without asking for it. */
+export function useCachedForecast(point: Point | null) {
+  const queries = (point ? [point] : []).map((place) => ({ ...forecastQuery(api, place), enabled: false }));
+  return useQueries({ queries })[0]?.data;
 }
 
-/** The place whose forecast Home shows. Home stands in until both a fix and the conditions there have arrived. */
-export function useShownPlace() {
-  const { t } = useTranslation(["forecast", "places"]);
-  const profile = useProfile();
-  const home = homeOf(profile);
-  const away = useAwayPlace();
-  const [awayForecast] = useQueries({ queries: (away ? [away] : []).map((point) => forecastQuery(api, point)) });
+/** The point whose forecast Home shows, and the phone's fix if that is away from home. */
+export function useShownPoint() {
+  const home = homeOf(useProfile());
+  const today = useToday();
+  const whereabouts = useQuery(whereaboutsQuery(useDatabase())).data;
+  const away = whereabouts ? awayPoint(whereabouts, home, today) : null;
+  const point = pointOnCard(home, away, useCachedForecast(away) !== undefined);
+  return { point, fix: (point === away && away && whereabouts?.latest) || null };
+}
 
-  if (away && (awayForecast?.data || !home)) {
-    const { name, distanceKm } = away.town;
-    return { ...away, name: distanceKm > IN_TOWN_KM ? t("near", { name }) : name, isHome: false };
-  }
-  return home && { ...home, name: profile.homeName ?? t("places:home.title"), isHome: true };
+export function useShownPlace() {
+  const { point, fix } = useShownPoint();
+  const homeName = useHomePlace()?.name;
+  const awayName = usePlaceName(useMemo(() => fix && { ...fix, name: nearestTown(fix).name }, [fix]));
+  return point && { ...point, name: (fix ? awayName : homeName) ?? "", isHome: !fix };
 }

@@ -11,12 +11,12 @@ import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useDayName, useFormats } from "~/hooks/use-formats";
-import { type LoggedRequest, useRequestLogStore } from "~/stores/request-log-store";
+import { type LoggedRequest, REQUESTS_KEPT, useRequestLogStore } from "~/stores/request-log-store";
 
 /** The last word of each call's path. */
 const KINDS = ["conditions", "cells", "search", "season", "briefs"] as const;
 
-function RequestRow({ request: { method, url, body, sentAt } }: { request: LoggedRequest }) {
+function RequestRow({ request: { method, url, body, sentAt, fate } }: { request: LoggedRequest }) {
   const { t } = useTranslation("privacy");
   const formats = useFormats();
   const dayName = useDayName();
@@ -24,10 +24,11 @@ function RequestRow({ request: { method, url, body, sentAt } }: { request: Logge
   const kind = KINDS.find((word) => url.split("?")[0]?.endsWith(word));
   const title = kind ? t(`requests.kind.${kind}`) : method;
   const when = `${dayName(dayOf(sentAt))}, ${formats.time(clockTimeOf(sentAt))}`;
+  const mark = fate && t(`requests.${fate}`);
   return (
     <>
       <Touchable
-        aria-label={`${title}, ${when}`}
+        aria-label={[title, when, mark].filter(Boolean).join(", ")}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
         className="flex-row items-center gap-3 px-4 py-2.5"
@@ -37,6 +38,11 @@ function RequestRow({ request: { method, url, body, sentAt } }: { request: Logge
           <Text variant="detail" tone="soft">
             {when}
           </Text>
+          {mark && (
+            <Text variant="caption" tone="faint" className="w-full">
+              {mark}
+            </Text>
+          )}
         </View>
         <Icon of={isOpen ? ChevronUp : ChevronDown} colour="faint" />
       </Touchable>
@@ -60,7 +66,7 @@ export function RequestList() {
   return (
     <Section label={t("requests.title")}>
       <Text variant="detail" tone="soft">
-        {t(requests.length > 0 ? "requests.hint" : "requests.empty")}
+        {requests.length > 0 ? t("requests.hint", { kept: REQUESTS_KEPT }) : t("requests.empty")}
       </Text>
       {requests.length > 0 && (
         <Card flush>

@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { DatabaseContext } from "~/hooks/use-database";
+import { SessionContext } from "~/hooks/use-jobs";
 import { FONT_ASSETS } from "~/lib/fonts";
 import { openSession } from "~/lib/session";
 import { useSessionStore } from "~/stores/session-store";
@@ -25,7 +26,9 @@ export function DiaryGate({ children }: { children: ReactNode }) {
   if (!session) return failure && <OpenFailureScreen failure={failure} />;
   return (
     <QueryClientProvider client={session.queryClient}>
-      <DatabaseContext value={session.db}>{children}</DatabaseContext>
+      <SessionContext value={session}>
+        <DatabaseContext value={session.db}>{children}</DatabaseContext>
+      </SessionContext>
     </QueryClientProvider>
   );
 }

@@ -1,8 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
-import { BriefJobs } from "~/components/briefs/brief-jobs";
-import { InsightJobs } from "~/components/insights/insight-jobs";
 import { AppLock } from "~/components/privacy/app-lock";
+import { useJobs } from "~/hooks/use-jobs";
 import { useProfileIfAny } from "~/hooks/use-profile";
 import { i18n } from "~/lib/i18n";
 import { useLogShortcut } from "~/lib/quick-actions";
@@ -43,13 +42,8 @@ export const OnboardingStack = () => <Stack screenOptions={PAGE} />;
 
 export function MainStack() {
   useLogShortcut();
-  return (
-    <>
-      <Stack screenOptions={PAGE} />
-      <InsightJobs />
-      <BriefJobs />
-    </>
-  );
+  useJobs();
+  return <Stack screenOptions={PAGE} />;
 }
 
 export const ModalStack = () => <Stack screenOptions={OVERLAY} />;

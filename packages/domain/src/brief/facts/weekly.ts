@@ -1,37 +1,37 @@
-import { isOneOf, roundToTenth, SENSITIVITIES } from "@allergy-diary/domain";
-import { CONDITION_FACTORS, parseFactor, RULE } from "@allergy-diary/domain/analysis";
+import { compareDays, CONDITION_FACTORS, parseFactor, sideOf } from "../../analysis";
+import { isOneOf, SENSITIVITIES } from "../../vocabulary";
 import { type BriefDay, type BriefInput, type Factor, hadFactor, riskOn, typicalLevelsOf } from "./days";
 
 type LoggedDay = BriefDay & { severity: number };
 
-/** A week cannot often meet the analysis's three days a side, so the brief says that what it sees may be chance. */
-const DAYS_A_SIDE = 2;
+const DAYS_FOR_A_TREND = 2;
 const NOTICEABLE_CHANGE = 0.5;
 
 const mean = (days: LoggedDay[]) => days.reduce((sum, { severity }) => sum + severity, 0) / days.length;
 const weekdayOf = ({ offset }: BriefDay) => offset + 7;
-const sideOf = (difference: number) => (difference > 0 ? ("worse" as const) : ("better" as const));
 
-/** Mean severity of the first group minus the second's, or null if either is too small. */
-const gap = (a: LoggedDay[], b: LoggedDay[]) =>
-  Math.min(a.length, b.length) < DAYS_A_SIDE ? null : roundToTenth(mean(a) - mean(b));
+const compare = (days: LoggedDay[], has: (day: LoggedDay) => boolean | null, fewestDays?: number) =>
+  compareDays(
+    days.map(has),
+    days.map(({ severity }) => severity),
+    fewestDays,
+  );
 
-function linedUp(logged: LoggedDay[], { sensitivities }: BriefInput) {
+function linedUp(logged: LoggedDay[], { allergens }: BriefInput) {
   const isAllergen = (family: string) => isOneOf(SENSITIVITIES, family);
   const conditions = CONDITION_FACTORS.filter((name) => {
     const { family } = parseFactor(name);
-    return !isAllergen(family) || isOneOf(sensitivities, family);
+    return !isAllergen(family) || isOneOf(allergens, family);
   });
   const candidates: Factor[] = [
     ...conditions.map((name) => ({ kind: "condition" as const, name })),
     ...[...new Set(logged.flatMap(({ tags }) => tags))].map((name) => ({ kind: "tag" as const, name })),
   ];
   const ranked = candidates
-    .map((factor) => {
-      const group = (had: boolean) => logged.filter((day) => hadFactor(day, factor) === had);
-      return { factor, effect: gap(group(true), group(false)) ?? 0 };
+    .flatMap((factor) => {
+      const comparison = compare(logged, (day) => hadFactor(day, factor));
+      return comparison && sideOf(comparison) ? { factor, effect: comparison.effect } : [];
     })
-    .filter(({ effect }) => Math.abs(effect) >= RULE.difference)
     .sort((a, b) => Math.abs(b.effect) - Math.abs(a.effect));
   // Feeling better with more pollen or dirtier air is chance for certain, and would read as advice.
   const canHelp = ({ kind, name }: Factor) =>
@@ -50,17 +50,28 @@ function hardestOf(logged: LoggedDay[]) {
 }
 
 function trendOf(logged: LoggedDay[], before: LoggedDay[]) {
-  const change = gap(logged, before);
-  if (change === null) return null;
-  return { side: Math.abs(change) < NOTICEABLE_CHANGE ? "same" : sideOf(change), before: mean(before) };
+  const change = compare([...logged, ...before], (day) => logged.includes(day), DAYS_FOR_A_TREND);
+  if (!change) return null;
+  const side = Math.abs(change.effect) < NOTICEABLE_CHANGE ? "same" : change.effect > 0 ? "worse" : "better";
+  return { side, before: change.meanWithout };
 }
 
 function courseOf(logged: LoggedDay[]) {
-  const change = gap(
-    logged.filter((day) => weekdayOf(day) >= 3),
-    logged.filter((day) => weekdayOf(day) < 3),
-  );
-  return change !== null && Math.abs(change) >= RULE.difference ? sideOf(change) : null;
+  const change = compare(logged, (day) => weekdayOf(day) >= 3);
+  return change && sideOf(change);
+}
+
+/** The day of the highest risk, or for someone without sensitivities, of the highest level. */
+function peakOf(week: BriefDay[], { sensitivities, allergens }: BriefInput) {
+  const peaks = week.flatMap(({ conditions, ...day }) => {
+    if (!conditions) return [];
+    const scored = { ...day, conditions: sensitivities.length > 0 ? conditions : { ...conditions, aqi: null } };
+    const risk = riskOn(scored, allergens);
+    if (!risk) return [];
+    const typicalLevels = risk.estimated ? typicalLevelsOf(conditions, allergens) : [];
+    return { ...risk, weekday: weekdayOf(scored), typicalLevels };
+  });
+  return peaks.sort((a, b) => b.score - a.score)[0] ?? null;
 }
 
 export function weeklyFacts(input: BriefInput) {
@@ -70,13 +81,6 @@ export function weeklyFacts(input: BriefInput) {
   const week = weekFrom(-7);
   const [logged, before] = [loggedIn(week), loggedIn(weekFrom(-14))];
 
-  const [peak] = week
-    .flatMap((day) => {
-      const risk = riskOn(day, sensitivities);
-      return risk && day.conditions ? { ...risk, weekday: weekdayOf(day), conditions: day.conditions } : [];
-    })
-    .sort((a, b) => b.score - a.score);
-
   return {
     weekdays: logged.map(weekdayOf),
     average: logged.length > 0 ? mean(logged) : null,
@@ -84,10 +88,11 @@ export function weeklyFacts(input: BriefInput) {
     course: courseOf(logged),
     hardest: hardestOf(logged),
     linedUp: linedUp(logged, input),
-    peak: peak ?? null,
-    typicalLevels: peak?.estimated ? typicalLevelsOf(peak.conditions, sensitivities) : [],
+    peak: peakOf(week, input),
+    isUnsure: sensitivities.length === 0,
     pattern: findings.worse.slice(0, 2),
-    usesDiary: logged.length + before.length + findings.worse.length > 0,
+    seasons: findings.seasons,
+    usesDiary: logged.length + before.length + findings.worse.length + findings.seasons.length > 0,
   };
 }
 

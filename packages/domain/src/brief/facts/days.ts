@@ -1,16 +1,3 @@
-import type { Api } from "@allergy-diary/contract";
-import {
-  type Band,
-  bandOf,
-  BANDS,
-  type Conditions,
-  DEFAULT_TAGS,
-  isOneOf,
-  levelOf,
-  riskScore,
-  SENSITIVITIES,
-  type Sensitivity,
-} from "@allergy-diary/domain";
 import {
   CONDITION_FACTORS,
   type ConditionFactor,
@@ -20,10 +7,22 @@ import {
   parseFactor,
   readerOf,
   sourceGroupOf,
-} from "@allergy-diary/domain/analysis";
-import { isPlaceholder } from "@allergy-diary/domain/brief";
+} from "../../analysis";
+import type { Conditions } from "../../records";
+import { bandOf, levelOf, riskScore } from "../../scores";
+import {
+  type Band,
+  BANDS,
+  DEFAULT_TAGS,
+  isOneOf,
+  POLLEN_TYPES,
+  SENSITIVITIES,
+  type Sensitivity,
+} from "../../vocabulary";
+import { isPlaceholder } from "../placeholders";
+import type { BriefFinding, BriefRequest } from "../request";
 
-export type BriefDay = Omit<Api["BriefDay"], "conditions"> & { conditions: Conditions | null };
+export type BriefDay = Omit<BriefRequest["days"][number], "conditions"> & { conditions: Conditions | null };
 
 export type Factor = { kind: "condition"; name: ConditionFactor } | { kind: "tag"; name: string };
 
@@ -35,7 +34,7 @@ const UNPLACED = { date: "", lat: 0, lon: 0, dominant: null, fetchedAt: "" };
 const isKnownTag = (tag: string) => isOneOf(DEFAULT_TAGS, tag) || isPlaceholder(tag);
 
 /** The request as the facts read it: days in order and once each, and only tags and findings that can be named. */
-export function readRequest(request: Api["BriefRequest"]) {
+export function readRequest(request: BriefRequest) {
   const days = [...new Map(request.days.map((day) => [day.offset, day])).values()]
     .sort((a, b) => a.offset - b.offset)
     .map(({ tags, conditions, ...day }): BriefDay => ({
@@ -45,20 +44,30 @@ export function readRequest(request: Api["BriefRequest"]) {
     }));
 
   const backed = (request.findings ?? []).filter(isBacked).sort((a, b) => Math.abs(b.effect) - Math.abs(a.effect));
-  const factorsOf = (findings: Api["BriefFinding"][]) =>
+  const factorsOf = (findings: BriefFinding[]) =>
     findings.flatMap(({ kind, factor: name }): Factor[] => {
       if (kind === "tag") return isKnownTag(name) ? [{ kind, name }] : [];
       return isOneOf(CONDITION_FACTORS, name) ? [{ kind, name }] : [];
     });
 
+  const fromReadings = backed.filter(({ estimated }) => !estimated);
+  const seasonal = factorsOf(backed.filter(({ estimated, effect }) => estimated && effect > 0));
+  const followsSeasonOf = (type: Sensitivity) =>
+    seasonal.some((factor) => factor.kind === "condition" && parseFactor(factor.name).family === type);
+
   const chosen = SENSITIVITIES.filter((type) => request.sensitivities.includes(type));
   return {
     days,
-    sensitivities: chosen.length > 0 ? chosen : [...SENSITIVITIES],
+    /** Empty for someone who is not sure yet, who gets no personal risk. */
+    sensitivities: chosen,
+    /** Those whose levels are given. */
+    allergens: chosen.length > 0 ? chosen : [...SENSITIVITIES],
     outlook: request.outlook ?? null,
     findings: {
-      worse: factorsOf(backed.filter(({ effect }) => effect > 0)),
-      better: factorsOf(backed.filter(({ effect }) => effect < 0)),
+      worse: factorsOf(fromReadings.filter(({ effect }) => effect > 0)),
+      better: factorsOf(fromReadings.filter(({ effect }) => effect < 0)),
+      /** The pollens whose typical season the bad days follow. */
+      seasons: POLLEN_TYPES.filter(followsSeasonOf),
     },
   };
 }
@@ -99,8 +108,8 @@ export function levelsOf(conditions: Conditions, allergens: Sensitivity[]): Leve
     .reverse();
 }
 
-export const typicalLevelsOf = (conditions: Conditions, sensitivities: Sensitivity[]) =>
+export const typicalLevelsOf = (conditions: Conditions, allergens: Sensitivity[]) =>
   levelsOf(
     conditions,
-    sensitivities.filter((type) => isEstimated(conditions, type)),
+    allergens.filter((type) => isEstimated(conditions, type)),
   );

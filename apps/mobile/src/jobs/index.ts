@@ -1,0 +1,30 @@
+import { readProfile } from "@allergy-diary/data";
+import { onlineManager } from "@tanstack/react-query";
+import type { Session } from "~/stores/session-store";
+import { analysisJob } from "./analysis";
+import { briefJob } from "./briefs";
+import { conditionsJob } from "./conditions";
+import { notificationsJob } from "./notifications";
+import { createRunner, type Runner } from "./runner";
+
+/** All that runs without a tap, in order. */
+export const JOBS = [conditionsJob, analysisJob, briefJob("morning"), briefJob("weekly"), notificationsJob];
+
+export const JOB_NAMES = JOBS.map(({ name }) => name);
+
+const runners = new WeakMap<Session, Runner>();
+
+const createRunnerFor = (session: Session) =>
+  createRunner(JOBS, async (job, causes) => {
+    const profile = await readProfile(session.db);
+    // The system starts the background task only when there is a network.
+    const isOnline = () => causes.has("background") || onlineManager.isOnline();
+    if (profile) await job.run({ ...session, profile, causes, isOnline });
+  });
+
+/** The screens and the background task share one runner, which ends with its session. */
+export function runnerOf(session: Session) {
+  const runner = runners.get(session) ?? createRunnerFor(session);
+  runners.set(session, runner);
+  return runner;
+}
