@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
 import { Section } from "~/components/ui/section";
-import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
 import { DayLevels } from "./day-levels";
@@ -64,11 +63,7 @@ export function Forecast({ point, header, children }: ForecastProps) {
       {conditions && (
         <Section
           label={t(isPersonal ? "levels.others" : "levels.all")}
-          aside={
-            <Text variant="caption" tone="faint">
-              {formats.day(conditions.date, "withWeekday")}
-            </Text>
-          }
+          aside={formats.day(conditions.date, "withWeekday")}
         >
           <DayLevels day={conditions} types={SENSITIVITIES.filter((type) => !sensitivities.includes(type))} />
         </Section>

@@ -18,6 +18,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SeverityPicker } from "~/components/log/severity-picker";
+import { Button } from "~/components/ui/button";
 import { Icon } from "~/components/ui/icon";
 import { Sheet } from "~/components/ui/sheet";
 import { PendingView } from "~/components/ui/states";
@@ -27,7 +28,7 @@ import { useNow, useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useDayName } from "~/hooks/use-formats";
 import { useSeverityLogger } from "~/hooks/use-severity-logger";
-import { goBack, useRecordKey } from "~/lib/navigation";
+import { goBack, openFormFor, useRecordKey } from "~/lib/navigation";
 import { DayConditions } from "./day-conditions";
 import { EntryRow } from "./entry-row";
 import { useEntryWords } from "./use-entry-words";
@@ -108,6 +109,14 @@ function DayPages({ opened }: { opened: Day }) {
       footer={
         <View className="min-h-12 flex-row justify-between gap-2">
           <Step by={-1} onStep={step} />
+          {!refusal && (
+            <Button
+              fill
+              look="secondary"
+              label={t(isLogged ? "day.add" : "day.fullForm")}
+              onPress={() => openFormFor(day)}
+            />
+          )}
           <Step by={1} disabled={wanted >= today} onStep={step} />
         </View>
       }

@@ -9,6 +9,7 @@ import { RefreshControl, View } from "react-native";
 import { BackupReminder } from "~/components/backup/backup-reminder";
 import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
 import { HomeForecast } from "~/components/forecast/home-forecast";
+import { UnlockedCard } from "~/components/insights/unlocked-card";
 import { IconButton } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { useToday } from "~/hooks/use-clock";
@@ -49,6 +50,7 @@ export function HomeScreen() {
         <HubLinks />
         <HomeForecast>
           <MorningBriefCard />
+          <UnlockedCard />
         </HomeForecast>
       </View>
       <BackupReminder />

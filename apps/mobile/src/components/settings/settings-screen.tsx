@@ -2,9 +2,10 @@ import { toggleSensitivity } from "@allergy-diary/domain";
 import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import ScrollText from "lucide-react-native/icons/scroll-text";
-import Tags from "lucide-react-native/icons/tags";
 import { useTranslation } from "react-i18next";
 import { BriefSettings } from "~/components/briefs/brief-settings";
+import { InsightSettingsRows } from "~/components/insights/settings-rows";
+import { LoggingSettings } from "~/components/log/logging-settings";
 import { HomePlaceRow } from "~/components/places/home-place-row";
 import { DataSettings } from "~/components/privacy/data-settings";
 import { Card } from "~/components/ui/card";
@@ -36,7 +37,9 @@ export function SettingsScreen() {
         <Card flush>
           <HomePlaceRow />
           <Divider />
-          <Row icon={Tags} title={t("tags.title")} onPress={() => router.navigate("/tags")} />
+          <LoggingSettings />
+          <Divider />
+          <InsightSettingsRows />
         </Card>
       </Section>
       <BriefSettings />
