@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures.js";
 import { onboard } from "../support/onboard.js";
+import { texts } from "../support/texts.js";
 
 test("a person onboards, logs offline, reloads and finds the entry in History", async ({ app, page, context }) => {
   await app.open("/", { diary: null });
@@ -44,4 +45,18 @@ test.describe("on a Brazilian device", () => {
     await app.tap("Русский", "radio");
     await expect(app.control("button", "Понимаю и принимаю")).toBeVisible();
   });
+});
+
+test("a restart during onboarding keeps the language, the step and the answers", async ({ app, page }) => {
+  await app.open("/", { diary: null });
+  await app.tap("Deutsch", "radio");
+  await app.tap(texts("de")["onboarding.welcome.accept"]);
+  await app.tap(/^Gr/, "checkbox");
+  await app.tap("Weiter");
+  await expect(page.getByText("Schritt 3 von 5")).toBeVisible();
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect(page.getByText("Schritt 3 von 5")).toBeVisible();
+  await app.tap("Zurück");
+  await expect(app.control("checkbox", /^Gr/)).toBeChecked();
 });

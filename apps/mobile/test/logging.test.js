@@ -16,7 +16,7 @@ test("a person onboards without permissions, logs offline, restarts and finds th
   await find("button", "Log now");
   act(() => phone.setOnline(false));
   await tap(/Log severity 3/);
-  await screen.findByText("Today: 3 · 1 entry");
+  await screen.findByText("You logged 3 today");
 
   await quit();
   launch("/history");
@@ -51,7 +51,7 @@ test("a save does not wait for a location, and only an entry for now gets one", 
   phone.location.granted = true;
   await openApp();
   await tap(/Log severity 1/);
-  await screen.findByText("Today: 1 · 1 entry");
+  await screen.findByText("You logged 1 today");
 
   phone.location.coords = { latitude: 38.72231, longitude: -9.13934 };
   for (const when of ["Yesterday", "Now"]) {
@@ -100,7 +100,7 @@ test("the icon's shortcut opens the form, which can be saved after midnight", as
   act(() => phone.chooseQuickAction(phone.quickActions[0]));
   await tap(/Severity 4/, "radio");
   await tap(/Sneezing/, "checkbox");
-  expect(await find("checkbox", "Sneezing, 1 of 3, Mild")).toBeChecked();
+  expect(await find("checkbox", "Sneezing, 1 of 3, Noticeable")).toBeChecked();
   setClock("2026-07-02T00:01:00+02:00");
   await tap("Save");
   await screen.findByText("Entry saved");

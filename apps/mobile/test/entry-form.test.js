@@ -1,0 +1,157 @@
+import { readEntries, readMedicines, readTags } from "@allergy-diary/data";
+import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
+import { waitFor } from "@testing-library/react-native";
+import { database, find, openApp, screen, tap, type } from "./support/app";
+
+const stored = async () => readEntries(await database());
+const ownTags = async () => (await readTags(await database())).filter(({ isDefault }) => !isDefault);
+const check = async (...names) => {
+  for (const name of names) await tap(name, "checkbox");
+};
+async function save() {
+  await tap("Save");
+  await waitFor(() => expect(screen.queryByRole("radio", { name: /^Severity 0/ })).toBeNull());
+}
+async function addTag(name) {
+  await tap("New tag");
+  await type("Name of the new tag", name);
+  await tap("Add tag");
+}
+
+const cetirizine = { id: "m1", name: "Cetirizine", kind: "antihistamine", daily: false };
+const yesterday = (details) => sampleEntry("2026-06-30T09:00:00+02:00", 4, { id: "old", ...details });
+
+test.each([
+  [[], { medication: null, impact: null }],
+  [["No", "Nothing"], { medication: false, impact: [] }],
+  [["No", "Yes", "Nothing", "Activities", "Sleep"], { medication: true, impact: ["sleep", "activities"] }],
+  [["Yes", "Yes", "Sleep", "Sleep"], { medication: null, impact: null }],
+])("tapping %j records %j", async (taps, recorded) => {
+  await openApp("/log");
+  await tap(/Severity 2/, "radio");
+  await check(...taps);
+  await save();
+  expect(await stored()).toMatchObject([recorded]);
+});
+
+test("a medicine added from the form needs a name and a kind, and is ticked there", async () => {
+  await openApp("/log");
+  await tap(/Severity 2/, "radio");
+  await tap("Add a medicine");
+  await type("Name of the medicine", " Cetirizine ");
+  await tap("Save");
+  await find("alert", /Choose a kind/);
+  await tap(/^Antihistamine.*loratadine/, "radio");
+  await tap(/^Every day/, "switch");
+  await tap("Save");
+  await waitFor(() => expect(screen.getByRole("checkbox", { name: "Cetirizine" })).toBeChecked());
+  expect(await find("checkbox", "None")).not.toBeChecked();
+  await save();
+  const [medicine] = await readMedicines(await database());
+  expect(medicine).toMatchObject({ name: "Cetirizine", kind: "antihistamine", daily: true });
+  expect(await stored()).toMatchObject([{ severity: 2, medication: true, medicines: [medicine.id] }]);
+});
+
+test("renaming, removing and adding a medicine again keep past entries whole", async () => {
+  const entry = yesterday({ medication: true, medicines: ["m1"] });
+  await openApp("/medicines", { diary: { medicines: [cetirizine], entries: [entry] } });
+  await tap(/^Cetirizine/);
+  await type("Name of the medicine", "Hay fever pill");
+  await tap("Save");
+  await tap(/^Hay fever pill/);
+  await tap("Remove");
+  await find("heading", "No medicines yet");
+  await tap("Add a medicine");
+  await type("Name of the medicine", "hay fever pill");
+  await tap(/^Antihistamine/, "radio");
+  await tap("Save");
+  await find("button", /^hay fever pill/);
+  expect(await readMedicines(await database())).toMatchObject([{ id: "m1", removed: false }]);
+  expect(await stored()).toEqual([entry]);
+
+  await tap("Add a medicine");
+  await type("Name of the medicine", "HAY FEVER PILL");
+  expect(await find("alert", "Another medicine has this name.")).toBeOnTheScreen();
+});
+
+test("an edit keeps a removed medicine and a symptom that is switched off", async () => {
+  const details = { medication: true, medicines: ["m1"], symptoms: { wateryEyes: 2 } };
+  await openApp("/log#old", {
+    diary: { medicines: [{ ...cetirizine, removed: true }], entries: [yesterday(details)] },
+  });
+  expect(await find("checkbox", "Cetirizine")).toBeChecked();
+  await check(/^Cough/);
+  await save();
+  expect(await stored()).toMatchObject([{ ...details, symptoms: { wateryEyes: 2, cough: 1 } }]);
+});
+
+test("Settings switches on itchy nose and watery eyes", async () => {
+  await openApp("/settings");
+  await tap(/^Itchy nose and watery eyes/, "switch");
+  await tap("Back");
+  await tap("Log now");
+  await tap(/Severity 1/, "radio");
+  await check(/^Itchy nose, not rated/, "Set the rest to 0");
+  await save();
+  expect(await stored()).toMatchObject([{ symptoms: { itchyNose: 1, wateryEyes: 0, cough: 0 } }]);
+});
+
+test("wheeze at 3 gets a line about care after the save, and not before", async () => {
+  await openApp("/log");
+  await tap(/Severity 1/, "radio");
+  await check(/^Wheeze/, /^Wheeze/, /^Wheeze/);
+  expect(screen.queryByText(/needs a doctor/)).toBeNull();
+  await save();
+  expect(await screen.findByText(/Strong wheezing needs a doctor/)).toBeOnTheScreen();
+  expect(await stored()).toMatchObject([{ symptoms: { wheeze: 3 } }]);
+});
+
+test("'Same as last time' keeps what was filled in, and can be undone", async () => {
+  const entries = [yesterday({ symptoms: { cough: 3, sneezing: 2 } }), sampleEntry("2026-07-01T08:00:00+02:00", 1)];
+  await openApp("/log", { diary: { entries } });
+  await tap(/Severity 2/, "radio");
+  await check(/^Sneezing/);
+  await tap("Same as last time");
+  await find("checkbox", /^Cough, 3/);
+  await tap("Undo");
+  await find("checkbox", "Cough, not rated");
+  await tap("Same as last time");
+  await save();
+  expect((await stored()).at(-1)).toMatchObject({ severity: 2, symptoms: { cough: 3, sneezing: 1 } });
+});
+
+test("a discarded form leaves no tag behind, and Undo brings the tag back with it", async () => {
+  await openApp("/log");
+  await addTag("Hay");
+  await tap("Close");
+  await screen.findByText("Changes discarded");
+  expect(await ownTags()).toEqual([]);
+  await tap("Undo");
+  expect(await find("checkbox", "Hay")).toBeChecked();
+  await tap(/Severity 1/, "radio");
+  await save();
+  expect(await stored()).toMatchObject([{ triggerTags: (await ownTags()).map(({ id }) => id) }]);
+  expect(await ownTags()).toMatchObject([{ label: "Hay" }]);
+});
+
+test("a default's name in any language is that default, and an invisible name is no tag", async () => {
+  await openApp("/log");
+  for (const name of ["staub", "Pe\u200bts", "\u200b\u2060"]) await addTag(name);
+  await tap(/Severity 1/, "radio");
+  await save();
+  expect(await stored()).toMatchObject([{ triggerTags: ["dust", "pets"] }]);
+  expect(await ownTags()).toEqual([]);
+});
+
+test("a dust mite profile is offered its own tags first", async () => {
+  await openApp("/log", { diary: { profile: sampleProfile({ sensitivities: ["dustMite"] }) } });
+  for (const name of ["Bedding", "Damp room", "Slept away"]) expect(await find("checkbox", name)).toBeOnTheScreen();
+});
+
+test("unticking a tag in an edit takes its yes back", async () => {
+  await openApp("/log#old", { diary: { entries: [yesterday({ triggerTags: ["pets"], tagAnswers: { pets: true } })] } });
+  await check("Pets");
+  await save();
+  const [{ triggerTags, tagAnswers }] = await stored();
+  expect([triggerTags, tagAnswers]).toEqual([[], {}]);
+});
