@@ -39,7 +39,7 @@ function useOpenQuestions(day: Day, today: Day): Question[] {
   if (!summary || !id) return [];
   const about = (text: string) => (day === today ? text : `${dayName(day)} · ${text}`);
   const questions: Question[] = [];
-  if (tagTest && tag && day >= tagTest.since && !(tag.id in summary.tagAnswers)) {
+  if (tagTest && tag && !tag.removed && day >= tagTest.since && !(tag.id in summary.tagAnswers)) {
     questions.push({
       key: `${day} ${tag.id}`,
       text: t(day === today ? "followUp.tagToday" : "followUp.tagThatDay", { tag: tag.name }),
