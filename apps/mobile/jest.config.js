@@ -29,4 +29,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000, forceExit: true };
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };

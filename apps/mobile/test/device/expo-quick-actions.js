@@ -1,11 +1,31 @@
+import { Platform } from "react-native";
 import config from "../../app.config";
-import { phone, phoneState } from "../support/phone";
+import { phone, phoneState, processState } from "../support/phone";
 
 const [, { link } = {}] = config.plugins.find(([name]) => name.includes("with-shortcut-as-link")) ?? [];
+const listeners = new Set();
 
-// The plugin's native code takes a shortcut before the library sees it, so `initial` is never set and nothing is emitted.
-phoneState(() => ({ quickActions: [], chooseQuickAction: () => link && phone.openLink(link) }));
+let isLoaded = false;
 
-export const initial = undefined;
-export const addListener = () => ({ remove() {} });
-export const setItems = async (items) => void (phone.quickActions = items);
+/** Fixed for as long as JavaScript lives. Under iOS's scenes it is never set. */
+export let initial;
+
+/** The plugin's native code, where the config has it, takes a shortcut before the library sees it. */
+function chooseQuickAction(action) {
+  if (link) return phone.openLink(link);
+  if (!isLoaded && Platform.OS === "android") initial = action;
+  listeners.forEach((listener) => listener(action));
+}
+
+phoneState(() => ({ quickActions: [], chooseQuickAction }));
+processState(() => ([isLoaded, initial] = [false, undefined]));
+
+export async function setItems(items) {
+  isLoaded = true;
+  phone.quickActions = items;
+}
+
+export function addListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}

@@ -1,17 +1,17 @@
 import { AppState } from "react-native";
-import { phone, phoneState } from "../support/phone";
+import { phone, phoneState, processState } from "../support/phone";
 
 /** The native instances of this process, by id. */
 const instances = new Map();
 const subscriptions = [];
 
-function processEnded() {
+processState(() => {
   instances.clear();
   subscriptions.splice(0).forEach((subscription) => subscription.remove());
-}
+});
 
 // `mmkv` holds each file: the `config` that it is encrypted with, and its `values`.
-phoneState(() => (processEnded(), { mmkv: new Map(), processEnded }));
+phoneState(() => ({ mmkv: new Map() }));
 
 /** An instance that is open already keeps its key. Under another key than its own, a file reads as empty. */
 function openInstance(config) {

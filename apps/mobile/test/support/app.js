@@ -9,7 +9,7 @@ import { dismissToasts } from "~/components/ui/toast";
 import { openDeviceStorage } from "~/lib/device-storage";
 import { i18n } from "~/lib/i18n";
 import { closeSession, openSession } from "~/lib/session";
-import { phone } from "./phone";
+import { endProcess, phone } from "./phone";
 
 export { backend, phone, screen };
 
@@ -54,7 +54,7 @@ export async function quit() {
   closeWindow();
   dismissToasts();
   await closeSession();
-  phone.processEnded();
+  endProcess();
   await i18n.changeLanguage("en");
 }
 

@@ -1,9 +1,9 @@
 import { Linking, Platform } from "react-native";
-import { phoneState } from "./phone";
+import { phoneState, processState } from "./phone";
 
 const listeners = new Set();
 
-let lastLink;
+let lastLink = null;
 
 function openLink(url) {
   lastLink = url;
@@ -15,7 +15,8 @@ function windowClosed() {
   if (Platform.OS === "android") lastLink = null;
 }
 
-phoneState(() => ((lastLink = null), { openLink, windowClosed }));
+phoneState(() => ({ openLink, windowClosed }));
+processState(() => (lastLink = null));
 
 Linking.getInitialURL = async () => lastLink;
 

@@ -24,10 +24,18 @@ export function phoneState(initial) {
   reset();
 }
 
+const processResets = [];
+
+/** Declares what a native module holds in memory, which goes when the app's process ends. */
+export const processState = (reset) => void processResets.push(reset);
+
+export const endProcess = () => processResets.forEach((reset) => reset());
+
 export const discardPhone = () => rmSync(folder, { recursive: true, force: true });
 
 export function resetPhone() {
   discardPhone();
   for (const name of ["documents/SQLite", "cache"]) mkdirSync(join(folder, name), { recursive: true });
   resets.forEach((reset) => reset());
+  endProcess();
 }

@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { readdirSync } from "node:fs";
 import "react-native-gesture-handler/jestSetup";
 import "./app-state";
@@ -40,6 +41,14 @@ for (const [name, action] of [
     );
   }
 }
+
+// React Query sets a five-minute timer to forget each query that a closed screen used, even after its cache is cleared.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Hermes lacks these, so code that needs them must fail here too.
 for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
