@@ -1,13 +1,16 @@
+import { readBackup } from "@allergy-diary/domain/backup";
+import { replaceDatabase } from "@allergy-diary/tools/browser";
 import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { readFile } from "node:fs/promises";
 import { expect, test } from "../support/fixtures.js";
 import { expectAccessible } from "../support/look.js";
 
 const PASSPHRASE = "birch pollen meadow";
-const diary = simulateDiary({ days: 500, entries: 60 });
+const diary = simulateDiary({ days: 500, entries: 60, habits: "real" });
 
-async function download({ app, page }) {
+async function download({ app, page }, answer = "Yes, it is saved") {
   const [file] = await Promise.all([page.waitForEvent("download"), app.tap("Save backup file")]);
+  await app.tap(answer);
   return readFile(await file.path());
 }
 
@@ -53,16 +56,22 @@ test("back up, delete all, restore, and restore again: the same diary", async ({
   await app.tap("Settings");
   await app.tap("Back up, Last backup: Today");
   await app.tap(/^Lock with a passphrase/, "switch");
-  const { profile, entries } = JSON.parse(await download({ app, page }));
+  const { profile, entries } = readBackup(await download({ app, page }));
   expect({ profile, entries }).toEqual({ profile: diary.profile, entries: diary.entries });
 });
 
-test("Delete all offers to back up first", async ({ app, page }) => {
+test("Delete all offers to back up first, and a download counts only once the person has seen it", async ({
+  app,
+  page,
+}) => {
   await app.open("/settings");
   await app.tap("Delete all data");
   await expectAccessible(page);
   await app.tap("Back up first");
   await app.tap(/^Lock with a passphrase/, "switch");
+  await download({ app, page }, "No, not saved");
+  await expect(page.getByRole("alert")).toHaveText("No backup was made, because the file was not saved.");
+  await expect(page.getByText("No backup yet").filter({ visible: true })).toBeVisible();
   await download({ app, page });
   await expect(app.control("button", "Back up, Last backup: Today")).toBeVisible();
 });
@@ -77,4 +86,20 @@ test("a restored profile brings its language, after a cut-off file changed nothi
   await app.tap("Restore");
   await app.tap("Fertig");
   await expect(app.control("button", "Einstellungen")).toBeVisible();
+});
+
+test("a damaged database can be replaced by a backup, once trying again has not helped", async ({
+  app,
+  page,
+  backend,
+}) => {
+  await app.open("/health");
+  await page.evaluate(replaceDatabase, btoa("not a database".repeat(1000)));
+  await page.goto(backend.url);
+  for (const button of ["Try again", "Try again", "Restore a backup"]) await app.tap(button);
+  await choose({ app, page }, JSON.stringify(diary));
+  await app.tap("Restore");
+  await expect(page.getByText("Entries added: 60.")).toBeVisible();
+  await app.tap("Done");
+  await expect(app.control("button", "Log now")).toBeVisible();
 });

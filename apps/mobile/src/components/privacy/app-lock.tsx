@@ -2,8 +2,10 @@ import Lock from "lucide-react-native/icons/lock";
 import { Fragment, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { EmptyView } from "~/components/ui/states";
+import { Heading } from "~/components/ui/text";
 import { dismissToasts } from "~/components/ui/toast";
 import { useAppLock } from "~/hooks/use-app-lock";
 
@@ -21,7 +23,8 @@ function Cover({ children }: { children?: ReactNode }) {
 }
 
 function LockedView({ onUnlock }: { onUnlock: () => void }) {
-  const { t } = useTranslation("privacy");
+  const { t } = useTranslation(["privacy", "common"]);
+  const { top } = useSafeAreaInsets();
   useEffect(() => {
     Keyboard.dismiss();
     dismissToasts();
@@ -32,7 +35,14 @@ function LockedView({ onUnlock }: { onUnlock: () => void }) {
     });
     return () => subscription.remove();
   }, []);
-  return <EmptyView icon={Lock} title={t("lock.locked")} action={{ label: t("lock.unlock"), onPress: onUnlock }} />;
+  return (
+    <View role="main" className="flex-1" style={{ paddingTop: top }}>
+      <Heading level={1} variant="heading" className="py-3.5">
+        {t("common:appName")}
+      </Heading>
+      <EmptyView icon={Lock} title={t("lock.locked")} action={{ label: t("lock.unlock"), onPress: onUnlock }} />
+    </View>
+  );
 }
 
 function AwayView() {

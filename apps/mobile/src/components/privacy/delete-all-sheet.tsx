@@ -29,10 +29,12 @@ export function DeleteAllSheet() {
       }
     >
       <Text>{t("erase.body")}</Text>
-      <View>
-        <Text variant="strong">{lastBackup}</Text>
-        {status && status.entriesSince > 0 && <Text>{t("backup:reminder.text", { count: status.entriesSince })}</Text>}
-      </View>
+      {status && (
+        <View>
+          <Text variant="strong">{lastBackup}</Text>
+          {status.entriesSince > 0 && <Text>{t("backup:reminder.text", { count: status.entriesSince })}</Text>}
+        </View>
+      )}
       <Text tone="soft">{t("erase.elsewhere")}</Text>
     </Sheet>
   );
