@@ -123,6 +123,7 @@ test("Settings changes the home place, after a search that failed once", async (
   await app.control("button", /^Berlin/).waitFor();
   await expectAccessible(page);
   await app.tap(/^Berlin/);
+  await app.tap(/^I have moved/);
   await expect(app.control("button", "Home place, Berlin")).toBeVisible();
 });
 
@@ -149,6 +150,7 @@ test.describe("with location allowed, in Madrid", () => {
   test("the location becomes home, named after the nearest town", async ({ app }) => {
     await app.open("/home-place");
     await app.tap("Use my location");
+    await app.tap(/^I have moved/);
     await expect(app.control("button", "Madrid, change home place")).toBeVisible();
   });
 });

@@ -17,12 +17,14 @@ import { useForecast } from "./use-forecast";
 interface ForecastProps {
   point: Point;
   header?: ReactNode;
+  /** By default, only this forecast is asked for again. */
+  onRefresh?: () => Promise<unknown>;
   /** What matters more than the readings that the person does not react to. */
   children?: ReactNode;
 }
 
 /** A place's score, the person's own allergens and five days, then the other readings of the day that is chosen. */
-export function Forecast({ point, header, children }: ForecastProps) {
+export function Forecast({ point, header, onRefresh, children }: ForecastProps) {
   const { t } = useTranslation("forecast");
   const formats = useFormats();
   const { sensitivities } = useProfile();
@@ -39,7 +41,7 @@ export function Forecast({ point, header, children }: ForecastProps) {
       <Card flush>
         <View className="flex-row flex-wrap items-center pr-1">
           {header}
-          {day && <Freshness query={query} />}
+          {day && <Freshness query={query} onRefresh={onRefresh ?? query.refetch} />}
         </View>
         <View className="gap-3 px-4 pb-3">
           {!day ? (

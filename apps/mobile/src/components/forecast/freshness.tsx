@@ -12,8 +12,13 @@ import { useFormats } from "~/hooks/use-formats";
 import { useOnline } from "~/hooks/use-online";
 import { palette } from "~/styles/tokens";
 
+interface FreshnessProps {
+  query: UseQueryResult;
+  onRefresh: () => Promise<unknown>;
+}
+
 /** When an answer came, whether it is stale, and a way to ask again. */
-export function Freshness({ query: { dataUpdatedAt, isError, isFetching, refetch } }: { query: UseQueryResult }) {
+export function Freshness({ query: { dataUpdatedAt, isError, isFetching }, onRefresh }: FreshnessProps) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
   const now = useNow();
@@ -39,7 +44,7 @@ export function Freshness({ query: { dataUpdatedAt, isError, isFetching, refetch
       {isFetching ? (
         <ActivityIndicator aria-label={t("common:loading")} color={palette.faint} className="w-11" />
       ) : isOnline ? (
-        <IconButton icon={RotateCw} tone="soft" label={t("refresh")} onPress={() => void refetch()} />
+        <IconButton icon={RotateCw} tone="soft" label={t("refresh")} onPress={() => void onRefresh()} />
       ) : (
         <View className="w-3" />
       )}

@@ -12,6 +12,7 @@ import { Icon } from "~/components/ui/icon";
 import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
+import { useRefresh } from "~/hooks/use-jobs";
 import { useProfile } from "~/hooks/use-profile";
 import { Forecast } from "./forecast";
 import { useKeptPlaces } from "./use-kept-places";
@@ -56,12 +57,17 @@ export function HomeForecast({ children }: { children: ReactNode }) {
   const { t } = useTranslation("forecast");
   const hasHome = homeOf(useProfile()) !== null;
   const place = useShownPlace();
+  const refresh = useRefresh();
   useKeptPlaces();
 
   return (
     <>
       {place && (
-        <Forecast point={place} header={place.isHome ? <HomeName name={place.name} /> : <AwayName name={place.name} />}>
+        <Forecast
+          point={place}
+          onRefresh={refresh}
+          header={place.isHome ? <HomeName name={place.name} /> : <AwayName name={place.name} />}
+        >
           {children}
         </Forecast>
       )}

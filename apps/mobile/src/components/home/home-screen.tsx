@@ -1,6 +1,4 @@
-import { isRemote } from "@allergy-diary/data";
 import { capitalise } from "@allergy-diary/domain";
-import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
@@ -10,10 +8,12 @@ import { BackupReminder } from "~/components/backup/backup-reminder";
 import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
 import { HomeForecast } from "~/components/forecast/home-forecast";
 import { UnlockedCard } from "~/components/insights/unlocked-card";
+import { JobFailure } from "~/components/shell/job-failure";
 import { IconButton } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { useToday } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
+import { useRefresh } from "~/hooks/use-jobs";
 import { palette } from "~/styles/tokens";
 import { HubLinks } from "./hub-links";
 import { QuickLog } from "./quick-log";
@@ -21,13 +21,13 @@ import { WeekStrip } from "./week-strip";
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refreshAll = useRefresh();
   const date = useFormats().day(useToday(), "long");
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refresh() {
     setIsRefreshing(true);
-    void queryClient.refetchQueries({ predicate: isRemote, type: "active" }).finally(() => setIsRefreshing(false));
+    void refreshAll().finally(() => setIsRefreshing(false));
   }
 
   return (
@@ -50,6 +50,7 @@ export function HomeScreen() {
         <HubLinks />
         <HomeForecast>
           <MorningBriefCard />
+          <JobFailure job="notifications" />
           <UnlockedCard />
         </HomeForecast>
       </View>
