@@ -8,7 +8,7 @@ const tap =
 const openEstimatedCell = async ({ app, page, backend, words }) => {
   backend.setConditions({ source: { weather: "estimate" } });
   for (let times = 0; times < 2; times++) await app.tap(words["map.zoomOut"]);
-  await page.waitForResponse(/\/cells/);
+  await page.getByRole("progressbar").waitFor({ state: "hidden" });
   await page.getByRole("button", { name: /\d[.,]\d/ }).click();
 };
 

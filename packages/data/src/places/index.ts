@@ -1,21 +1,11 @@
-import {
-  type Language,
-  LIMITS,
-  localDay,
-  localTimestamp,
-  moveHome,
-  roundPoint,
-  type SavedPlace,
-} from "@allergy-diary/domain";
-import type { NamedPoint, Place } from "@allergy-diary/domain/places";
+import { type Language, LIMITS, localTimestamp, roundPoint, type SavedPlace } from "@allergy-diary/domain";
+import type { Place } from "@allergy-diary/domain/places";
 import { queryOptions } from "@tanstack/react-query";
 import type { ApiClient } from "../api";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
 import { putRecords, readRecords } from "../database/records";
-import { readFirstLoggedDay } from "../entries";
 import { newId } from "../ids";
-import { putProfile, readProfile } from "../profile";
 
 /** In the order of saving, to which Undo returns a place. */
 export const readSavedPlaces = (sql: Sql) =>
@@ -39,13 +29,6 @@ export const savePlace = (db: Database, place: Place, now: Date) =>
 
 export const deletePlace = (db: Database, providerId: string) =>
   db.write("places", "DELETE FROM places WHERE provider_id = ?", [providerId]);
-
-export function setHome(db: Database, place: NamedPoint, now: Date) {
-  return db.transaction(async (sql) => {
-    const profile = await readProfile(sql);
-    if (profile) await putProfile(sql, moveHome(profile, place, localDay(now), await readFirstLoggedDay(sql)));
-  });
-}
 
 /** What was typed is never written to the offline cache. A failure shows at once, offline too, with its own retry. */
 export function placeSearchQuery(api: ApiClient, text: string, language: Language) {
