@@ -2,8 +2,9 @@ import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/
 import { readFile } from "node:fs/promises";
 import { expect, test } from "../support/fixtures.js";
 import { doubleTextSize, expectAccessible } from "../support/look.js";
+import { tapTwice } from "../support/tap-twice.js";
 
-const diary = simulateDiary({ days: 120 });
+const diary = simulateDiary({ days: 120, habits: "real" });
 
 async function download(page, app, button) {
   const [file] = await Promise.all([page.waitForEvent("download"), app.tap(button)]);
@@ -56,6 +57,36 @@ test("the preview follows the options, and markup in a note stays text", async (
   await app.tap("See all");
   await expect(preview.getByText(note)).toHaveCount(1);
   await expect(preview.locator("img")).toHaveCount(0);
+});
+
+test("the preview follows the question and a tag left out, and page one alone is one page", async ({ page, app }) => {
+  await app.open("/export?period=all", { diary });
+  const preview = page.frameLocator("iframe").locator("body");
+  await expect(preview).toContainText("Cat (tested tag)");
+  await app.tap("Tags: 5 of 5");
+  await app.tap("Cat", "checkbox");
+  await expect(preview).toContainText("Some tags were left out");
+  await app.tap("Add a question");
+  await page.keyboard.type("Could it be the <b>dog?");
+  await expect(preview).toContainText("Could it be the <b>dog?");
+  await app.tap("See all");
+  await expect(preview).toContainText("Entries (");
+  await expect(preview).not.toContainText("Cat");
+
+  await app.tap("Options");
+  await app.tap("Page one only", "switch");
+  await app.tap("See all");
+  await expect(preview.locator(".page")).toHaveCount(1);
+});
+
+test("Share tapped twice shares once", async ({ page, app }) => {
+  const downloads = [];
+  page.on("download", (file) => downloads.push(file));
+  await app.open("/export", { diary });
+  await app.tap("CSV", "radio");
+  await expect(app.control("button", "Share CSV")).toBeEnabled();
+  await tapTwice(page, app.control("button", "Share CSV"), 500);
+  expect(downloads).toHaveLength(1);
 });
 
 test("a CSV between two dates downloads while offline", async ({ page, context, app }) => {

@@ -1,74 +1,14 @@
-import { dayOf, DEFAULT_TAGS, LANGUAGES, SENSITIVITIES } from "@allergy-diary/domain";
-import { analyse, CONDITION_FACTORS } from "@allergy-diary/domain/analysis";
-import { buildReport, recentPeriod, renderReport } from "@allergy-diary/domain/report";
+import { dayOf, LANGUAGES } from "@allergy-diary/domain";
+import { renderPages, reportOf } from "@allergy-diary/domain/report";
 import { simulateDiary } from "@allergy-diary/tools/simulation";
 import { expect, test } from "@playwright/test";
 import { require as requireTypeScript } from "tsx/cjs/api";
+import { crowdedReport } from "../support/crowded-report.js";
 
 // Playwright's own loader refuses the JSON files that the locales import.
 const { reportWording } = requireTypeScript("@allergy-diary/locales/report", import.meta.url);
 
-const NOTES = [
-  "W".repeat(280),
-  "ЩЖШЮ ".repeat(56),
-  "🤧".repeat(280),
-  "花粉".repeat(140),
-  "Heuschnupfenmedikamentenunverträglichkeit ".repeat(6),
-  "line\n".repeat(56),
-  "Eyes streaming all afternoon after cutting the lawn; better once I had showered and shut the windows. ".repeat(2),
-];
-
-/** As much as every part of the report can hold: all sensitivities and sources, long tags and notes, many findings. */
-function crowded(diary) {
-  const sources = ["estimate", "forecast", "measured", null];
-  const tags = diary.tags.map((tag, n) => ({ ...tag, label: `Großmutters Wellensittich Nr ${n}` }));
-  const defaults = DEFAULT_TAGS.map((id) => ({ id, label: id, isDefault: true }));
-  const figures = { effect: 1.5, meanWith: 3, meanWithout: 1.5, daysWith: 1234, daysWithout: 2345, evidence: "likely" };
-  const findings = [
-    { ...figures, kind: "tag", factor: tags[0].label },
-    ...CONDITION_FACTORS.slice(4).map((factor) => ({
-      ...figures,
-      kind: "condition",
-      factor,
-      estimated: true,
-      evidence: "hint",
-    })),
-  ];
-  const span = { from: "2016-09-28", to: "2026-09-28", days: 3579 };
-  return {
-    ...diary,
-    profile: { ...diary.profile, sensitivities: SENSITIVITIES },
-    tags: [...tags, ...defaults],
-    entries: diary.entries.map((entry, n) =>
-      n % 9 > 0 ? entry : { ...entry, note: NOTES[n % NOTES.length], triggerTags: n % 2 ? DEFAULT_TAGS : [tags[0].id] },
-    ),
-    conditions: diary.conditions
-      .map((day, n) => ({
-        ...day,
-        pollen: { ...day.pollen, mould: 10 },
-        source: { pollen: sources[n % 4], weather: sources[n % 4] },
-      }))
-      .filter((day) => day.source.pollen),
-    analysis: {
-      unlocked: true,
-      span,
-      findings: findings.slice(0, 3),
-      betterDays: findings.slice(3).map((one) => ({ ...one, effect: -1 })),
-    },
-  };
-}
-
-function htmlOf(diary, language) {
-  const today = dayOf(diary.exportedAt);
-  const period = recentPeriod(diary.entries, today, null);
-  const report = buildReport(diary, {
-    period,
-    today,
-    withNotes: true,
-    analysis: diary.analysis ?? analyse(diary, today),
-  });
-  return renderReport(report, "html", reportWording(language), false);
-}
+const htmlOf = (report, ...style) => renderPages(report, reportWording(...style)).html;
 
 /** Runs in the page. */
 function findFaults() {
@@ -85,7 +25,9 @@ function findFaults() {
       if (!text.data.trim()) continue;
       const range = document.createRange();
       range.selectNodeContents(text);
-      const cell = (text.parentElement.closest("td, th, .tile, section") ?? content).getBoundingClientRect();
+      const cell = (
+        text.parentElement.closest("td, th, .line > *, header > *, section") ?? content
+      ).getBoundingClientRect();
       for (const box of range.getClientRects()) {
         if (box.right > Math.min(cell.right, frame.right) + 1 || box.left < cell.left - 1 || box.top < cell.top - 4)
           fault(`"${text.data}" leaves its place`);
@@ -120,13 +62,35 @@ test.use({ viewport: { width: 900, height: 1100 }, isMobile: false });
 for (const language of ["en", "de", "ru"])
   for (const days of [3, 90, 3652])
     test(`the report of ${days} days prints cleanly in ${language}`, async ({ page }) => {
-      await expectCleanPages(page, htmlOf(simulateDiary({ days, entries: Math.min(days, 600) }), language));
+      const diary = simulateDiary({ days, entries: Math.min(days, 600), habits: "real" });
+      const report = reportOf(diary, { days: "all", today: dayOf(diary.exportedAt) }, true);
+      await expectCleanPages(page, htmlOf(report, language));
     });
 
 for (const language of LANGUAGES)
-  test(`a crowded report prints cleanly in ${language}`, async ({ page }) => {
-    for (const days of [10, 14, 150, 390, 3652]) {
-      const diary = simulateDiary({ days, entries: 150, today: "2026-09-28" });
-      await test.step(`${days} days`, () => expectCleanPages(page, htmlOf(crowded(diary), language)));
-    }
+  test(`a crowded report prints cleanly in ${language}, with eight medicines on page one`, async ({ page }) => {
+    for (const days of [10, 14, 150, 390, 3652])
+      await test.step(`${days} days`, async () => {
+        const report = crowdedReport(days);
+        // The widest dates and times, and a few entries: the lists' pages are all alike.
+        const locale = language === "en" ? "en-US" : `${language}-u-hc-h12`;
+        await expectCleanPages(page, htmlOf({ ...report, entries: report.entries.slice(-60) }, language, locale, "us"));
+        const lanes = await page.locator(".page").first().locator("svg .name").allTextContents();
+        expect(report.medicines).toHaveLength(8);
+        for (const { medicine } of report.medicines) expect(lanes.join()).toContain(medicine.name);
+      });
   });
+
+test("thirty medicines and twelve remedies run on to page two, and page one alone stays one page", async ({ page }) => {
+  const report = crowdedReport(60, { medicines: 30, remedies: 12 });
+  await expectCleanPages(page, htmlOf(report, "ru"));
+  const [first, second] = await page.locator(".page").allTextContents();
+  for (const name of [
+    ...report.medicines.map(({ medicine }) => medicine.name),
+    ...report.remedies.map(({ label }) => label),
+  ])
+    expect(first + second).toContain(name);
+
+  await expectCleanPages(page, htmlOf({ ...report, pageOneOnly: true }, "ru"));
+  await expect(page.locator(".page")).toHaveCount(1);
+});

@@ -34,13 +34,34 @@ test("takes a language, and leaves notes out when asked", () => {
 
 test("writes in the diary's own language by default, with its findings", () => {
   const { stdout } = exportDiary(["--format", "text"], { ...diary, profile: { ...diary.profile, language: "de" } });
-  expect(stdout).toMatch(/^Bericht über Allergiesymptome.*Cat \(Stichwort\): \+1,\d/s);
+  expect(stdout).toMatch(/^Bericht über Allergiesymptome.*Cat \(Stichwort, ungetestet\): \+1,\d/s);
+});
+
+test.each([
+  [["--from", "2026-06-01", "--to", "2026-06-10"], "2026-06-01", "2026-06-10"],
+  [["--from", "2026-06-20"], "2026-06-20", "2026-06-30"],
+  [["--to", "2025-05-28"], "2025-05-01", "2025-05-28"],
+])("takes the days %j", (args, first, last) => {
+  const [, ...rows] = exportDiary(["--format", "csv", ...args])
+    .stdout.trimEnd()
+    .split("\r\n");
+  expect([rows[0], rows.at(-1)].map((row) => row.slice(0, 10))).toEqual([first, last]);
+});
+
+test("says that it left out an entry made under a wrong clock", () => {
+  const entries = [...diary.entries, { ...diary.entries[1], id: "late", loggedAt: "2027-07-01T08:00:00+02:00" }];
+  const { stdout, stderr, status } = exportDiary(["--format", "csv"], { ...diary, entries });
+  expect([status, stdout.includes("2027-07-01")]).toEqual([0, false]);
+  expect(stderr).toContain("their date cannot be right: 1.");
 });
 
 test.each([
   [["--format", "pdf"], diary, '--format must be one of html, text, csv, not "pdf".'],
   [["--format", "csv", "--language", "it"], diary, "--language must be one of"],
   [["--format", "csv"], { ...diary, entries: [] }, "has no entries"],
+  [["--format", "csv", "--from", "2026-02-30"], diary, '--from must be a day such as 2026-04-01, not "2026-02-30".'],
+  [["--format", "csv", "--from", "2026-06-02", "--to", "2026-06-01"], diary, "is after --to"],
+  [["--format", "csv", "--to", "2020-01-01"], diary, "has no entries on those days"],
 ])("refuses %j by naming the cause", (args, backup, message) => {
   const { stdout, stderr, status } = exportDiary(args, backup);
   expect([status, stdout]).toEqual([1, ""]);

@@ -1,8 +1,11 @@
+import { eachDay } from "@allergy-diary/domain";
+import { renderReport, reportOf } from "@allergy-diary/domain/report";
+import { reportWording } from "@allergy-diary/locales/report";
 import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { basename } from "node:path";
 import { Platform } from "react-native";
-import { find, launch, openApp, phone, quit, screen, tap } from "./support/app";
+import { find, launch, openApp, phone, quit, screen, tap, type } from "./support/app";
 
 const entries = [
   sampleEntry("2026-04-10T09:00:00+02:00", 5),
@@ -11,10 +14,11 @@ const entries = [
 
 async function share(button) {
   const before = phone.shared.length;
+  await waitFor(() => expect(screen.getByRole("button", { name: button })).toBeEnabled());
   await tap(button);
   await waitFor(() => expect(phone.shared).toHaveLength(before + 1));
-  const { uri, bytes, ...type } = phone.shared.at(-1);
-  return { name: basename(uri), text: bytes.toString(), ...type };
+  const { uri, bytes, ...kind } = phone.shared.at(-1);
+  return { name: basename(uri), text: bytes.toString(), ...kind };
 }
 
 async function pickDay(label, day) {
@@ -50,8 +54,83 @@ test("a CSV in another language holds notes once they are chosen", async () => {
   await screen.findByText("zebrafinch");
   const { name, text } = await share("Share CSV");
   expect(name).toBe("allergiebericht_2026-04-10_2026-07-01.csv");
-  // The phone's region writes decimal points, whatever the report's language.
-  expect(text).toMatch(/^\ufeffDatum,Uhrzeit,.*\r\n2026-04-10,.*\r\n2026-06-29,.*zebrafinch.*\r\n$/);
+  // The phone's region writes decimal points, but the reader's spreadsheet is German.
+  expect(text).toMatch(/^\ufeffDatum;Uhrzeit;.*\r\n2026-04-10;.*\r\n2026-06-29;.*zebrafinch.*\r\n$/);
+});
+
+describe("with a private tag on September's bad days", () => {
+  const diary = {
+    tags: [{ id: "private", label: "Therapy", isDefault: false }],
+    entries: eachDay("2025-09-01", "2025-09-30")
+      .map((day, n) => sampleEntry(`${day}T09:00:00+02:00`, n % 3 ? 1 : 5, { triggerTags: n % 3 ? [] : ["private"] }))
+      .concat(eachDay("2026-06-02", "2026-07-01").map((day, n) => sampleEntry(`${day}T09:00:00+02:00`, n % 2))),
+  };
+
+  test("findings come from the period until the whole diary is chosen, and the tag can be left out for good", async () => {
+    await openApp("/export?period=30", { diary });
+    expect((await share("Share PDF")).text).not.toContain("Therapy");
+
+    await tap("Findings from the whole diary", "switch");
+    expect((await share("Share PDF")).text).toMatch(/Whole diary, .*Therapy \(untested tag\)/s);
+
+    await tap("Tags: 1 of 1");
+    await tap("Therapy", "checkbox");
+    await find("button", "Tags: 0 of 1");
+    const { text } = await share("Share PDF");
+    expect(text).toContain("Some tags were left out");
+    expect(text).not.toContain("Therapy");
+
+    await quit();
+    launch("/export?period=all");
+    await tap("CSV", "radio");
+    expect((await share("Share CSV")).text).not.toContain("Therapy");
+  });
+});
+
+test("a question is shared as it was typed a moment ago, on page one alone, and is still there next time", async () => {
+  await openApp("/export", { diary: { entries } });
+  await tap("Page one only", "switch");
+  await screen.findByText("Preview · 1 page");
+  expect(screen.queryByRole("switch", { name: "Include notes" })).toBeNull();
+  await tap("Add a question");
+  await type("My question", "Is it the cat?");
+  expect((await share("Share PDF")).text).toMatch(/My question.*Is it the cat\?.*Page 1 of 1/s);
+
+  await quit();
+  launch("/export");
+  expect(await screen.findByLabelText("My question")).toHaveDisplayValue("Is it the cat?");
+});
+
+test("a period's report holds the year before, and the remedy's verdict that Insights gives", async () => {
+  const diary = simulateDiary({ days: 420, habits: "real" });
+  await openApp("/export?period=30", { diary });
+  await tap("Text", "radio");
+  const report = reportOf(diary, { days: 30, today: "2026-07-01" }, false);
+  const { text } = await share("Share text");
+  expect(text).toMatch(/A year before \(3 Jun – 2 Jul 2025\).*Mattress covers \(since/s);
+  expect(text).toBe(renderReport(report, "text", reportWording("en"), false));
+});
+
+test("an entry made under a wrong clock leaves 7 days at seven, and the whole diary says that it is left out", async () => {
+  await openApp("/export?period=7", { diary: { entries: [...entries, sampleEntry("2027-07-01T09:00:00+02:00", 4)] } });
+  expect((await share("Share PDF")).text).toContain("Days logged: 1 of 7");
+  await tap("All", "radio");
+  await screen.findByText(/^Entries left out because their date cannot be right: 1\./);
+  expect((await share("Share PDF")).name).toBe("allergy-report_2026-04-10_2026-07-01.pdf");
+});
+
+test("a phone in the United States gets its dates, clock, units and paper, and a metric CSV", async () => {
+  phone.locale = { languageCode: "en", regionCode: "US", decimalSeparator: ".", measurementSystem: "us" };
+  phone.uses24hourClock = false;
+  const simulated = simulateDiary({ days: 30, entries: 30 });
+  const conditions = simulated.conditions.map((day, n) => ({ ...day, tempMaxC: n % 2 ? 30 : 20 }));
+  const hot = simulated.entries.map((entry, n) => ({ ...entry, severity: n % 2 ? 4 : 1 }));
+  await openApp("/export?period=all", { diary: { ...simulated, conditions, entries: hot } });
+  const { text } = await share("Share PDF");
+  expect(text).toMatch(/Jun 1 – Jul 1, 2026.*Heat \(&gt;\s77\s°F\).*8:10\sAM/s);
+  expect(phone.printed).toMatchObject([{ width: 612, height: 792 }]);
+  await tap("CSV", "radio");
+  expect((await share("Share CSV")).text).toMatch(/\(°C\).*\r\n2026-06-01,08:10,.*,20,/);
 });
 
 test("the text that is shown is the text that is copied and shared, with Russian plurals", async () => {

@@ -1,6 +1,12 @@
-import { dayOf, isOneOf, LANGUAGES } from "@allergy-diary/domain";
-import { analyse } from "@allergy-diary/domain/analysis";
-import { buildReport, recentPeriod, renderReport, REPORT_FORMATS } from "@allergy-diary/domain/report";
+import { dayOf, isOneOf, isTimestamp, LANGUAGES } from "@allergy-diary/domain";
+import {
+  countMisdated,
+  recentPeriod,
+  renderReport,
+  REPORT_FORMATS,
+  reportOf,
+  writesDecimalComma,
+} from "@allergy-diary/domain/report";
 import { reportWording } from "@allergy-diary/locales/report";
 import { parseArgs } from "node:util";
 import { readBackupFile } from "./backup-file";
@@ -11,30 +17,44 @@ function choice<Option extends string>(name: string, options: readonly Option[],
   throw new Error(`--${name} must be one of ${options.join(", ")}${given && `, not "${given}"`}.`);
 }
 
+function dayOption(name: string, given: string | undefined) {
+  if (given === undefined || isTimestamp(`${given}T00:00:00Z`)) return given;
+  throw new Error(`--${name} must be a day such as 2026-04-01, not "${given}".`);
+}
+
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { format: { type: "string" }, language: { type: "string" }, "no-notes": { type: "boolean" } },
+    options: {
+      format: { type: "string" },
+      language: { type: "string" },
+      "no-notes": { type: "boolean" },
+      from: { type: "string" },
+      to: { type: "string" },
+    },
   });
   const format = choice("format", REPORT_FORMATS, values.format);
+  const [from, to] = [dayOption("from", values.from), dayOption("to", values.to)];
+  if (from && to && from > to) throw new Error(`--from ${from} is after --to ${to}.`);
   const [path, ...others] = positionals;
   if (!path || others.length > 0) throw new Error("Name one backup file to export.");
 
   const diary = await readBackupFile(path);
   const language = choice("language", LANGUAGES, values.language ?? diary.profile.language);
   const today = dayOf(diary.exportedAt);
-  const report = buildReport(diary, {
-    period: recentPeriod(diary.entries, today, null),
-    today,
-    withNotes: !values["no-notes"],
-    analysis: analyse(diary, today),
-  });
-  if (!report) throw new Error(`${path} has no entries, so there is nothing to export.`);
+  const whole = recentPeriod(diary.entries, today, null);
+  const days = from || to ? { from: from ?? whole.from, to: to ?? whole.to } : "all";
+  const report = reportOf(diary, { days, today }, !values["no-notes"]);
+  if (!report)
+    throw new Error(`${path} has no entries${days === "all" ? "" : " on those days"}, so there is nothing to export.`);
+  const misdated = countMisdated(diary.entries, today);
+  if (misdated > 0) console.error(`Entries left out because their date cannot be right: ${misdated}.`);
 
   // A reader that stops early, such as `head`, is no error.
   process.stdout.on("error", (error: NodeJS.ErrnoException) => {
     if (error.code !== "EPIPE") throw error;
   });
-  process.stdout.write(renderReport(report, format, reportWording(language), language !== "en"));
+  const wording = reportWording(language, undefined, diary.profile.units ?? "metric");
+  process.stdout.write(renderReport(report, format, wording, writesDecimalComma(language)));
 }

@@ -1,6 +1,6 @@
 const USAGE = `Usage:
   diary analyse FILE...
-  diary export --format csv|text|html [--language de] [--no-notes] FILE`;
+  diary export --format csv|text|html [--language de] [--no-notes] [--from DAY] [--to DAY] FILE`;
 
 const commands = new Map([
   ["analyse", () => import("./analyse")],

@@ -1,28 +1,44 @@
 import type { Day } from "../calendar";
 import { type DiaryDay, isSymptomDay } from "../diary-days";
-import { SEVERITIES, type Severity, type Symptom, SYMPTOMS } from "../vocabulary";
+import { type Impact, IMPACTS, SEVERITIES, type Severity, type Symptom, SYMPTOMS } from "../vocabulary";
+import type { ReportDay } from "./days";
 
-export interface SymptomFigures {
-  /** Days on which it was rated 1 or more. */
+/** The days with a yes, among those that say yes or no. */
+export interface Tally {
   days: number;
-  /** Over those days; null without any. */
-  meanRating: number | null;
+  of: number;
+}
+
+/** `value` is null where the days are too few for a mean. */
+export interface Mean {
+  value: number | null;
+  of: number;
+}
+
+export const FEWEST_DAYS_FOR_MEAN = 3;
+/** From this severity on, a day with medicine counts as a bad day in spite of it. */
+const BAD_SEVERITY = 3;
+
+export interface SymptomFigures extends Tally {
+  /** Over all the days on which it was rated, 0 included. */
+  mean: Mean;
   lastDay: Day | null;
 }
 
-/** What a stretch of logged days adds up to. */
+/** What a stretch of logged days adds up to. Each figure counts only the days that recorded what it is about. */
 export interface Figures {
   daysLogged: number;
-  meanSeverity: number;
+  meanSeverity: Mean;
   worstSeverity: Severity;
   daysAtSeverity: Record<Severity, number>;
-  symptomDays: number;
-  /** Days with any symptom rated. The others say nothing about single symptoms. */
-  daysRated: number;
+  symptomDays: Tally;
   symptoms: Record<Symptom, SymptomFigures>;
-  medicationDays: number;
-  /** Days that say whether medication was taken. */
-  daysMedicationKnown: number;
+  affected: Tally;
+  impact: Record<Impact, Tally>;
+  medication: Tally;
+  daysWithUnnamedMedicine: number;
+  badDespiteMedicine: Tally;
+  csms: Mean;
 }
 
 export const meanOf = (values: readonly number[]) =>
@@ -42,28 +58,52 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
-function symptomFigures(days: readonly DiaryDay[], symptom: Symptom): SymptomFigures {
-  const present = days.filter(({ symptoms }) => symptoms[symptom]);
-  return {
-    days: present.length,
-    meanRating: meanOf(present.map(({ symptoms }) => symptoms[symptom] ?? 0)),
-    lastDay: present.at(-1)?.day ?? null,
-  };
+/** A day's yes or no, or null where it does not say. */
+export type Answer = (day: DiaryDay) => boolean | null;
+
+export const had =
+  (symptom: Symptom): Answer =>
+  ({ symptoms }) =>
+    symptoms[symptom] === undefined ? null : symptoms[symptom] > 0;
+export const wasAffected: Answer = ({ impact }) => impact && impact.length > 0;
+export const tookMedicine: Answer = ({ medication }) => medication;
+
+function tally(days: readonly DiaryDay[], answerOf: Answer): Tally {
+  const counts = { days: 0, of: 0 };
+  for (const day of days) {
+    const answer = answerOf(day);
+    if (answer !== null) counts.of += 1;
+    if (answer) counts.days += 1;
+  }
+  return counts;
 }
 
+function mean(days: readonly ReportDay[], valueOf: (day: ReportDay) => number | null | undefined): Mean {
+  const values = days.map(valueOf).filter((value) => typeof value === "number");
+  return { value: values.length < FEWEST_DAYS_FOR_MEAN ? null : meanOf(values), of: values.length };
+}
+
+const symptomFigures = (days: readonly ReportDay[], symptom: Symptom): SymptomFigures => ({
+  ...tally(days, had(symptom)),
+  mean: mean(days, ({ symptoms }) => symptoms[symptom]),
+  lastDay: days.filter(had(symptom)).at(-1)?.day ?? null,
+});
+
 /** `days` holds at least one day, oldest first. */
-export function figuresOf(days: readonly DiaryDay[]): Figures {
-  const count = (test: (day: DiaryDay) => boolean) => days.filter(test).length;
-  const daysAtSeverity = recordOf(SEVERITIES, (level) => count(({ severity }) => severity === level));
+export function figuresOf(days: readonly ReportDay[]): Figures {
+  const daysAtSeverity = recordOf(SEVERITIES, (level) => days.filter(({ severity }) => severity === level).length);
   return {
     daysLogged: days.length,
-    meanSeverity: meanOf(days.map(({ severity }) => severity)) ?? 0,
+    meanSeverity: mean(days, ({ severity }) => severity),
     worstSeverity: SEVERITIES.filter((level) => daysAtSeverity[level] > 0).at(-1) ?? 0,
     daysAtSeverity,
-    symptomDays: count(isSymptomDay),
-    daysRated: count(({ symptoms }) => Object.keys(symptoms).length > 0),
+    symptomDays: tally(days, isSymptomDay),
     symptoms: recordOf(SYMPTOMS, (symptom) => symptomFigures(days, symptom)),
-    medicationDays: count(({ medication }) => medication === true),
-    daysMedicationKnown: count(({ medication }) => medication !== null),
+    affected: tally(days, wasAffected),
+    impact: recordOf(IMPACTS, (area) => tally(days, ({ impact }) => impact && impact.includes(area))),
+    medication: tally(days, tookMedicine),
+    daysWithUnnamedMedicine: days.filter(({ hasUnnamedMedicine }) => hasUnnamedMedicine).length,
+    badDespiteMedicine: tally(days, ({ medication, severity }) => (medication ? severity >= BAD_SEVERITY : null)),
+    csms: mean(days, ({ csms }) => csms),
   };
 }

@@ -1,49 +1,49 @@
-import { factorName, type Family, type Finding, isBacked, parseFactor } from "../analysis";
-import { capitalise } from "../text";
-import type { Findings } from "./model";
-import { countOfDays, spanOf, type Wording } from "./wording";
-
-/** The summary has room for this many. */
-const SUMMARY_FINDINGS = 4;
-
-const UNITS: Partial<Record<Family, string>> = { aqi: "AQI", humidity: "%", temp: "°C", wind: "km/h", rain: "mm" };
+import { analysisWords, EVIDENCE, type Finding, isBacked, parseFactor } from "../analysis";
+import type { Report } from "./model";
+import { countOfDays, sentences, type Wording } from "./wording";
 
 export const isBetter = ({ effect }: Finding) => effect < 0;
 
 /** Worse days before better days, each best backed first. */
-export function splitFindings({ findings, betterDays }: Findings) {
-  const all = [...findings, ...betterDays];
-  return { shown: all.slice(0, SUMMARY_FINDINGS), further: all.slice(SUMMARY_FINDINGS) };
+export function rankedFindings({ analysis: { findings, maskedFindings, betterDays } }: Report) {
+  const gradeOf = ({ evidence }: Finding) => EVIDENCE.indexOf(evidence);
+  return [...[...findings, ...maskedFindings].sort((a, b) => gradeOf(b) - gradeOf(a)), ...betterDays];
 }
 
-/** With its threshold, and a star where it rests on estimates. */
-export function nameOfFinding({ t }: Wording, finding: Finding) {
-  const name = factorName(finding, t);
-  if (finding.kind === "tag") return t("findings.tag", { name });
+/** With its threshold and a star where it rests on estimates, or with whether the tag was tested. */
+export function nameOfFinding(wording: Wording, finding: Finding) {
+  const name = analysisWords(wording).title(finding);
+  if (finding.kind === "tag") return wording.t(finding.tested ? "findings.testedTag" : "findings.tag", { name });
   const { family, sign, limit } = parseFactor(finding.factor);
-  const threshold = [sign, limit, UNITS[family]].filter(Boolean).join("\u00a0");
-  return `${capitalise(name)} (${threshold})${finding.estimated ? "*" : ""}`;
+  const threshold =
+    family === "temp" || family === "wind" || family === "rain"
+      ? wording.measure(family, limit)
+      : `${limit}${family === "aqi" ? "\u00a0AQI" : family === "humidity" ? "\u00a0%" : ""}`;
+  return `${name} (${sign}\u00a0${threshold})${finding.estimated ? "*" : ""}`;
 }
-
-export const effectOf = ({ number }: Wording, finding: Finding) =>
-  `${isBetter(finding) ? "−" : "+"}${number(Math.abs(finding.effect), 1)}`;
 
 /** The stretch of diary that the findings rest on. */
-export const basisOf = (wording: Wording, { unlocked, span }: Findings) =>
-  unlocked && span
-    ? wording.t("findings.span", { span: spanOf(wording, span), days: countOfDays(wording, span.days) })
-    : "";
+export function basisOf({ analysis: { span }, ofWholeDiary }: Report, wording: Wording) {
+  if (!span) return "";
+  const days = countOfDays(wording, span.days);
+  return ofWholeDiary
+    ? wording.t("findings.ofDiary", { span: wording.span(span), days })
+    : wording.t("findings.ofPeriod", { days });
+}
 
 /** Why nothing lines up with worse days; empty when something does. */
-export const whyNoFindings = ({ t }: Wording, { unlocked, findings }: Findings) =>
-  findings.length > 0 ? "" : t(unlocked ? "findings.none" : "findings.locked");
+export function whyNoFindings({ analysis: { coverage, findings, maskedFindings } }: Report, { t }: Wording) {
+  if (findings.length + maskedFindings.length > 0) return "";
+  if (!coverage) return t("findings.locked");
+  if (coverage.allDaysAlike) return t("findings.allDaysAlike");
+  return coverage.compared === 0 ? t("findings.notCompared") : t("findings.none", { factors: coverage.compared });
+}
 
-export function caveatsOf({ t }: Wording, findings: readonly Finding[]) {
-  const caveats = [
+export const caveatsOf = ({ leftOutTags }: Report, { t }: Wording, findings: readonly Finding[]) =>
+  sentences([
     findings.length > 0 && t("findings.method"),
     !findings.every(isBacked) && t("findings.hints", { hint: t("insights:evidence.hint") }),
-    findings.some(({ kind }) => kind === "tag") && t("findings.tagBias"),
+    findings.some(({ kind, tested }) => kind === "tag" && !tested) && t("findings.tagBias"),
     findings.some(({ estimated }) => estimated) && t("findings.estimated"),
-  ];
-  return caveats.filter(Boolean).join(" ");
-}
+    leftOutTags.length > 0 && t("tagsLeftOut"),
+  ]);

@@ -1,93 +1,76 @@
-import type { Analysis } from "../analysis";
+import { runThrough } from "../analysis";
 import { addDays, clockTimeOf, type Day, dayOf, monthStart, offsetOf } from "../calendar";
-import { compareEntries, type DiaryDay, summariseDays } from "../diary-days";
-import type { Conditions, Diary, Entry, Tag } from "../records";
-import { levelOf } from "../scores";
-import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source, SOURCES } from "../vocabulary";
+import { compareEntries } from "../diary-days";
+import type { Conditions, Diary, Entry, Medicine, Tag } from "../records";
+import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source } from "../vocabulary";
 import { conditionsByDay } from "../whereabouts";
-import { type Figures, figuresOf, groupBy, meanOf, recordOf } from "./figures";
-import { isWithin, lengthOf, overlap, type Period } from "./period";
+import { type Analysed, analyseScope, type Scope } from "./analysed";
+import { type ReportDay, reportDays } from "./days";
+import { type Figures, figuresOf, groupBy, recordOf } from "./figures";
+import { countSources, type Level, meanLevel } from "./levels";
+import { comparedYears, diaryWithin, entriesWithin, isWithin, overlap, type Period } from "./period";
 import { type WeeklyPattern, weeklyPattern } from "./weeks";
 
-export interface ReportEntry extends Pick<Entry, "severity" | "symptoms"> {
+export interface ReportEntry extends Pick<Entry, "severity" | "symptoms" | "medication" | "impact"> {
   day: Day;
   time: string;
   offset: string;
+  medicines: Medicine[];
   tags: Tag[];
-  /** Null for an entry that holds only a severity. */
-  medication: boolean | null;
+  /** The tags that the app asked about, by their answer. */
+  answered: Record<"yes" | "no", Tag[]>;
   /** Empty when notes are left out, so that no format can show one. */
   note: string;
 }
 
-export interface Level {
-  value: number;
-  source: Source | null;
+/** Some logged days, and what they add up to. */
+export interface Stretch {
+  period: Period;
+  days: ReportDay[];
+  figures: Figures;
+  pattern: WeeklyPattern;
 }
 
 export interface Month extends Figures {
   /** Cut to the period. */
   span: Period;
-  /** Each type's mean level, with the weakest source among its days. */
   levels: Record<Sensitivity, Level | null>;
 }
 
-export type Findings = Pick<Analysis, "unlocked" | "span" | "findings" | "betterDays">;
-
 /** Everything that the three formats show. */
-export interface Report {
-  period: Period;
-  madeOn: Day;
+export interface Report extends Stretch, Analysed {
   sensitivities: Sensitivity[];
   withNotes: boolean;
+  /** The person's own question for the doctor. */
+  question?: string;
+  pageOneOnly?: boolean;
   entries: ReportEntry[];
-  days: DiaryDay[];
   conditions: Map<Day, Conditions>;
-  figures: Figures;
-  pattern: WeeklyPattern;
-  /** The months that have an entry. */
-  months: Month[];
-  /** Most often logged first. */
+  /** Null unless both have an entry. */
+  years: Record<"later" | "earlier", Stretch> | null;
+  /** All the diary's, but for those left out. */
+  includedTags: Tag[];
+  /** Those that were ticked or taken, most often first. */
   tags: { tag: Tag; days: number }[];
-  /** The period's days by where their levels came from. */
+  medicines: { medicine: Medicine; days: number }[];
   sources: Record<"pollen" | "dustMite", Record<Source | "none", number>>;
-  /** Of the whole diary, whatever the period, so that they are the ones that Insights shows. */
-  analysis: Findings;
 }
 
-export interface ReportOptions {
-  period: Period;
-  today: Day;
-  withNotes: boolean;
-  analysis: Findings;
+function stretchOf(days: ReportDay[], period: Period): Stretch {
+  return { period, days, figures: figuresOf(days), pattern: weeklyPattern(days, period) };
 }
 
-/** Dust mite risk is worked out from the weather, so it has the weather's source. */
-function levelOn(conditions: Conditions, type: Sensitivity): Level | null {
-  const value = levelOf(conditions, type);
-  return value === null ? null : { value, source: conditions.source[type === "dustMite" ? "weather" : "pollen"] };
+function yearsOf({ entries, medicines }: Diary, whole: Stretch): Report["years"] {
+  const periods = comparedYears(whole.period);
+  const earlier = reportDays(entriesWithin(entries, periods.earlier), medicines);
+  const later = whole.days.filter(({ day }) => isWithin(periods.later, day));
+  if (earlier.length === 0 || later.length === 0) return null;
+  return { later: stretchOf(later, periods.later), earlier: stretchOf(earlier, periods.earlier) };
 }
 
-export function meanLevel(days: readonly Conditions[], type: Sensitivity): Level | null {
-  const levels = days.flatMap((conditions) => levelOn(conditions, type) ?? []);
-  const value = meanOf(levels.map((level) => level.value));
-  const source = SOURCES.find((weakest) => levels.some((level) => level.source === weakest)) ?? null;
-  return value === null ? null : { value, source };
-}
-
-function countSources(conditions: readonly Conditions[], types: readonly Sensitivity[], period: Period) {
-  const counts = { measured: 0, forecast: 0, estimate: 0, none: lengthOf(period) };
-  for (const day of conditions) {
-    const source = types.map((type) => levelOn(day, type)).find(Boolean)?.source;
-    if (!source) continue;
-    counts[source] += 1;
-    counts.none -= 1;
-  }
-  return counts;
-}
-
-function monthsOf(days: readonly DiaryDay[], conditions: readonly Conditions[], period: Period): Month[] {
-  const conditionsIn = groupBy(conditions, ({ date }) => monthStart(date));
+/** The months that have an entry. */
+export function monthsOf({ days, conditions, period }: Report): Month[] {
+  const conditionsIn = groupBy(conditions.values(), ({ date }) => monthStart(date));
   return [...groupBy(days, ({ day }) => monthStart(day))].map(([from, logged]) => ({
     ...figuresOf(logged),
     span: overlap(period, { from, to: addDays(monthStart(addDays(from, 31)), -1) }),
@@ -95,22 +78,33 @@ function monthsOf(days: readonly DiaryDay[], conditions: readonly Conditions[], 
   }));
 }
 
-/** Null when the period has no entry. */
-export function buildReport(diary: Diary, { period, today, withNotes, analysis }: ReportOptions): Report | null {
-  const entries = diary.entries.filter(({ loggedAt }) => isWithin(period, dayOf(loggedAt))).sort(compareEntries);
+/** Looks records up by id, each once, and passes over an id that has none. */
+function finderOf<Item extends { id: string }>(items: readonly Item[]) {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  return (ids: readonly string[]) =>
+    ids.length === 0 ? [] : ids.flatMap((id, index) => (ids.indexOf(id) === index && byId.get(id)) || []);
+}
+
+const mostUsedFirst = <Item>(uses: readonly Item[]) =>
+  [...groupBy(uses, (item) => item)].map(([item, { length }]) => [item, length] as const).sort((a, b) => b[1] - a[1]);
+
+/** Null when the period has no entry. Beside the period's entries, `diary` holds those of the year before, if any. */
+export function buildReport(diary: Diary, analysed: Analysed, withNotes: boolean): Report | null {
+  const { period, leftOutTags } = analysed;
+  const { entries, conditions: stored } = diaryWithin(diary, period);
   if (entries.length === 0) return null;
 
-  const days = summariseDays(entries);
-  const stored = diary.conditions.filter(({ date }) => isWithin(period, date));
-  const conditions = conditionsByDay(diary.profile, days, stored);
-  const daily = [...conditions.values()];
-  const tagById = new Map(diary.tags.map((tag) => [tag.id, tag]));
-  const tagsOf = (ids: readonly string[]) => [...new Set(ids)].flatMap((id) => tagById.get(id) ?? []);
-  const tagged = days.flatMap(({ tagIds }) => tagsOf(tagIds));
+  const whole = stretchOf(reportDays(entries.sort(compareEntries), diary.medicines), period);
+  const conditions = conditionsByDay(diary.profile, whole.days, stored);
+  const includedTags = diary.tags.filter(({ id }) => !leftOutTags.includes(id));
+  const tagsOf = finderOf(includedTags);
+  const medicinesOf = finderOf(diary.medicines);
+  const answered = ({ tagAnswers }: Entry, answer: boolean) =>
+    tagsOf(Object.keys(tagAnswers).filter((id) => tagAnswers[id] === answer));
 
   return {
-    period,
-    madeOn: today,
+    ...whole,
+    ...analysed,
     sensitivities: SENSITIVITIES.filter((type) => diary.profile.sensitivities.includes(type)),
     withNotes,
     entries: entries.map((entry) => ({
@@ -119,22 +113,27 @@ export function buildReport(diary: Diary, { period, today, withNotes, analysis }
       offset: offsetOf(entry.loggedAt),
       severity: entry.severity,
       symptoms: entry.symptoms,
+      medication: entry.medicines.length > 0 || entry.medication,
+      medicines: medicinesOf(entry.medicines),
+      impact: entry.impact,
       tags: tagsOf(entry.triggerTags),
-      medication: entry.medication,
+      answered: { yes: answered(entry, true), no: answered(entry, false) },
       note: withNotes ? entry.note : "",
     })),
-    days,
     conditions,
-    figures: figuresOf(days),
-    pattern: weeklyPattern(days, period),
-    months: monthsOf(days, daily, period),
-    tags: [...groupBy(tagged, (tag) => tag)]
-      .map(([tag, uses]) => ({ tag, days: uses.length }))
-      .sort((a, b) => b.days - a.days),
+    includedTags,
+    years: yearsOf(diary, whole),
+    tags: mostUsedFirst(whole.days.flatMap(({ tagIds }) => tagsOf(tagIds))).map(([tag, days]) => ({ tag, days })),
+    medicines: mostUsedFirst(whole.days.flatMap(({ medicineIds }) => medicinesOf(medicineIds))).map(
+      ([medicine, days]) => ({ medicine, days }),
+    ),
     sources: {
-      pollen: countSources(daily, POLLEN_TYPES, period),
-      dustMite: countSources(daily, ["dustMite"], period),
+      pollen: countSources(conditions.values(), POLLEN_TYPES, period),
+      dustMite: countSources(conditions.values(), ["dustMite"], period),
     },
-    analysis,
   };
 }
+
+/** The report in one go, for a caller that has the whole diary and no screen to keep moving. */
+export const reportOf = (diary: Diary, scope: Scope, withNotes: boolean) =>
+  buildReport(diary, runThrough(analyseScope(diary, scope)), withNotes);

@@ -1,90 +1,140 @@
-import type { Finding } from "../analysis";
+import { analysisWords, type Finding } from "../analysis";
 import { tidyLabel } from "../tags";
-import { SEVERITIES, SYMPTOMS } from "../vocabulary";
-import { type Fact, factLine, factsOf, sourcesSentence, tagCounts } from "./facts";
-import { basisOf, caveatsOf, effectOf, isBetter, nameOfFinding, splitFindings, whyNoFindings } from "./findings";
-import type { Report } from "./model";
-import { countOfDays, labelled, spanOf, type Wording } from "./wording";
+import { SEVERITIES } from "../vocabulary";
+import {
+  comparesLastYear,
+  factRows,
+  inWords,
+  meanFact,
+  scalesSentence,
+  sourcesSentence,
+  statedSensitivities,
+  symptomsOf,
+  tagCounts,
+  tallyFact,
+} from "./facts";
+import { basisOf, caveatsOf, isBetter, nameOfFinding, rankedFindings, whyNoFindings } from "./findings";
+import { headlinesOf, STRESS, wheezeLine } from "./headlines";
+import type { Report, Stretch } from "./model";
+import {
+  medicineVerdicts,
+  remedyVerdicts,
+  sensitivityVerdicts,
+  testVerdicts,
+  type Verdict,
+  verdictLine,
+} from "./verdicts";
+import { countOfDays, labelled, sentences, type Wording } from "./wording";
 
 const LATEST_NOTES = 3;
 
+type Paragraph = (string | false | null | undefined)[];
+
 const bullet = (line: string) => `• ${line}`;
 
-function symptomLines({ figures }: Report, wording: Wording) {
-  const { t, number } = wording;
-  return SYMPTOMS.flatMap((code) => {
-    const { days, meanRating } = figures.symptoms[code];
-    if (meanRating === null) return [];
-    const value = t("symptoms.line", { days: countOfDays(wording, days), mean: number(meanRating, 1) });
-    return bullet(labelled(wording, t(`common:symptom.${code}`), value));
-  });
+const list = (title: string, lines: readonly string[]) => (lines.length > 0 ? [title, ...lines.map(bullet)] : []);
+
+/** The period's figures, then those of each other stretch that the page sets beside them. */
+function figureParagraphs(report: Report, wording: Wording): Paragraph[] {
+  const { t } = wording;
+  const lines = (stretch: Stretch) =>
+    factRows(report, wording, [stretch]).flatMap(({ label, facts }) =>
+      facts.map((fact) => labelled(wording, label, inWords(fact))),
+    );
+  const atEachSeverity = SEVERITIES.map(
+    (level) => `${t(`common:severity.${level}`)} (${level}): ${report.figures.daysAtSeverity[level]}`,
+  );
+  const beside = (name: string, stretch: Stretch) =>
+    list(`${t(name)} (${wording.span(stretch.period)})`, lines(stretch));
+  const { years } = report;
+  return [
+    [...lines(report), labelled(wording, t("atEachSeverity"), atEachSeverity.join(", "))],
+    years && comparesLastYear(report) ? beside("lastYear", years.later) : [],
+    years ? beside("yearBefore", years.earlier) : [],
+  ];
 }
 
-function findingLines({ analysis }: Report, wording: Wording) {
+function symptomLines(report: Report, wording: Wording) {
   const { t } = wording;
-  const { shown, further } = splitFindings(analysis);
-  const better = shown.filter(isBetter);
-  const basis = basisOf(wording, analysis);
+  const lines = symptomsOf(report).flatMap((code) => {
+    const rated = report.figures.symptoms[code];
+    if (rated.of === 0) return [];
+    const { value } = meanFact(wording, rated.mean);
+    const days = inWords(tallyFact(wording, rated));
+    return labelled(wording, t(`common:symptom.${code}`), value ? t("symptoms.line", { days, mean: value }) : days);
+  });
+  return lines.length > 0
+    ? list(`${t("symptoms.title")} (${t("symptoms.days")})`, lines)
+    : [labelled(wording, t("symptoms.title"), t("notRecorded"))];
+}
+
+function findingLines(report: Report, wording: Wording) {
+  const { t } = wording;
+  const words = analysisWords(wording);
+  const findings = rankedFindings(report);
   function line(finding: Finding) {
     const value = t("findings.line", {
-      effect: effectOf(wording, finding),
+      ...words.figures(finding),
       daysWith: countOfDays(wording, finding.daysWith),
-      daysWithout: finding.daysWithout,
-      evidence: labelled(wording, t("findings.evidence"), t(`insights:evidence.${finding.evidence}`)).toLowerCase(),
+      daysWithout: countOfDays(wording, finding.daysWithout),
+      evidence: t(`insights:evidence.${finding.evidence}`),
     });
-    return bullet(labelled(wording, nameOfFinding(wording, finding), value));
+    return sentences([labelled(wording, nameOfFinding(wording, finding), value), words.mask(finding)]);
   }
   return [
-    basis ? `${t("findings.title")} (${basis})` : t("findings.title"),
-    whyNoFindings(wording, analysis),
-    ...shown.filter((finding) => !isBetter(finding)).map(line),
-    better.length > 0 && t("findings.better"),
-    ...better.map(line),
-    further.length > 0 && labelled(wording, t("findings.more"), String(further.length)),
-    caveatsOf(wording, shown),
+    `${t("findings.title")} (${basisOf(report, wording)})`,
+    whyNoFindings(report, wording),
+    ...findings.filter((finding) => !isBetter(finding)).map((finding) => bullet(line(finding))),
+    ...list(t("findings.better"), findings.filter(isBetter).map(line)),
+    caveatsOf(report, wording, findings),
   ];
 }
 
 function noteLines({ entries }: Report, wording: Wording) {
   const noted = entries.filter(({ note }) => note.trim());
   const latest = noted.slice(-LATEST_NOTES);
-  if (latest.length === 0) return [];
-  return [
+  return list(
     `${wording.t("latestNotes")} (${latest.length} ${wording.t("outOf", { total: noted.length })})`,
-    ...latest.map(({ day, note }) => bullet(labelled(wording, wording.day(day), note))),
-  ];
+    latest.map(({ day, note }) => labelled(wording, wording.day(day), note)),
+  );
 }
 
-/** Page one in words, short enough for a message. */
+/** Page one in words, with all that the page has no room for. */
 export function renderText(report: Report, wording: Wording) {
   const { t } = wording;
-  const facts = factsOf(report, wording);
-  const line = (fact: Fact) => factLine(wording, fact) + (fact.detail ? ` (${fact.detail})` : "");
-  const atEachSeverity = SEVERITIES.map(
-    (level) => `${t(`common:severity.${level}`).toLowerCase()} ${report.figures.daysAtSeverity[level]}`,
+  const verdicts = (title: string, all: readonly Verdict[]) =>
+    list(
+      t(title),
+      all.map((verdict) => verdictLine(wording, verdict)),
+    );
+  const headlines = [...headlinesOf(report, wording), wheezeLine(report, wording)].map(
+    (line) => line && labelled(wording, line.label, sentences([line.answer.replaceAll(STRESS, ""), line.basis])),
   );
-  const tags = tagCounts(report, wording);
+  const [tags, tests] = [tagCounts(report, wording), testVerdicts(report, wording)];
 
-  const paragraphs = [
-    [t("title"), spanOf(wording, report.period), line(facts.daysLogged), line(facts.sensitivities)],
+  const paragraphs: Paragraph[] = [
     [
-      line(facts.meanSeverity),
-      line(facts.worstSeverity),
-      labelled(wording, t("atEachSeverity"), atEachSeverity.join(", ")),
-      line(facts.symptomDays),
-      line(facts.medicationDays),
-      line(facts.wheezeDays),
+      t("title"),
+      wording.span(report.period),
+      labelled(wording, t("sensitivities"), statedSensitivities(report, wording)),
     ],
-    [line(facts.daysPerWeek), line(facts.frequentWeeks), line(facts.longestRun), t("weeks.method")],
-    report.figures.daysRated > 0
-      ? [line(facts.daysRated), ...symptomLines(report, wording)]
-      : [labelled(wording, t("symptoms.title"), t("notRecorded"))],
-    [tags.length > 0 && labelled(wording, t("tags"), tags.join(", "))],
+    [report.question?.trim() && labelled(wording, t("question"), report.question)],
+    headlines,
+    ...figureParagraphs(report, wording),
+    symptomLines(report, wording),
+    verdicts("medicines", medicineVerdicts(report, wording)),
+    [
+      ...verdicts("remedies.title", remedyVerdicts(report, wording)),
+      report.remedies.length > 0 && t("remedies.caveat"),
+    ],
     findingLines(report, wording),
+    verdicts("sensitivities", sensitivityVerdicts(report, wording)),
+    verdicts("tests.title", tests),
+    tags.length > 0 ? [labelled(wording, t("tags"), tags.join(", ")), tests.length === 0 && t("tests.none")] : [],
     noteLines(report, wording),
-    [sourcesSentence(report, wording), t("scales.severity"), t("disclaimer")],
+    [sourcesSentence(report, wording), scalesSentence(report, wording), t("disclaimer")],
   ];
-  // A line break in a note or a tag must not pass for a line of the report.
+  // A line break in a note or a name must not pass for a line of the report.
   const written = paragraphs.map((lines) => lines.flatMap((text) => (text ? tidyLabel(text) : [])).join("\n"));
   return `${written.filter(Boolean).join("\n\n")}\n`;
 }

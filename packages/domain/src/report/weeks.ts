@@ -1,33 +1,37 @@
-import { type Day, dayFromNumber, dayNumber, daysBetween, weekStart } from "../calendar";
+import { type Day, dayFromNumber, dayNumber } from "../calendar";
 import { type DiaryDay, isSymptomDay } from "../diary-days";
 import { groupBy, meanOf } from "./figures";
-import { overlap, type Period } from "./period";
+import { lengthOf, overlap, type Period } from "./period";
 
 /** Doctors ask whether symptoms come on four or more days a week, and for how many weeks running. */
-export const FREQUENT_DAYS = 4;
+const FREQUENT_DAYS = 4;
+/** One week does not stand for several. */
+const FEWEST_WEEKS = 2;
 
-/** A week from Monday to Sunday, cut to the period. */
+/** Seven days, counted back from the period's end, so that only the first week can be cut short. */
 export interface Week extends Period {
-  /** Null for a week without an entry. */
-  symptomDays: number | null;
+  daysLogged: number;
+  symptomDays: number;
+  /** Null for a week that is cut short, or whose unlogged days could tip it either way. */
+  isFrequent: boolean | null;
 }
 
 export interface WeeklyPattern {
   weeks: Week[];
-  /** Over the whole weeks that have an entry; null without any. */
-  meanSymptomDays: number | null;
-  frequentWeeks: number;
-  /** The latest among equals. A week without an entry ends a run. */
+  wholeWeeks: number;
+  /** The weeks that are known to be frequent or not, on which the figures below rest. */
+  known: { weeks: number; daysLogged: number };
+  /** Null where those weeks are too few. It is a minimum where they have unlogged days. */
+  daysPerWeek: { value: number; isMinimum: boolean } | null;
+  /** Of frequent weeks; the latest among equals. */
   longestRun: (Period & { weeks: number }) | null;
 }
-
-const isFrequent = ({ symptomDays }: Week) => (symptomDays ?? 0) >= FREQUENT_DAYS;
 
 function longestRunOf(weeks: readonly Week[]) {
   let longest: WeeklyPattern["longestRun"] = null;
   let run: { from: Day; weeks: number } | null = null;
   for (const week of weeks) {
-    if (!isFrequent(week)) {
+    if (!week.isFrequent) {
       run = null;
       continue;
     }
@@ -38,20 +42,37 @@ function longestRunOf(weeks: readonly Week[]) {
   return longest;
 }
 
-export function weeklyPattern(days: readonly DiaryDay[], period: Period): WeeklyPattern {
-  const firstMonday = dayNumber(weekStart(period.from));
-  const weekOf = (day: Day) => Math.floor((dayNumber(day) - firstMonday) / 7);
-  const logged = groupBy(days, ({ day }) => weekOf(day));
-  const weeks = Array.from({ length: weekOf(period.to) + 1 }, (_, index): Week => {
-    const monday = firstMonday + 7 * index;
-    const span = overlap(period, { from: dayFromNumber(monday), to: dayFromNumber(monday + 6) });
-    return { ...span, symptomDays: logged.get(index)?.filter(isSymptomDay).length ?? null };
+function weeksOf(days: readonly DiaryDay[], period: Period) {
+  const last = dayNumber(period.to);
+  const count = Math.ceil(lengthOf(period) / 7);
+  const logged = groupBy(days, ({ day }) => Math.floor((last - dayNumber(day)) / 7));
+  return Array.from({ length: count }, (_, index): Week => {
+    const back = count - 1 - index;
+    const span = overlap(period, { from: dayFromNumber(last - 7 * back - 6), to: dayFromNumber(last - 7 * back) });
+    const inWeek = logged.get(back) ?? [];
+    const symptomDays = inWeek.filter(isSymptomDay).length;
+    const isKnown = lengthOf(span) === 7 && Math.max(symptomDays, inWeek.length - symptomDays) >= FREQUENT_DAYS;
+    return {
+      ...span,
+      daysLogged: inWeek.length,
+      symptomDays,
+      isFrequent: isKnown ? symptomDays >= FREQUENT_DAYS : null,
+    };
   });
-  const whole = weeks.filter(({ from, to }) => daysBetween(from, to) === 6);
+}
+
+export function weeklyPattern(days: readonly DiaryDay[], period: Period): WeeklyPattern {
+  const weeks = weeksOf(days, period);
+  const wholeWeeks = Math.floor(lengthOf(period) / 7);
+  const known = weeks.filter(({ isFrequent }) => isFrequent !== null);
+  const daysLogged = known.reduce((sum, week) => sum + week.daysLogged, 0);
+  const value =
+    known.length < Math.min(FEWEST_WEEKS, wholeWeeks) ? null : meanOf(known.map((week) => week.symptomDays));
   return {
     weeks,
-    meanSymptomDays: meanOf(whole.flatMap(({ symptomDays }) => symptomDays ?? [])),
-    frequentWeeks: weeks.filter(isFrequent).length,
+    wholeWeeks,
+    known: { weeks: known.length, daysLogged },
+    daysPerWeek: value === null ? null : { value, isMinimum: daysLogged < 7 * known.length },
     longestRun: longestRunOf(weeks),
   };
 }

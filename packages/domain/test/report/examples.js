@@ -1,10 +1,9 @@
 import Papa from "papaparse";
 import { reportWording } from "../../../locales/src/report";
-import { conditionsSchema, entrySchema, profileSchema } from "../../src";
-import { buildReport, recentPeriod, renderReport } from "../../src/report";
+import { conditionsSchema, eachDay, entrySchema, profileSchema } from "../../src";
+import { renderReport, reportOf as reportOfDiary } from "../../src/report";
 
 export const TODAY = "2026-06-30";
-export const LOCKED = { unlocked: false, span: null, findings: [], betterDays: [] };
 
 let made = 0;
 
@@ -14,6 +13,10 @@ export function entry(when, fields = {}) {
   const times = { loggedAt, createdAt: loggedAt, updatedAt: loggedAt };
   return entrySchema.parse({ id: `entry-id-${++made}`, severity: 2, ...times, ...fields });
 }
+
+export const logged = (from, to, fields) => eachDay(from, to).map((day) => entry(day, fields));
+
+export const medicine = (id, kind, name = id) => ({ id, name, kind, daily: false });
 
 export const conditions = (date, fields = {}) =>
   conditionsSchema.parse({
@@ -38,17 +41,12 @@ export const finding = (factor, fields = {}) => ({
   daysWithout: 22,
   evidence: "likely",
   estimated: false,
+  tested: false,
+  mask: null,
   ...fields,
 });
 
-export const unlocked = (findings, betterDays = []) => ({
-  unlocked: true,
-  span: { from: "2025-03-01", to: TODAY, days: 31 },
-  findings,
-  betterDays,
-});
-
-const profile = profileSchema.parse({
+export const profile = profileSchema.parse({
   id: "profile-id",
   sensitivities: ["dustMite", "grass"],
   homeLat: 49.6,
@@ -60,9 +58,12 @@ const profile = profileSchema.parse({
   disclaimerAcceptedAt: "2026-01-01T08:00:00+01:00",
 });
 
-export function reportOf({ entries, tags = [], conditions = [], today = TODAY, ...options }) {
-  const defaults = { period: recentPeriod(entries, today, null), today, withNotes: true, analysis: LOCKED };
-  return buildReport({ profile, entries, tags, conditions }, { ...defaults, ...options });
+/** `analysis` replaces parts of the one that is worked out. */
+export function reportOf({ days = "all", today = TODAY, withNotes = true, analysis, ...given }) {
+  const { wholeDiaryFindings, leftOutTags, ...records } = given;
+  const diary = { profile, tags: [], medicines: [], remedies: [], conditions: [], ...records };
+  const report = reportOfDiary(diary, { days, today, wholeDiaryFindings, leftOutTags }, withNotes);
+  return report && { ...report, analysis: { ...report.analysis, ...analysis } };
 }
 
 export const write = (report, format, language = "en") =>
@@ -78,8 +79,17 @@ export function parseCsv(csv, options = {}) {
 export const wordsOf = (html) =>
   html
     .replace(/<head>.*<\/head>/s, "")
+    .replace(/<\/?b>/g, "")
     .replace(/<[^>]*>|&ensp;/g, " ")
     .replace(/&(lt|gt|quot|#39|amp);/g, (_, name) => ({ lt: "<", gt: ">", quot: '"', "#39": "'", amp: "&" })[name])
     .replace(/\s+/g, " ");
 
 export const pagesOf = (html) => html.split('<div class="page">').slice(1);
+
+/** Page one or the text, as a reader sees it, on one line. */
+export const read = (report, format, language) =>
+  wordsOf(
+    format === "html"
+      ? pagesOf(write(report, format, language))[0]
+      : write(report, format, language).replaceAll("<", "&lt;"),
+  );

@@ -1,9 +1,8 @@
 import { describe, expect, test } from "vitest";
-import { eachDay } from "../../src";
-import { chosenPeriod, recentPeriod } from "../../src/report";
-import { conditions, entry, reportOf, TODAY } from "./examples";
-
-const logged = (from, to, fields) => eachDay(from, to).map((day) => entry(day, fields));
+import { daysNeeded } from "../../src/report";
+import { monthsOf } from "../../src/report/model";
+import { chosenPeriod, recentPeriod } from "../../src/report/period";
+import { conditions, entry, logged, medicine, reportOf, TODAY } from "./examples";
 
 describe("the period", () => {
   const entries = [entry("2026-06-23"), entry("2026-06-24"), entry("2026-01-05")];
@@ -11,7 +10,7 @@ describe("the period", () => {
   test("7 days is today and the six before", () => {
     const period = recentPeriod(entries, TODAY, 7);
     expect(period).toEqual({ from: "2026-06-24", to: TODAY });
-    expect(reportOf({ entries, period }).entries.map(({ day }) => day)).toEqual(["2026-06-24"]);
+    expect(reportOf({ entries, days: 7 }).entries.map(({ day }) => day)).toEqual(["2026-06-24"]);
   });
 
   test("the whole diary starts with its first entry", () => {
@@ -27,65 +26,162 @@ describe("the period", () => {
     });
   });
 
+  test("is not stretched by a wrong clock or a mistyped year", () => {
+    const misdated = [
+      ...entries,
+      entry("2027-06-30"),
+      { ...entry(TODAY), loggedAt: "0002-01-04T03:54:00.000-04:56.03" },
+    ];
+    expect(reportOf({ entries: misdated, days: 7 }).period).toEqual({ from: "2026-06-24", to: TODAY });
+    expect(reportOf({ entries: misdated })).toMatchObject({
+      period: { from: "2026-01-05", to: TODAY },
+      figures: { daysLogged: 3 },
+    });
+  });
+
   test("gives no report when it holds no entry", () => {
-    expect(reportOf({ entries, period: { from: "2026-02-01", to: "2026-02-28" } })).toBeNull();
+    expect(reportOf({ entries, days: { from: "2026-02-01", to: "2026-02-28" } })).toBeNull();
     expect(reportOf({ entries: [] })).toBeNull();
   });
 
   test("keeps 00:30 in Singapore on its day, though it is still the day before in Los Angeles", () => {
     const entries = [entry("2026-07-01T00:30:00+08:00")];
-    for (const length of [7, null]) {
-      const report = reportOf({ entries, period: recentPeriod(entries, "2026-06-30", length) });
+    for (const days of [7, "all"]) {
+      const report = reportOf({ entries, days });
       expect(report.entries).toMatchObject([{ day: "2026-07-01", time: "00:30", offset: "+08:00" }]);
     }
   });
 });
 
 describe("the figures", () => {
-  const { figures } = reportOf({
+  const { figures, medicines } = reportOf({
     entries: [
-      entry("2026-06-01", { severity: 2, symptoms: { sneezing: 1, wheeze: 2 }, medication: true }),
-      entry("2026-06-01T20:00:00+02:00", { severity: 5 }),
-      entry("2026-06-02", { severity: 0, symptoms: { sneezing: 2, wheeze: 0 } }),
-      entry("2026-06-03", { severity: 0 }),
-      entry("2026-06-09", { severity: 3 }),
+      entry("2026-06-01", { severity: 2, symptoms: { sneezing: 1, wheeze: 2 }, medicines: ["a"], impact: ["sleep"] }),
+      entry("2026-06-01T20:00:00+02:00", { severity: 5, medicines: ["a"], impact: ["work"] }),
+      entry("2026-06-02", { severity: 0, symptoms: { sneezing: 2, wheeze: 0 }, medication: false, impact: [] }),
+      entry("2026-06-03", { severity: 0, symptoms: { sneezing: 0 }, medication: true }),
+      entry("2026-06-09", { severity: 3, note: "took two cetirizine" }),
     ],
+    medicines: [medicine("unused", "other"), medicine("a", "antihistamine")],
   });
 
   test("take each day's worst, and leave unlogged days out", () => {
-    expect(figures).toMatchObject({ daysLogged: 4, meanSeverity: 2, worstSeverity: 5, symptomDays: 3 });
+    expect(figures).toMatchObject({
+      meanSeverity: { value: 2, of: 4 },
+      worstSeverity: 5,
+      symptomDays: { days: 3, of: 4 },
+    });
     expect(figures.daysAtSeverity).toEqual({ 0: 2, 1: 0, 2: 0, 3: 1, 4: 0, 5: 1 });
   });
 
-  test("count a symptom on the days it was present", () => {
-    expect(figures.symptoms.sneezing).toMatchObject({ days: 2, meanRating: 1.5 });
-    expect(figures.symptoms.wheeze).toEqual({ days: 1, meanRating: 2, lastDay: "2026-06-01" });
-    expect(figures.symptoms.cough).toEqual({ days: 0, meanRating: null, lastDay: null });
+  test("count a symptom among the days on which it was rated, with no mean from fewer than three", () => {
+    expect(figures.symptoms.sneezing).toMatchObject({ days: 2, of: 3, mean: { value: 1 } });
+    expect(figures.symptoms.wheeze).toEqual({ days: 1, of: 2, mean: { value: null, of: 2 }, lastDay: "2026-06-01" });
+    expect(figures.symptoms.cough).toMatchObject({ days: 0, of: 0, lastDay: null });
   });
 
-  test("do not count one-tap days as free of symptoms or medication", () => {
-    expect(figures).toMatchObject({ daysRated: 2, medicationDays: 1, daysMedicationKnown: 2 });
+  test("count medicine and impact among the days that say, which a day with only a note does not", () => {
+    expect(figures).toMatchObject({
+      medication: { days: 2, of: 3 },
+      badDespiteMedicine: { days: 1, of: 2 },
+      daysWithUnnamedMedicine: 1,
+      affected: { days: 1, of: 2 },
+      impact: { sleep: { days: 1, of: 2 }, work: { days: 1, of: 2 }, activities: { days: 0, of: 2 } },
+    });
+    expect(medicines).toMatchObject([{ medicine: { id: "a" }, days: 1 }]);
+  });
+});
+
+describe("CSMS", () => {
+  const five = { itchyNose: 3, sneezing: 2, runnyNose: 2, congestion: 1, itchyEyes: 1 };
+  const symptoms = { ...five, wateryEyes: 0, wheeze: 3 };
+  const medicines = ["antihistamine", "nasalSteroid", "oralSteroid", "reliever"].map((kind) => medicine(kind, kind));
+  const scoreOf = (...day) => reportOf({ entries: day.map((fields) => entry(TODAY, fields)), medicines }).days[0].csms;
+
+  test.each([
+    [{ medication: false }, 1.5],
+    [{ medicines: ["reliever"] }, 1.5],
+    [{ medicines: ["antihistamine"] }, 2.5],
+    [{ medicines: ["antihistamine", "nasalSteroid"] }, 3.5],
+    [{ medicines: ["oralSteroid", "nasalSteroid"] }, 4.5],
+  ])("is the six symptoms' mean plus the highest step of %j", (taken, score) => {
+    expect(scoreOf({ symptoms, ...taken })).toBe(score);
+  });
+
+  test("is never worked out from less", () => {
+    expect(scoreOf({ symptoms: { ...five, cough: 1 }, medication: false })).toBeNull();
+    expect(scoreOf({ symptoms })).toBeNull();
+    expect(scoreOf({ symptoms, medication: true })).toBeNull();
+    expect(scoreOf({ symptoms, medicines: ["antihistamine"] }, { medication: true })).toBeNull();
   });
 });
 
 describe("the weeks", () => {
-  test("four symptom days make a frequent week, and three or an unlogged week end a run", () => {
+  test("count once four days settle whether they are frequent, and any other week ends a run", () => {
     const entries = [
-      ...logged("2026-05-04", "2026-05-07"),
-      ...logged("2026-05-11", "2026-05-13"),
-      ...logged("2026-05-14", "2026-05-17", { severity: 0 }),
-      ...logged("2026-05-21", "2026-06-04"),
-      ...logged("2026-06-15", "2026-06-28"),
+      ...logged("2026-05-03", "2026-05-09"),
+      ...logged("2026-05-13", "2026-05-15"),
+      ...logged("2026-05-16", "2026-05-19", { severity: 0 }),
+      ...logged("2026-05-23", "2026-06-06"),
+      ...logged("2026-06-10", "2026-06-12"),
+      ...logged("2026-06-17", TODAY),
     ];
     const { pattern } = reportOf({ entries });
-    expect(pattern.weeks.map(({ symptomDays }) => symptomDays)).toEqual([4, 3, 4, 7, 4, null, 7, 7, null]);
-    expect(pattern).toMatchObject({ frequentWeeks: 6, longestRun: { weeks: 3, from: "2026-05-18", to: "2026-06-07" } });
-    expect(pattern.meanSymptomDays).toBe(36 / 7);
+    expect(pattern.weeks.map(({ symptomDays }) => symptomDays)).toEqual([3, 4, 3, 4, 7, 4, 3, 7, 7]);
+    expect(pattern.weeks.map(({ isFrequent }) => isFrequent)).toEqual([
+      null,
+      true,
+      false,
+      true,
+      true,
+      true,
+      null,
+      true,
+      true,
+    ]);
+    expect(pattern).toMatchObject({
+      wholeWeeks: 8,
+      known: { weeks: 7, daysLogged: 40 },
+      daysPerWeek: { value: 36 / 7, isMinimum: true },
+      longestRun: { weeks: 3, from: "2026-05-20", to: "2026-06-09" },
+    });
   });
 
-  test("a week that the period cuts short does not lower the mean", () => {
-    expect(reportOf({ entries: logged("2026-06-21", TODAY) }).pattern.meanSymptomDays).toBe(7);
-    expect(reportOf({ entries: logged("2026-06-28", TODAY) }).pattern.meanSymptomDays).toBeNull();
+  test("end on the last day, so that seven days are one week and a week cut short does not lower the mean", () => {
+    for (const days of [7, 30])
+      expect(reportOf({ entries: logged("2026-05-01", TODAY), days }).pattern.daysPerWeek).toEqual({
+        value: 7,
+        isMinimum: false,
+      });
+  });
+
+  test("give no mean for several from one", () => {
+    expect(reportOf({ entries: logged("2026-06-24", TODAY), days: 90 }).pattern.daysPerWeek).toBeNull();
+  });
+});
+
+describe("the year before", () => {
+  const entries = [...logged("2024-01-01", "2025-07-01", { severity: 4 }), ...logged("2025-07-02", TODAY)];
+
+  test("is the same weeks, 52 weeks earlier, and only those are read for it", () => {
+    const { years } = reportOf({ entries, days: 30 });
+    expect(years.earlier).toMatchObject({
+      period: { from: "2025-06-02", to: "2025-07-01" },
+      figures: { meanSeverity: { value: 4, of: 30 } },
+    });
+    expect(daysNeeded({ days: 30, today: TODAY }).yearBefore).toEqual({ from: "2025-06-02", to: "2025-07-02" });
+  });
+
+  test("stands beside the last 52 weeks of a longer period", () => {
+    const { later, earlier } = reportOf({ entries }).years;
+    expect([later.figures.meanSeverity, earlier.figures.meanSeverity]).toEqual([
+      { value: 2, of: 364 },
+      { value: 4, of: 364 },
+    ]);
+  });
+
+  test("is absent without an entry in those weeks", () => {
+    expect(reportOf({ entries: logged("2025-07-02", TODAY), days: 30 }).years).toBeNull();
   });
 });
 
@@ -117,7 +213,7 @@ describe("the conditions", () => {
   });
 
   test("give a month's mean its weakest source, and none where there is no reading", () => {
-    expect(report.months[0]).toMatchObject({
+    expect(monthsOf(report)[0]).toMatchObject({
       span: { from: "2026-05-30", to: "2026-05-31" },
       levels: { grass: { value: 2, source: "estimate" }, tree: null },
     });

@@ -5,13 +5,17 @@ import es from "../es/report.json";
 import fr from "../fr/report.json";
 import pt from "../pt/report.json";
 import ru from "../ru/report.json";
-import { formatsFor } from "../formats";
+import { formatsFor, measuresFor } from "../formats";
 import { appResources } from "../index";
 
 const reports = { en, es, pt, fr, de, ru };
 
 /** The report's words in any of the six languages, whatever the app's. `locale` sets how dates and numbers look. */
-export function reportWording(language: keyof typeof reports, locale: string = language === "en" ? "en-GB" : language) {
+export function reportWording(
+  language: keyof typeof reports,
+  locale: string = language === "en" ? "en-GB" : language,
+  units: Parameters<typeof measuresFor>[1] = "metric",
+) {
   const translator = createInstance();
   void translator.init({
     lng: language,
@@ -31,5 +35,5 @@ export function reportWording(language: keyof typeof reports, locale: string = l
     plain.set(key, text);
     return text;
   }
-  return { language, t, ...formatsFor(locale) };
+  return { language, t, ...formatsFor(locale), ...measuresFor(locale, units) };
 }

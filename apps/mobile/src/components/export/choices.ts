@@ -10,19 +10,38 @@ export interface ExportChoices {
   format: ReportFormat;
   language: Language;
   withNotes: boolean;
+  pageOneOnly: boolean;
+  wholeDiaryFindings: boolean;
+  question: string;
+  leftOutTags: string[];
+}
+
+export interface ChoicesProps {
+  choices: ExportChoices;
+  onChange: (change: Partial<ExportChoices>) => void;
 }
 
 /** `filter` is History's, as the route carries it. */
 export function defaultChoices(filter: string | undefined, today: Day, language: Language): ExportChoices {
   const period = PERIODS.find((option) => String(option) === filter) ?? 30;
   const dates = { from: periodStart(today, typeof period === "number" ? period : 365), to: today };
-  return { period, dates, format: "html", language, withNotes: false };
+  return {
+    period,
+    dates,
+    format: "html",
+    language,
+    withNotes: false,
+    pageOneOnly: false,
+    wholeDiaryFindings: false,
+    question: "",
+    leftOutTags: [],
+  };
 }
 
 export const hasReversedDates = ({ period, dates }: ExportChoices) => period === "dates" && dates.from > dates.to;
 
-/** As in History, a recent period has no last day: an entry logged further east can be dated tomorrow. */
-export function daysToRead({ period, dates }: ExportChoices, today: Day): Partial<Period> {
-  if (period === "dates") return dates;
-  return period === "all" ? {} : { from: periodStart(today, period) };
-}
+/** The entries, which hold the notes, are what page one alone leaves out. */
+export const canHoldNotes = ({ format, pageOneOnly }: ExportChoices) => format !== "html" || !pageOneOnly;
+
+/** A CSV has only rows of entries: no findings and no question. */
+export const hasSummary = ({ format }: ExportChoices) => format !== "csv";

@@ -1,23 +1,22 @@
 // Reached only through `loadDocuments`, so that the app starts without the report's code.
-import type { Day, Diary } from "@allergy-diary/domain";
+import type { Language, UnitSystem } from "@allergy-diary/domain";
 import {
-  buildReport,
-  chosenPeriod,
   csvRows,
   fileNameOf,
-  type Findings,
   PAGE_WIDTH,
-  recentPeriod,
   renderPages,
   renderReport,
   type Report,
+  type ReportFormat,
+  writesDecimalComma,
 } from "@allergy-diary/domain/report";
 import { reportWording } from "@allergy-diary/locales/report";
 import { getLocales } from "expo-localization";
 import { shareFile } from "~/lib/files";
 import { localeOf } from "~/lib/i18n";
 import { sharePdf } from "~/lib/print";
-import type { ExportChoices } from "./choices";
+
+export { analyseScope, buildReport, countMisdated, daysNeeded, tagsInScope } from "@allergy-diary/domain/report";
 
 export type Preview =
   | { format: "html"; html: string; width: number; pages: number }
@@ -26,8 +25,8 @@ export type Preview =
 
 export interface ExportDocument {
   /** The first page or rows, or all of it. */
-  preview(whole: boolean): Preview;
-  share(): Promise<void>;
+  preview(question: string, whole: boolean): Preview;
+  share(question: string): Promise<void>;
 }
 
 const FIRST_ROWS = 6;
@@ -37,41 +36,33 @@ const FILE_TYPES = {
   csv: { extension: "csv", mimeType: "text/csv", uti: "public.comma-separated-values-text" },
 };
 
-export function reportFor(
-  diary: Diary,
-  analysis: Findings,
-  today: Day,
-  { period: chosen, dates, withNotes }: Pick<ExportChoices, "period" | "dates" | "withNotes">,
-) {
-  const period =
-    chosen === "dates"
-      ? chosenPeriod(dates, diary.entries, today)
-      : recentPeriod(diary.entries, today, chosen === "all" ? null : chosen);
-  return buildReport(diary, { period, today, withNotes, analysis });
+interface Style {
+  format: ReportFormat;
+  language: Language;
+  appLanguage: Language;
+  units: UnitSystem;
 }
 
-export function documentOf(
-  report: Report,
-  { format, language }: Pick<ExportChoices, "format" | "language">,
-): ExportDocument {
-  const locale = localeOf(language);
-  const wording = reportWording(language, locale === language ? undefined : locale);
-  const decimalComma = getLocales()[0]?.decimalSeparator === ",";
+export function documentOf(report: Report, { format, language, appLanguage, units }: Style): ExportDocument {
+  const wording = reportWording(language, localeOf(language), units);
+  // A report in another language is for someone whose spreadsheet is set to that language.
+  const decimalComma =
+    language === appLanguage ? getLocales()[0]?.decimalSeparator === "," : writesDecimalComma(language);
   const name = fileNameOf(wording, report.period);
-  const render = () => renderReport(report, format, wording, decimalComma);
+  const render = (question: string) => renderReport({ ...report, question }, format, wording, decimalComma);
 
   return {
-    preview(whole) {
-      if (format === "text") return { format, text: render() };
+    preview(question, whole) {
+      if (format === "text") return { format, text: render(question) };
       if (format === "html")
-        return { format, width: PAGE_WIDTH, ...renderPages(report, wording, whole ? Infinity : 1) };
+        return { format, width: PAGE_WIDTH, ...renderPages({ ...report, question }, wording, whole ? Infinity : 1) };
       const entries = whole ? report.entries : report.entries.slice(0, FIRST_ROWS);
       return { format, rows: csvRows({ ...report, entries }, wording, decimalComma), entries: report.entries.length };
     },
-    async share() {
-      if (format === "html") return sharePdf(name, render());
+    async share(question) {
+      if (format === "html") return sharePdf(name, render(question));
       const { extension, ...type } = FILE_TYPES[format];
-      return shareFile({ name: `${name}.${extension}`, ...type, content: render() });
+      return shareFile({ name: `${name}.${extension}`, ...type, content: render(question) });
     },
   };
 }

@@ -7,19 +7,13 @@ import { View } from "react-native";
 import { Chip, ChipChoice } from "~/components/ui/chip";
 import { FieldError } from "~/components/ui/field";
 import { MomentPicker } from "~/components/ui/moment-picker";
-import { SwitchRow } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import { type ExportChoices, hasReversedDates, PERIODS } from "./choices";
+import { type ChoicesProps, hasReversedDates, PERIODS } from "./choices";
 
 const FORMATS = ["html", "text", "csv"] as const;
 
-interface OptionsProps {
-  choices: ExportChoices;
-  onChange: (change: Partial<ExportChoices>) => void;
-}
-
-function Dates({ choices, onChange }: OptionsProps) {
+function Dates({ choices, onChange }: ChoicesProps) {
   const { t } = useTranslation("sharing");
   return (
     <>
@@ -43,7 +37,7 @@ function Dates({ choices, onChange }: OptionsProps) {
   );
 }
 
-export function ExportOptions({ choices, onChange }: OptionsProps) {
+export function ExportOptions({ choices, onChange }: ChoicesProps) {
   const { t } = useTranslation(["sharing", "common"]);
   const [showsLanguages, setShowsLanguages] = useState(false);
   const languageName = LANGUAGE_NAMES[choices.language];
@@ -89,7 +83,6 @@ export function ExportOptions({ choices, onChange }: OptionsProps) {
           />
         </Section>
       )}
-      <SwitchRow bare title={t("notes")} value={choices.withNotes} onChange={(withNotes) => onChange({ withNotes })} />
     </>
   );
 }

@@ -67,7 +67,7 @@ export function ShortPreview({ preview, onSeeAll }: { preview: Preview; onSeeAll
 }
 
 /** Every page or row, filling the sheet. */
-export function WholePreview({ document }: { document: ExportDocument }) {
-  const preview = useMemo(() => document.preview(true), [document]);
+export function WholePreview({ document, question }: { document: ExportDocument; question: string }) {
+  const preview = useMemo(() => document.preview(question, true), [document, question]);
   return <PreviewBody preview={preview} scrolls />;
 }

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { useMemo, useState } from "react";
@@ -6,12 +5,14 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "~/components/ui/button";
 import { Sheet } from "~/components/ui/sheet";
 import { EmptyView, PendingView } from "~/components/ui/states";
-import { useToday } from "~/hooks/use-clock";
-import { useLanguage } from "~/hooks/use-formats";
-import { defaultChoices, type ExportChoices, hasReversedDates } from "./choices";
+import { Text } from "~/components/ui/text";
+import { useAfterPause } from "~/hooks/use-after-pause";
+import { type ExportChoices, hasReversedDates } from "./choices";
+import { ExportContents } from "./export-contents";
 import { ExportOptions } from "./export-options";
 import { ShortPreview, WholePreview } from "./export-preview";
 import { ShareButton } from "./share-button";
+import { useExportChoices } from "./use-export-choices";
 import { useExportDocument } from "./use-export-document";
 
 function NothingToExport({ choices, onChooseAll }: { choices: ExportChoices; onChooseAll: () => void }) {
@@ -26,27 +27,32 @@ function NothingToExport({ choices, onChooseAll }: { choices: ExportChoices; onC
 
 export function ExportSheet() {
   const { t } = useTranslation("sharing");
-  const { period } = useLocalSearchParams<{ period?: string }>();
-  const [choices, setChoices] = useState(defaultChoices(period, useToday(), useLanguage()));
+  const { choices, change, keptRead } = useExportChoices();
   const [showsAll, setShowsAll] = useState(false);
-  const change = (changed: Partial<ExportChoices>) => setChoices((before) => ({ ...before, ...changed }));
 
-  const { document, reads } = useExportDocument(choices);
-  const preview = useMemo(() => document?.preview(false), [document]);
-  const footer = <ShareButton format={choices.format} document={document} />;
+  const { document, tags, misdated, reads } = useExportDocument(choices, keptRead.isSuccess);
+  const question = useAfterPause(choices.question);
+  const preview = useMemo(() => document?.preview(question, false), [document, question]);
+  const footer = <ShareButton choices={choices} document={document} />;
 
   if (showsAll && document) {
     const back = <IconButton icon={Minimize2} label={t("options")} onPress={() => setShowsAll(false)} />;
     return (
       <Sheet full scroll={false} title={t("preview")} action={back} footer={footer}>
-        <WholePreview document={document} />
+        <WholePreview document={document} question={choices.question} />
       </Sheet>
     );
   }
   return (
     <Sheet full title={t("title")} footer={footer}>
       <ExportOptions choices={choices} onChange={change} />
-      {document === undefined && <PendingView reads={reads} />}
+      {keptRead.isSuccess && <ExportContents choices={choices} onChange={change} tags={tags} />}
+      {misdated > 0 && (
+        <Text variant="detail" tone="soft">
+          {t("misdated", { entries: misdated })}
+        </Text>
+      )}
+      {document === undefined && <PendingView reads={[keptRead, ...reads]} />}
       {document === null && <NothingToExport choices={choices} onChooseAll={() => change({ period: "all" })} />}
       {preview && <ShortPreview preview={preview} onSeeAll={() => setShowsAll(true)} />}
     </Sheet>

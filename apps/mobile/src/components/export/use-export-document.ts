@@ -1,34 +1,56 @@
 import { localRead } from "@allergy-diary/data";
-import { analysisQuery } from "@allergy-diary/data/insights";
-import { reportedDiaryQuery } from "@allergy-diary/data/report";
-import { useQuery } from "@tanstack/react-query";
+import { runInSlices } from "@allergy-diary/data/insights";
+import { reportedDiaryQuery, reportQuery } from "@allergy-diary/data/report";
+import type { Scope } from "@allergy-diary/domain/report";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
-import { daysToRead, type ExportChoices } from "./choices";
+import { useLanguage, useUnits } from "~/hooks/use-formats";
+import { type ExportChoices, hasSummary } from "./choices";
 import { loadDocuments } from "./load-documents";
 
 const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadDocuments };
 
-/** `document` is undefined until `reads` have answered, and null when the period has no entry. */
-export function useExportDocument(choices: ExportChoices) {
-  const { period, dates, withNotes, format, language } = choices;
-  const db = useDatabase();
+function useScope(choices: ExportChoices): Scope {
   const today = useToday();
-  const reads = [
-    useQuery(codeQuery),
-    useQuery(reportedDiaryQuery(db, daysToRead(choices, today))),
-    useQuery(analysisQuery(db, today)),
-  ] as const;
-  const [{ data: code }, { data: diary }, { data: analysis }] = reads;
+  const days = choices.period === "dates" ? choices.dates : choices.period;
+  const wholeDiaryFindings = choices.wholeDiaryFindings && hasSummary(choices);
+  return useMemo(() => ({ days, today, wholeDiaryFindings }), [days, today, wholeDiaryFindings]);
+}
 
+/** `document` is undefined until it is `ready` and `reads` have answered, and null when the period has no entry. */
+export function useExportDocument(choices: ExportChoices, ready: boolean) {
+  const { withNotes, leftOutTags, format, language, pageOneOnly } = choices;
+  const [db, client, units, appLanguage] = [useDatabase(), useQueryClient(), useUnits(), useLanguage()];
+  const scope = useScope(choices);
+  const codeRead = useQuery(codeQuery);
+  const code = codeRead.data;
+
+  const diaryQuery = reportedDiaryQuery(db, code?.daysNeeded(scope) ?? null, scope.today);
+  // Observed here, so that leaving out a tag does not read the diary again.
+  const stored = useQuery({ ...diaryQuery, enabled: Boolean(code) }).data;
+  const analysedRead = useQuery({
+    ...reportQuery(["analysed", scope, leftOutTags], async () => {
+      const [{ analyseScope }, { diary, ofInsights }] = [await loadDocuments(), await client.fetchQuery(diaryQuery)];
+      return { diary, analysed: await runInSlices(db, analyseScope(diary, { ...scope, leftOutTags }, ofInsights)) };
+    }),
+    enabled: ready && Boolean(code),
+  });
+  const { data } = analysedRead;
+
+  const tags = useMemo(() => (code && stored ? code.tagsInScope(stored.diary, scope) : []), [code, stored, scope]);
+  const misdated = useMemo(
+    () => (code && stored && scope.days === "all" ? code.countMisdated(stored.diary.entries, scope.today) : 0),
+    [code, stored, scope],
+  );
   const report = useMemo(
-    () => code && analysis && diary && code.reportFor(diary, analysis, today, { period, dates, withNotes }),
-    [code, analysis, diary, today, period, dates, withNotes],
+    () => data && code?.buildReport(data.diary, data.analysed, withNotes),
+    [code, data, withNotes],
   );
   const document = useMemo(
-    () => report && code?.documentOf(report, { format, language }),
-    [code, report, format, language],
+    () => report && code?.documentOf({ ...report, pageOneOnly }, { format, language, appLanguage, units }),
+    [code, report, pageOneOnly, format, language, appLanguage, units],
   );
-  return { document, reads: [...reads] };
+  return { document, tags, misdated, reads: code ? [analysedRead] : [codeRead] };
 }

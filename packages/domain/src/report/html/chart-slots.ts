@@ -24,8 +24,8 @@ export function slotsOf<Item>(
       .map((item) => ({ x: axis.x(dayOf(item)), width: axis.dayWidth, items: [item] }))
       .sort((a, b) => a.x - b.x);
 
-  const firstSunday = dayNumber(firstWeek.to);
-  const byWeek = groupBy(shown, (item) => Math.max(0, Math.ceil((dayNumber(dayOf(item)) - firstSunday) / 7)));
+  const firstEnd = dayNumber(firstWeek.to);
+  const byWeek = groupBy(shown, (item) => Math.max(0, Math.ceil((dayNumber(dayOf(item)) - firstEnd) / 7)));
   return weeks.flatMap((week, index) => {
     const inWeek = byWeek.get(index);
     return inWeek ? { x: axis.x(week.from), width: lengthOf(week) * axis.dayWidth, items: inWeek } : [];

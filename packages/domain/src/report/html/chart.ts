@@ -1,69 +1,85 @@
-import type { DiaryDay } from "../../diary-days";
+import { addDays } from "../../calendar";
+import { levelOf } from "../../scores";
 import { SENSITIVITIES } from "../../vocabulary";
+import { had, tookMedicine, wasAffected } from "../figures";
 import type { Report } from "../model";
-import { lengthOf, overlap, type Period } from "../period";
+import { lengthOf, overlap, type Period, YEAR_OF_WEEKS } from "../period";
 import type { Wording } from "../wording";
-import { type Lane, levelLane, markLane, severityLane, weekLane } from "./chart-lanes";
 import { slotsOf } from "./chart-slots";
+import type { Lane } from "./lane";
+import { levelLane } from "./level-lane";
+import { answerLane, medicineLane, remedyLane } from "./mark-lanes";
 import { markup } from "./markup";
-import { CONTENT_WIDTH } from "./styles";
-import { ticksOf, timeAxis } from "./time-axis";
+import { severityLane, weekLane, yearBeforeLane } from "./severity-lanes";
+import { CONTENT_WIDTH, LABEL_WIDTH } from "./styles";
+import { ticksOf, type TimeAxis, timeAxis } from "./time-axis";
 
-const LABEL_WIDTH = 114;
-const SCALE_WIDTH = 12;
-const AXIS_HEIGHT = 14;
-const GROUP_GAP = 5;
+const TOTALS_WIDTH = 28;
+const AXIS_HEIGHT = 13;
 
 /** Past this, a day is thinner than a printer's line: page one then shows weeks, and each year gets a daily chart. */
 export const isDrawnByWeek = (period: Period) => lengthOf(period) > 400;
 
-export const axisOf = (period: Period) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - SCALE_WIDTH);
+export const axisOf = (period: Period) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - TOTALS_WIDTH);
 
-interface Layout {
-  period: Period;
-  title: string;
-  /** Severity takes what the other lanes leave of this. */
-  height: number;
-  levelHeight: number;
-  withWeeks: boolean;
-}
-
-const wheezed = ({ symptoms }: DiaryDay) => (Object.keys(symptoms).length === 0 ? null : Boolean(symptoms.wheeze));
-
-/** Severity, medication, wheeze and each allergen's level, one above the other on one time axis. */
-export function chart(report: Report, wording: Wording, { period, title, height, levelHeight, withWeeks }: Layout) {
+/** Every lane that a chart on `axis` can have. Only one over the report's own period gives totals. */
+export function lanesOf(report: Report, wording: Wording, axis: TimeAxis) {
   const { t } = wording;
-  const axis = axisOf(period);
-  const weeks = isDrawnByWeek(period) ? report.pattern.weeks : undefined;
+  const totals = axis.period === report.period ? report.figures : undefined;
+  const weeks = isDrawnByWeek(axis.period) ? report.pattern.weeks : undefined;
   const days = slotsOf(report.days, ({ day }) => day, axis, weeks);
   const conditions = slotsOf([...report.conditions.values()], ({ date }) => date, axis, weeks);
+  const earlier = lengthOf(report.period) <= YEAR_OF_WEEKS && report.years?.earlier.days;
+  const daysBefore = earlier && slotsOf(earlier, ({ day }) => addDays(day, YEAR_OF_WEEKS), axis);
+  return {
+    severity: severityLane(days, axis, wording, totals?.daysAtSeverity),
+    yearBefore: daysBefore ? [yearBeforeLane(daysBefore, axis, wording)] : [],
+    weeks: weekLane(report.pattern.weeks, axis, wording),
+    affected: answerLane(t("affected"), wasAffected, days, axis, wording, totals?.affected.days),
+    wheeze: answerLane(t("common:symptom.wheeze"), had("wheeze"), days, axis, wording, totals?.symptoms.wheeze.days),
+    medication: answerLane(t("medication"), tookMedicine, days, axis, wording, totals?.medication.days),
+    medicines: report.medicines.map((taken) => medicineLane(taken, days, axis, wording)),
+    remedies: report.remedies.map((remedy) => remedyLane(remedy, axis, wording)),
+    levels: SENSITIVITIES.flatMap((type) => {
+      const isStated = report.sensitivities.includes(type);
+      const isShown = isStated || conditions.some(({ items }) => items.some((day) => levelOf(day, type) !== null));
+      return isShown ? { ...levelLane(type, isStated, conditions, axis, wording), isStated } : [];
+    }),
+  };
+}
 
-  const marks = [
-    markLane(t("medication"), days, axis, ({ medication }) => medication, wording),
-    markLane(t("common:symptom.wheeze"), days, axis, wheezed, wording),
-    ...(withWeeks ? [weekLane(report.pattern.weeks, axis, wording)] : []),
-  ];
-  const levels = SENSITIVITIES.map((type) => ({
-    ...levelLane(type, conditions, axis, levelHeight, wording),
-    strong: report.sensitivities.includes(type),
-  }));
-  const bottom = height - AXIS_HEIGHT;
-  const taken = [...marks, ...levels].reduce((sum, lane) => sum + lane.height, GROUP_GAP);
+const sumOf = (lanes: readonly Lane[], end: 0 | 1) => lanes.reduce((sum, { heights }) => sum + heights[end], 0);
 
-  let base = 0;
-  function place(lane: Lane) {
-    base += lane.height + (lane === levels[0] ? GROUP_GAP : 0);
-    return markup`<g transform="translate(0 ${base})"><text class="${lane.strong && "strong"}" y="${3.5 - lane.height / 2}">${lane.label}</text>${lane.drawing}<path class="base" d="M${axis.left} 0H${axis.right}"/></g>`;
-  }
+/** How far the lanes can grow in `room`: 0 at their least heights, 1 at their most, and below 0 if they do not fit. */
+export const growthIn = (room: number, lanes: readonly Lane[]) =>
+  (room - AXIS_HEIGHT - sumOf(lanes, 0)) / (sumOf(lanes, 1) - sumOf(lanes, 0));
+
+interface Layout {
+  axis: TimeAxis;
+  lanes: readonly Lane[];
+  title: string;
+  /** In pixels. */
+  room: number;
+}
+
+/** The lanes, one above the other on one time axis. */
+export function chart({ period }: Report, wording: Wording, { axis, lanes, title, room }: Layout) {
+  const growth = Math.min(1, Math.max(0, growthIn(room, lanes)));
+  let bottom = 0;
+  const drawn = lanes.map(({ heights: [least, most], draw }) => {
+    const height = Math.floor(least + growth * (most - least));
+    bottom += height;
+    return markup`<g transform="translate(0 ${bottom})">${draw(height)}<path class="base" d="M${axis.left} 0H${axis.right}"/></g>`;
+  });
+  const height = bottom + AXIS_HEIGHT;
   const ticks = ticksOf(axis, wording).map(({ x, label, centred }) => [
     !centred && markup`<path class="grid" d="M${x} 6V${bottom + (label ? 11 : 0)}"/>`,
     label &&
       markup`<text class="tick" x="${centred ? x : x + 2.5}" y="${height - 3}" text-anchor="${centred ? "middle" : "start"}">${label}</text>`,
   ]);
-  const covered = overlap(period, report.period);
+  const covered = overlap(axis.period, period);
   const wash = (from: number, to: number) =>
     to - from > 0.01 && markup`<path class="outside" d="M${from} 6H${to}V${bottom}H${from}z"/>`;
   const outside = [wash(axis.left, axis.x(covered.from)), wash(axis.x(covered.to) + axis.dayWidth, axis.right)];
-  const lanes = [severityLane(days, axis, bottom - taken, wording), ...marks, ...levels].map(place);
-  return markup`<svg role="img" aria-label="${title}" width="${CONTENT_WIDTH}" height="${height}">${outside}${ticks}${lanes}</svg>`;
+  return markup`<svg role="img" aria-label="${title}" width="${CONTENT_WIDTH}" height="${height}">${outside}${ticks}${drawn}</svg>`;
 }

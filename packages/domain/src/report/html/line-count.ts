@@ -1,21 +1,29 @@
-const NARROW = /[ijlft.,:;!'|()]/;
-const WIDE = /[mwжмфшщыюæœ]/;
-const ORDINARY = /[a-z0-9à-ÿа-яё"?/+=-]/;
-const CAPITAL = /[A-LN-VX-ZÀ-ÅÇ-Þ]/;
+const WIDTHS: [characters: RegExp, ems: number][] = [
+  [/[ijl.,:;!'’|·í\u00a0]/, 0.28],
+  [/[frtI()/-]/, 0.35],
+  [/[cksvxyzгзстух]/, 0.51],
+  [/[mwжмфшщыюæœ]/, 0.88],
+  [/[a-z0-9à-ÿ"“”„«»?+=<>–а-яё]/, 0.58],
+  [/[A-LN-VX-ZÀ-ÅÇ-ÞА-ЕЗ-ЛН-УХ-ЧЬЭЯ]/, 0.78],
+  [/[ -\u04ff]/, 1.05],
+];
+const WIDEST = 1.4;
+const SPACE = 0.28;
+/** Text with some words in bold is up to this much wider. */
+export const BOLD = 1.03;
 
-/** In ems, and no less than in Helvetica, Roboto or Arial. Other scripts and emoji count as the widest. */
+const known = new Map<string, number>();
+
+/** In ems, and over a line no less than in Helvetica, Roboto or Arial. Other scripts and emoji count as the widest. */
 function widthOf(character: string) {
-  if (NARROW.test(character)) return 0.36;
-  if (WIDE.test(character)) return 0.96;
-  if (ORDINARY.test(character)) return 0.64;
-  return CAPITAL.test(character) ? 0.8 : character < "\u0500" ? 1.05 : 1.4;
+  const width = known.get(character) ?? WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? WIDEST;
+  known.set(character, width);
+  return width;
 }
-
-const SPACE = 0.3;
 
 /** The most lines that `text` can take in a column `ems` wide. No layout engine is at hand to ask. */
 export function lineCount(text: string, ems: number) {
-  if (text.length * 1.4 <= ems) return text ? 1 : 0;
+  if (text.length * WIDEST <= ems) return text ? 1 : 0;
   let [lines, used] = [1, 0];
   for (const word of text.split(" ")) {
     const widths = [...word].map(widthOf);

@@ -1,6 +1,8 @@
 import { bandOf } from "../../scores";
 import { BANDS, SENSITIVITIES } from "../../vocabulary";
-import type { Level, Month, Report } from "../model";
+import type { Tally } from "../figures";
+import type { Level } from "../levels";
+import { type Month, monthsOf, type Report } from "../model";
 import { lengthOf } from "../period";
 import type { Wording } from "../wording";
 import { markup } from "./markup";
@@ -9,8 +11,8 @@ import { meter, table } from "./parts";
 import { ROW_HEIGHT } from "./styles";
 
 const HEAD_HEIGHT = 38;
-const COUNTS = ["worstSeverity", "symptomDays", "medicationDays", "wheezeDays"];
-const WIDTHS = [74, 54, 0, ...COUNTS.map(() => 58), ...SENSITIVITIES.map(() => 52)];
+const COUNTS = ["worstSeverity", "symptomDays", "affectedDays", "medicationDays", "wheezeDays"];
+const WIDTHS = [74, 52, 0, ...COUNTS.map(() => 55), ...SENSITIVITIES.map(() => 47)];
 
 function levelCell({ number }: Wording, level: Level | null) {
   if (!level) return markup`<td class="rating">–</td>`;
@@ -18,24 +20,29 @@ function levelCell({ number }: Wording, level: Level | null) {
   return markup`<td class="rating shade${shade}">${level.source === "estimate" && "≈"}${number(level.value, 1)}</td>`;
 }
 
+const tallyCell = ({ days, of }: Tally) =>
+  markup`<td class="centre">${of === 0 ? "–" : markup`${days}<span class="quiet">/${of}</span>`}</td>`;
+
 function monthRow(wording: Wording, month: Month) {
-  const counts = [
-    month.worstSeverity,
-    month.symptomDays,
-    month.daysMedicationKnown > 0 ? month.medicationDays : "–",
-    month.daysRated > 0 ? month.symptoms.wheeze.days : "–",
+  const mean = month.meanSeverity.value;
+  const cells = [
+    tallyCell({ days: month.daysLogged, of: lengthOf(month.span) }),
+    markup`<td>${mean === null ? "–" : markup`<b>${wording.number(mean, 1)}</b> ${meter(mean / 5, 34)}`}</td>`,
+    markup`<td class="centre">${month.worstSeverity}</td>`,
+    [month.symptomDays, month.affected, month.medication, month.symptoms.wheeze].map(tallyCell),
+    SENSITIVITIES.map((type) => levelCell(wording, month.levels[type])),
   ];
-  return markup`<tr><th>${wording.day(month.span.from, "monthYear")}</th><td class="centre">${month.daysLogged}<span class="quiet">/${lengthOf(month.span)}</span></td><td><b>${wording.number(month.meanSeverity, 1)}</b> ${meter(month.meanSeverity / 5, 52)}</td>${counts.map((count) => markup`<td class="centre">${count}</td>`)}${SENSITIVITIES.map((type) => levelCell(wording, month.levels[type]))}</tr>`;
+  return markup`<tr><th>${wording.day(month.span.from, "monthYear")}</th>${cells}</tr>`;
 }
 
-export function monthsSection({ months, period }: Report, wording: Wording): Section {
+export function monthsSection(report: Report, wording: Wording): Section {
   const { t } = wording;
   const labels = ["daysLogged", "meanSeverity", ...COUNTS, ...SENSITIVITIES.map((type) => `months.${type}`)];
   const head = [
     markup`<th style="height:${HEAD_HEIGHT}px">${t("months.month")}</th>`,
     labels.map((key) => markup`<th class="stacked">${t(key)}</th>`),
   ];
-  const listed = lengthOf(period) > 31 ? months : [];
+  const listed = lengthOf(report.period) > 31 ? monthsOf(report) : [];
   return {
     title: t("months.title"),
     aside: t("months.key"),

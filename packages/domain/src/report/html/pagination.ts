@@ -1,5 +1,5 @@
 import { type Markup, markup } from "./markup";
-import { heading } from "./parts";
+import { drawAll, heading, heightOf } from "./parts";
 import { CONTENT_HEIGHT, HEADING_HEIGHT, SECTION_GAP } from "./styles";
 
 export interface Row {
@@ -31,11 +31,11 @@ export function paginate(sections: readonly Section[]): Row["draw"][][] {
   let room = 0;
   for (const { title, aside, rows, frame, frameHeight } of sections) {
     const overhead = HEADING_HEIGHT + frameHeight;
-    const whole = rows.reduce((sum, row) => sum + row.height, 0);
+    const whole = heightOf(rows);
     const part: Row[] = [];
     const close = () => {
       const placed = part.splice(0);
-      const draw = () => markup`<section>${heading(title, aside)}${frame(placed.map((row) => row.draw()))}</section>`;
+      const draw = () => markup`<section>${heading(title, aside)}${frame(drawAll(placed))}</section>`;
       if (placed.length > 0) pages.at(-1)?.push(draw);
     };
     for (const row of rows) {

@@ -1,4 +1,7 @@
+import { BOLD, lineCount } from "./line-count";
 import { type Content, markup } from "./markup";
+import type { Row } from "./pagination";
+import { type BODY, CONTENT_WIDTH, FINE, LABEL_WIDTH } from "./styles";
 
 export const heading = (title: string, aside: Content = "") =>
   markup`<div class="heading spread"><h2>${title}</h2><small class="clipped">${aside}</small></div>`;
@@ -9,5 +12,21 @@ export function table(widths: readonly number[], head: Content, rows: Content) {
   return markup`<table><colgroup>${columns}</colgroup>${head && markup`<thead><tr>${head}</tr></thead>`}<tbody>${rows}</tbody></table>`;
 }
 
-export const meter = (share: number, width: number) =>
-  share > 0 && markup`<i class="bar" style="width:${Math.max(1, share * width)}px"></i>`;
+export const meter = (share: number, width: number, style = "") =>
+  share > 0 && markup`<i class="bar ${style}" style="width:${Math.max(1, share * width)}px"></i>`;
+
+export const heightOf = (rows: readonly Row[]) => rows.reduce((sum, { height }) => sum + height, 0);
+
+export const drawAll = (rows: readonly Row[]) => rows.map((row) => row.draw());
+
+/** The most that `text` can need, allowing for some of it being bold. */
+export const textHeight = (text: string, { size, line }: typeof BODY, width = CONTENT_WIDTH) =>
+  line * lineCount(text, width / size / BOLD);
+
+export const BESIDE_LABEL = CONTENT_WIDTH - LABEL_WIDTH;
+
+/** A line of small print under a table; nothing for no text. */
+export const remark = (text: string, style = "quiet"): Row => ({
+  height: text ? 3 + textHeight(text, FINE) : 0,
+  draw: () => markup`${text && markup`<p class="fine after ${style}">${text}</p>`}`,
+});

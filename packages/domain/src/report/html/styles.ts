@@ -5,28 +5,36 @@
 export const PAGE_WIDTH = 793;
 const PAGE_HEIGHT = 1020;
 const SIDE_MARGIN = 48;
-const TOP_MARGIN = 40;
-const FOOTER_HEIGHT = 22;
+const TOP_MARGIN = 36;
+const FOOTER_HEIGHT = 18;
 
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * SIDE_MARGIN;
 export const CONTENT_HEIGHT = PAGE_HEIGHT - TOP_MARGIN - FOOTER_HEIGHT;
 
-export const HEADING_HEIGHT = 22;
-export const SECTION_GAP = 14;
-export const LINE_HEIGHT = 13;
+/** Each kind of text's size and line height. */
+export const LEAD = { size: 12.5, line: 16 };
+export const BODY = { size: 10.5, line: 13 };
+export const FINE = { size: 9, line: 11 };
+
+export const HEADING_HEIGHT = 20;
+export const SECTION_GAP = 10;
 export const ROW_HEIGHT = 17;
-export const ROW_FONT_SIZE = 10.5;
-export const UPRIGHT_HEAD_HEIGHT = 92;
+export const FINDING_HEIGHT = 15;
+export const UPRIGHT_HEAD_HEIGHT = 104;
+export const MASTHEAD_HEIGHT = 46;
+export const BLANKS_WIDTH = 230;
+/** The column of names beside page one's sentences. It ends where the chart's axis begins. */
+export const LABEL_WIDTH = 128;
 
 export const STYLES = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { width: ${PAGE_WIDTH}px; margin: 0 auto; color: #000; font: ${ROW_FONT_SIZE}px/${LINE_HEIGHT}px Helvetica, Roboto, Arial, sans-serif; overflow-wrap: break-word }
+body { width: ${PAGE_WIDTH}px; margin: 0 auto; color: #000; font: ${BODY.size}px/${BODY.line}px Helvetica, Roboto, Arial, sans-serif; overflow-wrap: break-word }
 .page { padding: ${TOP_MARGIN}px ${SIDE_MARGIN}px 0; background: #fff }
 .page + .page { page-break-before: always }
 .content { min-height: ${CONTENT_HEIGHT}px; display: flex; flex-direction: column }
-footer { height: ${FOOTER_HEIGHT}px; padding-top: 8px; font-size: 9px; color: #555 }
+footer { height: ${FOOTER_HEIGHT}px; padding-top: 5px; font-size: 9px; color: #555 }
 @media screen {
   html { background: #8f8f8f }
   .page { padding-bottom: 36px }
@@ -36,40 +44,36 @@ footer { height: ${FOOTER_HEIGHT}px; padding-top: 8px; font-size: 9px; color: #5
 
 .spread { display: flex; justify-content: space-between; align-items: baseline; gap: 12px }
 .quiet, small { color: #555 }
-small, .fine { font-size: 9.5px; line-height: 12px; font-weight: 400 }
+small, .fine { font-size: ${FINE.size}px; line-height: ${FINE.line}px; font-weight: 400 }
+.lead { font-size: ${LEAD.size}px; line-height: ${LEAD.line}px }
+.strong { font-weight: 700 }
 .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 h1 { font-size: 21px; line-height: 26px; letter-spacing: -0.3px }
-h2 { font-size: 12px; line-height: 16px; white-space: nowrap }
+h2 { font-size: 11.5px; line-height: 15px; white-space: nowrap }
 h3 { font-size: 12px }
 section { margin-top: ${SECTION_GAP}px }
 section:first-child { margin-top: 0 }
 .heading { height: ${HEADING_HEIGHT - 3}px; margin-bottom: 3px; border-bottom: 1px solid #000; white-space: nowrap }
 
-header { display: flex; justify-content: space-between; gap: 20px }
-header .period { font-size: 14px; line-height: 20px }
-header .blanks { flex: 0 0 250px }
-header .blanks p { height: 24px; padding-top: 11px; border-bottom: 1px solid #777 }
-.profile { margin-top: 5px; font-size: 11px; line-height: 15px }
-.tiles { display: flex; margin-top: 11px }
-.tile { flex: 1 1 auto; padding: 6px 10px; border-left: 1px solid #ccc; white-space: nowrap }
-.tile:first-child { padding-left: 0; border: 0 }
-.tile .value { font-size: 11px; line-height: 26px }
-.tile b { font-size: 22px }
-.tile.apart { padding: 5px 10px; border: 1px solid #777; border-radius: 4px }
-.tile.alert { padding: 4px 9px; border: 2px solid #000; font-weight: 700 }
-.columns { display: flex; gap: 20px; margin-top: ${SECTION_GAP}px }
+header { height: ${MASTHEAD_HEIGHT}px; display: flex; justify-content: space-between; gap: 12px; white-space: nowrap }
+header .blanks { flex: 0 0 ${BLANKS_WIDTH}px }
+header .blanks p { height: 21px; padding-top: 9px; border-bottom: 1px solid #777 }
+.line { display: flex; align-items: baseline }
+.line > :first-child { flex: 0 0 ${LABEL_WIDTH}px; padding-right: 6px; font-weight: 700 }
+.line > :last-child { flex: 1; min-width: 0 }
+.answer { padding: 2px 0; border-bottom: 1px solid #ddd }
+.opening { border-top: 1px solid #000 }
+.alert > :first-child span { padding: 0 5px; background: #000; color: #fff }
+.columns { display: flex; gap: 21px; margin-top: ${SECTION_GAP}px }
 .columns section { margin: 0; flex: 1 1 0; min-width: 0 }
-.columns section:first-child { flex: 0 0 172px }
-.columns td, .columns th { height: 15px; border: 0 }
-.captions { display: flex; justify-content: space-between; width: 132px; padding-right: 3px }
-.count { margin-top: 5px }
-.count:nth-child(2) { margin-top: 0 }
-.count p:last-child { white-space: nowrap }
-.count b { font-size: 13px }
-.tags { margin-top: 7px }
+.columns section:first-child { flex: 0 0 400px }
+.columns td, .columns th { height: ${BODY.line}px; border: 0 }
+.captions { display: flex; font-size: ${FINE.size}px; color: #555 }
+.findings td, .findings th { height: ${FINDING_HEIGHT}px }
+.findings .joined td { border: 0 }
+.findings td.fine { height: auto; white-space: normal }
 .after { margin-top: 3px }
-.small-print { margin-top: auto; padding-top: 8px }
-.small-print p { margin-top: 2px }
+.small-print { margin-top: auto; padding-top: 6px }
 
 table { width: 100%; border-spacing: 0; table-layout: fixed }
 th, td { height: ${ROW_HEIGHT}px; padding: 0 3px; text-align: left; font-weight: 400; white-space: nowrap; border-bottom: 1px solid #ddd }
@@ -84,6 +88,7 @@ thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom
 .upright span { position: absolute; left: 50%; bottom: -2px; line-height: 12px; transform: rotate(-90deg); transform-origin: 0 50% }
 .stacked { white-space: normal; overflow-wrap: normal; line-height: 11px; font-size: 9px; text-align: center; padding: 0 1px 2px }
 .bar { display: inline-block; height: 7px; background: #333 }
+.bar.absent { background: #ccc }
 .dot { display: inline-block; width: 7px; height: 7px; margin-right: 2px; border: 1px solid #000; border-radius: 50% }
 .dot.on { background: #000 }
 .shade1 { background: #eee }
@@ -93,12 +98,15 @@ thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom
 svg { display: block; font-size: 10px; overflow: visible }
 svg .tick { font-size: 9px; fill: #555 }
 svg .figure { font-size: 8.5px; text-anchor: middle }
-svg .strong { font-weight: 700 }
+svg .name { font-size: 9.5px; font-weight: 700; white-space: pre }
+svg .name .tick { font-weight: 400 }
+svg .kind { font-size: 8.5px; fill: #555 }
+svg .end { text-anchor: end }
 svg .reversed { fill: #fff }
-.legend { display: flex; flex-wrap: wrap; gap: 0 12px; margin-top: 3px; font-size: 9px; line-height: 12px; color: #555 }
-.legend svg { display: inline-block; margin-right: 4px }
+.legend { display: flex; flex-wrap: wrap; gap: 0 8px; margin-top: 2px }
+.legend svg { display: inline-block; margin-right: 3px }
 .ink { fill: #222 }
-.unknown { fill: #999 }
+.no { fill: #777 }
 .outside { fill: #f0f0f0 }
 .pale { fill: #ccc }
 .dark { fill: #555 }

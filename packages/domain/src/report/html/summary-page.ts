@@ -1,111 +1,116 @@
-import { SEVERITIES, CORE_SYMPTOMS } from "../../vocabulary";
-import { type Fact, factLine, type Facts, factsOf, sourcesSentence, tagCounts, valueOf } from "../facts";
-import { basisOf, caveatsOf, splitFindings, whyNoFindings } from "../findings";
+import { isBacked } from "../../analysis";
+import { scalesSentence, sourcesSentence } from "../facts";
+import { basisOf, caveatsOf, isBetter, rankedFindings, whyNoFindings } from "../findings";
 import type { Report } from "../model";
-import { labelled, spanOf, type Wording } from "../wording";
-import { chart, isDrawnByWeek } from "./chart";
+import { remedyVerdicts, testVerdicts } from "../verdicts";
+import { sentences, type Wording } from "../wording";
+import { axisOf, chart, isDrawnByWeek, growthIn, lanesOf } from "./chart";
 import { legend } from "./chart-legend";
+import { figureColumns, keyFigures } from "./figure-columns";
 import { findingRows, findingsTable } from "./findings-table";
-import { lineCount } from "./line-count";
 import { markup } from "./markup";
-import { heading, meter, table } from "./parts";
-import { CONTENT_WIDTH, ROW_FONT_SIZE, ROW_HEIGHT } from "./styles";
+import { opening } from "./opening";
+import type { Row } from "./pagination";
+import { drawAll, heading, heightOf, remark, textHeight } from "./parts";
+import { fitPage, type Shown } from "./shown";
+import { BODY, CONTENT_HEIGHT, FINDING_HEIGHT, FINE, HEADING_HEIGHT, SECTION_GAP } from "./styles";
+import { labelledRows, plainRow, sensitivityRows, tagRows, verdictRow } from "./verdict-lines";
 
-/** The chart's height beside a full table of findings. It grows by the rows that the table does not need. */
-const CHART_HEIGHT = 320;
-const MOST_FINDING_ROWS = 5;
-
-function masthead({ period }: Report, facts: Facts, wording: Wording) {
+function smallPrint(report: Report, wording: Wording): Row {
   const { t } = wording;
-  const stated = (fact: Fact) => markup`${labelled(wording, fact.label, "")}<b>${valueOf(wording, fact)}</b>`;
-  return markup`<header>
-<div><h1>${t("title")}</h1><p class="period">${spanOf(wording, period)}</p></div>
-<div class="blanks fine quiet"><p>${t("name")}</p><p>${t("born")}</p></div>
-</header>
-<p class="profile">${stated(facts.daysLogged)} &ensp;·&ensp; ${stated(facts.sensitivities)}</p>`;
+  const sources = `${sourcesSentence(report, wording)} ${t("sources.place")}`;
+  const [scales, disclaimer] = [scalesSentence(report, wording), t("disclaimer")];
+  const [first, second] = [`${t("scales.title")}.`, `${t("sources.title")}.`];
+  return {
+    height: 6 + textHeight(sentences([first, scales, second, sources]), FINE) + textHeight(disclaimer, FINE),
+    draw: () =>
+      markup`<div class="small-print fine"><p><b>${first}</b> ${scales} <b>${second}</b> ${sources}</p><p><b>${disclaimer}</b></p></div>`,
+  };
 }
 
-function tiles({ figures }: Report, facts: Facts, { t }: Wording) {
-  function tile({ label, value, outOf, detail }: Fact, style = "") {
-    const figure = value === null ? t("notRecorded") : markup`<b>${value}</b> ${outOf}`;
-    return markup`<div class="tile ${style}"><p>${label}</p><p class="value">${figure}</p><p class="fine quiet">${detail}</p></div>`;
-  }
-  return markup`<div class="tiles">${[
-    tile({ ...facts.meanSeverity, detail: t("ofDailyWorst") }),
-    tile(facts.worstSeverity),
-    tile({ ...facts.symptomDays, detail: t("ofLoggedDays") }),
-    tile(facts.medicationDays),
-    tile(facts.wheezeDays, figures.symptoms.wheeze.days > 0 ? "apart alert" : "apart"),
-  ]}</div>`;
-}
-
-function severityDays({ figures }: Report, { t }: Wording) {
-  const most = Math.max(...Object.values(figures.daysAtSeverity));
-  const rows = [...SEVERITIES].reverse().map((level) => {
-    const days = figures.daysAtSeverity[level];
-    return markup`<tr><th><b>${level}</b>&ensp;${t(`common:severity.${level}`)}</th><td class="right">${days}</td><td>${meter(days / most, 66)}</td></tr>`;
-  });
-  return markup`<section>${heading(t("atEachSeverity"))}${table([70, 30, 0], null, rows)}</section>`;
-}
-
-function symptomDays({ figures }: Report, facts: Facts, wording: Wording) {
-  const { t, number } = wording;
-  if (figures.daysRated === 0)
-    return markup`<section>${heading(t("symptoms.title"))}<p>${t("notRecorded")}</p></section>`;
-  const rows = CORE_SYMPTOMS.map((code) => {
-    const { days, meanRating } = figures.symptoms[code];
-    const mean = meanRating === null ? "–" : number(meanRating, 1);
-    return markup`<tr><th>${t(`common:symptom.${code}`)}</th><td class="right">${days}</td><td>${meter(days / figures.daysRated, 72)}</td><td class="right">${mean}</td></tr>`;
-  });
-  const captions = markup`<span class="captions"><span>${t("symptoms.days")}</span><span>${t("symptoms.mean")} 0–3</span></span>`;
-  return markup`<section>${heading(t("symptoms.title"), captions)}${table([100, 34, 0, 26], null, rows)}<p class="fine quiet after">${factLine(wording, facts.daysRated)}</p></section>`;
-}
-
-function weeks(facts: Facts, { t }: Wording) {
-  const rows = [facts.daysPerWeek, facts.frequentWeeks, facts.longestRun].map(
-    ({ label, value, outOf, detail }: Fact) =>
-      markup`<div class="spread count"><p>${label}</p><p><b>${value}</b> ${outOf}</p></div>${detail && markup`<p class="fine">${detail}</p>`}`,
-  );
-  return markup`<section>${heading(t("weeks.title"))}${rows}<p class="fine quiet after">${t("weeks.method")}</p></section>`;
-}
-
-/** As many tags as fit on one line. The entries show them all. */
-function tagLine(report: Report, wording: Wording) {
-  const label = labelled(wording, wording.t("tags"), "");
-  const tags = tagCounts(report, wording);
-  while (lineCount(label + tags.join(", "), CONTENT_WIDTH / ROW_FONT_SIZE) > 1) tags.pop();
-  return tags.length > 0 && markup`<p class="tags"><b>${label}</b>${tags.join(", ")}</p>`;
-}
-
-function smallPrint(report: Report, wording: Wording) {
+/** Says what page one had no room for. */
+function overleaf(report: Report, wording: Wording, shown: Shown) {
   const { t } = wording;
-  return markup`<div class="small-print fine">
-<p><b>${t("sources.title")}.</b> ${sourcesSentence(report, wording)} ${t("sources.place")}</p>
-<p><b>${t("scales.title")}.</b> ${t("scales.severity")} ${t("scales.symptomDay")} ${t("scales.levels")}</p>
-<p><b>${t("disclaimer")}</b></p>
-</div>`;
+  const counts = {
+    findings: rankedFindings(report).length,
+    tests: testVerdicts(report, wording).length,
+    medicines: report.medicines.length,
+    remedies: report.remedies.length,
+  };
+  const more = (Object.keys(counts) as (keyof typeof counts)[])
+    .filter((list) => counts[list] > shown[list])
+    .map((list) => t(`more.${list}`, { more: counts[list] - shown[list] }));
+  if (!shown.columns) more.push(t("more.figures"));
+  return more.length > 0 && t(report.pageOneOnly ? "more.leftOut" : "more.overleaf", { lists: more.join(", ") });
 }
 
-/** Page one, which stands alone. */
+function analysisSection(report: Report, wording: Wording, shown: Shown): Row {
+  const { t } = wording;
+  const findings = rankedFindings(report).slice(0, shown.findings);
+  const rows = findingRows(wording, findings);
+  const noFindings = whyNoFindings(report, wording);
+  const remedies = remedyVerdicts(report, wording).slice(0, shown.remedies);
+  const tests = testVerdicts(report, wording).slice(0, shown.tests);
+  const more = overleaf(report, wording, shown);
+  const parts: Row[] = [
+    { height: textHeight(noFindings, BODY), draw: () => markup`${noFindings && markup`<p>${noFindings}</p>`}` },
+    ...(rows.length > 0
+      ? [{ height: FINDING_HEIGHT + heightOf(rows), draw: () => findingsTable(wording, drawAll(rows)) }]
+      : []),
+    remark(caveatsOf(report, wording, findings)),
+    ...labelledRows(t("stated"), sensitivityRows(report, wording, !shown.reasons)),
+    ...labelledRows(
+      t("tests.title"),
+      tests.map((test) => verdictRow(wording, test)),
+    ),
+    ...labelledRows(t("ticked"), shown.tags ? tagRows(report, wording) : []),
+    ...labelledRows(t("remedies.title"), [
+      ...remedies.map((remedy) => verdictRow(wording, remedy)),
+      ...(remedies.length > 0 ? [plainRow(t("remedies.caveat"), "fine quiet")] : []),
+    ]),
+    ...(more ? [remark(more, "strong")] : []),
+  ];
+  return {
+    height: SECTION_GAP + HEADING_HEIGHT + heightOf(parts),
+    draw: () => markup`<section>${heading(t("findings.title"), basisOf(report, wording))}${drawAll(parts)}</section>`,
+  };
+}
+
+/** Page one, which stands alone and never spills over. */
 export function summaryPage(report: Report, wording: Wording) {
   const { t } = wording;
-  const { analysis, period } = report;
-  const facts = factsOf(report, wording);
-  const { shown, further } = splitFindings(analysis);
-  const rows = findingRows(wording, shown);
-  const noFindings = whyNoFindings(wording, analysis);
-  const overleaf = further.length > 0 && t("findings.overleaf", { more: further.length });
+  const axis = axisOf(report.period);
+  const all = lanesOf(report, wording, axis);
+  const [top, key] = [opening(report, wording), legend(report, wording, report.period)];
+  const [columns, bottom] = [figureColumns(report, wording), smallPrint(report, wording)];
+  const left = CONTENT_HEIGHT - SECTION_GAP - HEADING_HEIGHT - heightOf([top, key, bottom]);
 
-  const title = t(isDrawnByWeek(period) ? "chart.weekly" : "chart.daily");
-  const spare = ROW_HEIGHT * (MOST_FINDING_ROWS - rows.length - (noFindings ? 1 : 0));
-  const layout = { period, title, height: CHART_HEIGHT + spare, levelHeight: 29 + spare / 9, withWeeks: true };
+  function layOut(shown: Shown) {
+    const lanes = [
+      all.severity,
+      all.weeks,
+      ...(shown.extraLanes ? [...all.yearBefore, all.affected] : []),
+      all.wheeze,
+      all.medication,
+      ...all.medicines.slice(0, shown.medicines),
+      ...all.remedies.slice(0, shown.remedies),
+      ...all.levels.filter(({ isStated }) => isStated || shown.unstatedLevels),
+    ];
+    const below = [
+      ...(shown.columns ? [columns] : keyFigures(report, wording)),
+      analysisSection(report, wording, shown),
+    ];
+    const room = left - heightOf(below);
+    return { shown, lanes, below, room, growth: growthIn(room, lanes) };
+  }
+  const { shown, lanes, below, room } = fitPage(
+    layOut,
+    rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length,
+  );
 
-  return markup`${masthead(report, facts, wording)}${tiles(report, facts, wording)}
-<section>${heading(title, t("chart.scale"))}${chart(report, wording, layout)}${legend(report, wording, period)}</section>
-<div class="columns">${severityDays(report, wording)}${symptomDays(report, facts, wording)}${weeks(facts, wording)}</div>
-${tagLine(report, wording)}
-<section>${heading(t("findings.title"), basisOf(wording, analysis))}
-${noFindings && markup`<p class="after">${noFindings}</p>`}${rows.length > 0 && findingsTable(wording, rows)}
-<p class="fine quiet after">${caveatsOf(wording, shown)} <b>${overleaf}</b></p></section>
-${smallPrint(report, wording)}`;
+  const title = t(isDrawnByWeek(report.period) ? "chart.weekly" : "chart.daily");
+  const draw = () => markup`${top.draw()}
+<section>${heading(title, t("chart.totals"))}${chart(report, wording, { axis, lanes, title, room })}${key.draw()}</section>
+${drawAll([...below, bottom])}`;
+  return { shown, draw };
 }

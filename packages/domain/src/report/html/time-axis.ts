@@ -1,4 +1,4 @@
-import { addDays, type Day, dayNumber, eachDay, monthStart, weekStart } from "../../calendar";
+import { addDays, type Day, dayNumber, eachDay, monthStart } from "../../calendar";
 import { lengthOf, type Period } from "../period";
 import type { Wording } from "../wording";
 
@@ -27,7 +27,7 @@ function steps(first: Day, { from, to }: Period, next: (day: Day) => Day) {
   return days;
 }
 
-/** Days, Mondays, months or years, whichever is the finest that has room. A tick without a label is a grid line. */
+/** Days, weeks, months or years, whichever is the finest that has room. A tick without a label is a grid line. */
 export function ticksOf({ period, right, dayWidth, x }: TimeAxis, { day: format }: Wording): Tick[] {
   if (dayWidth >= ROOM.date)
     return eachDay(period.from, period.to).flatMap((day) => [
@@ -41,8 +41,8 @@ export function ticksOf({ period, right, dayWidth, x }: TimeAxis, { day: format 
   });
   if (14 * dayWidth >= ROOM.date) {
     const every = Math.ceil(ROOM.date / (7 * dayWidth));
-    const mondays = steps(weekStart(period.from), period, (day) => addDays(day, 7));
-    return mondays.map((day, index) => tick(day, index % every === 0 ? format(day, "short") : "", ROOM.date));
+    const weeks = steps(addDays(period.from, lengthOf(period) % 7), period, (day) => addDays(day, 7));
+    return weeks.map((day, index) => tick(day, index % every === 0 ? format(day, "short") : "", ROOM.date));
   }
 
   const every = [1, 2, 3, 6, 12, 24, 60, 120].find((months) => months * 30 * dayWidth >= ROOM.month) ?? 1200;
