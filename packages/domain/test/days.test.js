@@ -63,7 +63,7 @@ test("a day's conditions are those of where it was logged, else of home as it th
     { lat: 52.5, lon: 13.4 },
     { lat: 38.7, lon: -9.1 },
   ];
-  const profile = moveHome(sampleProfile(), { ...berlin, name: "Berlin" }, "2026-06-03", "2026-06-01");
+  const profile = moveHome(sampleProfile(), { ...berlin, name: "Berlin" }, "2026-06-03");
   const days = summariseDays([
     sampleEntry("2026-06-02T08:00:00+01:00", 1, lisbon),
     sampleEntry("2026-06-04T08:00:00+09:00", 1, { lat: 35.7, lon: 139.7 }),
