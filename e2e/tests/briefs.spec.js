@@ -5,6 +5,19 @@ import { expectAccessible } from "../support/look.js";
 const sentBriefs = (backend) => backend.requests.filter(({ path }) => path === "/briefs");
 const EARLY = "2026-07-01T06:50:00+02:00";
 
+/** Headless Chromium shows no notifications, so they are recorded. */
+async function recordNotices(page) {
+  await page.addInitScript(() => {
+    window.notices = [];
+    window.Notification = class {
+      static permission = "granted";
+      constructor(title, { body }) {
+        window.notices.push([title, body]);
+      }
+    };
+  });
+}
+
 test("the brief comes at the brief time, with its writer and the disclaimer", async ({ app, backend, page }) => {
   backend.setBrief("Grass pollen is moderate today.", "model");
   await app.open("/", { now: EARLY });
@@ -30,15 +43,7 @@ test("a brief waits for the connection", async ({ app, backend, context, page })
 });
 
 test("the page notifies at a changed brief time, once", async ({ app, page }) => {
-  await page.addInitScript(() => {
-    window.notices = [];
-    window.Notification = class {
-      static permission = "granted";
-      constructor(title, { body }) {
-        window.notices.push([title, body]);
-      }
-    };
-  });
+  await recordNotices(page);
   await app.open("/settings", { now: EARLY });
   await expect(page.getByText(/only while this page is open/)).toBeVisible();
   await page.getByLabel("Brief time").fill("08:15");
@@ -51,6 +56,27 @@ test("the page notifies at a changed brief time, once", async ({ app, page }) =>
   await app.travelTo("2026-07-01T08:15:30+02:00");
   await app.travelTo("2026-07-01T09:00:00+02:00");
   expect(await page.evaluate(() => window.notices)).toEqual([["Your morning brief", "See how today looks."]]);
+});
+
+test("the page reminds in the evening, but not on a day that is logged", async ({ app, page }) => {
+  await recordNotices(page);
+  await app.open("/", { diary: { profile: sampleProfile({ notifyBrief: false, notifyReminder: true }) } });
+  await app.tap(/^Log severity 1/);
+  await page.getByText("Stand-in morning brief (en).").waitFor();
+  await app.travelTo("2026-07-01T20:05:00+02:00");
+  await app.travelTo("2026-07-02T19:00:00+02:00");
+  expect(await page.evaluate(() => window.notices)).toEqual([]);
+  await app.travelTo("2026-07-02T20:05:00+02:00");
+  await expect.poll(() => page.evaluate(() => window.notices)).toEqual([["How was today?", "One tap is enough."]]);
+});
+
+test.describe("on a phone in the United States", () => {
+  test.use({ locale: "en-US" });
+
+  test("a brief is asked for in its units", async ({ app, backend }) => {
+    await app.open();
+    await expect.poll(() => sentBriefs(backend)).toMatchObject([{ status: 200, body: { units: "us" } }]);
+  });
 });
 
 test.describe("what a brief lets out", () => {
@@ -77,7 +103,9 @@ test.describe("what a brief lets out", () => {
     await expect.poll(() => sentBriefs(backend).map(({ status }) => status)).toEqual([200, 200]);
 
     expect(JSON.stringify(backend.requests)).not.toContain(MARKER);
-    const bodies = sentBriefs(backend).map(({ body }) => body);
+    const bodies = sentBriefs(backend)
+      .map(({ body }) => body)
+      .sort((a, b) => a.kind.localeCompare(b.kind));
     expect(JSON.stringify(bodies)).not.toMatch(/"(lat|lon|id|date|note|symptoms|medication)"|2026|\d\d:\d\d/);
     return bodies;
   }
@@ -95,9 +123,11 @@ test.describe("what a brief lets out", () => {
 
   test("with the diary out: conditions and sensitivities alone", async ({ app, backend, page }) => {
     for (const body of await requestsFor({ app, backend, page }, false)) {
-      expect(Object.keys(body).sort()).toEqual(["days", "kind", "language", "sensitivities"]);
-      for (const day of body.days)
-        expect(day).toMatchObject({ severity: null, tags: [], conditions: expect.anything() });
+      expect(Object.keys(body).sort()).toEqual(["days", "kind", "language", "sensitivities", "units"]);
+      for (const day of body.days) {
+        expect(day).toMatchObject({ severity: null, tags: [] });
+        expect(day.conditions === null).toBe(body.kind === "morning" && day.offset < 0);
+      }
     }
   });
 });

@@ -15,6 +15,28 @@ const toursOf = (app, page) => ({
     await app.tap("Save");
     await page.getByText("Entry saved").waitFor();
   },
+  async catchingUp() {
+    await app
+      .control("group", /7 days|seven days/i)
+      .getByRole("button")
+      .first()
+      .click();
+    await page.getByRole("dialog").waitFor();
+  },
+  async medicines() {
+    for (const name of ["Settings", "Medicines", new RegExp(`^${MARKER}-Cetirizine`)]) await app.tap(name);
+    await expect(page.getByRole("textbox")).toHaveValue(`${MARKER}-Cetirizine`);
+  },
+  async remedies() {
+    for (const name of ["Settings", "Remedies", "Add a remedy"]) await app.tap(name);
+    await page.getByLabel("What did you start?").fill(`${MARKER} rinse`);
+    await app.tap("Save");
+    await page.getByText(`${MARKER} rinse`).waitFor();
+  },
+  async suspects() {
+    for (const name of ["Settings", /^Test a suspect/]) await app.tap(name);
+    await page.getByRole("dialog").waitFor();
+  },
   async history() {
     await app.tap("History");
     await app
@@ -73,6 +95,7 @@ const toursOf = (app, page) => ({
     await app.tap("Settings");
     await app.tap(/^Home place/);
     await app.tap("Use my location");
+    await app.tap(/^I have moved/);
     await app.control("button", /^Home place, Berlin/).waitFor();
   },
   async leaving() {
@@ -94,7 +117,7 @@ test("no screen sends a marker, an id or an exact coordinate, or talks to anothe
   context.on("request", (request) => /^https?:/.test(request.url()) && traffic.push(request));
   page.on("websocket", (socket) => sockets.push(socket.url()));
   page.on("console", (message) => logs.push(message.text()));
-  page.on("framenavigated", (frame) => frame === page.mainFrame() && visited.add(new URL(frame.url()).pathname));
+  page.on("framenavigated", (frame) => frame === page.mainFrame() && visited.add(frame.url()));
 
   await app.open("/", { diary: markedDiary() });
   const briefs = () => backend.requests.filter(({ path }) => path === "/briefs");
@@ -105,10 +128,13 @@ test("no screen sends a marker, an id or an exact coordinate, or talks to anothe
     await page.goto(backend.url);
   }
 
+  const addresses = [...visited].map((url) => new URL(url));
   expect(
-    SCREENS.filter((path) => !visited.has(path)),
+    SCREENS.filter((path) => !addresses.some(({ pathname }) => pathname === path)),
     "screens that no tour opens",
   ).toEqual([]);
+  // These stay in the browser's history after Delete all.
+  expect(addresses.filter(({ search, hash }) => search || /Lisbon|Paris|Berlin|\d\.\d/i.test(hash))).toEqual([]);
   expect([...new Set(traffic.map((request) => new URL(request.url()).origin)), ...sockets]).toEqual([backend.url]);
   const pageLeaks = traffic.flatMap((request) => leaksIn({ url: request.url(), body: request.postData() }));
   const headerLeaks = backend.requests.flatMap(({ url, headers }) => leaksIn({ url: backend.url + url }, headers));

@@ -16,6 +16,28 @@ test("the Privacy screen shows a request exactly as the backend got it", async (
   await expectAccessible(page);
 });
 
+test("the request list marks what never left and what got no answer, and says how many it keeps", async ({
+  app,
+  page,
+  context,
+  backend,
+}) => {
+  await app.open("/places");
+  const search = app.control("textbox", "Search for a town");
+  backend.fail("/places/search", { reply: "drop" });
+  await Promise.all([page.waitForEvent("requestfailed"), search.fill("Paris")]);
+  await context.setOffline(true);
+  await Promise.all([
+    page.waitForEvent("requestfailed", (request) => request.url().includes("Lisbon")),
+    search.fill("Lisbon"),
+  ]);
+  for (const name of ["Back", "Settings", /^Privacy/]) await app.tap(name);
+  await expect(app.control("button", /^Place search, .*Never left/)).toHaveCount(1);
+  await expect(app.control("button", /^Place search, .*No answer/)).toHaveCount(1);
+  await expect(app.control("button", /^Conditions, Today, [\d:]+$/).first()).toBeVisible();
+  await expect(page.getByText(/^The last 20 are kept/)).toBeVisible();
+});
+
 test("one switch keeps the diary out of briefs", async ({ app, backend }) => {
   await app.open("/privacy", { diary: simulateDiary({ days: 60 }), now: "2026-07-01T08:00:00+02:00" });
   await expect.poll(() => briefsOf(backend)).toMatchObject([{ status: 200 }, { status: 200 }]);

@@ -9,11 +9,11 @@ test("check 5: offline, an entry is stored and Home marks its data stale", async
   await app.tap("Log now");
   await app.tap(/Severity 3/, "radio");
   await app.tap("Save");
-  await expect(page.getByText("Today: 3 · 1 entry")).toBeVisible();
+  await expect(page.getByText("You logged 3 today")).toBeVisible();
   await expect(page.getByText("Stale")).toBeVisible();
   await expect(app.control("group", /^Your risk today, 5.0 out of 10/)).toBeVisible();
 
   await context.setOffline(false);
   await page.reload();
-  await expect(page.getByText("Today: 3 · 1 entry")).toBeVisible();
+  await expect(page.getByText("You logged 3 today")).toBeVisible();
 });

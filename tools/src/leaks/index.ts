@@ -1,24 +1,35 @@
 import type { SentRequest } from "@allergy-diary/data/api";
+import { IMPACTS, MEDICINE_KINDS } from "@allergy-diary/domain";
 import type { Backup } from "@allergy-diary/domain/backup";
 import { readdirSync } from "node:fs";
 import { simulateDiary } from "../simulation";
 
-/** It is in every note, own tag, id and home name of the marked diary. */
+/** It is in every note, own tag, medicine, remedy, id and home name of the marked diary. */
 export const MARKER = "zebrafinch";
 
 export const EXACT_HOME = { lat: 49.61167, lon: 6.13194 };
 export const EXACT_TRIP = { lat: 48.85341, lon: 2.34887 };
 export const EXACT_FIX = { latitude: 52.52437, longitude: 13.41053 };
 
-/** Four months with findings, a trip and a saved place. Its coordinates are exact, as if rounding on capture had failed. */
+/** Four months with every kind of record, findings and a trip. Its coordinates are exact, as if rounding had failed. */
 export function markedDiary(): Backup {
-  const diary = simulateDiary({ days: 120 });
+  const diary = simulateDiary({ days: 120, habits: "real" });
+  const { tagTest } = diary.profile;
   const mark = (text: string) => `${MARKER}-${text}`;
   const { lat: homeLat, lon: homeLon } = EXACT_HOME;
   const saved = { providerId: "paris", name: "Paris", region: null, country: "France", createdAt: diary.exportedAt };
   return {
     ...diary,
-    profile: { ...diary.profile, id: mark("profile"), homeName: mark("home"), homeLat, homeLon },
+    profile: {
+      ...diary.profile,
+      id: mark("profile"),
+      homeName: mark("home"),
+      homeLat,
+      homeLon,
+      tagTest: tagTest && { ...tagTest, tagId: mark(tagTest.tagId) },
+    },
+    medicines: diary.medicines.map((medicine) => ({ ...medicine, id: mark(medicine.id), name: mark(medicine.name) })),
+    remedies: diary.remedies.map((remedy) => ({ ...remedy, id: mark(remedy.id), label: mark(remedy.label) })),
     tags: diary.tags.map((tag) => ({ ...tag, id: mark(tag.id), label: mark(tag.label) })),
     entries: diary.entries.map((entry, position) => ({
       ...entry,
@@ -26,12 +37,20 @@ export function markedDiary(): Backup {
       id: mark(entry.id),
       note: mark("note"),
       triggerTags: entry.triggerTags.map(mark),
+      medicines: entry.medicines.map(mark),
+      tagAnswers: Object.fromEntries(Object.entries(entry.tagAnswers).map(([id, answer]) => [mark(id), answer])),
     })),
     // Left out, so that the app has to ask for the past.
     conditions: [],
     places: [{ ...saved, ...EXACT_TRIP, id: mark("place") }],
   };
 }
+
+/** These are codes, which can carry no marker. */
+const STAYS_ON_PHONE = new RegExp(
+  `\\b(${[...IMPACTS, ...MEDICINE_KINDS].join("|")})\\b|medic|impact|remed|tagAnswers`,
+  "i",
+);
 
 /** What a request gives away that it must not; empty for a clean one. */
 export function leaksIn({ url, body }: SentRequest, headers: object = {}): string[] {
@@ -44,6 +63,7 @@ export function leaksIn({ url, body }: SentRequest, headers: object = {}): strin
       /\.\d\d/.test(position) || /49\.61|6\.13\d|48\.85|2\.34\d|52\.52|13\.41/.test(everything),
     "a single past day": pathname === "/conditions" && !(searchParams.get("start") ?? "-01").endsWith("-01"),
     "a place, id, date or note in a brief": /"(lat|lon|id|date|note)"|\d{4}-\d\d-\d\d/.test(body ?? ""),
+    "a medicine, impact, remedy or answer": STAYS_ON_PHONE.test(decodeURIComponent(url) + (body ?? "")),
     "a cookie, credential or referrer": Object.keys(headers).some((name) =>
       /^(cookie|authorization|referer)$/i.test(name),
     ),

@@ -1,4 +1,4 @@
-import { DIARY_TABLES, profileQuery } from "@allergy-diary/data";
+import { DIARY_TABLES, profileQuery, type Table } from "@allergy-diary/data";
 import { lastForecastAt } from "@allergy-diary/data/forecast";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { shallow } from "zustand/shallow";
@@ -10,25 +10,28 @@ import { JOB_NAMES, JOBS, runnerOf } from ".";
 import type { Cause, JobName } from "./job";
 
 /** Writes this close together are one burst. */
-const BURST_MS = 1000;
+const BURST_MS = 1500;
 
 /** Runs the jobs while the app is open: all of them on opening, and each when what it is due on changes. */
 export function watchJobs(session: Session) {
   const { db, queryClient } = session;
   const counts = { saves: 0, bursts: 0 };
   const lastDueOn = new Map<JobName, unknown[]>();
+  let { showings } = useShownBriefsStore.getState();
   let burst: ReturnType<typeof setTimeout> | undefined;
 
   function changedJobs() {
     const profile = queryClient.getQueryData(profileQuery(db).queryKey);
     if (!profile) return [];
+    // A sheet that closes after a save shows Home again, whose brief would have each save analysed.
+    if (!(burst && profile.diaryInBriefs)) ({ showings } = useShownBriefsStore.getState());
     const situation = {
       ...counts,
       profile,
       now: useClockStore.getState().now,
       isOnline: onlineManager.isOnline(),
       forecastAt: lastForecastAt(queryClient),
-      showings: useShownBriefsStore.getState().showings,
+      showings,
     };
     return JOBS.flatMap(({ name, dueOn }) => {
       const [before, now] = [lastDueOn.get(name), dueOn(situation)];
@@ -43,8 +46,18 @@ export function watchJobs(session: Session) {
   }
   const check = () => run("change");
 
-  function count(name: keyof typeof counts) {
-    counts[name]++;
+  function endBurst() {
+    burst = undefined;
+    counts.bursts++;
+    check();
+  }
+
+  function noteWrite(tables: ReadonlySet<Table>) {
+    if (!DIARY_TABLES.some((table) => tables.has(table))) return;
+    clearTimeout(burst);
+    burst = setTimeout(endBurst, BURST_MS);
+    if (!tables.has("entries")) return;
+    counts.saves++;
     check();
   }
 
@@ -56,12 +69,7 @@ export function watchJobs(session: Session) {
     queryClient
       .getQueryCache()
       .subscribe((event) => event.type === "updated" && event.action.type === "success" && check()),
-    db.onChange((tables) => {
-      if (tables.has("entries")) count("saves");
-      if (!DIARY_TABLES.some((table) => tables.has(table))) return;
-      clearTimeout(burst);
-      burst = setTimeout(() => count("bursts"), BURST_MS);
-    }),
+    db.onChange(noteWrite),
   ];
   run("opening");
   // Where the system refuses, the jobs catch up on opening, as they must anyway.
