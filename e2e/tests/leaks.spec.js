@@ -40,7 +40,7 @@ const toursOf = (app, page) => ({
   async history() {
     await app.tap("History");
     await app
-      .control("button", /^Today/)
+      .control("button", /^Today, Severity 4/)
       .first()
       .click();
     await app.control("dialog", "Edit entry").waitFor();
@@ -88,6 +88,7 @@ const toursOf = (app, page) => ({
     await app.tap(/^Back up/);
     await app.tap(/^Lock with a passphrase/, "switch");
     await Promise.all([page.waitForEvent("download"), app.tap("Save backup file")]);
+    await app.tap("Yes, it is saved");
     await app.tap("Trigger tags");
     await app.tap(new RegExp(`^${MARKER}-Cat`));
   },
@@ -134,7 +135,9 @@ test("no screen sends a marker, an id or an exact coordinate, or talks to anothe
     "screens that no tour opens",
   ).toEqual([]);
   // These stay in the browser's history after Delete all.
-  expect(addresses.filter(({ search, hash }) => search || /Lisbon|Paris|Berlin|\d\.\d/i.test(hash))).toEqual([]);
+  expect(
+    addresses.filter(({ search, hash }) => search || /Lisbon|Paris|Berlin|worse-|better-|\d\.\d/i.test(hash)),
+  ).toEqual([]);
   expect([...new Set(traffic.map((request) => new URL(request.url()).origin)), ...sockets]).toEqual([backend.url]);
   const pageLeaks = traffic.flatMap((request) => leaksIn({ url: request.url(), body: request.postData() }));
   const headerLeaks = backend.requests.flatMap(({ url, headers }) => leaksIn({ url: backend.url + url }, headers));

@@ -198,7 +198,7 @@ components:
         lon: { type: number }
     SeasonMonth:
       type: object
-      required: [month, tree, grass, weed, mould, source]
+      required: [month, tree, grass, weed, mould, dustMite, source]
       properties:
         month: { type: integer, minimum: 1, maximum: 12 }
         tree: { $ref: "#/components/schemas/Index" }

@@ -13,7 +13,7 @@ import { readBrief, reviewBrief } from "./records";
 import { readBriefSources, type Screens } from "./sources";
 
 export interface BriefLink extends Screens {
-  api: ApiClient;
+  api: Pick<ApiClient, "brief">;
   isOnline(): boolean;
   /** Whether the brief's card is on screen. */
   isShown(): boolean;
@@ -27,7 +27,12 @@ const RETRIES = 2;
 
 type Outcome = Partial<Brief>;
 
-async function ask(api: ApiClient, period: BriefPeriod, sources: BriefSources, now: Date): Promise<Outcome> {
+async function ask(
+  api: Pick<ApiClient, "brief">,
+  period: BriefPeriod,
+  sources: BriefSources,
+  now: Date,
+): Promise<Outcome> {
   const { request, labels } = briefInput(period, sources);
   const { text, writer } = await api.brief(request);
   const written = { text: fillPlaceholders(text, labels), writer, language: request.language };

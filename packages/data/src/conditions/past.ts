@@ -32,7 +32,10 @@ async function readPlan(sql: Sql, today: Day) {
 }
 
 async function noteAnswer(sql: Sql, { key, stay, isDaily }: PastRequest, days: Conditions[], today: Day) {
-  await answered.write(sql, { ...(await answered.read(sql)), [key]: today });
+  // A key names a place, so it goes when its trip leaves the plan.
+  const planned = (await readPlan(sql, today)).map((request) => request.key);
+  const kept = Object.entries(await answered.read(sql)).filter(([earlier]) => planned.includes(earlier));
+  await answered.write(sql, { ...Object.fromEntries(kept), [key]: today });
   if (stay.days || !isDaily) return;
   const first = addDays(today, -DAYS_FOR_BRIEFS);
   const others = (await weeksAtHome.read(sql)).filter(({ date }) => !includesDay(stay, date));
@@ -42,7 +45,7 @@ async function noteAnswer(sql: Sql, { key, stay, isDaily }: PastRequest, days: C
   );
 }
 
-async function fetchAndStore(db: Database, api: ApiClient, request: PastRequest, now: Date) {
+async function fetchAndStore(db: Database, api: Pick<ApiClient, "conditions">, request: PastRequest, now: Date) {
   const { stay, from, to } = request;
   const today = localDay(now);
   const answer = await api.conditions(stay.place, { start: from, days: daysBetween(from, to) + 1 });
@@ -62,7 +65,7 @@ async function fetchAndStore(db: Database, api: ApiClient, request: PastRequest,
  * Fetches the past conditions that are due, so it is cheap to call often. `again` asks for the past year although it
  * was answered today. Rejects if the backend left something unanswered.
  */
-export async function fetchPast(db: Database, api: ApiClient, now: Date, { again = false } = {}) {
+export async function fetchPast(db: Database, api: Pick<ApiClient, "conditions">, now: Date, { again = false } = {}) {
   const today = localDay(now);
   const [plan, answeredOn] = [await readPlan(db, today), await answered.read(db)];
   const due = plan.filter(({ key, isDaily }) => (isDaily ? again || answeredOn[key] !== today : !answeredOn[key]));

@@ -5,7 +5,7 @@ import { databaseWith } from "../../../../tools/src/sqlite";
 import { startStandIn } from "../../../../tools/src/stand-in";
 import { putRecords, readProfile } from "../../src";
 import { createApiClient } from "../../src/api";
-import { changeHome, fetchPast, noteFix, readWhereabouts, storeConditions } from "../../src/conditions";
+import { changeHome, fetchPast, noteFix, storeConditions } from "../../src/conditions";
 import { readConditions } from "../../src/diary";
 
 const HOME = { lat: 49.6, lon: 6.1 };
@@ -148,10 +148,12 @@ describe("a trip", () => {
   test("is neither asked for nor listed after a year, and its days stay", async () => {
     const db = await diaryWith();
     await openAt(db, AWAY, "2026-06-05");
+    await sync(db);
+    asked();
     await noteFix(db, HOME, "2027-07-02");
     await sync(db, "2027-07-02T12:00");
     expect(asked().join()).not.toContain("37.4");
-    expect((await readWhereabouts(db)).visits).toEqual([{ ...HOME, days: ["2027-07-02"] }]);
+    expect(JSON.stringify(await db.all("SELECT * FROM app_state"))).not.toContain("37.4");
     expect(await latitudesOn(db, "2026-06-05")).toEqual(["37.4"]);
   });
 });

@@ -68,11 +68,13 @@ interface BriefCardProps {
   conditions: Surroundings["conditions"];
   /** When it was written, or the days that it covers. */
   dateOf: (brief: Brief) => string;
-  /** Why the brief is not due; null once it is. */
-  notDue: string | null;
+  /** Why there can be no brief, even if one was written before. */
+  unavailable: string | null;
+  /** Why none has been begun yet. */
+  tooEarly?: string | null;
 }
 
-export function BriefCard({ period, conditions, dateOf, notDue }: BriefCardProps) {
+export function BriefCard({ period, conditions, dateOf, unavailable, tooEarly }: BriefCardProps) {
   const { t } = useTranslation(["briefs", "common"]);
   const [profile, units, isOnline] = [useProfile(), useUnits(), useOnline()];
   const { data: brief, isPending, isError, refetch } = useQuery(briefQuery(useDatabase(), period));
@@ -92,15 +94,15 @@ export function BriefCard({ period, conditions, dateOf, notDue }: BriefCardProps
     if (isError)
       return <Status icon={CircleAlert} text={t("common:readFailed.title")} onRetry={() => void refetch()} />;
     if (isPending) return <Status icon={Clock} text={t("common:loading")} />;
-    if (notDue && (!brief || period.kind === "weekly")) return <Status icon={Clock} text={notDue} />;
+    const notDue = unavailable ?? (!brief && tooEarly);
+    if (notDue) return <Status icon={Clock} text={notDue} />;
     if (isCurrent) return null;
     if (brief?.status === "failed" || (hasJobFailed && isOnline))
       return <Status icon={CircleAlert} text={t("failed")} onRetry={tryAgain} />;
     return isOnline ? <Status icon={PenLine} text={t("writing")} /> : <Status icon={CloudOff} text={t("offline")} />;
   }
 
-  // A weekly brief stops being due when the entries that it speaks of are deleted.
-  const written = brief?.text && !(notDue && period.kind === "weekly") ? brief : null;
+  const written = brief?.text && !unavailable ? brief : null;
   return (
     <Card flush aria-live="polite">
       <View className="gap-2 px-4 py-3">

@@ -25,7 +25,8 @@ export function MorningBriefCard() {
     <BriefCard
       {...shown}
       dateOf={({ createdAt }) => formats.time(clockTimeOf(createdAt))}
-      notDue={point ? tooEarly : t("needsHome")}
+      unavailable={point ? null : t("needsHome")}
+      tooEarly={tooEarly}
     />
   );
 }

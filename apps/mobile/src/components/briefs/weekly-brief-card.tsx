@@ -24,7 +24,7 @@ export function WeeklyBriefCard() {
       dateOf={({ periodStart }) =>
         [periodStart, addDays(periodStart, 6)].map((day) => formats.day(day, "short")).join(" – ")
       }
-      notDue={dueWeekly(profile, firstLoggedDay, now) ? null : t("notYet.weekly")}
+      unavailable={dueWeekly(profile, firstLoggedDay, now) ? null : t("notYet.weekly")}
     />
   );
 }
