@@ -13,19 +13,31 @@ const USAGE = `Usage: cells import [OPTION...] FILE...   load CSV or NetCDF file
   --source measured|forecast    for rows that do not say (forecast)
   --radius KM                   how far a station serves (${STATION_RADIUS_KM})
   --station NAME                one station of a file that holds several
-  --column NAME=MEANING         what a column, taxon or variable holds: grass, tempMaxC, date, ignore...
-  --date-order dmy|mdy          for dates such as 03/04/2026
+  --column NAME=MEANING         what a column, taxon or variable holds: grass, birch, tempMaxC, date, ignore...
+                                "*=ignore" leaves out every unknown one
+  --unit NAME=UNIT              a column's or variable's unit: F, mph, in, ppb, fraction...
+  --date-order dmy|mdy|ymd      for dates such as 03/04/2026
   --decimal point|comma         for numbers such as 1,234
-  --utc                         hourly times without an offset are UTC, not the place's own`;
+  --utc                         hourly times without an offset are UTC, not the place's own
+  --run TIME                    when the forecast was run, for a file that does not say
+  --written TIME                when the file was written (now); it replaces no later file's values`;
 
 const FAILED = 2;
 
 const counted = (count: number, noun: string) => `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 
-function describe(name: string, { fields, cells, days, firstDay, lastDay, changed, notes }: ImportSummary) {
+function describe(name: string, summary: ImportSummary) {
+  const { fields, cells, days, firstDay, lastDay, changed, withdrawn, outdated, combined, notes } = summary;
   const change = changed === 0 ? "nothing changed" : `${counted(changed, "cell-day")} changed`;
   const extent = `${counted(cells, "cell")} and ${counted(days, "day")}, ${firstDay} to ${lastDay}`;
-  return [`${name}: loaded ${fields.join(", ")} for ${extent}; ${change}.`, ...notes].join("\n  ");
+  const loaded = cells > 0 ? `loaded ${fields.join(", ")} for ${extent}` : "holds missing values only";
+  const outcomes = [
+    [withdrawn, "had a value withdrawn"],
+    [outdated, "kept the values of a newer run or file"],
+    [combined, "combined this file's taxa or pollutants with another's"],
+  ] as const;
+  const told = outcomes.flatMap(([count, outcome]) => (count > 0 ? `${counted(count, "cell-day")} ${outcome}.` : []));
+  return [`${name}: ${loaded}; ${change}.`, ...told, ...notes].join("\n  ");
 }
 
 /** Says how far a load has come, once it has taken long enough for anyone to wonder. */
@@ -66,6 +78,12 @@ async function prune(args: string[]) {
   await withStore(async (store) => console.log(`Deleted ${counted(await store.prune(date), "cell-day")}.`));
 }
 
+// Node's own status for a crash is 1, which would pass for a refusal and never be tried again.
+process.on("uncaughtException", (error) => {
+  console.error(error);
+  process.exit(FAILED);
+});
+
 const [command, ...args] = process.argv.slice(2);
 try {
   if ([command, ...args].includes("--help")) console.log(USAGE);
@@ -73,8 +91,6 @@ try {
   else if (command === "prune") await prune(args);
   else throw new Refusal(USAGE);
 } catch (error) {
-  // A refused connection is an AggregateError, which has a code and no message.
-  const { message, code } = error as NodeJS.ErrnoException;
-  console.error(message || code);
+  console.error((error as Error).message);
   process.exitCode = error instanceof Refusal ? REFUSED : FAILED;
 }

@@ -17,16 +17,17 @@ const SCALES = {
 };
 export type Pollutant = keyof typeof SCALES;
 
+/** Undefined for particles. */
 export function microgramsPerPpb(pollutant: Pollutant) {
   const scale = SCALES[pollutant];
-  return "molarMass" in scale ? scale.molarMass / MOLAR_VOLUME : 1;
+  return "molarMass" in scale ? scale.molarMass / MOLAR_VOLUME : undefined;
 }
 
 /** The US AQI of a concentration in µg/m³, already averaged over the pollutant's own period. */
 export function usAqi(pollutant: Pollutant, micrograms: number) {
   const { step, tops } = SCALES[pollutant];
   // The method truncates; the allowance keeps 9.2, stored as 9.1999998, from becoming 9.1.
-  const steps = Math.floor(micrograms / microgramsPerPpb(pollutant) / step + 0.001);
+  const steps = Math.floor(micrograms / (microgramsPerPpb(pollutant) ?? 1) / step + 0.001);
   const band = tops.findIndex((top) => steps <= top);
   if (band === -1) return AQI_TOPS[tops.length - 1] as number;
   const [bottom, aqiBottom] = [(tops[band - 1] ?? -1) + 1, (AQI_TOPS[band - 1] ?? -1) + 1];

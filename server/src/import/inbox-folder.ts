@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { mkdir, readdir, readFile, rm, stat } from "node:fs/promises";
+import { access, constants, mkdir, readdir, readFile, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 
 const REPORTS = "reports";
@@ -23,7 +23,12 @@ const parseOptions = (text: string) =>
     .filter((line) => line && !line.startsWith("#"))
     .map((line) => line.replace(/^(--[\w-]+)\s+/, "$1="));
 
-async function waitingIn(folder: string, names: string[]) {
+const list = async (folder: string) =>
+  (await readdir(folder, { withFileTypes: true })).filter(({ name }) => name !== REPORTS && !UNFINISHED.test(name));
+
+async function waitingIn(folder: string) {
+  await access(folder, constants.X_OK);
+  const names = (await list(folder)).map(({ name }) => name);
   const options = parseOptions(names.includes(OPTIONS_FILE) ? await readFile(join(folder, OPTIONS_FILE), "utf8") : "");
   const files: InboxFile[] = [];
   for (const name of names.filter((name) => name !== OPTIONS_FILE)) {
@@ -48,20 +53,26 @@ async function waitingIn(folder: string, names: string[]) {
   return files.filter(({ record }) => !finished.has(record));
 }
 
-/** The files without a report in the inbox and the folders directly inside it, oldest first. */
-export async function waitingFiles(inbox: string) {
-  const list = async (folder: string) =>
-    (await readdir(folder, { withFileTypes: true })).filter(({ name }) => name !== REPORTS && !UNFINISHED.test(name));
+async function innerFolders(inbox: string) {
   await mkdir(inbox, { recursive: true });
-  const inner = (await list(inbox)).filter((entry) => entry.isDirectory()).map(({ name }) => join(inbox, name));
+  return (await list(inbox)).filter((entry) => entry.isDirectory()).map(({ name }) => join(inbox, name));
+}
+
+/**
+ * The files without a report in the inbox and the folders directly inside it, oldest first. A folder or file that
+ * cannot be read holds up no other, and is taken once it can be.
+ */
+export async function waitingFiles(inbox: string, onProblem: (path: string, problem: Error) => void) {
+  const orNone = <Item>(read: (path: string) => Promise<Item[]>, path: string) =>
+    read(path).catch((problem: Error) => (onProblem(path, problem), []));
   const files: InboxFile[] = [];
-  for (const folder of [inbox, ...inner]) {
-    files.push(
-      ...(await waitingIn(
-        folder,
-        (await list(folder)).map(({ name }) => name),
-      )),
-    );
+  for (const folder of [inbox, ...(await orNone(innerFolders, inbox))]) {
+    for (const file of await orNone(waitingIn, folder)) {
+      await access(file.path, constants.R_OK).then(
+        () => files.push(file),
+        (problem) => onProblem(file.path, problem),
+      );
+    }
   }
   return files.sort((a, b) => a.modifiedAt - b.modifiedAt);
 }

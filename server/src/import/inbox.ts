@@ -31,9 +31,11 @@ const modifiedAt = (path: string) =>
 export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings) {
   const stopping = new AbortController();
 
-  async function runImport({ path, options }: InboxFile) {
+  async function runImport({ path, options, modifiedAt }: InboxFile) {
+    // A file that is tried again must not undo one that came after it.
+    const written = `--written=${new Date(Math.max(0, Math.min(modifiedAt, Date.now()))).toISOString()}`;
     const loader = COMMAND.endsWith(".ts") ? ["--import", "tsx"] : [];
-    const child = spawn(process.execPath, [...loader, COMMAND, "import", ...options, path], {
+    const child = spawn(process.execPath, [...loader, COMMAND, "import", written, ...options, path], {
       cwd: dirname(COMMAND),
       env: { ...process.env, DATABASE_URL: "", ...env, DATA_DIR: resolve(env.DATA_DIR) },
       stdio: ["ignore", "pipe", "pipe"],
@@ -77,19 +79,17 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
 
   async function watch() {
     let seen = new Set<string>();
-    let lastProblem = "";
+    let told = new Set<string>();
     while (!stopping.signal.aborted) {
-      try {
-        const files = await waitingFiles(resolve(folder));
-        const settled = files.filter(({ record }) => seen.has(record));
-        seen = new Set(files.map(({ record }) => record));
-        for (const file of settled) if (!stopping.signal.aborted) await load(file);
-        lastProblem = "";
-      } catch (error) {
-        const problem = `The inbox cannot be used: ${(error as Error).message}`;
-        if (problem !== lastProblem) log(problem);
-        lastProblem = problem;
-      }
+      const problems = new Set<string>();
+      const note = (path: string, { message }: Error) => void problems.add(`The inbox cannot use ${path}: ${message}`);
+      const files = await waitingFiles(resolve(folder), note);
+      const settled = files.filter(({ record }) => seen.has(record));
+      seen = new Set(files.map(({ record }) => record));
+      for (const file of settled)
+        if (!stopping.signal.aborted) await load(file).catch((error) => note(file.path, error));
+      for (const problem of problems) if (!told.has(problem)) log(problem);
+      told = problems;
       await sleep(interval, undefined, { signal: stopping.signal }).catch(() => {});
     }
   }

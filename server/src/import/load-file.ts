@@ -1,6 +1,6 @@
 import { dayFromNumber } from "@allergy-diary/domain";
 import { open, stat } from "node:fs/promises";
-import { COLUMNS, EQUATOR_ROW, type Store } from "../store";
+import { COLUMNS, EQUATOR_ROW, FIELDS, type Store } from "../store";
 import { openCsv } from "./csv";
 import { openNetcdf } from "./netcdf";
 import { openClassic } from "./netcdf/classic";
@@ -13,15 +13,21 @@ import type { SourceFile } from "./source-file";
 const UNREADABLE = {
   "PK\x03\x04": "a ZIP archive or a workbook. Unpack it, or save it as CSV",
   "\x1f\x8b": "compressed with gzip. Unpack it first",
+  "\xd0\xcf\x11\xe0": "a workbook. Save it as CSV",
+  "%PDF": "a PDF. Save its table as CSV",
   GRIB: "GRIB. Download it as NetCDF, or convert it",
   "CDF\x05": "in NetCDF's CDF-5 format. Convert it to NetCDF-4",
 };
 
 async function openSource(path: string, options: ImportOptions): Promise<SourceFile> {
-  const status = await stat(path).catch(() => undefined);
-  if (!status?.isFile()) throw new Refusal("There is no such file.");
+  const unopened = ({ code, message }: NodeJS.ErrnoException) =>
+    Promise.reject(
+      new Refusal(code === "ENOENT" ? "There is no such file." : `The file cannot be opened (${message}).`),
+    );
+  const status = await stat(path).catch(unopened);
+  if (!status.isFile()) throw new Refusal("That is not a file.");
   if (status.size === 0) throw new Refusal("The file is empty.");
-  const file = await open(path);
+  const file = await open(path).catch(unopened);
   const start = (await file.read(Buffer.alloc(4)).finally(() => file.close())).buffer.toString("latin1");
 
   const unreadable = Object.entries(UNREADABLE).find(([magic]) => start.startsWith(magic));
@@ -42,32 +48,35 @@ export async function loadFile(
   const shortDays = { dropped: false, kept: false };
   const cellSeen = new Uint8Array((2 * EQUATOR_ROW + 1) * COLUMNS);
   const days = new Set<number>();
-  const filled = source.fields.map(() => false);
+  const filled = source.parts.map(() => false);
   let cells = 0;
 
   function* tallied() {
     for (const row of source.rows(onProgress, shortDays)) {
+      yield row;
+      if (!row.values.some(Number.isFinite)) continue;
       if (!cellSeen[row.cell]) cells++;
       cellSeen[row.cell] = 1;
       days.add(row.day);
-      row.values.forEach((value, at) => (filled[at] ||= !Number.isNaN(value)));
-      yield row;
+      row.values.forEach((value, at) => (filled[at] ||= Number.isFinite(value)));
     }
-    if (cells === 0) throw new Refusal("The file holds no readings that give a day's value.");
   }
 
-  const { changed } = await store.write(source.fields, tallied()).finally(() => source.close?.());
+  const counts = await store.write(source.parts, tallied(), options.written).finally(() => source.close?.());
+  if (cells + counts.changed === 0)
+    throw new Refusal("The file holds no readings that give a day's value, and withdraws none.");
   const sorted = [...days].sort((a, b) => a - b).map(dayFromNumber);
   const notes = [...source.notes];
   if (shortDays.dropped) notes.push("Days with less than 18 hours of readings were left out.");
   if (shortDays.kept) notes.push("Some values rest on less than 18 hours, and give way to any whole day's.");
+  const filledParts = source.parts.filter((_, at) => filled[at]);
   return {
-    fields: source.fields.filter((_, at) => filled[at]),
+    fields: FIELDS.filter((field) => filledParts.some((part) => part.split(":")[0] === field)),
     cells,
     days: days.size,
     firstDay: sorted[0],
     lastDay: sorted.at(-1),
-    changed,
+    ...counts,
     notes,
   };
 }

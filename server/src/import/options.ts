@@ -1,16 +1,25 @@
 import { parseArgs } from "node:util";
 import { z } from "zod";
 import { fold } from "./names";
-import { QUANTITIES, recognise } from "./quantities";
+import { QUANTITIES } from "./quantities";
+import { recognise } from "./readings";
 import { quoted, Refusal } from "./refusal";
 
 /** What a CSV column can be, besides a reading. */
-export const ROLES = ["date", "time", "lat", "lon", "station", "source", "taxon", "value", "factor", "ignore"] as const;
+export const ROLES = [
+  ...(["date", "year", "month", "day", "doy", "time", "minute", "zone", "run"] as const),
+  ...(["lat", "lon", "station", "source", "taxon", "value", "unit", "factor", "ignore"] as const),
+] as const;
 
 export const STATION_RADIUS_KM = 25;
 
 const numberFrom = (least: number, most: number) =>
   z.string().min(1).pipe(z.coerce.number<string>().min(least).max(most));
+
+const moment = z
+  .union([z.iso.date(), z.iso.datetime({ offset: true })], "write it as 2026-05-13 or 2026-05-13T12:00:00Z")
+  .transform((text) => new Date(text))
+  .pipe(z.date().min(new Date(0)).max(new Date("2100-01-01")));
 
 const schema = z.object({
   lat: numberFrom(-90, 90).optional(),
@@ -19,7 +28,10 @@ const schema = z.object({
   source: z.enum(["measured", "forecast"]).optional(),
   station: z.string().optional(),
   column: z.array(z.string()).default([]),
-  "date-order": z.enum(["dmy", "mdy"]).optional(),
+  unit: z.array(z.string()).default([]),
+  run: moment.optional(),
+  written: moment.optional(),
+  "date-order": z.enum(["dmy", "mdy", "ymd"]).optional(),
   decimal: z.enum(["point", "comma"]).optional(),
   utc: z.boolean().default(false),
 });
@@ -29,9 +41,15 @@ function parseColumn(pair: string) {
   const [name, meaning] = [pair.slice(0, split), pair.slice(split + 1).toLowerCase()];
   if (split < 1 || !(ROLES.some((role) => role === meaning) || recognise(name, meaning))) {
     const meanings = [...Object.keys(QUANTITIES), ...ROLES].join(", ");
-    throw new Refusal(`--column ${quoted(pair)}: write NAME=MEANING, where MEANING is one of ${meanings}.`);
+    throw new Refusal(`--column ${quoted(pair)}: write NAME=MEANING, where MEANING is a taxon or one of ${meanings}.`);
   }
   return [fold(name), meaning] as const;
+}
+
+function parseUnit(pair: string) {
+  const [, name, unit] = /^(.+)=(.+)$/.exec(pair) ?? [];
+  if (!name || !unit) throw new Refusal(`--unit ${quoted(pair)}: write NAME=UNIT, as in tmax=F.`);
+  return [fold(name), unit] as const;
 }
 
 function splitArguments(args: string[]) {
@@ -44,7 +62,10 @@ function splitArguments(args: string[]) {
       allowPositionals: true,
       options: {
         ...{ lat: text, lon: text, radius: text, source: text, station: text, "date-order": text, decimal: text },
+        run: text,
+        written: text,
         column: { type: "string", multiple: true },
+        unit: { type: "string", multiple: true },
         utc: { type: "boolean" },
       },
     });
@@ -59,12 +80,15 @@ export function parseImportArguments(args: string[]) {
   if (!parsed.success) {
     throw new Refusal(parsed.error.issues.map(({ path, message }) => `--${path.join()}: ${message}`).join("\n"));
   }
-  const { lat, lon, column, "date-order": dateOrder, ...rest } = parsed.data;
+  const { lat, lon, column, unit, "date-order": dateOrder, ...rest } = parsed.data;
   if ((lat === undefined) !== (lon === undefined)) throw new Refusal("--lat and --lon go together.");
   const position = lat !== undefined && lon !== undefined ? { lat, lon } : undefined;
   /** The operator's meaning for each folded name. */
   const meanings = new Map(column.map(parseColumn));
-  return { files: positionals, options: { ...rest, position, dateOrder, meanings } };
+  const units = new Map(unit.map(parseUnit));
+  // `*` folds to nothing.
+  const ignoreUnknown = meanings.get("") === "ignore";
+  return { files: positionals, options: { ...rest, position, dateOrder, meanings, units, ignoreUnknown } };
 }
 
 export type ImportOptions = ReturnType<typeof parseImportArguments>["options"];

@@ -1,28 +1,44 @@
 import type { PollenType } from "@allergy-diary/domain";
-import { fold, wordsOf } from "./names";
+import { wordsOf } from "./names";
 
-/** One taxon between commas: its Latin name, then other Latin, English and CAMS names for it. */
+/**
+ * One taxon between commas: its Latin name, then other names for it, in CAMS and the app's languages.
+ * The store knows a taxon by the first, which therefore stays as it is.
+ */
 const TAXA: Record<PollenType, string> = {
-  tree: `abies fir, acacia wattle, acer aceraceae maple, aesculus horsechestnut, ailanthus, alnus alder apg,
-    arecaceae palmae palm, betula birch bpg, betulaceae, broussonetia, carpinus hornbeam, carya hickory pecan,
-    castanea chestnut sweetchestnut, casuarina, cedrus cedar, celtis hackberry, corylus hazel, cryptomeria,
-    cupressaceae cupressus cypress, eucalyptus, fagaceae, fagus beech, fraxinus ash, ginkgo, ilex holly,
-    juglans juglandaceae walnut, juniperus juniper, larix larch, ligustrum privet, liquidambar sweetgum, moraceae,
-    morus mulberry, myrica bayberry, myrtaceae myrtle, olea olive opg, oleaceae, ostrya hophornbeam, picea spruce,
-    pinaceae, pinus pine, pistacia, platanus platanaceae plane planetree sycamore, populus poplar cottonwood aspen,
-    prosopis mesquite, quercus oak, robinia, rosaceae, salicaceae, salix willow, sambucus elder, tamarix, taxaceae,
-    taxus yew, tilia tiliaceae lime linden, tsuga hemlock, ulmaceae, ulmus elm`,
-  grass: "poaceae gramineae graminae gpg, cerealia cereal cereals, phleum timothy, secale rye, zea maize",
-  weed: `amaranthaceae, amaranthus amaranth pigweed, ambrosia ragweed rwpg, apiaceae umbelliferae umbellifereae,
-    artemisia mugwort sagebrush mpg, asteraceae compositae, brassicaceae cruciferae brassica, cannabaceae,
-    cannabis hemp, chenopodiaceae, chenopodium goosefoot, cyperaceae carex sedge, ericaceae erica calluna heather,
-    fabaceae leguminosae, filipendula meadowsweet, humulus hop, iva marshelder, juncaceae rush, mercurialis,
-    parietaria pellitory, plantago plantaginaceae plantain, polygonaceae, ranunculaceae, rubiaceae galium,
-    rumex dock sorrel, salsola, solidago goldenrod, taraxacum dandelion, typha typhaceae cattail, urtica nettle,
-    urticaceae, xanthium cocklebur`,
-  mould: `alternaria, ascospores, aspergillus, basidiospores, botrytis, cladosporium, curvularia, didymella,
-    drechslera helminthosporium, epicoccum, fusarium, ganoderma, nigrospora, penicillium, periconia, pithomyces,
-    pleospora, rusts, smuts, stemphylium, torula`,
+  tree: `abies fir, acacia wattle, acer aceraceae maple boxelder ahorn erable, aesculus horsechestnut, ailanthus,
+    alnus alder apg erle aulne aliso amieiro ольха, arecaceae palmae palm,
+    betula birch bpg birke bouleau abedul береза, betulaceae, broussonetia, buxus, carpinus hornbeam hainbuche charme,
+    carya hickory pecan, castanea chestnut sweetchestnut chataignier castano, casuarina, cedrus cedar,
+    celtis hackberry, chamaecyparis, cornus dogwood, corylus hazel hasel noisetier avellano лещина, corylaceae,
+    cryptomeria, cupressaceae cupressus cypress cypres cipres cupressacees cupresaceas, eucalyptus, fagaceae,
+    fagus beech buche hetre haya, fraxinus ash esche frene fresno ясень, ginkgo, ilex holly,
+    juglans juglandaceae walnut, juniperus juniper, larix larch, ligustrum privet, liquidambar sweetgum,
+    maclura osageorange, moraceae, morus mulberry, myrica bayberry, myrtaceae myrtle, nyssa blackgum,
+    olea olive opg olivier olivo oliveira, oleaceae, ostrya hophornbeam, picea spruce fichte, pinaceae,
+    pinus pine kiefer pino сосна, pistacia, platanus platanaceae plane planetree sycamore platane platano,
+    populus poplar cottonwood aspen pappel peuplier тополь, prosopis mesquite, prunus, pseudotsuga,
+    quercus oak eiche chene roble дуб, rhamnus, robinia, rosaceae, salicaceae, salix willow weide saule sauce ива,
+    sambucus elder, sorbus rowan, tamarix, taxaceae, taxodium, taxus yew eibe, thuja,
+    tilia tiliaceae lime linden linde tilleul, tsuga hemlock, ulmaceae, ulmus elm ulme orme olmo`,
+  grass: `poaceae gramineae graminae gpg graser graeser graminees gramineas poacees злаки, agrostis, alopecurus,
+    anthoxanthum, avena, bromus, cerealia cereal cereals, cynodon bermuda, dactylis, festuca fescue, holcus, hordeum,
+    lolium ryegrass, paspalum, phleum timothy, phragmites, poa bluegrass, secale rye roggen, sorghum, triticum,
+    zea maize`,
+  weed: `amaranthaceae, amaranthus amaranth pigweed, ambrosia ragweed rwpg ambroisie амброзия,
+    apiaceae umbelliferae umbellifereae, artemisia mugwort sagebrush mpg beifuß beifuss armoise полынь,
+    asteraceae compositae aster, atriplex saltbush, brassicaceae cruciferae brassica, cannabaceae, cannabis hemp,
+    chenopodiaceae, chenopodium goosefoot lambsquarters, cyperaceae carex sedge, echium,
+    ericaceae erica calluna heather, fabaceae leguminosae, filipendula meadowsweet, helianthus sunflower, humulus hop,
+    iva marshelder, juncaceae juncus rush, kochia, mercurialis, parietaria pellitory,
+    plantago plantaginaceae plantain wegerich, polygonaceae, ranunculaceae ranunculus, rubiaceae galium,
+    rumex dock sorrel ampfer oseille, salsola, senecio, solidago goldenrod, taraxacum dandelion,
+    typha typhaceae cattail, urtica nettle brennnessel ortie крапива, urticaceae urticacees urticaceas,
+    xanthium cocklebur`,
+  mould: `alternaria, ascospores ascomycetes, aspergillus, basidiospores basidiomycetes, botrytis, cercospora,
+    chaetomium, cladosporium, curvularia, didymella, drechslera helminthosporium, epicoccum, fusarium, ganoderma,
+    nigrospora, oidium erysiphe, penicillium, periconia, pithomyces, pleospora, rusts rust, smuts smut ustilago,
+    stemphylium, torula`,
 };
 
 export interface Taxon {
@@ -34,25 +50,33 @@ export interface Taxon {
 const BY_NAME = new Map<string, Taxon>();
 for (const [type, list] of Object.entries(TAXA) as [PollenType, string][]) {
   for (const names of list.split(",").map(wordsOf)) {
-    for (const name of names) BY_NAME.set(name, { type, id: names.join() });
+    for (const name of names) BY_NAME.set(name, { type, id: names[0] as string });
   }
 }
 
-const SPECIES_ENDING = /(a|is|us|um|ens|ior|bur|lex)$/;
-const SHORTEST_ABBREVIATION = 5;
+/** A name, or the start of a Latin one, such as the four-letter code `BETU`. */
+function byStart(start: string) {
+  if (BY_NAME.has(start) || start.length < 4) return BY_NAME.get(start);
+  const matches = [...BY_NAME.values()].filter(({ id }) => id.startsWith(start));
+  return matches.every(({ type }) => type === matches[0]?.type) ? matches[0] : undefined;
+}
+
+const SPECIES_ENDING = /(a|is|us|um|ens|ior|bur|lex|se|nne|on)$/;
+const NO_SPECIES = /^(data|delta|area|status|sum|minimum|maximum|season|station|prediction|emission|dose|bis)$/;
 
 /** `words` are the name's words without fillers such as "pollen". */
 export function findTaxon(name: string, words: string[]): Taxon | undefined {
-  const exact = BY_NAME.get(words.join(""));
-  if (exact) return exact;
+  const [first = "", ...others] = words;
+  const whole = words.join("");
+  const shortened = words.length === 1 && (whole.length === 4 || name.endsWith("."));
+  const exact = shortened ? byStart(whole) : BY_NAME.get(whole);
+  if (exact || others.length === 0) return exact;
 
-  const [genus = "", species = ""] = words;
-  let first = words.length === 2 && SPECIES_ENDING.test(species) ? BY_NAME.get(genus) : undefined;
   // Families that look alike under a microscope are counted together, as in "CHENOP/AMAR.".
-  if (!first && /[/+]/.test(name)) {
-    const start = fold(name.split(/[/+]/)[0] ?? "");
-    const abbreviated = (known: string) => start.length >= SHORTEST_ABBREVIATION && known.startsWith(start);
-    first = BY_NAME.get(start) ?? [...BY_NAME].find(([known]) => abbreviated(known))?.[1];
-  }
-  return first && { type: first.type, id: words.join() };
+  const taxon = /[/+&]|\.\s*-/.test(name) ? byStart(first) : BY_NAME.get(first);
+  const sameAgain = (word: string) => BY_NAME.get(word)?.id === taxon?.id;
+  if (!taxon || others.every(sameAgain) || sameAgain(others.join(""))) return taxon;
+  const isSpecies = others.length === 1 && SPECIES_ENDING.test(others[0] ?? "") && !NO_SPECIES.test(others[0] ?? "");
+  const isGroup = others.every((word) => byStart(word)?.type === taxon.type);
+  return isSpecies || isGroup ? { type: taxon.type, id: [taxon.id, ...others].join() } : undefined;
 }

@@ -14,7 +14,6 @@ export type { LoadedDay, LoadedSource } from "./loaded-day";
 export type { LoadedCell } from "./map-reads";
 export { type Part, type Run, WITHDRAWN } from "./offers";
 export { pollenIndex } from "./pollen-index";
-export type { LoadedMonth } from "./reads";
 export { type Field, FIELDS, rankOf } from "./schema";
 export type { CellDay } from "./writes";
 

@@ -85,7 +85,8 @@ function replaces(offer: Offer, held: Offer) {
 /** Adds an offer to a cell-day's, in place of what its source gave before. Gives the held one that stays, if any. */
 export function addOffer(offers: Offer[], offer: Offer): Offer | undefined {
   const isRival = (held: Offer) => fieldOf(held) === fieldOf(offer) && isSameSource(held, offer);
-  const covers = (held: Offer) => isSamePart(held, offer) || (isTotal(held) && isValue(held));
+  const covers = (held: Offer) =>
+    isSamePart(held, offer) || (isValue(held) && (isTotal(held) || (isTotal(offer) && isOlderRun(offer, held))));
   const stays = offers.find((held) => isRival(held) && covers(held) && prevails(held, offer));
   if (stays) return stays;
   let kept = 0;

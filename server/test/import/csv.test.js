@@ -1,11 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { usAqi } from "../../src/import/aqi";
-import { useScratch } from "./scratch";
+import { lines, useScratch } from "./scratch";
 
 const { loadText, day } = useScratch();
 const AT = ["--lat", "42.4", "--lon", "-71.1"];
 const may = (date = 13) => day(42.4, -71.1, `2026-05-${date}`);
-const lines = (count, line) => Array.from({ length: count }, (_, at) => line(at)).join("\n");
 
 test("the plain layout needs no options, and loading it twice changes nothing", async () => {
   const file = `LON,Date,lat,tree,GRASS,weed,mould,aqi,tempmaxc,tempMinC,humidityPct,precipMm,windKph
@@ -125,6 +124,9 @@ test.each([
   ["date,tree\n", /no rows/],
   ["tree,grass\n1,2", /No header/],
   ["PK\x03\x04", /ZIP/],
+  ['[{"date": "2026-05-13"}]', /JSON/],
+  ["<!doctype html><title>Not found</title>", /HTML/],
+  ["d\0a\0t\0e\0,\0", /encoding/],
   ["", /empty/],
 ])("%j is refused whole", async (file, cause) => {
   await expect(loadText(file, ...AT)).rejects.toThrow(cause);

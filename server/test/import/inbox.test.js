@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { appendFileSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
+import { appendFileSync, mkdirSync, readdirSync, readFileSync, renameSync, utimesSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startInbox } from "../../src/import";
@@ -59,6 +59,29 @@ test("a file that failed for want of a store is left for another try", async () 
   const working = start(log);
   await eventually(async () => expect(await grass()).toBe(20));
   await working.stop();
+});
+
+test("a file that is loaded late does not undo a correction written after it", async () => {
+  const log = vi.fn();
+  const inbox = start(log);
+  writeFileSync(path("inbox/corrected.csv"), FILE);
+  await eventually(() => expect(log).toHaveBeenCalled());
+  writeFileSync(path("first.csv"), FILE.replace(",20", ",999"));
+  utimesSync(path("first.csv"), new Date("2026-05-01"), new Date("2026-05-01"));
+  renameSync(path("first.csv"), path("inbox/first.csv"));
+  await eventually(() => expect(log).toHaveBeenCalledWith(expect.stringContaining("kept the values of a newer")));
+  await inbox.stop();
+  expect(await grass()).toBe(20);
+});
+
+test("a folder that cannot be read is named once, and holds up no other", async () => {
+  const log = vi.fn();
+  mkdirSync(path("inbox/broken/options.txt"), { recursive: true });
+  const inbox = start(log);
+  writeFileSync(path("inbox/station/a.csv"), FILE);
+  await eventually(async () => expect(await grass()).toBe(20));
+  await inbox.stop();
+  expect(log.mock.calls.flat().filter((line) => line.includes(path("inbox/broken")))).toHaveLength(1);
 });
 
 test("the command loads the good files among bad ones, and exits with 1", async () => {

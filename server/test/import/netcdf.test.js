@@ -1,6 +1,6 @@
 import { copyFileSync, statSync, truncateSync } from "node:fs";
 import { join } from "node:path";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { steps, writeGrid } from "../../../tools/src/netcdf-samples";
 import { useScratch } from "./scratch";
 
@@ -76,7 +76,54 @@ test("daily values keep their dates west of Greenwich, and a running total of ra
   expect((await day(45.1, 0, "2026-05-02")).precipMm).toBe(24);
 });
 
+describe("ECMWF's rain", () => {
+  // Accra keeps UTC. One millimetre falls each hour of 1 May, none on 2 May, and 6 mm at noon on 3 May.
+  const hourly = (hour) => (hour >= 1 && hour <= 24 ? 1 : hour === 60 ? 6 : 0);
+  const total = (from, to) => steps(from + 1, 1, to - from).reduce((sum, hour) => sum + hourly(hour), 0);
+  const sinceMidnight = (hour) => (hour === 0 ? 7 : total(Math.floor((hour - 1) / 24) * 24, hour));
+  async function rainOf(times, millimetres, attributes) {
+    const tp = variable("m", (step) => millimetres(times[step]) / 1000, attributes);
+    const grid = { lats: [5.6], lons: [-0.2], times, timeAttributes: { units: "hours since 2026-05-01" } };
+    await loadGrid({ tp }, grid, "--column", "tp=precipMm");
+    return Promise.all([1, 2, 3].map(async (date) => (await day(5.6, -0.2, `2026-05-0${date}`))?.precipMm));
+  }
+
+  test.each([
+    ["ERA5-Land's daily running total", steps(0, 1, 73), sinceMidnight, [24, 0, 6]],
+    ["the same from 01 UTC", steps(1, 1, 72), sinceMidnight, [24, 0, 6]],
+    ["the same every six hours", steps(0, 6, 13), sinceMidnight, [24, 0, 6]],
+    ["the same at 00 UTC alone", steps(0, 24, 4), sinceMidnight, [24, 0, 6]],
+    ["a forecast's running total", steps(0, 3, 25), (hour) => total(0, hour), [24, 0, 6]],
+    ["ERA5's hourly amounts", steps(0, 1, 72), hourly, [23, 1, 6]],
+  ])("as %s gives each day's", async (_, times, millimetres, expected) => {
+    expect(await rainOf(times, millimetres)).toEqual(expected);
+  });
+
+  test("of single hours is refused where hours are skipped", async () => {
+    await expect(rainOf(steps(0, 6, 13), hourly, { GRIB_stepType: "accum" })).rejects.toThrow(/skips hours/);
+  });
+});
+
+test("a stated run decides between files that cover the same hours", async () => {
+  const run = (date, first) => ({
+    times: steps(first, 1, 24),
+    timeAttributes: { units: "hours", long_name: `FORECAST time from ${date}` },
+  });
+  await loadGrid({ gpg_conc: pollen(() => 5) }, run("20260502", 0));
+  await loadGrid({ gpg_conc: pollen(() => 200), bpg_conc: pollen(() => 9) }, run("20260501", 24));
+  expect((await day(45.1, 0, "2026-05-02")).counts).toMatchObject({ grass: 5, tree: 9 });
+});
+
+test("undeclared codes are missing, and a daily value stamped at local midnight has the place's date", async () => {
+  const gpg = { attributes: { units: "grains/m3" }, value: (step) => [20, -9998, -999.9][step] };
+  await loadGrid({ gpg }, { times: [22, 46, 70] });
+  const counts = [1, 2, 3, 4].map(async (date) => (await day(45.1, 0, `2026-05-0${date}`))?.counts.grass);
+  expect(await Promise.all(counts)).toEqual([undefined, 20, undefined, undefined]);
+});
+
 test.each([
+  [{ bpg_conc: pollen(() => 1), xpg_conc: pollen(() => 1) }, {}, /would leave out "xpg_conc"/],
+  [{ rh: variable("", () => 0.6) }, {}, /"rh" seems to be in fraction/],
   [{ x: pollen(() => 1) }, {}, /unknown: "x"/],
   [{ o3_conc: variable("kg kg-1", () => 1) }, {}, /no unit of o3/],
   [{ gpg_conc: pollen((hour) => (hour === 48 ? -50 : 1)) }, {}, /"gpg_conc" at 45.25, 359.85, 2026-05-03T00:00 UTC/],

@@ -27,3 +27,5 @@ export function useScratch() {
   });
   return scratch;
 }
+
+export const lines = (count, line) => Array.from({ length: count }, (_, at) => line(at)).join("\n");

@@ -1,76 +1,61 @@
-import { isOneOf } from "@allergy-diary/domain";
-import { bySpelling, fold } from "../names";
-import { type ImportOptions, ROLES } from "../options";
-import { conversionOf, type Reading, recognise } from "../quantities";
+import { fold } from "../names";
+import type { ImportOptions } from "../options";
+import { isMereRain } from "../readings";
 import { quoted, Refusal } from "../refusal";
+import { conversionOf, inUnit, knowsUnit } from "../units";
+import { meaningOf, type NamedReading, type Role } from "./column-names";
+import type { Scorer } from "./table";
 
-type Role = (typeof ROLES)[number];
+/** A header needs a date, and then every known name counts. */
+export const headerScorer =
+  (options: ImportOptions): Scorer =>
+  (cells) => {
+    const meanings = cells.map((cell) => meaningOf(cell, options)).filter(Boolean);
+    const has = (...roles: Role[]) => roles.every((role) => meanings.includes(role));
+    const dated = has("date") || has("time") || has("day") || has("year", "doy");
+    const filled = has("taxon", "value") || meanings.some((meaning) => typeof meaning === "object");
+    return { points: dated ? meanings.length : 0, complete: dated && filled };
+  };
 
-const ROLE_NAMES = bySpelling<Exclude<Role, "ignore">>({
-  date: "date datetime timestamp referencetimestamp validtime datum fecha",
-  time: "time hour",
-  lat: "lat latitude",
-  lon: "lon lng long longitude",
-  station: "station stn stationabbr stationid stationname site location city",
-  source: "source",
-  taxon: "taxon taxa latname latinname species allergen pollentype type variable parameter pollen",
-  value: "value count concentration conc pollencount grains grainsm3",
-  factor: "factor",
-});
+export type WideReading = NamedReading & { column: number };
 
-/** A wide file's column, or one of the names in a long file's taxon column. */
-export interface NamedReading extends Reading {
-  name: string;
-  scale: number;
-  offset: number;
-}
+const isInOurUnit = ({ quantity, name, unit }: NamedReading) =>
+  unit !== undefined && knowsUnit(quantity, unit) && conversionOf(quantity, name, unit).scale === 1;
 
-/** `Tree (grains/m³)` is a name and a unit. In `Betula (birch)` the brackets only say it again. */
-function splitUnit(name: string) {
-  const [, bare = name, unit] = /^(.+?)\s*[([]([^)\]]*)[)\]]$/.exec(name) ?? [];
-  return { bare, unit: unit && !recognise(unit) ? unit : undefined };
-}
-
-export function meaningOf(name: string, { meanings }: ImportOptions): Role | (() => NamedReading) | undefined {
-  const { bare, unit } = splitUnit(name);
-  const given = meanings.get(fold(name)) ?? meanings.get(fold(bare));
-  if (isOneOf(ROLES, given)) return given;
-  const reading = recognise(bare, given);
-  // An unknown unit is refused only once the name turns out to be used.
-  if (reading) return () => ({ ...reading, name, ...conversionOf(reading.quantity, name, unit) });
-  return ROLE_NAMES.get(fold(bare));
-}
-
-/** How much a line looks like the header: it needs a date, and then every known name counts. */
-export function headerScore(cells: string[], options: ImportOptions) {
-  const meanings = cells.map((cell) => meaningOf(cell, options)).filter(Boolean);
-  return meanings.includes("date") || meanings.includes("time") ? meanings.length : 0;
+/** Leaves out what another column says better: rain beside precipitation, and °F beside the same in °C. */
+function withoutRepeats(wide: WideReading[]) {
+  const twinsOf = (reading: WideReading) => wide.filter((other) => other.id === reading.id && other !== reading);
+  const isConverted = (reading: WideReading) =>
+    reading.unit && !isInOurUnit(reading) && twinsOf(reading).some(isInOurUnit);
+  const kept = wide.filter((reading) => !isMereRain(reading, wide) && !isConverted(reading));
+  for (const reading of kept) {
+    const twin = twinsOf(reading).find((other) => kept.includes(other));
+    if (!twin) continue;
+    throw new Refusal(
+      `The columns ${quoted(reading.name)} and ${quoted(twin.name)} hold the same thing. ` +
+        "Remove one, or leave it out with --column NAME=ignore.",
+    );
+  }
+  return kept;
 }
 
 export function readHeader(header: string[], options: ImportOptions) {
   const roles: Partial<Record<Role, number>> = {};
-  const wide: (NamedReading & { column: number })[] = [];
-  const unknown: string[] = [];
+  const named: WideReading[] = [];
+  const [unknown, unitColumns]: [number[], number[]] = [[], []];
   header.forEach((name, column) => {
     const meaning = meaningOf(name, options);
-    if (meaning === undefined) unknown.push(name);
-    else if (typeof meaning === "function") wide.push({ ...meaning(), column });
+    if (meaning === undefined) unknown.push(column);
+    else if (typeof meaning === "object") named.push({ ...meaning, ...inUnit(meaning, meaning.unit), column });
+    else if (meaning === "unit") unitColumns.push(column);
     else if (roles[meaning] === undefined || options.meanings.has(fold(name))) roles[meaning] = column;
   });
 
   // In a long file, other readings would repeat on each of a day's rows.
-  if (roles.taxon !== undefined && roles.value !== undefined) unknown.push(...wide.splice(0).map(({ name }) => name));
-  for (const reading of wide) {
-    const twin = wide.find((other) => other.id === reading.id && other !== reading);
-    if (twin) {
-      throw new Refusal(
-        `The columns ${quoted(reading.name)} and ${quoted(twin.name)} hold the same thing. ` +
-          "Remove one, or leave it out with --column NAME=ignore.",
-      );
-    }
-  }
-  const { date = roles.time as number, time, ...others } = roles;
-  return { ...others, date, time: time === date ? undefined : time, wide, unknown: unknown.filter(Boolean) };
+  const wide = roles.taxon !== undefined && roles.value !== undefined ? [] : withoutRepeats(named);
+  const unused = named.filter((reading) => !wide.includes(reading)).map(({ column }) => column);
+  const leftOut = header.filter((name, column) => name && (unknown.includes(column) || unused.includes(column)));
+  return { ...roles, wide, unitColumns, unknown, leftOut };
 }
 
 export type Columns = ReturnType<typeof readHeader>;

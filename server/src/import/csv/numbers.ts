@@ -2,7 +2,8 @@ import { quoted, Refusal } from "../refusal";
 
 type Decimal = "point" | "comma";
 
-const MISSING = /^(|-+|[–—.]|n\/?a|#n\/a|nan|null|none|nd|-9999?([.,]0+)?)$/i;
+const MISSING =
+  /^(|-+|[–—.?*m]|n[./]?[ad]\.?|#n\/a|<na>|nan|null|none|missing|no ?data|not (collected|measured|available))$/i;
 const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 /** 1,234 and 1.234: a thousand in one country, and a little over one in the next. */
 const AMBIGUOUS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -28,7 +29,8 @@ export class NumberReader {
 
   /** A coordinate has no thousands, so its mark is always the decimal one. */
   observe(cell: string, coordinate = false) {
-    if (!/[.,]\d/.test(cell)) return;
+    // A code for a missing value may be written with either mark.
+    if (!/[.,]\d/.test(cell) || /^-9{2,}[.,]\d+$/.test(cell)) return;
     const text = tidy(cell);
     if (coordinate || !AMBIGUOUS.test(text))
       this.seen.add(SHAPES.point.test(text) && !(coordinate && text.includes(",")) ? "point" : "comma");
@@ -36,7 +38,7 @@ export class NumberReader {
 
   /** NaN for a cell that says "no value". */
   read(cell: string, column: string) {
-    if (MISSING.test(cell)) return NaN;
+    if (MISSING.test(cell) || /^-9{2,3}[.,][09]{3}$/.test(cell)) return NaN;
     const text = PLAIN.test(cell) ? cell : tidy(cell);
     const decimal = AMBIGUOUS.test(text) ? this.decimalFor(text, column) : SHAPES.point.test(text) ? "point" : "comma";
     const plain = decimal === "point" ? text.replaceAll(",", "") : text.replaceAll(".", "").replace(",", ".");

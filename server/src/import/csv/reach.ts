@@ -1,11 +1,12 @@
 import { distanceKm, type Point } from "@allergy-diary/domain";
 import { cellAt, cellOf, CELLS_PER_DEGREE, centreOf, COLUMNS, EQUATOR_ROW } from "../../store";
+import { TOLERANCE } from "../coordinates";
 
 const KM_PER_CELL = 11.1;
 
 /** The cell that holds a station, and every cell whose centre lies within `radiusKm` of it. */
 export function cellsServed(station: Point, radiusKm: number) {
-  const own = cellAt(station);
+  const own = cellAt({ lat: station.lat + TOLERANCE, lon: station.lon + TOLERANCE });
   if (radiusKm === 0) return [{ cell: own, km: 0 }];
 
   const [row, column] = [Math.round(station.lat * CELLS_PER_DEGREE), Math.round(station.lon * CELLS_PER_DEGREE)];

@@ -1,11 +1,17 @@
-import { isOneOf, POLLEN_TYPES } from "@allergy-diary/domain";
+import { WITHDRAWN } from "../../store";
 import { bySpelling, fold } from "../names";
 import type { ImportOptions } from "../options";
-import { impossible, QUANTITIES } from "../quantities";
+import { impossible, isPlaceholder, isPollen, QUANTITIES } from "../quantities";
 import { quoted, Refusal } from "../refusal";
-import { type Columns, meaningOf, type NamedReading } from "./columns";
-import { DateReader } from "./dates";
+import { askForUnit } from "../units";
+import { meaningOf, type NamedReading } from "./column-names";
+import type { Columns } from "./columns";
+import { plainNumber } from "../coordinates";
 import { NumberReader } from "./numbers";
+import type { Preamble } from "./preamble";
+import { checkStations, placeReader } from "./row-places";
+import { timeReader } from "./row-times";
+import { type ConvertedReading, unitReader } from "./row-units";
 import type { Table } from "./table";
 
 const SOURCE_WORDS = bySpelling({
@@ -14,7 +20,7 @@ const SOURCE_WORDS = bySpelling({
 });
 
 /** A file's rows as columns of numbers: a million rows as objects would not fit in memory. */
-function allocate(count: number, width: number) {
+function allocate(count: number, width: number, hasRuns: boolean) {
   return {
     count: 0,
     /** Values in a row: one for each reading in a wide file, and one in a long file. */
@@ -26,109 +32,119 @@ function allocate(count: number, width: number) {
     written: new Float64Array(count),
     /** NaN where the time is the place's own. */
     offset: new Float32Array(count),
+    /** Empty in a file that names no forecast runs. */
+    run: new Float64Array(hasRuns ? count : 0),
     /** The reading that the row's first value belongs to. */
     firstReading: new Uint16Array(count),
     values: new Float32Array(count * width),
-    readings: [] as NamedReading[],
+    /** Each as its first row has it. */
+    readings: [] as ConvertedReading[],
   };
 }
 export type Rows = ReturnType<typeof allocate>;
 
-/** The first pass: how many rows there are, and how dates and numbers are written. */
-function survey(table: Table, columns: Columns, options: ImportOptions, valueColumns: number[]) {
-  const dates = new DateReader(options.dateOrder);
+/** The first pass: how many rows there are, how dates and numbers are written, and what the columns hold. */
+function survey(table: Table, columns: Columns, valueColumns: number[], options: ImportOptions) {
+  const times = timeReader(table, columns, options);
   const numbers = new NumberReader(table.separator, options.decimal);
-  const stations = new Set<string>();
-  let count = 0;
+  const [stations, filled, counting] = [new Set<string>(), new Set<number>(), new Set<number>()];
+  let [count, clocked] = [0, false];
   table.eachRow((cells) => {
-    count++;
-    dates.observe(cells[columns.date] ?? "");
-    for (const column of valueColumns) numbers.observe(cells[column] ?? "");
+    if (count++ === 0) clocked = /\d:\d\d/.test(cells[columns.date ?? columns.time ?? -1] ?? "");
+    times.observe(cells);
+    for (const column of valueColumns) {
+      if (cells[column]) filled.add(column);
+      numbers.observe(cells[column] ?? "");
+    }
     for (const column of [columns.lat, columns.lon, columns.factor]) numbers.observe(cells[column ?? -1] ?? "", true);
+    for (const column of columns.unknown) if (/^[0.,]*[1-9][\d.,\s]*$/.test(cells[column] ?? "")) counting.add(column);
     stations.add(cells[columns.station ?? -1] ?? "");
   });
   if (count === 0) throw new Refusal("The file has a header and no rows.");
-  checkStations([...stations].filter(Boolean), options);
-  return { dates, numbers, count };
+  return { times, numbers, count, clocked, filled, counting, stations: [...stations].filter(Boolean) };
 }
 
-function checkStations(names: string[], { position, station }: ImportOptions) {
-  const distinct = new Map(names.map((name) => [fold(name), name]));
-  const list = [...distinct.values()].slice(0, 10).map(quoted).join(", ") || "none";
-  if (station !== undefined && !distinct.has(fold(station))) {
-    throw new Refusal(`The file has no station ${quoted(station)}. Its stations: ${list}.`);
-  }
-  if (station === undefined && position && distinct.size > 1) {
-    throw new Refusal(`The file holds several stations (${list}). Choose the one at --lat and --lon with --station.`);
-  }
-}
-
-export function readRows(table: Table, columns: Columns, options: ImportOptions): Rows {
-  const long = columns.wide.length === 0;
-  const valueColumns = long ? [columns.value as number] : columns.wide.map(({ column }) => column);
-  const { dates, numbers, count } = survey(table, columns, options, valueColumns);
-  const rows = allocate(count, valueColumns.length);
-  rows.readings.push(...columns.wide);
-
+function taxonReader(options: ImportOptions) {
   const taxa = new Map<string, NamedReading | undefined>();
-  function taxonReading(name: string) {
+  return (name = "") => {
     if (taxa.has(name)) return taxa.get(name);
+    if (name === "") throw new Refusal("the row does not say which taxon or reading it holds.");
     const meaning = meaningOf(name, options);
-    if (typeof meaning !== "function" && meaning !== "ignore") {
+    if (typeof meaning !== "object" && meaning !== "ignore" && !options.ignoreUnknown) {
       const pair = quoted(`${name}=tree`);
       throw new Refusal(`${quoted(name)} is no known taxon. Add --column ${pair} (or grass, weed, mould, ignore).`);
     }
-    const reading = meaning === "ignore" ? undefined : meaning();
-    if (reading && !rows.readings.some(({ id }) => id === reading.id)) rows.readings.push(reading);
-    return taxa.set(name, reading).get(name);
-  }
+    return taxa.set(name, typeof meaning === "object" ? meaning : undefined).get(name);
+  };
+}
 
-  function plainNumber(cells: string[], column: number, least: number, most: number) {
-    const [cell = "", name = ""] = [cells[column], table.header[column]];
-    const value = cell ? Number(cell.normalize("NFKC").replace("−", "-").replace(",", ".")) : NaN;
-    if (value >= least && value <= most) return value;
-    throw new Refusal(`${quoted(cell)} in column ${quoted(name)} is not a number from ${least} to ${most}.`);
+function isMeasured(cell: string | undefined, options: ImportOptions) {
+  const source = cell ? SOURCE_WORDS.get(fold(cell)) : options.source;
+  if (cell && !source) {
+    throw new Refusal(
+      `the source ${quoted(cell)} is neither "measured" nor "forecast". ` +
+        "If the column means something else, add --column source=ignore.",
+    );
   }
+  return source === "measured";
+}
 
-  function isMeasured(cell: string | undefined) {
-    const source = cell ? SOURCE_WORDS.get(fold(cell)) : options.source;
-    if (cell && !source) {
-      throw new Refusal(
-        `the source ${quoted(cell)} is neither "measured" nor "forecast". ` +
-          "If the column means something else, add --column source=ignore.",
-      );
+export function readRows(table: Table, columns: Columns, preamble: Preamble, options: ImportOptions) {
+  const { header } = table;
+  const long = columns.wide.length === 0;
+  const valueColumns = long ? [columns.value as number] : columns.wide.map(({ column }) => column);
+  const placeOf = placeReader(header, columns, preamble, options);
+  const { times, numbers, count, clocked, filled, counting, stations } = survey(table, columns, valueColumns, options);
+  checkStations(stations, columns, preamble, options);
+  const [taxonOf, converted] = [taxonReader(options), unitReader(table, columns, preamble.units, options)];
+  const rows = allocate(count, valueColumns.length, columns.run !== undefined);
+
+  function valueOf({ quantity, name, unit, scale, offset }: ConvertedReading, cells: string[], column: number) {
+    // A column that is empty throughout is one that the file does not use, and takes nothing back.
+    if (!filled.has(column)) return NaN;
+    const cell = quantity === "humidityPct" ? cells[column]?.replace(/\s*%$/, "") : cells[column];
+    const written = numbers.read(cell ?? "", header[column] ?? "");
+    let value = written * scale + offset;
+    if (Number.isNaN(written) || isPlaceholder(written, value, quantity)) return WITHDRAWN;
+    if (columns.factor !== undefined && isPollen(quantity)) {
+      value *= plainNumber(cells[columns.factor], header[columns.factor] ?? "", [0.001, 1000]);
     }
-    return source === "measured";
+    const [least, most] = QUANTITIES[quantity].range;
+    if (value >= least && value <= most) return value;
+    const hint = unit || isPollen(quantity) ? "" : ` If it is in another unit, say which with ${askForUnit(name)}.`;
+    throw new Refusal(`${quoted(name)}: ${impossible(quantity, value)}.${hint}`);
   }
 
   const station = options.station === undefined ? undefined : fold(options.station);
   table.eachRow((cells, line) => {
     if (station !== undefined && fold(cells[columns.station ?? -1] ?? "") !== station) return;
-    const clock = cells[columns.time ?? -1]?.replace(/^\d\d?$/, "$&:00");
-    const { written, offset } = dates.read(clock ? `${cells[columns.date]} ${clock}` : (cells[columns.date] ?? ""));
-    const taxon = long ? taxonReading(cells[columns.taxon as number] ?? "") : undefined;
+    const place = placeOf(cells);
+    const { written, offset } = times.read(cells, place, place.zone);
+    const taxon = long ? taxonOf(cells[columns.taxon as number]) : undefined;
     if (long && !taxon) return;
 
     const row = rows.count++;
     rows.line[row] = line;
     rows.written[row] = written;
-    rows.offset[row] = offset ?? (options.utc ? 0 : NaN);
-    rows.lat[row] = options.position?.lat ?? plainNumber(cells, columns.lat as number, -90, 90);
-    rows.lon[row] = options.position?.lon ?? plainNumber(cells, columns.lon as number, -180, 360);
-    rows.measured[row] = Number(isMeasured(cells[columns.source ?? -1]));
-    rows.firstReading[row] = taxon ? rows.readings.findIndex(({ id }) => id === taxon.id) : 0;
+    rows.offset[row] = offset;
+    rows.lat[row] = place.lat;
+    rows.lon[row] = place.lon;
+    rows.measured[row] = Number(isMeasured(cells[columns.source ?? -1], options));
+    if (columns.run !== undefined) rows.run[row] = times.run(cells);
 
     valueColumns.forEach((column, at) => {
-      const { quantity, name, scale, offset } = taxon ?? (columns.wide[at] as NamedReading);
-      const cell = quantity === "humidityPct" ? cells[column]?.replace(/\s*%$/, "") : cells[column];
-      let value = numbers.read(cell ?? "", table.header[column] ?? "") * scale + offset;
-      if (columns.factor !== undefined && !Number.isNaN(value) && isOneOf(POLLEN_TYPES, quantity)) {
-        value *= plainNumber(cells, columns.factor, 0.001, 1000);
-      }
-      const [least, most] = QUANTITIES[quantity].range;
-      if (value < least || value > most) throw new Refusal(`${quoted(name)}: ${impossible(quantity, value)}.`);
-      rows.values[row * rows.width + at] = value;
+      const reading = converted(taxon ?? (columns.wide[at] as NamedReading), column, cells);
+      const index = long ? rows.readings.findIndex(({ id }) => id === reading.id) : at;
+      if (!rows.readings[index]) rows.readings.push(reading);
+      if (long) rows.firstReading[row] = index === -1 ? rows.readings.length - 1 : index;
+      rows.values[row * rows.width + at] = valueOf(reading, cells, column);
     });
   });
-  return rows;
+  const namesOf = (some: number[]) => some.map((column) => header[column] ?? "").filter(Boolean);
+  return {
+    rows,
+    clocked,
+    empty: namesOf(valueColumns.filter((column) => !filled.has(column))),
+    counting: namesOf([...counting]),
+  };
 }

@@ -1,4 +1,5 @@
 import { CELLS_PER_DEGREE, COLUMNS, EQUATOR_ROW } from "../../store";
+import { TOLERANCE } from "../coordinates";
 import { quoted, Refusal } from "../refusal";
 import { MS_PER_DAY, MS_PER_HOUR } from "../timeline";
 import { readWhole, textAttribute, type Variable } from "./variable";
@@ -23,7 +24,7 @@ function findAxis(variables: Variable[], kind: keyof typeof NAMES) {
 const MS_PER_UNIT: Record<string, number> = { s: 1000, m: 60_000, h: MS_PER_HOUR, d: MS_PER_DAY };
 const EPOCH = /(\d{4})-?(\d\d?)-?(\d\d?)(?:[T ]+(\d\d?)(?::(\d\d?)(?::([\d.]+))?)?)? ?(?:([+-])(\d\d?):?(\d\d)?)?/;
 
-function readTimes(axis: Variable) {
+function readTimes(axis: Variable, values = readWhole(axis)) {
   const [units, calendar] = [textAttribute(axis, "units"), textAttribute(axis, "calendar")];
   if (!/^(|standard|(proleptic_)?gregorian)$/i.test(calendar)) {
     throw new Refusal(`Time is in the ${quoted(calendar)} calendar, whose days are not real dates.`);
@@ -38,15 +39,27 @@ function readTimes(axis: Variable) {
   );
   const offset = (epoch[7] === "-" ? -1 : 1) * (zoneHours * 60 + zoneMinutes) * 60_000;
   const start = Date.UTC(year, month - 1, day, hour, minute, second) - offset;
-  const times = readWhole(axis).map((value) => Math.round((start + value * unit) / 60_000) * 60_000);
+  const times = values.map((value) => Math.round((start + value * unit) / 60_000) * 60_000);
   if (!times.every((time, at) => time > (times[at - 1] ?? Date.UTC(1900, 0)) && time < Date.UTC(2101, 0))) {
     throw new Refusal("The times must rise, and lie between the years 1900 and 2100.");
   }
   return times;
 }
 
-/** Coordinates are often 32-bit, so that 4.45 arrives as 4.4499998. */
-const TOLERANCE = 1e-4;
+/** The time of the forecast's run, where the file states one. */
+function readRun(variables: Variable[], axis: Variable, times: number[]) {
+  const described = textAttribute(axis, "long_name");
+  // An analysis knows more than any forecast that started before its end.
+  if (/^ANALYSIS time from/.test(described)) return times.at(-1);
+  if (/^FORECAST time from/.test(described)) return readTimes(axis, [0])[0];
+  const start = variables.find(
+    (variable) =>
+      variable !== axis &&
+      variable.shape.every((size) => size === 1) &&
+      /^(forecast_reference_time|reftime)$/.test(textAttribute(variable, "standard_name") || variable.name),
+  );
+  return start && readTimes(start)[0];
+}
 
 /** For each grid line, the cells (in tenths of a degree) that lie nearer to it than to any other. */
 function nearestCells(degrees: number[], kind: string, limit: number) {
@@ -82,9 +95,12 @@ export function readAxes(variables: Variable[]) {
   // A grid may run 359.95, 0.05 or 179.9, −180; unwrapped, it rises throughout.
   const lons: number[] = [];
   for (const lon of readWhole(longitude)) lons.push(lon + 360 * Math.round(((lons.at(-1) ?? lon) - lon) / 360));
+  const times = readTimes(time);
   return {
     dimensions: [time, latitude, longitude].map((axis) => axis.dimensions[0] as string),
-    times: readTimes(time),
+    times,
+    countsDays: /^day/i.test(textAttribute(time, "units")),
+    run: readRun(variables, time, times),
     lats,
     lons,
     rowCells: nearestCells(lats, "latitude", 90).map((cells) => cells.filter((row) => Math.abs(row) <= EQUATOR_ROW)),

@@ -1,12 +1,14 @@
-import { impossible, QUANTITIES } from "../quantities";
+import { impossible, isPlaceholder, QUANTITIES, type Quantity } from "../quantities";
 import { quoted, Refusal } from "../refusal";
+import { toAmounts } from "../running-total";
 import type { Axes } from "./axes";
-import type { Input, Part } from "./inputs";
-import { numberAttribute, type Range, textAttribute, type Variable } from "./variable";
+import type { Converted, Input } from "./inputs";
+import { totalIn } from "./rain";
+import { numberAttribute, type Range, type Variable } from "./variable";
 
 const VALUES_PER_READ = 2_000_000;
-/** NetCDF's own fill value for floats, used where a file names none, is about 1e37. */
-const DEFAULT_FILL = 1e30;
+/** The usual fill values for floats, used where a file names none, are 1e20 and about 1e37. */
+const DEFAULT_FILL = 1e19;
 
 /** Refuses a variable that has several levels or members, of which any choice would be a guess. */
 export function checkShape({ name, dimensions, shape }: Variable, axes: Axes) {
@@ -20,7 +22,8 @@ export function checkShape({ name, dimensions, shape }: Variable, axes: Axes) {
 
 /** Hands `put` each value in our unit, NaN where it is missing, with its place in (time, row, column) order. */
 function readPart(
-  { variable, scale, offset }: Part,
+  { variable, scale, offset }: Converted,
+  quantity: Quantity,
   axes: Axes,
   rows: Range,
   put: (at: number, value: number) => void,
@@ -28,6 +31,12 @@ function readPart(
   const [fill, missing] = [numberAttribute(variable, "_FillValue"), numberAttribute(variable, "missing_value")];
   const factor = (numberAttribute(variable, "scale_factor") ?? 1) * scale;
   const addend = (numberAttribute(variable, "add_offset") ?? 0) * scale + offset;
+  const packed = numberAttribute(variable, "scale_factor") !== undefined;
+  const isMissing = (value: number) =>
+    value === fill ||
+    value === missing ||
+    value > DEFAULT_FILL ||
+    (value <= -99 && !packed && isPlaceholder(value, value * factor + addend, quantity));
   const [rowCount, columnCount] = [rows[1] - rows[0], axes.lons.length];
   const stepsPerRead = Math.ceil(VALUES_PER_READ / (rowCount * columnCount));
 
@@ -45,36 +54,28 @@ function readPart(
       for (let row = 0; row < rowCount; row++) {
         for (let column = 0; column < columnCount; column++) {
           const value = stored[step * timeStride + row * rowStride + column * columnStride] as number;
-          put(at++, value === fill || value === missing || value > DEFAULT_FILL ? NaN : value * factor + addend);
+          put(at++, isMissing(value) ? NaN : value * factor + addend);
         }
       }
     }
   }
 }
 
-/** Turns a total since the forecast's start into each step's amount. A series that ever falls is no such total. */
-function toAmounts(samples: Float32Array) {
-  if (samples.some((value, at) => value < (samples[at - 1] ?? 0) - 0.01) || samples[0] === samples.at(-1)) return;
-  for (let at = samples.length - 1; at > 0; at--)
-    samples[at] = Math.max(0, (samples[at] as number) - (samples[at - 1] as number));
-}
-
 /** Reads an input's values for some rows of the grid into `band`, and returns a reader of each point's series. */
 export function readBand({ quantity, parts, combine }: Input, axes: Axes, rows: Range, band: Float32Array) {
-  const [first, second] = parts as [Part, Part?];
-  readPart(first, axes, rows, (at, value) => (band[at] = value));
-  if (second && combine) readPart(second, axes, rows, (at, value) => (band[at] = combine(band[at] as number, value)));
+  const [first, second] = parts as [Converted, Converted?];
+  readPart(first, quantity, axes, rows, (at, value) => (band[at] = value));
+  if (second && combine)
+    readPart(second, quantity, axes, rows, (at, value) => (band[at] = combine(band[at] as number, value)));
 
   const { variable } = first;
   const points = (rows[1] - rows[0]) * axes.lons.length;
   const [least, most] = QUANTITIES[quantity].range;
   // Models and packing overshoot a little: pollen just under zero, or supersaturated air.
   const [floor, ceiling] = [least - 1, quantity === "humidityPct" ? 130 : most];
-  const description = `${variable.name} ${textAttribute(variable, "long_name")}`;
-  const accumulates = quantity === "precipMm" && /accumulated|_acc\b|^tp /i.test(description);
   const samples = new Float32Array(axes.times.length);
 
-  return (point: number) => {
+  function seriesAt(point: number) {
     for (let step = 0; step < samples.length; step++) {
       const value = band[step * points + point] as number;
       if (value < floor || value > ceiling) {
@@ -89,7 +90,12 @@ export function readBand({ quantity, parts, combine }: Input, axes: Axes, rows: 
       }
       samples[step] = value < least ? least : value > most ? most : value;
     }
-    if (accumulates) toAmounts(samples);
     return samples;
-  };
+  }
+
+  function* everySeries() {
+    for (let point = 0; point < points; point++) yield seriesAt(point);
+  }
+  const total = quantity === "precipMm" ? totalIn(variable, axes, everySeries) : undefined;
+  return total ? (point: number) => toAmounts(total, axes.times, seriesAt(point)) : seriesAt;
 }

@@ -5,7 +5,7 @@ import { quoted, Refusal } from "../refusal";
 import type { NetcdfFile, Variable } from "./variable";
 
 const ATTRIBUTES =
-  "units standard_name long_name cell_methods calendar _FillValue missing_value scale_factor add_offset";
+  "units standard_name long_name cell_methods calendar _FillValue missing_value scale_factor add_offset GRIB_stepType";
 
 function describe(dataset: Dataset, name: string): Variable {
   const [shape, attributes] = [dataset.shape ?? [], dataset.attrs];

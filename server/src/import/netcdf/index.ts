@@ -1,9 +1,10 @@
 import { cellOf } from "../../store";
-import { DayTable, fieldsOf, finalLast } from "../day-table";
+import { DayTable, finalLast, layoutOf } from "../day-table";
 import type { ImportOptions } from "../options";
+import { refuseDoubts, unitBySize } from "../plausibility";
 import { Refusal } from "../refusal";
 import type { SourceFile } from "../source-file";
-import { isDaily, MS_PER_DAY, type Timeline, timelineOf, zoneOf } from "../timeline";
+import { isDaily, MS_PER_DAY, MS_PER_HOUR, runOf, type Timeline, timelineOf, zoneOf } from "../timeline";
 import { type Axes, readAxes } from "./axes";
 import { checkShape, readBand } from "./band";
 import { findInputs } from "./inputs";
@@ -19,11 +20,14 @@ const POINTS_PER_BAND = 150_000;
 /** Each point of some rows, on its own zone's calendar. */
 function timelineFinder({ times, lats, lons }: Axes) {
   const daily = isDaily(times);
+  // A day's value keeps its date, unless it is stamped late in the UTC day: that is the next one's start, further east.
+  const keepsDates =
+    daily && times.every((time) => time % MS_PER_DAY <= MS_PER_DAY / 2 || time % MS_PER_HOUR > MS_PER_HOUR / 2);
   const byZone = new Map<string, Timeline>();
   return ([from, to]: Range) =>
     lats.slice(from, to).flatMap((lat) =>
       lons.map((lon) => {
-        const zone = daily ? "" : zoneOf({ lat, lon });
+        const zone = keepsDates ? "" : zoneOf({ lat, lon });
         const timeline = byZone.get(zone) ?? timelineOf(times, daily, zone);
         byZone.set(zone, timeline);
         return timeline;
@@ -59,13 +63,20 @@ function understand(file: NetcdfFile, options: ImportOptions): SourceFile {
   // A place's day may be the one before or after the UTC day.
   const firstDay = Math.floor((times[0] as number) / MS_PER_DAY) - 1;
   const dayCount = Math.floor((times.at(-1) as number) / MS_PER_DAY) + 2 - firstDay;
-  const fields = fieldsOf(inputs);
-  const pointsPerBand = Math.min(POINTS_PER_BAND, VALUES_PER_BAND / Math.max(times.length, dayCount * fields.length));
+  const layout = layoutOf(inputs);
+  const pointsPerBand = Math.min(
+    POINTS_PER_BAND,
+    VALUES_PER_BAND / Math.max(times.length, dayCount * layout.parts.length),
+  );
   const bandRows = Math.min(lats.length, Math.max(1, Math.floor(pointsPerBand / lons.length)));
   const timelinesOf = timelineFinder(axes);
+  const run = runOf(times[0] as number, times.at(-1) as number, options.run?.getTime() ?? axes.run);
+  const origin = { measured: options.source === "measured", distanceKm: 0, run };
+  /** The highest value so far of each variable that states no unit. */
+  const peaks = new Map(inputs.filter(({ parts }) => !parts[0]?.unit).map((input) => [input, 0]));
 
   return {
-    fields,
+    parts: layout.parts,
     notes: unknown.length > 0 ? [`Variables left out: ${unknown.join(", ")}.`] : [],
     close: file.close,
     *rows(onProgress, shortDays) {
@@ -74,9 +85,17 @@ function understand(file: NetcdfFile, options: ImportOptions): SourceFile {
         const rows: Range = [top, Math.min(top + bandRows, lats.length)];
         const report = (share: number) => onProgress((top + share * (rows[1] - top)) / lats.length);
         const timelines = timelinesOf(rows);
-        const table = new DayTable(fields, timelines.length, firstDay, dayCount, shortDays);
+        const table = new DayTable(layout, timelines.length, firstDay, dayCount, shortDays);
         inputs.toSorted(finalLast).forEach((input, done) => {
           const seriesAt = readBand(input, axes, rows, band);
+          const peak = peaks.get(input);
+          if (peak !== undefined)
+            peaks.set(
+              input,
+              band
+                .subarray(0, timelines.length * times.length)
+                .reduce((most, value) => (value > most ? value : most), peak),
+            );
           timelines.forEach((timeline, point) => table.add(point, input, seriesAt(point), timeline));
           report((done + 1) / inputs.length / 2);
         });
@@ -85,12 +104,18 @@ function understand(file: NetcdfFile, options: ImportOptions): SourceFile {
           for (const lat of rowCells[row] ?? []) {
             for (const [column, cells] of columnCells.entries()) {
               const point = (row - top) * lons.length + column;
-              for (const lon of cells) yield* table.rows(point, cellOf(lat, lon), options.source === "measured", 0);
+              for (const lon of cells) yield* table.rows(point, cellOf(lat, lon), origin);
             }
           }
           report(0.5 + (row + 1 - top) / (rows[1] - top) / 2);
         }
       }
+      refuseDoubts(
+        [...peaks].map(([{ quantity, parts }, peak]) => [
+          parts[0]?.variable.name ?? "",
+          unitBySize(quantity, peak, false),
+        ]),
+      );
     },
   };
 }

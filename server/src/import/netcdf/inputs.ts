@@ -1,7 +1,10 @@
 import { fold } from "../names";
 import type { ImportOptions } from "../options";
-import { conversionOf, knowsUnit, type Quantity, type Reading, readingOf, recognise } from "../quantities";
+import { checkSums } from "../partial-sums";
+import type { Quantity } from "../quantities";
+import { isMereRain, type Reading, readingOf, recognise } from "../readings";
 import { quoted, Refusal } from "../refusal";
+import { conversionOf, givenUnit, inUnit, knowsUnit } from "../units";
 import { textAttribute, type Variable } from "./variable";
 
 const CF_NAMES: [RegExp, Quantity][] = [
@@ -19,20 +22,25 @@ const CF_NAMES: [RegExp, Quantity][] = [
 ];
 
 /** A variable, with the conversion from its unit to ours. */
-export interface Part {
+export interface Converted {
   variable: Variable;
+  unit: string;
   scale: number;
   offset: number;
 }
 
 /** A reading that comes from one variable, or is worked out from two. */
 export interface Input extends Reading {
-  parts: Part[];
+  parts: Converted[];
   combine?: (first: number, second: number) => number;
 }
 
-function partOf(variable: Variable, quantity: Quantity): Part {
-  return { variable, ...conversionOf(quantity, variable.name, textAttribute(variable, "units")) };
+const unitOf = (variable: Variable, options: ImportOptions) =>
+  givenUnit(variable.name, options) ?? textAttribute(variable, "units");
+
+function converted(variable: Variable, quantity: Quantity, options: ImportOptions): Converted {
+  const unit = unitOf(variable, options);
+  return { variable, unit, ...conversionOf(quantity, variable.name, unit) };
 }
 
 function identify(variable: Variable, given: string | undefined) {
@@ -47,7 +55,7 @@ function identify(variable: Variable, given: string | undefined) {
   }
   // CAMS calls parts of PM10, such as dust, by PM10's standard name; the variable's own name tells them apart.
   if (quantity && /_conc$/.test(variable.name)) return byName;
-  if (quantity) return readingOf(quantity);
+  if (quantity) return readingOf(quantity, /rainfall_amount/.test(standardName) ? "rain" : quantity);
   return byName ?? recognise(/^number_concentration_of_(\w+)_pollen/.exec(standardName)?.[1] ?? "");
 }
 
@@ -55,7 +63,7 @@ function identify(variable: Variable, given: string | undefined) {
 const vapourPressure = (celsius: number) => Math.exp((17.625 * celsius) / (243.04 + celsius));
 
 /** Forecast models often give wind as two components, and a dew point in place of humidity. */
-function derivedInputs(variables: Variable[], direct: Input[]) {
+function derivedInputs(variables: Variable[], direct: Input[], options: ImportOptions) {
   const find = (standardName: RegExp, name: string) =>
     variables.find((variable) => standardName.test(textAttribute(variable, "standard_name")) || variable.name === name);
   const directly = (quantity: Quantity) => direct.find((input) => input.quantity === quantity)?.parts[0];
@@ -63,26 +71,26 @@ function derivedInputs(variables: Variable[], direct: Input[]) {
 
   const [east, north] = [find(/^(eastward|x)_wind$/, "u10"), find(/^(northward|y)_wind$/, "v10")];
   if (east && north && !directly("windKph")) {
-    const parts = [partOf(east, "windKph"), partOf(north, "windKph")];
+    const parts = [converted(east, "windKph", options), converted(north, "windKph", options)];
     derived.push({ ...readingOf("windKph"), parts, combine: (u, v) => Math.sqrt(u * u + v * v) });
   }
   const [temperature, dewPoint] = [directly("temperature"), find(/^dew_point_temperature$/, "d2m")];
   if (temperature && dewPoint && !directly("humidityPct")) {
-    const parts = [temperature, partOf(dewPoint, "temperature")];
+    const parts = [temperature, converted(dewPoint, "temperature", options)];
     const combine = (air: number, dew: number) => (100 * vapourPressure(dew)) / vapourPressure(air);
     derived.push({ ...readingOf("humidityPct"), parts, combine });
   }
   return derived;
 }
 
-export function findInputs(gridded: Variable[], { meanings }: ImportOptions) {
+export function findInputs(gridded: Variable[], options: ImportOptions) {
+  const { meanings } = options;
   const variables = gridded.filter(({ name }) => meanings.get(fold(name)) !== "ignore");
-  const inputs: Input[] = [];
+  let inputs: Input[] = [];
   for (const variable of variables) {
-    let reading = identify(variable, meanings.get(fold(variable.name)));
-    if (!reading) continue;
-    const unit = textAttribute(variable, "units");
-    if (reading.quantity === "precipMm" && knowsUnit("precipRate", unit)) reading = readingOf("precipRate");
+    const named = identify(variable, meanings.get(fold(variable.name)));
+    if (!named) continue;
+    const reading = inUnit(named, unitOf(variable, options));
     const { id } = reading;
     const twin = inputs.find((input) => input.id === id)?.parts[0]?.variable;
     if (twin) {
@@ -90,10 +98,20 @@ export function findInputs(gridded: Variable[], { meanings }: ImportOptions) {
         `${quoted(twin.name)} and ${quoted(variable.name)} hold the same thing. Leave one out with --column NAME=ignore.`,
       );
     }
-    inputs.push({ ...reading, parts: [partOf(variable, reading.quantity)] });
+    inputs.push({ ...reading, parts: [converted(variable, reading.quantity, options)] });
   }
-  inputs.push(...derivedInputs(variables, inputs));
+  inputs = inputs.filter((input, _, all) => !isMereRain(input, all));
+  inputs.push(...derivedInputs(variables, inputs, options));
 
   const used = new Set(inputs.flatMap(({ parts }) => parts.map(({ variable }) => variable)));
-  return { inputs, unknown: variables.filter((variable) => !used.has(variable)).map(({ name }) => quoted(name)) };
+  const unknown = variables.filter((variable) => !used.has(variable));
+  const mayBePollen = (variable: Variable) =>
+    knowsUnit("tree", unitOf(variable, options)) ||
+    /pollen/i.test(variable.name + textAttribute(variable, "long_name"));
+  if (!options.ignoreUnknown)
+    checkSums(
+      inputs,
+      unknown.filter(mayBePollen).map(({ name }) => name),
+    );
+  return { inputs, unknown: unknown.map(({ name }) => quoted(name)) };
 }
