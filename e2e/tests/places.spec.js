@@ -3,6 +3,7 @@ import { TOWNS } from "@allergy-diary/tools/stand-in";
 import { expect, test } from "../support/fixtures.js";
 import { doubleTextSize, expectAccessible } from "../support/look.js";
 import { cacheHolds, savedPlaces, searchFor } from "../support/places.js";
+import { tapTwice } from "../support/tap-twice.js";
 
 const withPlaces = (...ids) => ({ diary: { places: savedPlaces(...ids) } });
 
@@ -28,6 +29,14 @@ test("a place is found, read and saved once", async ({ app, page, backend }) => 
   await app.tap("São Paulo, São Paulo, Brazil");
   await expect(app.control("button", "Delete saved place")).toBeVisible();
   expect(backend.requests.filter(({ status }) => status === 400)).toEqual([]);
+});
+
+test("Save place tapped twice stays saved", async ({ app, page }) => {
+  await app.open("/places");
+  await searchFor(page, "lisb");
+  await app.tap(/^Lisbon/);
+  await tapTwice(page, app.control("button", "Save place"), 400);
+  await expect(app.control("button", "Delete saved place")).toBeVisible();
 });
 
 test("the eleventh place is refused with the reason", async ({ app, page }) => {
