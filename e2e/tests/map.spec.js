@@ -116,7 +116,7 @@ test("each layer has its own colours, scale and source; a cell without data is b
   await app.tap("AQI", "radio");
   await expect(page.getByText("No air quality data for this area")).toBeVisible();
   await expect(page.getByTestId(/^cells-/)).toHaveCount(0);
-  await expect(app.control("list", "Legend")).toContainText(/Good\s0–50.*Poor\s101–150/);
+  await expect(app.control("list", "Legend")).toContainText(/Good\s0–50[^]*Poor\s101–150/);
   expect(boxes(backend)).toHaveLength(1);
 });
 
