@@ -28,22 +28,14 @@ const countryNames = new Map(
 );
 const countryName = (code: string, language: Language) => countryNames.get(language)?.of(code) ?? code;
 
-const knownAreas = new Map<string, string[]>();
-
 /** The words that may follow a town's name: its region and country, by name, code or initials. */
 function areaWords({ region, regionCode, countryCode }: Town) {
-  const area = `${countryCode} ${regionCode}`;
-  let words = knownAreas.get(area);
-  if (!words) {
-    const regionWords = wordsOf(region ?? "");
-    const initials = regionWords.length > 1 ? regionWords.map((word) => word[0]).join("") : "";
-    const names = LANGUAGES.map((language) => countryName(countryCode, language));
-    words = [...regionWords, ...wordsOf([area, initials, COUNTRY_ALIASES[countryCode], ...names].join(" "))];
-    // Most region codes are numbers that only GeoNames uses.
-    words = words.filter((word) => !/^\d+$/.test(word));
-    knownAreas.set(area, words);
-  }
-  return words;
+  const regionWords = wordsOf(region ?? "");
+  const initials = regionWords.length > 1 ? regionWords.map((word) => word[0]).join("") : "";
+  const names = LANGUAGES.map((language) => countryName(countryCode, language));
+  const others = wordsOf([countryCode, regionCode, initials, COUNTRY_ALIASES[countryCode], ...names].join(" "));
+  // Most region codes are numbers that only GeoNames uses.
+  return [...regionWords, ...others].filter((word) => !/^\d+$/.test(word));
 }
 
 function areaBonus(town: Town, typed: string[]) {

@@ -8,6 +8,7 @@ const latest = new Map<string, { quarter: number; day: Day }>();
 
 export const timeZoneAt = ({ lat, lon }: Point): string => lookUpZone(lat, lon);
 
+/** Remembered, since formatting in a zone takes as long as all the rest of a request. */
 export function todayIn(timeZone: string, now: Date): Day {
   const quarter = Math.floor(now.getTime() / QUARTER_HOUR_MS);
   let known = latest.get(timeZone);
