@@ -1,7 +1,7 @@
 import { placeSearchQuery } from "@allergy-diary/data/places";
 import { type Place, whereIs } from "@allergy-diary/domain/places";
 import { useQuery } from "@tanstack/react-query";
-import { Fragment, useEffect, useState } from "react";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { NoAnswerYet } from "~/components/forecast/no-answer-yet";
@@ -10,10 +10,9 @@ import { Field } from "~/components/ui/field";
 import { Divider, Row } from "~/components/ui/row";
 import { LoadingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
+import { useAfterPause } from "~/hooks/use-after-pause";
 import { useLanguage } from "~/hooks/use-formats";
 import { api } from "~/lib/api";
-
-const TYPING_PAUSE_MS = 250;
 
 export function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }) {
   const { t } = useTranslation("places");
@@ -36,12 +35,8 @@ export function SearchField({ text, onChange }: { text: string; onChange: (text:
 /** The towns that match `text`, asked for whenever typing pauses. Those of an earlier text are never shown. */
 export function SearchResults({ text, onChoose }: { text: string; onChoose: (place: Place) => void }) {
   const { t } = useTranslation("places");
-  const [asked, setAsked] = useState("");
-  useEffect(() => {
-    const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  const search = useQuery({ ...placeSearchQuery(api, text, useLanguage()), enabled: asked === text });
+  const hasPaused = useAfterPause(text) === text;
+  const search = useQuery({ ...placeSearchQuery(api, text, useLanguage()), enabled: hasPaused });
 
   if (search.isError) {
     return (
