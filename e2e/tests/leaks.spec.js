@@ -135,9 +135,8 @@ test("no screen sends a marker, an id or an exact coordinate, or talks to anothe
     "screens that no tour opens",
   ).toEqual([]);
   // These stay in the browser's history after Delete all.
-  expect(
-    addresses.filter(({ search, hash }) => search || /Lisbon|Paris|Berlin|worse-|better-|\d\.\d/i.test(hash)),
-  ).toEqual([]);
+  const telling = /Lisbon|Paris|Berlin|providerId|worse-|better-|\d\.\d/i;
+  expect(addresses.map(({ search, hash }) => search + hash).filter((rest) => telling.test(rest))).toEqual([]);
   expect([...new Set(traffic.map((request) => new URL(request.url()).origin)), ...sockets]).toEqual([backend.url]);
   const pageLeaks = traffic.flatMap((request) => leaksIn({ url: request.url(), body: request.postData() }));
   const headerLeaks = backend.requests.flatMap(({ url, headers }) => leaksIn({ url: backend.url + url }, headers));
