@@ -14,7 +14,7 @@ export const briefQuery = (db: Database, period: BriefPeriod) =>
 
 /** The brief of this kind that is current, if one is due. */
 export async function readDuePeriod(sql: Sql, kind: Brief["kind"], profile: Profile, now: Date) {
-  if (kind === "weekly") return dueWeekly(profile, await readFirstLoggedDay(sql), now);
+  if (kind === "weekly") return dueWeekly(profile, profile.diaryInBriefs ? await readFirstLoggedDay(sql) : null, now);
   const today: BriefPeriod = { kind, periodStart: localDay(now) };
   // Once today's has been begun it stays current, even if the brief time is then moved later.
   return dueMorning(profile, now) ?? ((await readBrief(sql, today)) && today);
