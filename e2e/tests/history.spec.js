@@ -49,7 +49,7 @@ test("an entry from before the clocks changed, or over a year old, keeps its tim
     ["27 Mar", "21:15"],
     ["5 Jan 2024", "07:05"],
   ]) {
-    await app.tap(new RegExp(day));
+    await app.tap(new RegExp(`${day}, Severity`));
     await app.tap(/Severity 3/, "radio");
     await app.tap("Save");
     await expect(app.control("button", new RegExp(`${day}, Severity 3, Moderate, ${time}`))).toBeVisible();

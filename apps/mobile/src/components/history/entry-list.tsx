@@ -1,6 +1,6 @@
 import { type Day, dayOf, type Entry } from "@allergy-diary/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
@@ -22,6 +22,9 @@ interface EntryListProps {
   onEndReached: () => void;
 }
 
+/** What fits under the chart. Left to itself, the list first draws a whole screen of rows, two at a time. */
+const FIRST_ITEMS = 4;
+const FIRST_BATCH = { initialDrawBatchSize: FIRST_ITEMS };
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 16 };
 
 const groupByDay = (entries: Entry[]) =>
@@ -53,19 +56,21 @@ export function EntryList({ subject, pages, severityByDay, header, empty, onEndR
   const dayName = useDayName();
   const wordsOf = useEntryWords();
   const items = useMemo(() => groupByDay(pages.flat()), [pages]);
+  const isOpening = useDeferredValue(false, true);
   const list = useRef<FlashListRef<Day | Entry>>(null);
   useEffect(() => list.current?.scrollToTop(), [subject]);
 
   return (
     <FlashList
       ref={list}
-      data={items}
+      data={isOpening ? items.slice(0, FIRST_ITEMS) : items}
+      overrideProps={FIRST_BATCH}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       keyExtractor={(item) => (typeof item === "string" ? item : `entry ${item.id}`)}
       getItemType={(item) => typeof item}
       drawDistance={120}
-      onEndReached={onEndReached}
+      onEndReached={isOpening ? undefined : onEndReached}
       onEndReachedThreshold={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,13 @@
-import { type Day, type DaySpan, meansOver, type Sensitivity, severityBand, slotsOf } from "@allergy-diary/domain";
-import { useMemo, useRef, useState } from "react";
+import {
+  type Day,
+  type DaySpan,
+  meansOver,
+  type Sensitivity,
+  severityBand,
+  type Slots,
+  slotsOf,
+} from "@allergy-diary/domain";
+import { memo, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BarPlot } from "~/components/ui/bar-plot";
@@ -15,8 +23,30 @@ import { PlotOverlay } from "./plot-overlay";
 import { usePlotLayers } from "./use-plot-layers";
 
 const HEIGHT = 168;
-const SCALE: [number, number] = [0, 5];
-const colourOf = (severity: number) => palette[severityBand(severity)];
+
+interface BarsProps {
+  slots: Slots;
+  severityByDay: ReadonlyMap<Day, number>;
+  description: string;
+}
+
+/** The costly part, which a change of layers leaves alone. */
+const Bars = memo(function Bars({ slots, severityByDay, description }: BarsProps) {
+  return (
+    <BarPlot
+      description={description}
+      data={meansOver(slots, severityByDay).map((severity, index) => ({ index, severity }))}
+      xKey="index"
+      yKey="severity"
+      height={HEIGHT}
+      yDomain={[0, 5]}
+      yTickCount={6}
+      barWidthRatio={0.72}
+      showXAxisLabels={false}
+      colourOf={(severity) => palette[severityBand(severity)]}
+    />
+  );
+});
 
 interface PeriodPlotProps {
   /** By default, what a bar stands for. */
@@ -46,13 +76,9 @@ export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: Per
   const formats = useFormats();
   const summary = useSummary(severityByDay);
   const slots = useMemo(() => slotsOf(span), [span]);
-  const bars = useMemo(
-    () => meansOver(slots, severityByDay).map((severity, index) => ({ index, severity })),
-    [slots, severityByDay],
-  );
   const { medicineDays, levels, failed } = usePlotLayers(span, slots, allergen);
   const [width, setWidth] = useState(0);
-  const frame = plotFrame(width, HEIGHT, bars.length);
+  const frame = plotFrame(width, HEIGHT, slots.slots.length);
   const heading = title ?? t(`chart.${slots.step}`);
 
   // A keyboard or a screen reader has no finger, and gets the last bar.
@@ -80,18 +106,7 @@ export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: Per
         </Text>
       </View>
       <View className="-mt-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <BarPlot
-          description={`${heading}. ${summary}`}
-          data={bars}
-          xKey="index"
-          yKey="severity"
-          height={HEIGHT}
-          yDomain={SCALE}
-          yTickCount={6}
-          barWidthRatio={0.72}
-          showXAxisLabels={false}
-          colourOf={colourOf}
-        />
+        <Bars slots={slots} severityByDay={severityByDay} description={`${heading}. ${summary}`} />
         <View aria-hidden className="absolute">
           {width > 0 && <PlotOverlay frame={frame} slots={slots} medicineDays={medicineDays} levels={levels} />}
         </View>
