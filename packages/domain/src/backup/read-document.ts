@@ -5,8 +5,9 @@ import { BackupError, type DamagedRecord, DamagedRecordsError, describeDamage } 
 import { type Backup, BACKUP_HEADER, backupSchema, FILE_RECORDS } from "./document";
 import { upgradeFileEntry } from "./upgrade";
 
-/** Past this the file is wrecked, and reading on would only take time. */
+/** Past either the file is wrecked, and reading on would only take time. */
 const MAX_DAMAGED = 1000;
+const MAX_COMPLAINTS = 20 * MAX_DAMAGED;
 /** Characters or items in one field. The schema would make a complaint of each. */
 const MAX_FIELD_SIZE = 2000;
 
@@ -53,6 +54,7 @@ function whatIsLegible(record: unknown) {
 export function readDocument(document: unknown): Backup {
   const outline = validate(outlineSchema, document);
   const damaged: DamagedRecord[] = [];
+  let complaints = 0;
 
   function read<Schema extends z.ZodObject>(
     kind: DamagedRecord["kind"],
@@ -67,7 +69,8 @@ export function readDocument(document: unknown): Backup {
       if (result?.success) return [result.data];
       const field = oversized ?? result?.error.issues[0]?.path[0]?.toString() ?? null;
       const damage = { kind, position: index + 1, field, ...whatIsLegible(record) };
-      if (damaged.push(damage) > MAX_DAMAGED)
+      complaints += result?.error.issues.length ?? 0;
+      if (damaged.push(damage) > MAX_DAMAGED || complaints > MAX_COMPLAINTS)
         throw new BackupError("damaged", describeDamage([damaged[0] ?? damage, damage]));
       return [];
     });

@@ -48,6 +48,13 @@ const withEntries = (text) => JSON.stringify({ ...diary, entries: "here" }).repl
 test.each([
   ["two million empty entries", `${"{},".repeat(2_000_000)}{}`, "more records than a diary can"],
   ["ten million numbers", `${"0,".repeat(10_000_000)}0`, "more records than a diary can"],
+  [
+    "fifty entries full of bad values",
+    Array(50)
+      .fill(JSON.stringify(entry({ triggerTags: Array(1900).fill(0) })))
+      .join(),
+    "triggerTags",
+  ],
   ["two thousand empty entries", `${"{},".repeat(2000)}{}`, 'entry 1 has no valid "id"'],
 ])("%s are refused outright", (_, entries, words) => {
   const refusal = refusalOf(withEntries(entries));
