@@ -41,6 +41,18 @@ test("prints a line for each file, in order, as of the day it was exported", () 
   ]);
 });
 
+test("gives each test's result and each remedy's verdict", () => {
+  const { lines } = analyseFiles({ "real.json": simulateDiary({ days: 120, habits: "real" }) });
+  expect(lines).toMatchObject([
+    {
+      maskedFindings: expect.any(Array),
+      sensitivities: [{ sensitivity: "grass", status: "backed" }, { sensitivity: "dustMite" }],
+      tagTests: [{ factor: "Cat", result: "backed" }],
+      remedies: [{ label: "Mattress covers", verdict: "noSign" }],
+    },
+  ]);
+});
+
 test("names a bad file, fails, and still answers for the good ones", () => {
   const { status, lines, stderr } = analyseFiles({
     "cut.json": '{"format":',

@@ -1,6 +1,7 @@
+import { readProfile, readRemedies } from "@allergy-diary/data";
 import { sampleEntry, simulateDiary } from "@allergy-diary/tools/simulation";
 import { waitFor } from "@testing-library/react-native";
-import { find, launch, openApp, phone, quit, screen, setClock, tap } from "./support/app";
+import { database, find, launch, openApp, phone, quit, screen, setClock, tap, type } from "./support/app";
 
 const onDays = (days) => days.map((day) => sampleEntry(`2026-06-${day}T20:00:00+02:00`, day % 4));
 const announcements = () => phone.notifications.shown.filter(({ title }) => title === "Your insights are ready");
@@ -39,4 +40,43 @@ test("a finding opens its sheet", async () => {
   await tap(/^Raised grass pollen, Strong/);
   await find("heading", "The days behind it");
   expect(screen.getByText("Your diary backs this well. A doctor can test whether it is an allergy.")).toBeTruthy();
+});
+
+test("a few entries over many days get no tick for enough days", async () => {
+  await openApp("/insights", { diary: { entries: onDays([10, 14, 18, 22, 26]) } });
+  await screen.findByText("5 more entries");
+  expect(screen.queryByText(/Enough|more days?$/)).toBeNull();
+});
+
+test("a suspect's test is started from its card, shows its progress, and can be stopped and brought back", async () => {
+  const tagTest = async () => (await readProfile(await database())).tagTest;
+  await openApp("/insights", { diary: simulateDiary({ days: 150 }) });
+  await tap("Test this suspect: Cat");
+  await screen.findByText(/Never seek out/);
+  await tap("Start the test");
+  await screen.findByText("Days answered: 0 yes, 0 no. About 20 more days with an answer.");
+  expect(await tagTest()).toEqual({ tagId: "tag-0", since: "2026-07-01" });
+
+  await tap("Stop the test: Cat");
+  await find("button", "Test this suspect: Cat");
+  expect(await tagTest()).toBeNull();
+  await tap("Undo");
+  await find("progressbar", "Progress of the test: Cat");
+});
+
+test("a remedy needs a name, and can be deleted and brought back", async () => {
+  await openApp("/remedies");
+  await tap(/^Add a remedy/);
+  await tap("Save");
+  await screen.findByText("Give it a name.");
+  await type("What did you start?", "  Mattress  covers ");
+  await tap("Save");
+  await screen.findByText("Too early to say");
+  expect(await readRemedies(await database())).toMatchObject([{ label: "Mattress covers", from: "2026-07-01" }]);
+
+  await tap("Edit remedy: Mattress covers");
+  await tap("Delete");
+  await waitFor(() => expect(screen.queryByText("Too early to say")).toBeNull());
+  await tap("Undo");
+  await screen.findByText("Too early to say");
 });

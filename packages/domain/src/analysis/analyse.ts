@@ -34,8 +34,7 @@ function* listFindings(grounds: Grounds) {
   const { history, splits } = grounds;
   function* graded(chosen: readonly Split[]): Steps<Finding[]> {
     const findings: Finding[] = [];
-    for (const split of chosen)
-      findings.push(yield* findingOf(split, grade(split, grounds), history, splits));
+    for (const split of chosen) findings.push(yield* findingOf(split, grade(split, grounds), history, splits));
     return findings.sort(bestBackedFirst);
   }
   return {

@@ -18,6 +18,13 @@ export const CARRY_OVERS: readonly (CarryOver & { chance: number })[] = [
   { spell: 0.5, fade: 0.6, drift: 0.35, chance: 0.1 },
 ];
 
+/** Without readings, the real pollen and weather are among what is unexplained, and they drift. */
+export const CARRY_OVERS_UNMEASURED: typeof CARRY_OVERS = [
+  { spell: 0.7, fade: 0.5, drift: 0.03, chance: 0.75 },
+  { spell: 0.6, fade: 0.6, drift: 0.25, chance: 0.17 },
+  { spell: 0.4, fade: 0.6, drift: 0.5, chance: 0.08 },
+];
+
 const DRIFT_FADE = 0.97;
 
 /** A series less what the logged days before each row would lead one to expect. */

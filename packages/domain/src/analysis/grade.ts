@@ -4,13 +4,11 @@ import { type Factor, parseFactor, subjectOf } from "./factors";
 import type { History } from "./history";
 import type { Model } from "./model";
 import type { Evidence, Finding, HintReason, TagTest } from "./results";
-import { type Presence, RULE, type Split } from "./rule";
+import { type Presence, restsOnReadings, RULE, type Split } from "./rule";
 
-export const SUPPORT = { none: 0.1, likely: 0.75, unlisted: 0.83, strong: 0.97 };
+export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
 /** A run of up to this many days could be a cold. */
 const COLD_DAYS = 7;
-/** Beside more estimated days than real ones, it takes this many real ones to be strong. */
-const REAL_DAYS = 30;
 
 /** The dust mite risk is worked out from humidity, so a diary can seldom tell the two apart. */
 const DAMP = ["dustMite", "humidity"];
@@ -61,7 +59,7 @@ export interface Grounds {
 }
 
 export function grade(split: Split, { history, splits, model, tests }: Grounds): Grade {
-  const { factor, comparison, estimated } = split;
+  const { factor, comparison } = split;
   const test = tests.find(({ tagId }) => tagId === factor.tagId);
   if (factor.kind === "tag") return gradeTag(split, model, test);
   const [family, worse] = [subjectOf(factor), comparison.effect > 0];
@@ -71,9 +69,7 @@ export function grade(split: Split, { history, splits, model, tests }: Grounds):
   );
   if (levels.every(({ presence }) => couldBeACold(presence, history))) return hint("oneRun");
   const rising = risesWith(factor) === worse;
-  const realDays = estimated ? 0 : comparison.daysWith + comparison.daysWithout;
-  const measured = realDays >= Math.min(REAL_DAYS, history.days.length / 2);
-  if (measured && supportFor(model, [family], rising) >= SUPPORT.strong) return backed("strong");
+  if (restsOnReadings(split) && supportFor(model, [family], rising) >= SUPPORT.strong) return backed("strong");
   const support = supportFor(model, worse ? kinOf(factor) : [family], rising);
   return support >= SUPPORT.likely ? backed("likely") : hint("chance");
 }

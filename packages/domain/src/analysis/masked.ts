@@ -2,24 +2,27 @@ import { FAMILIES, subjectOf } from "./factors";
 import { type Grounds, kinOf, risesWith, SUPPORT, supportFor } from "./grade";
 import type { History } from "./history";
 import type { Mask, TagTest } from "./results";
-import { clarity, type Split, split } from "./rule";
+import { clarity, sourceRank, type Split, split } from "./rule";
 import type { Steps } from "./steps";
 import { answersTo } from "./tag-tests";
 
 /** A smaller difference is no figure that a person could check a finding by. */
-const VISIBLE = 0.3;
+const VISIBLE = 0.2;
+/** Leaving days out has to add this much to the difference. */
+const CLEARER = 0.3;
 
 type MaskedSplit = Split & { mask: Mask };
 
 /** The clearest of a family's comparisons, on all days or on those without one of the other triggers. */
 function* clearestOf(own: readonly Split[], rivals: readonly Split[], { severities }: History): Steps<MaskedSplit[]> {
   const options: MaskedSplit[] = [];
-  for (const whole of own) {
+  const bestSource = Math.min(...own.map(sourceRank));
+  for (const whole of own.filter((candidate) => sourceRank(candidate) <= Math.max(1, bestSource))) {
     options.push({ ...whole, mask: { days: "all" } });
     for (const { factor, estimated, presence } of rivals) {
       const days = whole.presence.map((present, at) => (presence[at] === false ? present : null));
       const apart = split(whole.factor, days, whole.estimated, severities);
-      if (apart && apart.comparison.effect >= whole.comparison.effect + VISIBLE)
+      if (apart && apart.comparison.effect >= whole.comparison.effect + CLEARER)
         options.push({ ...apart, mask: { days: "apart", from: { ...factor, estimated } } });
       yield;
     }
@@ -45,7 +48,7 @@ export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps
   const triggers: Split[] = [];
   for (const candidate of splits) {
     const rising = risesWith(candidate.factor);
-    if (supportFor(model, kinOf(candidate.factor), rising) >= SUPPORT.unlisted) triggers.push(candidate);
+    if (supportFor(model, kinOf(candidate.factor), rising) >= SUPPORT.likely) triggers.push(candidate);
     yield;
   }
   const bestBackedFirst = FAMILIES.map((family) => ({ family, support: supportFor(model, [family], true) })).sort(

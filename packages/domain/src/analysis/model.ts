@@ -1,7 +1,7 @@
 import type { Day } from "../calendar";
 import type { Diary } from "../records";
 import { isOneOf } from "../vocabulary";
-import { CARRY_OVERS } from "./carry-over";
+import { CARRY_OVERS, CARRY_OVERS_UNMEASURED } from "./carry-over";
 import { FAMILIES } from "./factors";
 import type { History } from "./history";
 import { type Regression, regression } from "./regression";
@@ -62,7 +62,7 @@ export function* fitModel(
   const suspects = yield* listSuspects(timeline, diary, tags.testedIds);
   const ticked = yield* tickSuspects(timeline, trustedTags(history, tags.tickedIds));
   const regressions: Regression<Suspect>[] = [];
-  for (const carryOver of CARRY_OVERS)
+  for (const carryOver of timeline.unmeasured ? CARRY_OVERS_UNMEASURED : CARRY_OVERS)
     regressions.push(yield* regression(timeline, [...suspects, ...ticked], carryOver));
 
   const closed = new Set(ticked);

@@ -5,6 +5,17 @@ import type { Timeline } from "./timeline";
 const HELD_DAYS = 3;
 /** With fewer real readings than this, a pollen is judged as a season. */
 const FEWEST_READINGS = 6;
+/** In any one year, a season may come this many days early or late. */
+const SEASON_SHIFTS = [-12, 12];
+
+/** Each day with the value of `days` later, or the nearest to that. */
+function shifted(values: Float64Array, lived: Timeline["lived"], days: number) {
+  let source = 0;
+  return Float64Array.from(lived, ({ number }) => {
+    while ((lived[source + 1]?.number ?? Infinity) <= number + days) source++;
+    return values[source] ?? 0;
+  });
+}
 
 /**
  * A family's value on each lived day. A day without a reading takes the typical season's pollen, else a reading of the
@@ -35,8 +46,9 @@ export function readingsOf({ lived, rows, outlook }: Timeline, family: Family) {
   for (const at of unknown) values[at] = sum / count;
 
   const seasonOnly = seasonal.length > 0 && count - seasonal.length < FEWEST_READINGS;
+  if (seasonOnly) return { series: [values, ...SEASON_SHIFTS.map((days) => shifted(values, lived, days))], seasonOnly };
   const today = rows[outlook.start]?.at ?? lived.length;
-  const guessed = seasonOnly ? unknown : [...unknown, ...seasonal.filter((at) => at < today)];
+  const guessed = [...unknown, ...seasonal.filter((at) => at < today)];
   if (group !== "pollen" || guessed.length <= HELD_DAYS + outlook.end - outlook.start)
     return { series: [values], seasonOnly };
   const quiet = values.slice();

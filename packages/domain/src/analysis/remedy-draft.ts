@@ -1,14 +1,12 @@
 import { type Day, EARLIEST_DAY } from "../calendar";
 import type { Remedy } from "../records";
-import { tidyLabel } from "../tags";
-import { characterCount } from "../text";
+import { labelProblem } from "../tags";
 import { LIMITS } from "../vocabulary";
 
 /** What is wrong with each field of a remedy as it was typed; null where nothing is. */
 export function remedyProblems({ label, from, until }: Remedy, today: Day) {
-  const length = characterCount(tidyLabel(label));
   return {
-    label: length === 0 ? "empty" : length > LIMITS.remedyLength ? "tooLong" : null,
+    label: labelProblem(label, LIMITS.remedyLength),
     from: from > today ? "future" : from < EARLIEST_DAY ? "longAgo" : null,
     until: until === null ? null : until > today ? "future" : until < from ? "beforeStart" : null,
   } as const;

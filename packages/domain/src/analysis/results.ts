@@ -33,7 +33,8 @@ export type Companion = Factor & {
 };
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
-export type NextStep = "settled" | "cleared" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+export type NextStep =
+  "settled" | "cleared" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -47,7 +48,8 @@ export interface FindingDetail {
   nextStep: NextStep;
 }
 
-export type HintReason = "ticksOnBadDays" | "followsConditions" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
+export type HintReason =
+  "ticksOnBadDays" | "followsConditions" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
 
 /**
  * Which days stand behind a finding that the rule misses: those without another trigger, those on which the tag's

@@ -15,6 +15,7 @@ import type { Comparison } from "./results";
 import type { Steps } from "./steps";
 
 export const RULE = { difference: 1, daysInGroup: 3 } as const;
+const REAL_DAYS = 30;
 
 /** For each logged day, whether it had the factor; null where that is unknown. */
 export type Presence = (boolean | null)[];
@@ -98,12 +99,19 @@ export function* splitDays({ days, severities, conditions }: History, tags: read
 export const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
   Math.abs(effect) * Math.sqrt((daysWith * daysWithout) / (daysWith + daysWithout));
 
-/** One flagged split for each family or tag: from real readings where they suffice, and then the clearest. */
+/** Whether real readings stand behind it on enough of the logged days for it to do without the typical season. */
+export const restsOnReadings = ({ estimated, comparison, presence }: Split) =>
+  !estimated && comparison.daysWith + comparison.daysWithout >= Math.min(REAL_DAYS, presence.length / 2);
+
+/** Enough real readings come first, and a few of them last. */
+export const sourceRank = (candidate: Split) => (restsOnReadings(candidate) ? 0 : candidate.estimated ? 1 : 2);
+
+/** One flagged split for each family or tag: from the best source, and then the clearest. */
 export function flagged(splits: readonly Split[], side: Split["side"]): Split[] {
   const chosen = new Map<string, Split>();
   const ranked = splits
     .filter((candidate) => candidate.side === side)
-    .sort((a, b) => Number(a.estimated) - Number(b.estimated) || clarity(b.comparison) - clarity(a.comparison));
+    .sort((a, b) => sourceRank(a) - sourceRank(b) || clarity(b.comparison) - clarity(a.comparison));
   for (const candidate of ranked) {
     const subject = subjectOf(candidate.factor);
     if (!chosen.has(subject)) chosen.set(subject, candidate);

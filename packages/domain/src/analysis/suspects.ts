@@ -47,18 +47,31 @@ const LAGS: { lag: Lag; chance: number }[] = [
 
 /** The typical season is smooth, so it peaks lower than readings do, and a day's delay makes no difference. */
 // prettier-ignore
-const SEASON_RAMPS: Ramp[] = [[0.5, 4], [1.5, 5.5], [3, 7], [4.5, 9]];
+const SEASON_RAMPS: Ramp[] = [[0, 4.5], [0.5, 6], [2, 7], [3.5, 8.5]];
+// prettier-ignore
+const SUMMER_RAMPS: Ramp[] = [[0.4, 1.1], [-0.1, 1], [-0.6, 0.5]];
+const [WARMEST_DAY, YEAR] = [203, 365.2425];
 const NO_LAG: typeof LAGS = [{ lag: [1, 0, 0], chance: 1 }];
 
 /** The odds that a subject matters to a person. Low odds are what allows for the number of factors tried. */
-const ODDS = { stated: 0.8, unstated: 0.08, weather: 0.1, rain: 0.025, tag: 0.09, tested: 0.7, remedy: 0.3, relief: 0.02 };
-const SEASON_ODDS = { stated: 0.55, unstated: 0.04 };
+const ODDS = {
+  stated: 0.8,
+  unstated: 0.08,
+  weather: 0.1,
+  rain: 0.025,
+  summer: 0.15,
+  tag: 0.09,
+  tested: 0.7,
+  remedy: 0.3,
+  relief: 0.02,
+};
+const SEASON_ODDS = { stated: 0.7, unstated: 0.06 };
 /** With more tags than this, each is less likely to matter. */
 const TAGS_AT_FULL_ODDS = 8;
 
 const EFFECTS = {
   condition: { mean: 1.9, spread: 0.55 },
-  season: { mean: 1.6, spread: 0.55 },
+  season: { mean: 1.8, spread: 0.55 },
   remedy: { mean: -0.8, spread: 0.4 },
   tag: { mean: 1.5, spread: 0.55 },
   relief: { mean: -1.4, spread: 0.55 },
@@ -83,7 +96,9 @@ function eitherWay(harm: Suspect, reliefOdds: number): Suspect[] {
 function* familySuspects(timeline: Timeline, family: Family, stated: boolean): Steps<Suspect[]> {
   const { series, seasonOnly } = readingsOf(timeline, family);
   const allergen = isOneOf(SENSITIVITIES, family);
-  const odds = !allergen ? ODDS[family === "rain" ? "rain" : "weather"] : (seasonOnly ? SEASON_ODDS : ODDS)[stated ? "stated" : "unstated"];
+  const odds = !allergen
+    ? ODDS[family === "rain" ? "rain" : "weather"]
+    : (seasonOnly ? SEASON_ODDS : ODDS)[stated ? "stated" : "unstated"];
   const [ramps, lags] = seasonOnly ? [SEASON_RAMPS, NO_LAG] : [RAMPS[family], LAGS];
   const suspects: Suspect[] = [];
   for (const readings of series) {
@@ -106,6 +121,18 @@ function* familySuspects(timeline: Timeline, family: Family, stated: boolean): S
     }
   }
   return suspects;
+}
+
+/** Where the weather is unknown, summer heat could be what seems to be a pollen's season. It is never a finding. */
+function summerSuspects({ rows, lived }: Timeline, homeLat: number | null): Suspect[] {
+  const peak = WARMEST_DAY + ((homeLat ?? 0) < 0 ? YEAR / 2 : 0);
+  const warmth = Float64Array.from(rows, ({ at }) =>
+    Math.cos((2 * Math.PI * ((lived[at]?.number ?? 0) - peak)) / YEAR),
+  );
+  const logOdds = Math.log(ODDS.summer / SUMMER_RAMPS.length);
+  return SUMMER_RAMPS.map((ramp) => {
+    return { subject: "summer", dose: exposureTo(warmth, ramp), rising: true, effect: EFFECTS.season, logOdds };
+  });
 }
 
 /** Tags whose ticks can be trusted. */
@@ -132,6 +159,7 @@ export function* listSuspects(timeline: Timeline, diary: Diary, testedIds: reado
     suspects.push(...(yield* familySuspects(timeline, family, isOneOf(diary.profile.sensitivities, family))));
     yield;
   }
+  if (timeline.unmeasured) suspects.push(...summerSuspects(timeline, diary.profile.homeLat));
   for (const tagId of testedIds) {
     const dose = doseOfDays(timeline, ({ tagAnswers }) => tagAnswers[tagId]);
     const logOdds = Math.log(ODDS.tested);

@@ -26,6 +26,8 @@ export interface Timeline {
   /** The rows' days and those that act on them. Nothing from before the first entry, so that it changes no result. */
   lived: { number: number; conditions: Conditions | undefined }[];
   loggedDays: number;
+  /** Most days have only the typical season. */
+  unmeasured: boolean;
   /** The rows to predict, from `start` up to but without `end`. */
   outlook: { start: number; end: number };
 }
@@ -51,5 +53,6 @@ export function* layOut({ days, treated, conditions }: History, outlookDays: rea
     lived.push({ number, conditions: conditions.get(day) });
     if (rows.length % DAYS_PER_STEP === 0) yield;
   }
-  return { rows, lived, loggedDays: days.length, outlook: { start, end: start + outlookDays.length } };
+  const unmeasured = lived.filter((day) => day.conditions?.source.pollen === "estimate").length > lived.length / 2;
+  return { rows, lived, unmeasured, loggedDays: days.length, outlook: { start, end: start + outlookDays.length } };
 }

@@ -1,4 +1,5 @@
 import { addDays, NO_DETAILS } from "../../src";
+import { analyse } from "../../src/analysis";
 
 export const START = "2026-04-01";
 export const HOME = { lat: 49.6, lon: 6.1 };
@@ -62,3 +63,15 @@ export const times = (count, make) =>
 export const dayAt = (offset) => addDays(START, offset);
 
 export const toSeverity = (felt) => Math.min(5, Math.max(0, Math.round(felt)));
+
+/** A series around 0 in which each day keeps part of the day before. */
+export function wander(random, kept, spread) {
+  let value = 0;
+  return () => (value = kept * value + Math.sqrt(12 * (1 - kept ** 2)) * spread * (random() - 0.5));
+}
+
+/** As of the day after the last, or the first day that can be unlocked. */
+export const analysed = (days, sensitivities) =>
+  analyse(diaryOf(days, sensitivities), dayAt(Math.max(14, days.length)));
+
+export const findingOn = ({ findings }, name) => findings.find(({ factor }) => factor.split(">")[0] === name);

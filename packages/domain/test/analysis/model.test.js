@@ -1,17 +1,10 @@
 import { seededRandom } from "../../../../tools/src/simulation";
 import { describe, expect, test } from "vitest";
 import { analyse, isBacked } from "../../src/analysis";
-import { dayAt, diaryOf, entryOn, times, toSeverity } from "./diaries";
+import { analysed, dayAt, diaryOf, entryOn, times, toSeverity, wander } from "./diaries";
 
-const analysed = (days, sensitivities) => analyse(diaryOf(days, sensitivities), dayAt(days.length));
 const grades = ({ findings }) =>
   Object.fromEntries(findings.map(({ factor, evidence }) => [factor.split(">")[0], evidence]));
-
-/** A series around 0 in which each day keeps part of the day before. */
-function wander(random, kept, spread) {
-  let value = 0;
-  return () => (value = kept * value + Math.sqrt(12 * (1 - kept ** 2)) * spread * (random() - 0.5));
-}
 
 const toIndex = (level) => Math.min(10, Math.max(0, level));
 
@@ -47,12 +40,12 @@ describe("grades", () => {
       const noise = wander(seededRandom(3), 0.6, 0.9);
       return times(40, (n) => ({
         severity: toSeverity(1.5 + noise() + (isBad(n) ? 1.5 : 0)),
-        tags: isBad(n) ? ["Cat"] : [],
+        answers: { Cat: isBad(n) },
       }));
     };
     const run = analysed(diary((n) => n >= 34));
     expect(grades(run)).toEqual({ Cat: "hint" });
-    expect(run.findings[0].detail.nextStep).toBe("anotherSpell");
+    expect(run.findings[0].whyHint).toBe("oneRun");
     expect(grades(analysed(diary((n) => n % 7 === 3)))).toEqual({ Cat: "likely" });
   });
 

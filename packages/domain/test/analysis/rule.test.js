@@ -1,8 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { analyse, factorName, parseFactor, unlockDay } from "../../src/analysis";
-import { conditionsOn, dayAt, diaryOf, entryOn, times } from "./diaries";
+import { analysed, conditionsOn, dayAt, diaryOf, entryOn, times } from "./diaries";
 
-const analysed = (days) => analyse(diaryOf(days), dayAt(Math.max(14, days.length)));
 const factors = (findings) => findings.map(({ factor }) => factor);
 
 describe("unlocking", () => {
@@ -93,10 +92,10 @@ describe("estimates", () => {
         : { severity: 1, grass: 1, humidityPct: 50, source },
     );
 
-  test("estimated pollen gives a hint at most, and estimated weather nothing", () => {
+  test("estimated pollen is likely at most, and estimated weather nothing", () => {
     const { findings, coverage } = analysed(season("estimate", 200));
     expect(findings).toMatchObject([
-      { factor: "grass>3", estimated: true, evidence: "hint", detail: { nextStep: "realReadings" } },
+      { factor: "grass>3", estimated: true, evidence: "likely", detail: { nextStep: "realReadings" } },
     ]);
     expect(coverage.weatherOnlyEstimated).toBe(true);
   });
@@ -108,10 +107,10 @@ describe("estimates", () => {
     ]);
   });
 
-  test("estimated days do not back a finding that a few real readings barely show", () => {
+  test("a few real readings do not make a season's finding a measured one", () => {
     const real = [3, 2, 2, 1, 1, 2].map((severity, n) => ({ severity, grass: n < 3 ? 3.1 : 2.9 }));
     expect(analysed([...season("estimate", 200), ...real]).findings).toMatchObject([
-      { estimated: false, evidence: "hint" },
+      { estimated: true, evidence: "likely" },
     ]);
   });
 });

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { WeeklyBriefCard } from "~/components/briefs/weekly-brief-card";
 import { RemedyList } from "~/components/remedies/remedy-list";
+import { JobFailure } from "~/components/shell/job-failure";
 import { TestSection } from "~/components/suspects/test-section";
 import { Screen } from "~/components/ui/screen";
 import { PendingView } from "~/components/ui/states";
@@ -35,6 +36,7 @@ export function InsightsScreen() {
   const span = analysis?.unlocked ? analysis.span : null;
   return (
     <Screen title={t("common:screens.insights")}>
+      <JobFailure job="conditions" />
       {!analysis && <PendingView reads={[query]} />}
       {analysis && (analysis.unlocked ? <OutlookStrip outlook={analysis.outlook} /> : <UnlockProgress {...analysis} />)}
       {analysis?.unlocked && <FindingLists {...analysis} />}
