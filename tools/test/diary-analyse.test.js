@@ -47,7 +47,7 @@ test("gives each test's result and each remedy's verdict", () => {
     {
       maskedFindings: expect.any(Array),
       sensitivities: [{ sensitivity: "grass", status: "backed" }, { sensitivity: "dustMite" }],
-      tagTests: [{ factor: "Cat", result: "backed" }],
+      tagTests: [{ factor: "Cat", result: "unclear", daysNeeded: expect.any(Number) }],
       remedies: [{ label: "Mattress covers", verdict: "noSign" }],
     },
   ]);

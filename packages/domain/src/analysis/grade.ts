@@ -4,7 +4,7 @@ import { type Factor, parseFactor, subjectOf } from "./factors";
 import type { History } from "./history";
 import type { Model } from "./model";
 import type { Evidence, Finding, HintReason, TagTest } from "./results";
-import { type Presence, restsOnReadings, RULE, type Split } from "./rule";
+import { type Presence, restsOnReadings, type Split } from "./rule";
 
 export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
 /** A run of up to this many days could be a cold. */
@@ -40,8 +40,8 @@ export const supportFor = ({ withoutTicks, withTicks }: Model, subjects: readonl
 function gradeTag({ factor, presence, comparison }: Split, model: Model, test: TagTest | undefined): Grade {
   const [subject, rising] = [subjectOf(factor), comparison.effect > 0];
   if (rising && test?.result === "noSign") return hint("testNoSign");
-  if (rising && test?.result === "backed") {
-    const enough = Math.min(test.daysYes, test.daysNo) >= RULE.daysInGroup;
+  if (rising && test?.pointsToIt) {
+    const enough = test.result === "backed";
     return backed(enough && model.withoutTicks.support([subject], true) >= SUPPORT.strong ? "strong" : "likely", true);
   }
   if (isOneRun(presence)) return hint("oneRun");

@@ -1,4 +1,4 @@
-import { FAMILIES, subjectOf } from "./factors";
+import { subjectOf } from "./factors";
 import { type Grounds, kinOf, risesWith, SUPPORT, supportFor } from "./grade";
 import type { History } from "./history";
 import type { Mask, TagTest } from "./results";
@@ -13,7 +13,7 @@ const CLEARER = 0.3;
 
 type MaskedSplit = Split & { mask: Mask };
 
-/** The clearest of a family's comparisons, on all days or on those without one of the other triggers. */
+/** The clearest of a subject's comparisons, on all days or on those without one of the other triggers. */
 function* clearestOf(own: readonly Split[], rivals: readonly Split[], { severities }: History): Steps<MaskedSplit[]> {
   const options: MaskedSplit[] = [];
   const bestSource = Math.min(...own.map(sourceRank));
@@ -43,25 +43,25 @@ function answeredDays({ kind, factor, tagId, defaultTag }: TagTest, history: His
 export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps<MaskedSplit[]> {
   const listed = new Set(splits.filter(({ side }) => side === "worse").map(({ factor }) => subjectOf(factor)));
   const found = tests
-    .filter((test) => test.result === "backed" && !listed.has(subjectOf(test)))
+    .filter((test) => test.pointsToIt && !listed.has(subjectOf(test)))
     .flatMap((test) => answeredDays(test, history));
+  for (const { factor } of found) listed.add(subjectOf(factor));
   const triggers: Split[] = [];
   for (const candidate of splits) {
     const rising = risesWith(candidate.factor);
     if (supportFor(model, kinOf(candidate.factor), rising) >= SUPPORT.likely) triggers.push(candidate);
     yield;
   }
-  const bestBackedFirst = FAMILIES.map((family) => ({ family, support: supportFor(model, [family], true) })).sort(
-    (a, b) => b.support - a.support,
-  );
-  for (const { family } of bestBackedFirst) {
-    const own = triggers.filter(({ factor }) => subjectOf(factor) === family);
+  const support = (subject: string) => supportFor(model, [subject], true);
+  const subjects = [...new Set(triggers.map(({ factor }) => subjectOf(factor)))];
+  for (const subject of subjects.sort((a, b) => support(b) - support(a))) {
+    const own = triggers.filter(({ factor }) => subjectOf(factor) === subject);
     const kin = own.flatMap(({ factor }) => kinOf(factor));
-    if (kin.some((subject) => listed.has(subject))) continue;
+    if (kin.some((related) => listed.has(related))) continue;
     const rivals = triggers.filter(({ factor }) => !kin.includes(subjectOf(factor)));
     for (const clearest of yield* clearestOf(own, rivals, history)) {
       found.push(clearest);
-      listed.add(family);
+      listed.add(subject);
     }
   }
   return found;

@@ -6,7 +6,7 @@ const HELD_DAYS = 3;
 /** With fewer real readings than this, a pollen is judged as a season. */
 const FEWEST_READINGS = 6;
 /** In any one year, a season may come this many days early or late. */
-const SEASON_SHIFTS = [-12, 12];
+const SEASON_SHIFTS = [-18, -9, 9, 18];
 
 /** Each day with the value of `days` later, or the nearest to that. */
 function shifted(values: Float64Array, lived: Timeline["lived"], days: number) {

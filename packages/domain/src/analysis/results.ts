@@ -86,6 +86,8 @@ export interface SensitivityLine {
 export type TagTest = TagFactor & {
   running: boolean;
   result: "backed" | "noSign" | "unclear";
+  /** The answers so far back it. That makes the tag likely a little before the test has the days for a result. */
+  pointsToIt: boolean;
   daysYes: number;
   daysNo: number;
   /** Null until there is a day with each answer. */

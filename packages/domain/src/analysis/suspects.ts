@@ -47,7 +47,7 @@ const LAGS: { lag: Lag; chance: number }[] = [
 
 /** The typical season is smooth, so it peaks lower than readings do, and a day's delay makes no difference. */
 // prettier-ignore
-const SEASON_RAMPS: Ramp[] = [[0, 4.5], [0.5, 6], [2, 7], [3.5, 8.5]];
+const SEASON_RAMPS: Ramp[] = [[0, 5], [0, 7], [1.5, 8]];
 // prettier-ignore
 const SUMMER_RAMPS: Ramp[] = [[0.4, 1.1], [-0.1, 1], [-0.6, 0.5]];
 const [WARMEST_DAY, YEAR] = [203, 365.2425];
@@ -55,23 +55,23 @@ const NO_LAG: typeof LAGS = [{ lag: [1, 0, 0], chance: 1 }];
 
 /** The odds that a subject matters to a person. Low odds are what allows for the number of factors tried. */
 const ODDS = {
-  stated: 0.8,
-  unstated: 0.08,
+  stated: 0.75,
+  unstated: 0.07,
   weather: 0.1,
   rain: 0.025,
   summer: 0.15,
   tag: 0.09,
-  tested: 0.7,
+  tested: 0.55,
   remedy: 0.3,
   relief: 0.02,
 };
-const SEASON_ODDS = { stated: 0.7, unstated: 0.06 };
+const SEASON_ODDS = { stated: 0.8, unstated: 0.07 };
 /** With more tags than this, each is less likely to matter. */
 const TAGS_AT_FULL_ODDS = 8;
 
 const EFFECTS = {
   condition: { mean: 1.9, spread: 0.55 },
-  season: { mean: 1.8, spread: 0.55 },
+  season: { mean: 2.1, spread: 0.55 },
   remedy: { mean: -0.8, spread: 0.4 },
   tag: { mean: 1.5, spread: 0.55 },
   relief: { mean: -1.4, spread: 0.55 },

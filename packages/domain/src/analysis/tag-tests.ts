@@ -4,7 +4,7 @@ import { isOneRun, SUPPORT } from "./grade";
 import type { History } from "./history";
 import type { Model } from "./model";
 import type { TagTest } from "./results";
-import { compareDays, type Presence } from "./rule";
+import { compareDays, type Presence, RULE } from "./rule";
 
 /** It takes this many days with each answer to say that there is no sign. */
 const DAYS_FOR_NO_SIGN = 5;
@@ -37,21 +37,21 @@ export function tagTestOf(tag: Tag, history: History, { tagTest }: Profile, mode
   const daysYes = answers.filter((answer) => answer === true).length;
   const daysNo = answers.filter((answer) => answer === false).length;
   const comparison = compareDays(answers, history.severities, 1);
+  const support = model && comparison ? model.withoutTicks.support([tagSubject(tag.id)], true) : NaN;
+  const fewest = Math.min(daysYes, daysNo);
+  const pointsToIt = support >= SUPPORT.likely && fewest > 1 && !isOneRun(answers) && (comparison?.effect ?? 0) > 0;
   let result: TagTest["result"] = "unclear";
-  if (model && comparison) {
-    const support = model.withoutTicks.support([tagSubject(tag.id)], true);
-    const repeated = !isOneRun(answers) && daysNo > 1;
-    if (support >= SUPPORT.likely && repeated && comparison.effect > 0) result = "backed";
-    else if (support < SUPPORT.none && Math.min(daysYes, daysNo) >= DAYS_FOR_NO_SIGN) result = "noSign";
-  }
+  if (pointsToIt && fewest >= RULE.daysInGroup) result = "backed";
+  if (support < SUPPORT.none && fewest >= DAYS_FOR_NO_SIGN) result = "noSign";
   return {
     ...tagFactor(tag),
     running: tagTest?.tagId === tag.id,
     result,
+    pointsToIt,
     daysYes,
     daysNo,
     comparison,
-    oneSided: daysYes + daysNo >= ONE_SIDED_FROM && Math.min(daysYes, daysNo) < 2,
+    oneSided: daysYes + daysNo >= ONE_SIDED_FROM && fewest < 2,
     daysNeeded: result === "unclear" ? daysNeeded(daysYes, daysNo) : 0,
   };
 }

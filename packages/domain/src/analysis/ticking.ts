@@ -1,15 +1,14 @@
 import { SEVERITIES } from "../vocabulary";
 import type { History } from "./history";
 
-/**
- * Ways of ticking mostly on bad days: the chance of a tick on a good day, as a share of that on a bad one, and the
- * severities between which it rises.
- */
-const BLAMING = [0.03, 0.15, 0.3].flatMap((whenWell) =>
-  [1, 2].flatMap((wellUpTo) => [1.5, 3].map((span) => ({ whenWell, wellUpTo, span }))),
-);
-/** How many times better "ticks whatever the day" must fit the diary than those ways do. */
-const CONVINCING = 1.25;
+/** A way of ticking: the chance of a tick on a good day, as a share of that on a bad one, and where it rises. */
+const waysWith = (shares: number[]) =>
+  shares.flatMap((whenWell) => [1, 2].flatMap((wellUpTo) => [1.5, 3].map((span) => ({ whenWell, wellUpTo, span }))));
+const BLAMING = waysWith([0.03, 0.15, 0.3]);
+/** True triggers among the tags make ticks somewhat rarer on good days, however faithfully they are kept. */
+const FAITHFUL = waysWith([1, 1, 1, 0.6]);
+/** How many times better the faithful ways must fit the diary than the blaming ones. */
+const CONVINCING = 1.5;
 const FEWEST_ON_GOOD_DAYS = 2;
 
 const noCounts = () => SEVERITIES.map(() => 0);
@@ -18,14 +17,20 @@ const total = (counts: readonly number[]) => counts.reduce((sum, count) => sum +
 /** Both are counts by severity, from the person's usual good day upward. */
 function ticksWhateverTheDay(ticks: readonly number[], days: readonly number[], best: number) {
   if (total(ticks.slice(0, best + 3)) < FEWEST_ON_GOOD_DAYS) return false;
-  const fits = BLAMING.map(({ whenWell, wellUpTo, span }) => {
-    const chances = SEVERITIES.map(
-      (severity) => whenWell + (1 - whenWell) * Math.min(1, Math.max(0, (severity - best - wellUpTo) / span)),
-    );
-    const usual = total(chances.map((chance, severity) => chance * (days[severity] ?? 0))) / total(days);
-    return Math.exp(total(chances.map((chance, severity) => (ticks[severity] ?? 0) * Math.log(chance / usual))));
-  });
-  return (CONVINCING * total(fits)) / fits.length < 1;
+  const [faithful = [], blaming = []] = [FAITHFUL, BLAMING].map((ways) =>
+    ways.map(({ whenWell, wellUpTo, span }) => {
+      let [logFit, usual] = [0, 0];
+      for (const severity of SEVERITIES) {
+        const chance = whenWell + (1 - whenWell) * Math.min(1, Math.max(0, (severity - best - wellUpTo) / span));
+        logFit += (ticks[severity] ?? 0) * Math.log(chance);
+        usual += chance * (days[severity] ?? 0);
+      }
+      return logFit - total(ticks) * Math.log(usual);
+    }),
+  );
+  const top = Math.max(...faithful, ...blaming);
+  const meanFit = (logFits: number[]) => total(logFits.map((logFit) => Math.exp(logFit - top))) / logFits.length;
+  return meanFit(faithful) > CONVINCING * meanFit(blaming);
 }
 
 /**

@@ -56,12 +56,16 @@ describe("ticked tags", () => {
 });
 
 describe("medicine", () => {
-  const days = times(120, (n) => ({ grass: n % 10 < 3 ? 8 : 0, severity: 1 + (n % 2) + Number(n % 10 === 0) }));
+  const noise = wander(seededRandom(1), 0.3, 0.5);
+  const days = times(300, (n) => ({
+    grass: n % 10 < 3 ? 8 : 0,
+    severity: toSeverity(1.5 + (n % 10 < 3 ? 0.35 : 0) + noise()),
+  }));
   const treated = (fields) => {
     const diary = diaryOf(days);
     diary.medicines = [{ id: "spray", name: "Spray", kind: "nasalSteroid", daily: true }];
     diary.entries.forEach((entry, n) => n % 10 < 3 && Object.assign(entry, fields));
-    return analyse(diary, dayAt(120));
+    return analyse(diary, dayAt(300));
   };
 
   test("a link that treatment hides is found, with the figures as they were logged", () => {
@@ -69,7 +73,7 @@ describe("medicine", () => {
     const analysis = treated({ medication: true, impact: ["sleep"] });
     expect(analysis.findings).toEqual([]);
     expect(analysis.maskedFindings).toMatchObject([
-      { factor: "grass>3", mask: { days: "all" }, daysWith: 36, detail: { medicineDays: { with: 36, without: 0 } } },
+      { factor: "grass>3", mask: { days: "all" }, daysWith: 90, detail: { medicineDays: { with: 90, without: 0 } } },
     ]);
     expect(shownFigures(analysis.maskedFindings[0]).effect).toBeLessThan(0.5);
   });

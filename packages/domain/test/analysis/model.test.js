@@ -46,7 +46,7 @@ describe("grades", () => {
     const run = analysed(diary((n) => n >= 34));
     expect(grades(run)).toEqual({ Cat: "hint" });
     expect(run.findings[0].whyHint).toBe("oneRun");
-    expect(grades(analysed(diary((n) => n % 7 === 3)))).toEqual({ Cat: "likely" });
+    expect(grades(analysed(diary((n) => n % 7 === 3)))).toEqual({ Cat: "strong" });
   });
 
   test("a stated sensitivity decides between two pollens that the diary cannot tell apart", () => {
@@ -64,9 +64,8 @@ describe("grades", () => {
       const real = tags.filter((tag) => /^tag [0-4]$/.test(tag));
       return { tags, severity: toSeverity(1.7 * real.length + 1.5 * random()) };
     });
-    const backed = analysed(days)
-      .findings.filter(isBacked)
-      .map(({ factor }) => factor);
+    const { findings, maskedFindings } = analysed(days);
+    const backed = [...findings, ...maskedFindings].filter(isBacked).map(({ factor }) => factor);
     expect(backed.sort()).toEqual(times(5, (n) => `tag ${n}`));
   });
 

@@ -7,16 +7,17 @@ import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
-import { openRecord } from "~/lib/navigation";
 import { findingKey } from "./finding-key";
 import { GradeMark } from "./grade-mark";
 import { MeanBars } from "./mean-bars";
+import { useOpenSubject } from "./opened-subject";
 import { ProfileOffer } from "./profile-offer";
 import { useFindingWords } from "./use-finding-words";
 
 /** A backed finding is a filled card with coloured bars. A hint is an outline in grey. */
 export function FindingCard({ finding }: { finding: Finding }) {
   const { t } = useTranslation("insights");
+  const open = useOpenSubject();
   const words = useFindingWords();
   const backed = isBacked(finding);
   const [title, sentence, cautions] = [words.title(finding), words.sentence(finding), words.cautions(finding)];
@@ -28,7 +29,7 @@ export function FindingCard({ finding }: { finding: Finding }) {
     <Touchable
       aria-label={spoken.join(" ")}
       accessibilityHint={t("sheet.open")}
-      onPress={() => openRecord("/finding", findingKey(finding))}
+      onPress={() => open("/finding", findingKey(finding))}
       className={backed ? "gap-3 p-4" : "gap-1.5 px-4 py-3"}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">

@@ -1,16 +1,17 @@
 import { type Finding, subjectOf } from "@allergy-diary/domain/analysis";
+import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { useRecordKey } from "~/lib/navigation";
 import { findingKey } from "./finding-key";
 import { FindingCharts } from "./finding-charts";
 import { GradeMark } from "./grade-mark";
 import { MeanBars } from "./mean-bars";
 import { Note } from "./note";
+import { useOpenedSubject } from "./opened-subject";
 import { useAnalysis } from "./use-analysis";
 import { useFindingWords } from "./use-finding-words";
 
@@ -112,11 +113,11 @@ function FindingDetails({ finding }: { finding: Finding }) {
   );
 }
 
-/** The route holds a `findingKey`. */
 export function FindingSheet() {
   const { t } = useTranslation(["insights", "common"]);
-  const key = useRecordKey();
+  const key = useOpenedSubject("/finding");
   const { analysis, query } = useAnalysis();
+  if (!key) return <Redirect href="/insights" />;
   const finding =
     analysis &&
     [...analysis.findings, ...analysis.maskedFindings, ...analysis.betterDays].find(

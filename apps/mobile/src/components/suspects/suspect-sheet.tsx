@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Note } from "~/components/insights/note";
+import { useOpenedSubject } from "~/components/insights/opened-subject";
 import { Button } from "~/components/ui/button";
 import { ChipChoice } from "~/components/ui/chip";
 import { FieldError } from "~/components/ui/field";
@@ -9,15 +10,15 @@ import { Sheet } from "~/components/ui/sheet";
 import { PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useTags } from "~/hooks/use-tags";
-import { goBack, useRecordKey } from "~/lib/navigation";
+import { goBack } from "~/lib/navigation";
 import { useTagTest } from "./use-tag-test";
 
-/** Starts a test, of the route's tag if it names one, or stops the running one. */
+/** Starts a test, of the tag that it was opened on if any, or stops the running one. */
 export function SuspectSheet() {
   const { t } = useTranslation("insights");
   const { query, byId } = useTags();
   const { running, isOffered, start, stop } = useTagTest();
-  const [picked, setPicked] = useState(useRecordKey());
+  const [picked, setPicked] = useState(useOpenedSubject("/suspect"));
   const [wasRefused, setRefused] = useState(false);
   const chosen = picked && isOffered(picked) ? picked : running?.id;
   const isRunning = running !== undefined && chosen === running.id;

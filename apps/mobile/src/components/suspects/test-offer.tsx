@@ -2,14 +2,15 @@ import type { Finding } from "@allergy-diary/domain/analysis";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useOpenSubject } from "~/components/insights/opened-subject";
 import { useFindingWords } from "~/components/insights/use-finding-words";
 import { Button } from "~/components/ui/button";
-import { openRecord } from "~/lib/navigation";
 import { useTagTest } from "./use-tag-test";
 
 /** At the foot of a tag's card, while a test could still settle it. */
 export function TestOffer({ finding }: { finding: Finding }) {
   const { t } = useTranslation("insights");
+  const open = useOpenSubject();
   const { name } = useFindingWords();
   const { running, isOffered } = useTagTest();
   const { tagId, detail } = finding;
@@ -21,7 +22,7 @@ export function TestOffer({ finding }: { finding: Finding }) {
         icon={FlaskConical}
         label={t("test.thisOne")}
         aria-label={`${t("test.thisOne")}: ${name(finding)}`}
-        onPress={() => openRecord("/suspect", tagId)}
+        onPress={() => open("/suspect", tagId)}
       />
     </View>
   );

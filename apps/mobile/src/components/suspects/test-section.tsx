@@ -1,7 +1,7 @@
 import type { TagTest } from "@allergy-diary/domain/analysis";
-import { router } from "expo-router";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import { useTranslation } from "react-i18next";
+import { useOpenSubject } from "~/components/insights/opened-subject";
 import { Card } from "~/components/ui/card";
 import { Row } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
@@ -10,6 +10,7 @@ import { useTagTest } from "./use-tag-test";
 
 export function TestSection({ tests }: { tests: TagTest[] }) {
   const { t } = useTranslation("insights");
+  const open = useOpenSubject();
   const { running } = useTagTest();
   return (
     <Section label={t("test.title")}>
@@ -18,12 +19,7 @@ export function TestSection({ tests }: { tests: TagTest[] }) {
       ))}
       {!running && (
         <Card flush>
-          <Row
-            icon={FlaskConical}
-            title={t("test.new")}
-            detail={t("test.pitch")}
-            onPress={() => router.navigate("/suspect")}
-          />
+          <Row icon={FlaskConical} title={t("test.new")} detail={t("test.pitch")} onPress={() => open("/suspect")} />
         </Card>
       )}
     </Section>
