@@ -143,3 +143,17 @@ test("severity and Save stay in reach on a small phone with large text and the k
   await expect(app.control("radio", /Severity 5/)).toBeInViewport({ ratio: 1 });
   await expect(app.control("button", "Save")).toBeInViewport({ ratio: 1 });
 });
+
+test("a medicine added from the form is ticked there, and the form keeps what it held", async ({ app }) => {
+  await app.open("/log#old", { diary: { entries: [sampleEntry("2026-06-30T09:00:00+02:00", 2, { id: "old" })] } });
+  await app.tap("Sleep", "checkbox");
+  await app.tap("Add a medicine");
+  const sheet = app.control("dialog", "Add a medicine");
+  await sheet.getByRole("textbox").fill("Cetirizine");
+  await app.tap(/^Antihistamine/, "radio");
+  await sheet.getByLabel("Save").dblclick();
+  for (const name of ["Cetirizine", "Sleep"]) await expect(app.control("checkbox", name)).toBeChecked();
+  await app.tap("Save");
+  await app.tap("History");
+  await expect(app.control("button", /^Yesterday, Severity 2.*Cetirizine/)).toBeVisible();
+});

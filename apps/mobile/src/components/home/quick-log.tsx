@@ -1,4 +1,4 @@
-import { dayEntriesQuery } from "@allergy-diary/data";
+import { dayEntriesQuery, lastDetailedEntryQuery, tagUsesQuery } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ListPlus from "lucide-react-native/icons/list-plus";
@@ -34,6 +34,10 @@ function TodaySoFar() {
 /** The button is 32 px high, at the foot of a 44 px target, so that its caption makes the footer no taller. */
 function FormButton() {
   const { t } = useTranslation("log");
+  const db = useDatabase();
+  // What a new form needs is kept read, so that it opens in one drawing.
+  useQuery({ ...lastDetailedEntryQuery(db), notifyOnChangeProps: [] });
+  useQuery({ ...tagUsesQuery(db), notifyOnChangeProps: [] });
   return (
     <View className="-mt-3 items-center">
       <Touchable

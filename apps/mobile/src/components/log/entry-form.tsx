@@ -15,7 +15,8 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { Button } from "~/components/ui/button";
 import { Field, FieldError } from "~/components/ui/field";
 import { Section } from "~/components/ui/section";
-import { Sheet } from "~/components/ui/sheet";
+import { Sheet, SLIDE } from "~/components/ui/sheet";
+import { dismissToast } from "~/components/ui/toast";
 import { useProfile } from "~/hooks/use-profile";
 import { useTextScale } from "~/lib/text-scale";
 import { ImpactPicker } from "./impact-picker";
@@ -51,6 +52,12 @@ function useScrollToEnd(reason: string | false) {
   return scroller;
 }
 
+/** What these toasts offer would change an entry behind the form's back. They go once the sheet has slid in. */
+function dismissOffers() {
+  const timer = setTimeout(() => ["logging", "answer"].forEach(dismissToast), SLIDE.duration);
+  return () => clearTimeout(timer);
+}
+
 export function EntryForm({ initial, original, lastEntry, offeredTags }: EntryFormProps) {
   const { t } = useTranslation(["log", "common"]);
   const { extraSymptoms } = useProfile();
@@ -58,6 +65,7 @@ export function EntryForm({ initial, original, lastEntry, offeredTags }: EntryFo
   const isTextLarge = useTextScale() > 1.4;
   const form = useEntryForm(initial, original);
   const { draft, change, problems, undoRepeat } = form;
+  useEffect(dismissOffers, []);
 
   const extras = EXTRA_SYMPTOMS.filter((symptom) => extraSymptoms || symptom in initial.symptoms);
   const symptoms = [...CORE_SYMPTOMS, ...extras];

@@ -52,7 +52,7 @@ function EntryLoader({ id, day }: { id?: string; day?: Day }) {
       </Sheet>
     );
   }
-  if (entry.isSuccess && uses.isSuccess && tags.isSuccess && medicines.isSuccess) {
+  if (entry.isSuccess && !entry.isFetching && uses.isSuccess && tags.isSuccess && medicines.isSuccess) {
     const found = entry.data ?? undefined;
     const original = id ? found : undefined;
     const current = tags.data.filter(({ removed }) => !removed);

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { dismissToast, showToast } from "~/components/ui/toast";
+import { showToast } from "~/components/ui/toast";
 import { i18n } from "~/lib/i18n";
 import { openRecord } from "~/lib/navigation";
 import { type FormContent, useDraftStore } from "~/stores/draft-store";
@@ -17,8 +17,6 @@ export function useDiscardUndo(unsaved: FormContent | null, formKey: string | un
   useEffect(() => {
     const state = leaving.current;
     useDraftStore.setState({ recovered: null });
-    // What these offer would change an entry behind the form's back.
-    for (const topic of ["logging", "answer"]) dismissToast(topic);
     function reopen() {
       useDraftStore.setState({ recovered: state.unsaved });
       openRecord("/log", formKey);

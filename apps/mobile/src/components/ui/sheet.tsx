@@ -22,7 +22,7 @@ interface SheetProps extends BodyProps {
 
 const HANDLE_HEIGHT = 16;
 const TOP_GAP = 8;
-const SLIDE = { duration: 180 };
+export const SLIDE = { duration: 180 };
 
 // The library's own handle and background are announced as sliders.
 const Handle = () => (

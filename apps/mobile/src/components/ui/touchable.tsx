@@ -1,7 +1,7 @@
 import clsx from "clsx";
-import { createContext, useContext } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { createContext, useContext, useState } from "react";
+import { Animated, Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { haptics } from "~/lib/haptics";
 import { noteTouch } from "~/lib/touches";
 import { PRESS_SPRING } from "~/styles/tokens";
@@ -19,7 +19,18 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 /** True inside a row that is being swiped: a mouse that is released there would also click it. */
 export const DragContext = createContext(false);
 
-/** Every control is built on this: a 44 px target, a short spring and a haptic. Reanimated respects reduced motion. */
+/** React Native's own animations cost next to nothing until they run, which counts with dozens of controls a screen. */
+function createPressSpring(isMotionReduced: boolean) {
+  const pressed = new Animated.Value(0);
+  const towards = (end: number) => pressed.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
+  return {
+    style: { opacity: towards(0.75), transform: isMotionReduced ? [] : [{ scale: towards(0.97) }] },
+    to: (toValue: number) =>
+      Animated.spring(pressed, { ...PRESS_SPRING, toValue, useNativeDriver: Platform.OS !== "web" }).start(),
+  };
+}
+
+/** Every control is built on this: a 44 px target, a short spring and a haptic. */
 export function Touchable({
   onPress,
   fill,
@@ -30,13 +41,10 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const isDragged = useContext(DragContext);
-  const pressed = useSharedValue(0);
-  const spring = useAnimatedStyle(() => ({
-    opacity: 1 - 0.25 * pressed.value,
-    transform: [{ scale: 1 - 0.03 * pressed.value }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [spring] = useState(() => createPressSpring(isMotionReduced));
   return (
-    <Animated.View style={[fill ? { flex: 1 } : { maxWidth: "100%" }, spring]}>
+    <Animated.View style={[fill ? { flex: 1 } : { maxWidth: "100%" }, spring.style]}>
       <Pressable
         {...props}
         role={role}
@@ -44,9 +52,9 @@ export function Touchable({
         className={clsx("min-h-11 min-w-11 grow", disabled ? "opacity-40" : "opacity-100", className)}
         onPressIn={() => {
           noteTouch();
-          pressed.set(withSpring(1, PRESS_SPRING));
+          spring.to(1);
         }}
-        onPressOut={() => pressed.set(withSpring(0, PRESS_SPRING))}
+        onPressOut={() => spring.to(0)}
         onPress={(event) => {
           if (isDragged || isSecondTap(event)) return;
           if (!repeatable) shieldSpot(event);
