@@ -1,4 +1,5 @@
 import { sampleEntry } from "@allergy-diary/tools/simulation";
+import { fileURLToPath } from "node:url";
 import { expect, test } from "../support/fixtures.js";
 import { tapTwice } from "../support/tap-twice.js";
 
@@ -32,6 +33,18 @@ for (const gap of [150, 800]) {
       await tapTwice(page, app.control("button", /Yesterday, Severity 2/), gap);
       await expect(app.control("radio", /Severity 2/)).toBeChecked();
       await expect(page.getByRole("dialog").getByRole("checkbox", { checked: true })).toHaveCount(0);
+    });
+
+    test("on a restore's Done logs nothing", async ({ app, page }) => {
+      await app.open("/restore", { diary: null });
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), app.tap("Choose file")]);
+      await chooser.setFiles(
+        fileURLToPath(new URL("../../packages/data/test/fixtures/backup-v1.json", import.meta.url)),
+      );
+      await app.tap("Restore");
+      await tapTwice(page, app.control("button", "Done"), gap);
+      await expect(app.control("button", "Log now")).toBeVisible();
+      await expect(app.control("button", "Add details")).toHaveCount(0);
     });
 
     test("on Delete everything does not accept the disclaimer", async ({ app, page }) => {
