@@ -64,6 +64,10 @@ export async function readLastDetailedEntry(sql: Sql, now: Date) {
 export const lastDetailedEntryQuery = (db: Database) =>
   localQuery(["entries"], ["lastDetailedEntry"], () => readLastDetailedEntry(db, new Date()));
 
+/** A new entry in one statement, which spares one tap a transaction's round trips. */
+export const addEntry = (db: Database, id: string, draft: CompleteDraft, now: Date) =>
+  putRecords(db, "entries", [entryFrom(draft, now, { id })]);
+
 /**
  * Creates the entry or edits it; saving one id twice never makes two. An edit keeps the location. `newTags` are stored
  * with it, or not at all.

@@ -1,4 +1,5 @@
 import {
+  addEntry,
   attachLocation,
   changeEntries,
   type Database,
@@ -21,7 +22,8 @@ export function useEntrySaver() {
   const db = useDatabase();
   return async (id: string, draft: CompleteDraft, { isNew, newTags }: { isNew: boolean; newTags?: Tag[] }) => {
     // Not a mutation, whose changes of status would each draw the whole form again.
-    await saveEntry(db, id, draft, new Date(), newTags);
+    if (isNew && !newTags?.length) await addEntry(db, id, draft, new Date());
+    else await saveEntry(db, id, draft, new Date(), newTags);
     haptics.saved();
     if (!isNew) return;
     noteLoggedDay(draft.loggedAt ? dayOf(draft.loggedAt) : localDay(new Date()));
