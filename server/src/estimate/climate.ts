@@ -1,5 +1,5 @@
 import type { Point } from "@allergy-diary/domain";
-import { type Calendar, REFERENCES, referencesNear } from "./references";
+import { type Calendar, referencesNear } from "./references";
 import type { Quarterly } from "./regions";
 
 /** One region's part in a place's pollen. */
@@ -41,7 +41,7 @@ function delayOf({ spring, meanTempC: usual }: Calendar, meanTempC: Quarterly) {
 }
 
 /** A place's climate: the nearest references, each carried to its latitude and elevation, then blended. */
-export function climateAt(point: Point, elevationM: number, references = REFERENCES): Climate {
+export function climateAt(point: Point, elevationM: number, without?: Calendar): Climate {
   const meanTempC: Sum = [0, 0, 0, 0];
   const humidityPct: Sum = [0, 0, 0, 0];
   const rainMm: Sum = [0, 0, 0, 0];
@@ -49,7 +49,7 @@ export function climateAt(point: Point, elevationM: number, references = REFEREN
   let dailyRangeC = 0;
   let windKph = 0;
 
-  for (const { reference, weight } of referencesNear(point, elevationM, references)) {
+  for (const { reference, weight } of referencesNear(point, elevationM, without)) {
     const warmer =
       (reference.elevationM - elevationM) * COOLING_C_PER_M +
       (beyondTropics(reference.lat) - beyondTropics(point.lat)) * COOLING_C_PER_DEGREE_OF_LATITUDE;
@@ -67,8 +67,5 @@ export function climateAt(point: Point, elevationM: number, references = REFEREN
 }
 
 /** The climate as it would be if the place's own region had never been written, which shows the error elsewhere. */
-export function climateWithoutOwnRegion(point: Point, elevationM: number) {
-  const own = referencesNear(point, elevationM, REFERENCES)[0]?.reference.calendar;
-  const others = REFERENCES.filter(({ calendar }) => calendar !== own);
-  return climateAt(point, elevationM, others);
-}
+export const climateWithoutOwnRegion = (point: Point, elevationM: number) =>
+  climateAt(point, elevationM, referencesNear(point, elevationM)[0]?.reference.calendar);
