@@ -33,6 +33,7 @@ test("away from home, Home shows the place, which can become home", async () => 
   await tap("Settings");
   await tap("Home place, Luxembourg");
   await tap("Use my location");
+  await tap(/^I have moved/);
   await find("button", "Home place, Madrid");
   expect(await readProfile(await database())).toMatchObject({ homeLat: 40.4, homeLon: -3.7 });
 });
@@ -85,6 +86,7 @@ test("a home found by location is near its town, in the language of the moment",
   await openApp("/settings");
   await tap("Home place, Luxembourg");
   await tap("Use my location");
+  await tap(/^I have moved/);
   await find("button", "Home place, Near Genève");
   await tap("Deutsch", "radio");
   await find("button", "Wohnort, Nahe Genève");
