@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, describe, expect, test } from "vitest";
 import { sampleEntry, sampleProfile } from "../../../tools/src/simulation";
-import { databaseWith, nodeDriver } from "../../../tools/src/sqlite";
+import { databaseWith, version1Database } from "../../../tools/src/sqlite";
 import * as data from "../src";
 import { encrypted, holdingsOf } from "./encryption";
 
@@ -42,12 +42,7 @@ describe("entries of version 1", () => {
     ...fields,
   });
 
-  async function upgradedDatabase(entries) {
-    const driver = nodeDriver();
-    await data.openDatabase(driver, data.MIGRATIONS.slice(0, 1));
-    for (const entry of entries) await driver.run("INSERT INTO entries (record) VALUES (?)", [JSON.stringify(entry)]);
-    return data.openDatabase(driver);
-  }
+  const upgradedDatabase = async (entries) => data.openDatabase(await version1Database({ entries }));
 
   function upgradedBackup(entries) {
     const file = { ...JSON.parse(readFileSync(fixture("backup-v1.json"))), entries };

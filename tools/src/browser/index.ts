@@ -6,22 +6,25 @@ export const WEB_ROOT = fileURLToPath(new URL("../../../apps/mobile/dist/web", i
 
 export const PHONE_SCREEN = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
-/**
- * Gives the browser build a stored diary without going through its screens. expo-sqlite keeps a database in a file of
- * the origin's private file system, behind a 4,096-byte header that names it; the bytes after the header are replaced.
- */
+/** Gives the browser build a stored diary without going through its screens. */
 export async function storeDiary(page: Page, origin: string, diary: StoredDiary) {
   const driver = nodeDriver();
   const db = await databaseWith(diary, driver);
-  const base64 = driver.connection.serialize().toString("base64");
+  await storeDatabase(page, origin, driver.connection.serialize());
   await db.close();
+}
 
+export async function storeDatabase(page: Page, origin: string, file: Buffer) {
   await page.goto(origin);
   await page.getByRole("heading", { level: 1 }).waitFor();
   await page.goto(`${origin}/health`);
-  await page.evaluate(replaceDatabase, base64);
+  await page.evaluate(replaceDatabase, file.toString("base64"));
 }
 
+/**
+ * expo-sqlite keeps a database in a file of the origin's private file system, behind a 4,096-byte header that names it.
+ * The bytes after the header are replaced.
+ */
 export async function replaceDatabase(base64: string) {
   const HEADER = 4096;
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");

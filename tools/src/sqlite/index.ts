@@ -1,4 +1,4 @@
-import { openDatabase, putProfile, putRecords, type SqlDriver } from "@allergy-diary/data";
+import { MIGRATIONS, openDatabase, putProfile, putRecords, type SqlDriver } from "@allergy-diary/data";
 import type { Backup } from "@allergy-diary/domain/backup";
 import Sqlite from "better-sqlite3-multiple-ciphers";
 
@@ -25,4 +25,14 @@ export async function databaseWith(diary: StoredDiary, driver: SqlDriver = nodeD
       await putRecords(sql, table, diary[table] ?? []);
   });
   return db;
+}
+
+/** A database as version 1 left it, holding these records unchecked. */
+export async function version1Database(tables: Record<string, object[]>) {
+  const driver = nodeDriver();
+  await openDatabase(driver, MIGRATIONS.slice(0, 1));
+  for (const [table, records] of Object.entries(tables))
+    for (const record of records)
+      await driver.run(`INSERT INTO ${table} (record) VALUES (?)`, [JSON.stringify(record)]);
+  return driver;
 }
