@@ -69,3 +69,24 @@ test("when the storage is full, a save says so and keeps the form, and no entry 
   await app.tap("All", "radio");
   await expect(app.control("img", new RegExp(`${diary.entries.length + 1} days logged`))).toBeVisible();
 });
+
+test("when another page has not yet let go of the files, the diary opens once it has", async ({
+  app,
+  page,
+  context,
+  backend,
+}) => {
+  await app.open("/health", { diary });
+  const other = await context.newPage();
+  await other.goto(`${backend.url}/health`);
+  await other.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+    const { value: file } = await pool.values().next();
+    window.held = await file.createWritable();
+  });
+  await page.goto(backend.url);
+  await expect(page.getByText("Already open in another tab")).toBeVisible();
+  await other.close();
+  await app.tap("Try again");
+  await expect(app.control("button", "Log now")).toBeVisible();
+});

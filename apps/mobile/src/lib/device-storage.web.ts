@@ -24,12 +24,33 @@ function claimForThisTab() {
   });
 }
 
+const FILES_ARE_HELD = /Access ?Handle|Invalid VFS state/;
+const RELOADED = "reloaded-for-files";
+
+/**
+ * The page before this one can hold the files for a moment after its lock is gone. expo-sqlite's worker never recovers
+ * from meeting that, so the page is loaded again: once by itself, and then at each Try again.
+ */
+async function openOrReload() {
+  const wasReloaded = sessionStorage.getItem(RELOADED) !== null;
+  sessionStorage.removeItem(RELOADED);
+  try {
+    return await openSqlite();
+  } catch (cause) {
+    if (!FILES_ARE_HELD.test(String(cause))) throw cause;
+    if (wasReloaded) throw new OpenError("otherTab", cause);
+    sessionStorage.setItem(RELOADED, "");
+    location.reload();
+    return new Promise<never>(() => undefined);
+  }
+}
+
 /** A browser has no SQLCipher and no secure store, so nothing here is encrypted; the app says so. */
 export async function openDeviceStorage() {
   if (!isOurs) await claimForThisTab();
   // Asks the browser not to evict the diary when space runs low.
   void navigator.storage.persist();
-  return { driver: await openSqlite(), cache: createMMKV({ id: CACHE_ID }) };
+  return { driver: await openOrReload(), cache: createMMKV({ id: CACHE_ID }) };
 }
 
 export async function eraseDeviceStorage() {
