@@ -24,7 +24,7 @@ for (const [fault, how] of Object.entries(FAULTS)) {
     backend.fail("/", how);
     await app.open("/", { diary });
     await app.tap(/Log severity 2/);
-    await expect(page.getByText("Today: 2 · 1 entry")).toBeVisible();
+    await expect(page.getByText("You logged 2 today")).toBeVisible();
     await settles("The forecast could not be loaded.");
 
     for (const [taps, text] of [
@@ -64,7 +64,7 @@ test("when the storage is full, a save says so and keeps the form, and no entry 
 
   await devTools.send("Storage.overrideQuotaForOrigin", { origin: backend.url });
   await app.tap("Save");
-  await expect(page.getByText("Today: 5 · 1 entry")).toBeVisible();
+  await expect(page.getByText("You logged 5 today")).toBeVisible();
   await page.goto(`${backend.url}/history`);
   await app.tap("All", "radio");
   await expect(app.control("img", new RegExp(`${diary.entries.length + 1} days logged`))).toBeVisible();

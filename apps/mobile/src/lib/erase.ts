@@ -2,6 +2,7 @@ import { openDatabase } from "@allergy-diary/data";
 import { restoreBackup } from "@allergy-diary/data/backup";
 import type { Restorable } from "@allergy-diary/domain/backup";
 import { useDraftStore } from "~/stores/draft-store";
+import { useQuickLogStore } from "~/stores/quick-log-store";
 import { eraseDeviceStorage, openDeviceStorage } from "./device-storage";
 import { clearSharedFiles } from "./files";
 import { deviceLanguage, i18n } from "./i18n";
@@ -9,7 +10,11 @@ import { cancelAllNotifications } from "./notifications";
 import { removeLogShortcut } from "./quick-actions";
 import { whileClosed } from "./session";
 
-const forgetDraft = () => useDraftStore.setState(useDraftStore.getInitialState());
+function forgetScreens() {
+  useDraftStore.setState(useDraftStore.getInitialState());
+  useQuickLogStore.setState(useQuickLogStore.getInitialState());
+}
+
 const forgetLanguage = () => i18n.changeLanguage(deviceLanguage);
 
 /** One step's failure does not spare the others. Closing the session has already emptied the caches in memory. */
@@ -19,7 +24,7 @@ async function eraseTraces() {
     clearSharedFiles,
     cancelAllNotifications,
     removeLogShortcut,
-    forgetDraft,
+    forgetScreens,
     forgetLanguage,
   ];
   const results = await Promise.allSettled(steps.map(async (step) => step()));
