@@ -88,7 +88,7 @@ export function FollowUp() {
       <View aria-live="polite" className={isTextLarge ? "w-full" : "flex-1"}>
         <Text variant="control">{text}</Text>
         {!isTextLarge && (
-          <Text variant="caption" tone="soft">
+          <Text variant="caption" tone="soft" numberOfLines={2}>
             {detail}
           </Text>
         )}

@@ -12,7 +12,7 @@ type Taken = Pick<EntryDetails, "medication" | "medicines">;
 
 function useFixedLabels() {
   const { t } = useTranslation("medicines");
-  return [t("form.none"), ICON + t("form.add")];
+  return [t("form.none"), ICON];
 }
 
 /** The rows that all of the person's medicines would take. */
@@ -77,7 +77,7 @@ export function MedicinePicker({ taken: { medication, medicines }, rows, onChang
         <Chip
           role="button"
           icon={Plus}
-          label={t(hasNames ? "form.add" : "add")}
+          label={hasNames ? "" : t("add")}
           aria-label={t("add")}
           onPress={() => router.navigate("/medicine")}
         />

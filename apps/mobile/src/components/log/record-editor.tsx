@@ -1,9 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
+import clsx from "clsx";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { goBack } from "~/lib/navigation";
+import { useTextScale } from "~/lib/text-scale";
 
 /** Saving and removing in the sheet of a tag or a medicine. Both close it; a removal offers Undo. */
 export function useRecordEditor<Item extends { removed: boolean }>(put: (item: Item) => Promise<Item>) {
@@ -24,10 +26,11 @@ export function useRecordEditor<Item extends { removed: boolean }>(put: (item: I
 
 export function EditorButtons({ onSave, onRemove }: { onSave: () => void; onRemove?: () => void }) {
   const { t } = useTranslation(["settings", "common"]);
+  const isSideBySide = useTextScale() <= 1.4;
   return (
-    <View className="flex-row gap-2">
-      {onRemove && <Button fill look="danger" label={t("remove")} onPress={onRemove} />}
-      <Button fill label={t("common:actions.save")} onPress={onSave} />
+    <View className={clsx("gap-2", isSideBySide && "flex-row")}>
+      {onRemove && <Button fill={isSideBySide} look="danger" label={t("remove")} onPress={onRemove} />}
+      <Button fill={isSideBySide} label={t("common:actions.save")} onPress={onSave} />
     </View>
   );
 }

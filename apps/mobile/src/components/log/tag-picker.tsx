@@ -20,7 +20,7 @@ interface TagPickerProps {
 
 export function TagPicker({ offered, nameOf, rows, selected, onChange, onAdd, adding }: TagPickerProps) {
   const { t } = useTranslation("log");
-  const [more, add] = [t("more"), t("tags.add")];
+  const [more, add] = [t("more"), rows > 1 ? t("tags.add") : ""];
   const { shown, showRest } = useShownChips({ ids: offered, selected, nameOf, fixed: [ICON + add], more, rows });
   return (
     <Section dense label={t("tags.label")} aside={t("tags.hint")}>

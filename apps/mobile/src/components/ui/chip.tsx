@@ -7,6 +7,7 @@ import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
 interface ChipProps extends Pick<TouchableProps, "onPress" | "disabled" | "aria-label" | "aria-expanded"> {
+  /** Empty for a chip that is only its icon, and is named by `aria-label`. */
   label: string;
   role?: "checkbox" | "radio" | "button";
   selected?: boolean;
@@ -33,9 +34,11 @@ export function Chip({ label, role = "checkbox", selected = false, icon, ...prop
         )}
       >
         {icon && <Icon of={icon} size={15} colour={tone} />}
-        <Text variant="control" tone={tone} className="shrink">
-          {label}
-        </Text>
+        {label ? (
+          <Text variant="control" tone={tone} className="shrink">
+            {label}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
