@@ -23,7 +23,7 @@ export function tidyLabel(label: string) {
 export const defaultCodeOf = ({ id, isDefault }: Tag): DefaultTag | null =>
   isDefault && isOneOf(DEFAULT_TAGS, id) ? id : null;
 
-export function tagName(tag: Tag, translate: (code: DefaultTag) => string) {
+function tagName(tag: Tag, translate: (code: DefaultTag) => string) {
   const code = defaultCodeOf(tag);
   return code ? translate(code) : tag.label;
 }
