@@ -23,7 +23,7 @@ export function twoAllergies() {
     entries,
     profile: { ...diary.profile, sensitivities, tagTest: { tagId: "tag-3", since: "2026-06-24" } },
     remedies: [
-      { id: "covers", label: "Mattress covers", from: TREATED_FROM, until: null },
+      { id: "covers", label: "Mite-proof bedding", from: TREATED_FROM, until: null },
       { id: "filter", label: "Air filter in the bedroom", from: "2026-06-25", until: null },
     ],
   };

@@ -110,7 +110,7 @@ test("a masked allergy, each sensitivity, the tests and the remedies all have th
   const main = page.getByRole("main");
   await expect(main).toContainText(/TreeBacked.*GrassBacked.*weedNo sign.*MouldNo data/);
   await expect(main).toContainText(/GymNot clear yetDays answered: \d yes, \d no\. About \d+ more days.*CatBacked/);
-  await expect(main).toContainText(/bedroomToo early to say.*Mattress coversHelped.*The same weeks.*not a trial/);
+  await expect(main).toContainText(/bedroomToo early to say.*Mite-proof beddingHelped.*The same weeks.*not a trial/);
 });
 
 test("a threshold is in the person's units", async ({ app }) => {

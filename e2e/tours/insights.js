@@ -26,7 +26,7 @@ export const tours = {
       sensitivities: [null, scrollTo("insights.sections.sensitivities")],
       tests: [null, scrollTo("insights.test.title")],
       remedies: ["/remedies"],
-      remedy: [null, /Mattress covers$/],
+      remedy: [null, /Mite-proof bedding$/],
       suspect: ["/suspect"],
     },
   },

@@ -8,7 +8,7 @@ import { type Presence, RULE, type Split } from "./rule";
 import type { Steps } from "./steps";
 
 const CHART = { days: 45, afterLast: 12 };
-const SYMPTOM_CHANGE = { smallest: 0.3, most: 3 };
+const SYMPTOM_CHANGE = { smallest: 0.15, most: 3 };
 const COMPANION = { correlation: 0.35, most: 3 };
 
 function severityCounts(days: readonly DiaryDay[], presence: Presence) {
@@ -32,7 +32,6 @@ function latestDays(days: readonly DiaryDay[], presence: Presence) {
   return latest.reverse();
 }
 
-/** Among the days on which symptoms were rated; there, one that was left out counts as absent. */
 function* symptomChanges(days: readonly DiaryDay[], { presence, comparison }: Split): Steps<SymptomChange[] | null> {
   const ratedWhen = (present: boolean) =>
     days.filter(({ symptoms }, at) => presence[at] === present && Object.keys(symptoms).length > 0);
@@ -41,11 +40,12 @@ function* symptomChanges(days: readonly DiaryDay[], { presence, comparison }: Sp
   const changes: SymptomChange[] = [];
   for (const symptom of SYMPTOMS) {
     yield;
-    const mean = (group: DiaryDay[]) =>
-      group.reduce((sum, day) => sum + (day.symptoms[symptom] ?? 0), 0) / group.length;
-    changes.push({ symptom, meanWith: mean(daysWith), meanWithout: mean(daysWithout) });
+    const noted = (group: DiaryDay[]) => group.filter(({ symptoms }) => symptoms[symptom]).length;
+    const [notedWith, notedWithout] = [noted(daysWith), noted(daysWithout)];
+    changes.push({ symptom, notedWith, ratedWith: daysWith.length, notedWithout, ratedWithout: daysWithout.length });
   }
-  const size = ({ meanWith, meanWithout }: SymptomChange) => (meanWith - meanWithout) * Math.sign(comparison.effect);
+  const size = ({ notedWith, notedWithout }: SymptomChange) =>
+    (notedWith / daysWith.length - notedWithout / daysWithout.length) * Math.sign(comparison.effect);
   return changes
     .filter((change) => size(change) >= SYMPTOM_CHANGE.smallest)
     .sort((a, b) => size(b) - size(a))

@@ -48,8 +48,10 @@ export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps
   for (const { factor } of found) listed.add(subjectOf(factor));
   const triggers: Split[] = [];
   for (const candidate of splits) {
-    const rising = risesWith(candidate.factor);
-    if (supportFor(model, kinOf(candidate.factor), rising) >= SUPPORT.likely) triggers.push(candidate);
+    const { factor } = candidate;
+    // Ticks that only lean towards bad days give just such a small difference, so a tag has to be beyond doubt.
+    const needed = factor.kind === "tag" ? SUPPORT.strong : SUPPORT.likely;
+    if (supportFor(model, kinOf(factor), risesWith(factor)) >= needed) triggers.push(candidate);
     yield;
   }
   const support = (subject: string) => supportFor(model, [subject], true);

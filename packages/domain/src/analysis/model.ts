@@ -60,7 +60,7 @@ export function* fitModel(
 ): Steps<Model> {
   const timeline = yield* layOut(history, outlookDays);
   const suspects = yield* listSuspects(timeline, diary, tags.testedIds);
-  const ticked = yield* tickSuspects(timeline, trustedTags(history, tags.tickedIds));
+  const ticked = yield* tickSuspects(timeline, trustedTags(history, tags.tickedIds, timeline.unmeasured));
   const regressions: Regression<Suspect>[] = [];
   for (const carryOver of timeline.unmeasured ? CARRY_OVERS_UNMEASURED : CARRY_OVERS)
     regressions.push(yield* regression(timeline, [...suspects, ...ticked], carryOver));

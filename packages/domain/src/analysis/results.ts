@@ -16,11 +16,13 @@ export interface Comparison {
   daysWithout: number;
 }
 
-/** Mean ratings, 0–3. */
+/** Of the days on which any symptom was rated, those on which this one was noted. One that was not rated is unknown. */
 export interface SymptomChange {
   symptom: Symptom;
-  meanWith: number;
-  meanWithout: number;
+  notedWith: number;
+  ratedWith: number;
+  notedWithout: number;
+  ratedWithout: number;
 }
 
 /** Something else that tended to come on a finding's days. */

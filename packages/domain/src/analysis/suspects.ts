@@ -61,11 +61,11 @@ const ODDS = {
   rain: 0.025,
   summer: 0.15,
   tag: 0.09,
-  tested: 0.55,
+  tested: 0.7,
   remedy: 0.3,
   relief: 0.02,
 };
-const SEASON_ODDS = { stated: 0.8, unstated: 0.07 };
+const SEASON_ODDS = { stated: 1.1, unstated: 0.08 };
 /** With more tags than this, each is less likely to matter. */
 const TAGS_AT_FULL_ODDS = 8;
 

@@ -7,16 +7,19 @@ const waysWith = (shares: number[]) =>
 const BLAMING = waysWith([0.03, 0.15, 0.3]);
 /** True triggers among the tags make ticks somewhat rarer on good days, however faithfully they are kept. */
 const FAITHFUL = waysWith([1, 1, 1, 0.6]);
-/** How many times better the faithful ways must fit the diary than the blaming ones. */
-const CONVINCING = 1.5;
+/**
+ * How many times better the faithful ways must fit the diary than the blaming ones. Without readings it takes more,
+ * since nothing then shows whether a tick followed the pollen.
+ */
+const CONVINCING = { measured: 1.5, unmeasured: 8 };
 const FEWEST_ON_GOOD_DAYS = 2;
 
 const noCounts = () => SEVERITIES.map(() => 0);
 const total = (counts: readonly number[]) => counts.reduce((sum, count) => sum + count, 0);
 
-/** Both are counts by severity, from the person's usual good day upward. */
-function ticksWhateverTheDay(ticks: readonly number[], days: readonly number[], best: number) {
-  if (total(ticks.slice(0, best + 3)) < FEWEST_ON_GOOD_DAYS) return false;
+/** The odds that these ticks were made whatever the day. Both are counts by severity; `best` is that of a good day. */
+function faithfulOdds(ticks: readonly number[], days: readonly number[], best: number) {
+  if (total(ticks.slice(0, best + 3)) < FEWEST_ON_GOOD_DAYS) return 0;
   const [faithful = [], blaming = []] = [FAITHFUL, BLAMING].map((ways) =>
     ways.map(({ whenWell, wellUpTo, span }) => {
       let [logFit, usual] = [0, 0];
@@ -30,14 +33,14 @@ function ticksWhateverTheDay(ticks: readonly number[], days: readonly number[], 
   );
   const top = Math.max(...faithful, ...blaming);
   const meanFit = (logFits: number[]) => total(logFits.map((logFit) => Math.exp(logFit - top))) / logFits.length;
-  return meanFit(faithful) > CONVINCING * meanFit(blaming);
+  return meanFit(faithful) / meanFit(blaming);
 }
 
 /**
  * The tags whose ticks say what the person met, and not just how they felt. A tag cannot show this itself, since a true
  * trigger is rare on good days too; the person's other tags have to.
  */
-export function trustedTags({ days }: History, tagIds: readonly string[]) {
+export function trustedTags({ days }: History, tagIds: readonly string[], unmeasured: boolean) {
   const [daysAt, allTicks] = [noCounts(), noCounts()];
   const ticksOf = new Map<string, number[]>();
   for (const { severity, tagIds: ticked, tagAnswers } of days) {
@@ -54,6 +57,8 @@ export function trustedTags({ days }: History, tagIds: readonly string[]) {
   const usualGoodDay = SEVERITIES.find((severity) => total(daysAt.slice(0, severity + 1)) >= days.length / 5) ?? 0;
   return tagIds.filter((tagId) => {
     const others = allTicks.map((count, severity) => count - (ticksOf.get(tagId)?.[severity] ?? 0));
-    return ticksWhateverTheDay(others, daysAt, Math.max(0, usualGoodDay - 1));
+    return (
+      faithfulOdds(others, daysAt, Math.max(0, usualGoodDay - 1)) > CONVINCING[unmeasured ? "unmeasured" : "measured"]
+    );
   });
 }

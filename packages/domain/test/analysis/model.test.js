@@ -126,11 +126,11 @@ describe("the outlook", () => {
 
 test("a finding names the symptoms that rose most, from the days on which any were rated", () => {
   const bad = { severity: 4, tags: ["Cat"], symptoms: { itchyEyes: 3, sneezing: 2, cough: 1 } };
-  const good = { severity: 1, symptoms: { sneezing: 1, cough: 1 } };
+  const good = { severity: 1, symptoms: { sneezing: 0, cough: 1 } };
   const [{ detail }] = analysed([...times(4, bad), ...times(4, good), ...times(8, { severity: 1 })]).findings;
   expect(detail.symptoms).toEqual([
-    { symptom: "itchyEyes", meanWith: 3, meanWithout: 0 },
-    { symptom: "sneezing", meanWith: 2, meanWithout: 1 },
+    { symptom: "sneezing", notedWith: 4, ratedWith: 4, notedWithout: 0, ratedWithout: 4 },
+    { symptom: "itchyEyes", notedWith: 4, ratedWith: 4, notedWithout: 0, ratedWithout: 4 },
   ]);
   expect(detail.severityCounts).toEqual({ with: [0, 0, 0, 0, 4, 0], without: [0, 12, 0, 0, 0, 0] });
   expect(analysed([...times(4, bad), ...times(12, { severity: 1 })]).findings[0].detail.symptoms).toBeNull();

@@ -30,17 +30,12 @@ function Line({ name, figure }: { name: string; figure: string }) {
 
 function Symptoms({ finding }: { finding: Finding }) {
   const { t } = useTranslation(["insights", "common"]);
-  const { mean } = useFindingWords();
   const { symptoms } = finding.detail;
   return (
     <Section label={t(finding.effect > 0 ? "sheet.symptomsRose" : "sheet.symptomsEased")}>
       {!symptoms?.length && <Note>{t(symptoms ? "sheet.symptomsAlike" : "sheet.noSymptoms")}</Note>}
-      {symptoms?.map(({ symptom, meanWith, meanWithout }) => (
-        <Line
-          key={symptom}
-          name={t(`common:symptom.${symptom}`)}
-          figure={t("sheet.symptom", { with: mean(meanWith), without: mean(meanWithout) })}
-        />
+      {symptoms?.map(({ symptom, ...days }) => (
+        <Line key={symptom} name={t(`common:symptom.${symptom}`)} figure={t("sheet.symptom", days)} />
       ))}
     </Section>
   );
@@ -100,7 +95,7 @@ function FindingDetails({ finding }: { finding: Finding }) {
           </View>
           <Text>{words.sentence(finding)}</Text>
           <MeanBars groups={words.groups(finding)} />
-          <Note>{notes.filter(Boolean).join(" ")}</Note>
+          {notes.map((note) => note && <Note key={note}>{note}</Note>)}
         </View>
         <Section label={t("sheet.days")}>
           <FindingCharts finding={finding} />

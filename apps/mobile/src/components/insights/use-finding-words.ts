@@ -32,7 +32,7 @@ export function useFindingWords() {
       const averages = t("sentence", { onDays: onDays(finding), ...shared.figures(finding) });
       const pollen = subjectOf(finding);
       const follows = finding.estimated && isBacked(finding) && isOneOf(POLLEN_TYPES, pollen);
-      return [follows && t(`followsSeason.${pollen}`), averages, shared.mask(finding)].filter(Boolean).join(" ");
+      return follows ? `${t(`followsSeason.${pollen}`)} ${averages}` : averages;
     },
     strength: (comparison: Comparison) => t("strength", shared.figures(comparison)),
     sampleSizes: ({ daysWith, daysWithout }: Pick<Comparison, "daysWith" | "daysWithout">) =>
@@ -52,11 +52,12 @@ export function useFindingWords() {
         limit: family === "wind" || family === "rain" ? value : t(`unit.${family}`, { value }),
       });
     },
-    /** Why it has its grade and no better, each a sentence. */
+    /** What its figures and its grade rest on, each a sentence. */
     cautions(finding: Finding) {
       const isBackedTag = finding.kind === "tag" && isBacked(finding) && finding.effect > 0 && !finding.mask;
       const rival = isBacked(finding) && finding.detail.companions.find(({ hardToTellApart }) => hardToTellApart);
       return [
+        shared.mask(finding),
         shared.whyHint(finding),
         finding.estimated && t("estimated"),
         rival && t("whyHint.sharedDays", { factor: shared.name(rival) }),

@@ -30,7 +30,12 @@ export function RemedyCard({ remedy }: { remedy: RemedyResult }) {
           ? t(`lacking.${lacking ?? "after"}`, { days: REMEDY_DAYS })
           : t(`meaning.${verdict}`)}
       </Note>
-      {(before || after) && <MeanBars groups={[...group(t("before"), before), ...group(t("after"), after)]} />}
+      {(before || after) && (
+        <View className="gap-2">
+          <Text variant="control">{t("scale")}</Text>
+          <MeanBars groups={[...group(t("before"), before), ...group(t("after"), after)]} />
+        </View>
+      )}
       {before && after && before.medicineDays + after.medicineDays > 0 && (
         <Text variant="caption" tone="faint">
           {t("medicine", { before: formats.number(before.medicineDays), after: formats.number(after.medicineDays) })}
