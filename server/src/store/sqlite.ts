@@ -27,6 +27,14 @@ function writerOf(file: Database.Database, db: Kysely<Tables>): Writer {
   };
 }
 
+/** One JSON text crosses into JavaScript faster than a value for each column does. */
+function asJsonRead(file: Database.Database, select: string) {
+  const columns = Array.from(file.prepare(select).columns(), (_, at) => `c${at}`);
+  const gathered = `with found(${columns}) as (${select}) select json_group_array(json_array(${columns})) from found`;
+  const statement = file.prepare<[(number | string)[]], string>(gathered).pluck();
+  return (parameters: (number | string)[]): Row[] => JSON.parse(statement.get(parameters) as string);
+}
+
 export function connectSqlite(path: string): Connection {
   mkdirSync(dirname(path), { recursive: true });
   const file = new Database(path, { timeout: READER_PATIENCE_MS });
@@ -39,13 +47,30 @@ export function connectSqlite(path: string): Connection {
   }
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
 
+  // Taking the file's lock is a fifth of a read, so the reads of requests that arrive together share one.
+  const [begin, end] = [file.prepare("begin"), file.prepare("rollback")];
+  let isShared = false;
+  function releaseLock() {
+    if (isShared && file.inTransaction) end.run();
+    isShared = false;
+  }
+  function shareLock() {
+    if (file.inTransaction) return;
+    begin.run();
+    isShared = true;
+    queueMicrotask(releaseLock);
+  }
+
   return {
     dialect: "sqlite",
     db,
     listed: sql`(select value from json_each(${""}))`,
     prepare(query) {
-      const statement = file.prepare<[(number | string)[]], Row>(query.compile().sql).raw();
-      return (parameters) => statement.all(parameters);
+      const read = asJsonRead(file, query.compile().sql);
+      return (parameters) => {
+        shareLock();
+        return read(parameters);
+      };
     },
     probe() {
       const afresh = new Database(path, { readonly: true, timeout: READER_PATIENCE_MS });
@@ -59,6 +84,7 @@ export function connectSqlite(path: string): Connection {
       db.connection().execute(async (own) => {
         file.pragma(`busy_timeout = ${WRITER_PATIENCE_MS}`);
         try {
+          releaseLock();
           file.exec("begin immediate");
           const result = await work(writerOf(file, own));
           file.exec("commit");
