@@ -27,7 +27,7 @@ const FAILED = 2;
 const counted = (count: number, noun: string) => `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 
 function describe(name: string, summary: ImportSummary) {
-  const { fields, cells, days, firstDay, lastDay, changed, withdrawn, outdated, combined, notes } = summary;
+  const { fields, cells, days, firstDay, lastDay, changed, withdrawn, outdated, combined, partial, notes } = summary;
   const change = changed === 0 ? "nothing changed" : `${counted(changed, "cell-day")} changed`;
   const extent = `${counted(cells, "cell")} and ${counted(days, "day")}, ${firstDay} to ${lastDay}`;
   const loaded = cells > 0 ? `loaded ${fields.join(", ")} for ${extent}` : "holds missing values only";
@@ -35,6 +35,7 @@ function describe(name: string, summary: ImportSummary) {
     [withdrawn, "had a value withdrawn"],
     [outdated, "kept the values of a newer run or file"],
     [combined, "combined this file's taxa or pollutants with another's"],
+    [partial, "serve one station's sum, without the further taxa that another station or a forecast has"],
   ] as const;
   const told = outcomes.flatMap(([count, outcome]) => (count > 0 ? `${counted(count, "cell-day")} ${outcome}.` : []));
   return [`${name}: ${loaded}; ${change}.`, ...told, ...notes].join("\n  ");

@@ -24,7 +24,7 @@ const TAXA: Record<PollenType, string> = {
   grass: `poaceae gramineae graminae gpg graser graeser graminees gramineas poacees злаки, agrostis, alopecurus,
     anthoxanthum, avena, bromus, cerealia cereal cereals, cynodon bermuda, dactylis, festuca fescue, holcus, hordeum,
     lolium ryegrass, paspalum, phleum timothy, phragmites, poa bluegrass, secale rye roggen, sorghum, triticum,
-    zea maize`,
+    zea maize corn`,
   weed: `amaranthaceae, amaranthus amaranth pigweed, ambrosia ragweed rwpg ambroisie амброзия,
     apiaceae umbelliferae umbellifereae, artemisia mugwort sagebrush mpg beifuß beifuss armoise полынь,
     asteraceae compositae aster, atriplex saltbush, brassicaceae cruciferae brassica, cannabaceae, cannabis hemp,
@@ -57,7 +57,10 @@ for (const [type, list] of Object.entries(TAXA) as [PollenType, string][]) {
 /** A name, or the start of a Latin one, such as the four-letter code `BETU`. */
 function byStart(start: string) {
   if (BY_NAME.has(start) || start.length < 4) return BY_NAME.get(start);
-  const matches = [...BY_NAME.values()].filter(({ id }) => id.startsWith(start));
+  const isLatin = (name: string, { id }: Taxon) => name === id || name.endsWith("ae");
+  const matches = [...BY_NAME].flatMap(([name, taxon]) =>
+    isLatin(name, taxon) && name.startsWith(start) ? taxon : [],
+  );
   return matches.every(({ type }) => type === matches[0]?.type) ? matches[0] : undefined;
 }
 

@@ -101,30 +101,37 @@ export const isOutdatedBy = (offer: Offer, held: Offer) => isOlder(offer, held) 
 const better = (best: Offer, offer: Offer) =>
   offer.rank > best.rank || (offer.rank === best.rank && !isOlder(offer, best)) ? offer : best;
 
-/** Each pollutant from its best source: unlike taxa, they cannot be counted twice. */
-function bestPollutants(offers: Offer[], best: Offer) {
+/** Each taxon or pollutant from its best source. */
+function bestParts(offers: Offer[], best: Offer) {
   const usable = offers.filter((offer) => !isTotal(offer) && (isWholeDay(offer) || isSameSource(offer, best)));
-  const bestOf = (part: number) => usable.filter((offer) => offer.part === part).reduce(better);
-  return [best, ...usable.filter((offer) => offer === bestOf(offer.part))];
+  return usable.filter((offer) => offer === usable.filter(({ part }) => part === offer.part).reduce(better));
 }
 
-/** A field's value and rank, and the offers that it rests on. */
+/** Stations name and group taxa differently, so that a station's sum takes in no other source's. */
+function offersUsed(offers: Offer[], best: Offer) {
+  const own = offers.filter((offer) => isSameSource(offer, best));
+  const standsAlone = own.some(isTotal) || (fieldOf(best) !== AQI && isMeasured(best));
+  return standsAlone || own.length === offers.length ? own : bestParts(offers, best);
+}
+
+/** A field's value and rank, the offers that it rests on, and whether its sum lacks a taxon that another source has. */
 export function settle(all: Offer[], field: number) {
   const offers = all.filter((offer) => fieldOf(offer) === field && isValue(offer));
   if (offers.length === 0) return undefined;
   const best = offers.reduce(better);
-  const own = offers.filter((offer) => isSameSource(offer, best));
-
+  const used = offersUsed(offers, best);
   if (field === AQI) {
-    const used = own.length === offers.length || own.some(isTotal) ? own : bestPollutants(offers, best);
     const { value, rank } = used.reduce((highest, offer) => (offer.value > highest.value ? offer : highest));
-    return { value, rank, used };
+    return { value, rank, used, partial: false };
   }
-  // Stations name and group taxa differently, so only one source's are added up. No total is less than its parts.
+  // No total is less than its parts.
   let [total, sum] = [-Infinity, -Infinity];
-  for (const offer of own) {
+  for (const offer of used) {
     if (isTotal(offer)) total = offer.value;
     else sum = Math.max(sum, 0) + offer.value;
   }
-  return { value: Math.max(total, sum), rank: best.rank, used: own };
+  const isLacking = (offer: Offer) =>
+    !isTotal(offer) && offer.value > 0 && !used.some(({ part }) => part === offer.part);
+  const partial = total === -Infinity && used.length < offers.length && offers.some(isLacking);
+  return { value: Math.max(total, sum), rank: best.rank, used, partial };
 }

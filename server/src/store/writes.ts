@@ -36,12 +36,12 @@ function startMerge(writer: Writer, parts: readonly Part[], writtenAt: number) {
   // A total replaces its older parts, so it goes in before the file's own.
   const codes = parts.map((part, at) => ({ part: partCode(part), at })).sort((a, b) => a.part - b.part);
   const fields = [...new Set(parts.map((part) => FIELDS.findIndex((field) => field === part.split(":")[0])))];
-  const counts = { changed: 0, withdrawn: 0, outdated: 0, combined: 0 };
+  const counts = { changed: 0, withdrawn: 0, outdated: 0, combined: 0, partial: 0 };
 
   function merge({ values, ranks, station = 0, run }: CellDay, held: HeldRow) {
     const issue = { from: run?.from ?? 0, to: run?.to ?? 0, stated: run?.stated ?? false, station, writtenAt };
     const offers = heldOffers(held);
-    let [outdated, combined, withdrawn] = [false, false, false];
+    let [outdated, combined, withdrawn, partial] = [false, false, false, false];
     for (const { part, at } of codes) {
       const offer = { part, value: Math.fround(values[at] as number), rank: ranks[at] as number, issue };
       const stays = Number.isNaN(offer.value) ? undefined : addOffer(offers, offer);
@@ -52,6 +52,7 @@ function startMerge(writer: Writer, parts: readonly Part[], writtenAt: number) {
       const found = settle(offers, field);
       const own = found?.used.filter((offer) => offer.issue === issue).length ?? 0;
       if (found && own > 0 && own < found.used.length) combined = true;
+      if (found?.partial) partial = true;
       if (!found && settled[2 * field] !== null) withdrawn = true;
       settled[2 * field] = found ? Math.round(found.value * VALUE_SCALE) : null;
       settled[2 * field + 1] = found ? found.rank : null;
@@ -61,6 +62,7 @@ function startMerge(writer: Writer, parts: readonly Part[], writtenAt: number) {
     counts.withdrawn += Number(withdrawn);
     counts.outdated += Number(outdated);
     counts.combined += Number(combined);
+    counts.partial += Number(partial);
     return { packed: pack(offers), settled: changed ? settled : undefined };
   }
 
@@ -98,7 +100,8 @@ export function prepareWrites({ exclusively }: Connection, place: string) {
   return {
     /**
      * Offers values to cells, which keep the best of each field. All of it is stored or, if `rows` throws, none.
-     * Resolves with how many cell-days changed, lost a value, kept a newer file's, or joined another file's parts.
+     * Resolves with how many cell-days changed, lost a value, kept a newer file's, joined another file's parts,
+     * or serve a sum without some other source's taxa.
      */
     async write(parts: readonly Part[], rows: Iterable<CellDay>, written = new Date()) {
       let readerFailed = false;

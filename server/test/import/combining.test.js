@@ -23,10 +23,16 @@ describe("taxa of several files", () => {
     expect((await may()).counts.tree).toBe(5);
   });
 
+  test("combine across forecasts, each from the nearest that has it", async () => {
+    await load("lat,lon,birch", "48.2,16.4,100");
+    await load("birch,olive", "900,7", "--lat=48.25", "--lon=16.4");
+    expect((await may()).counts.tree).toBe(107);
+  });
+
   test("are never added across stations, or to a forecast's", async () => {
     await load("Cupressaceae", "10", "--lat=48.2", "--lon=16.3", "--source=measured");
     await load("Juniperus", "30", "--lat=48.2", "--lon=16.5", "--source=measured");
-    await load("olive", "500", ...AT);
+    expect((await load("olive", "500", ...AT)).partial).toBeGreaterThan(0);
     expect(await may()).toMatchObject({ counts: { tree: 30 }, source: { pollen: "measured" } });
   });
 });
@@ -55,6 +61,7 @@ test.each([
 describe("a sum", () => {
   test.each([
     ["Poa,Lolium perenne,Other grasses", { grass: 111 }],
+    ["GRAM,SECA,Corn", { grass: 111 }],
     ["CORY,Fraxinus (Esche),Birke", { tree: 111 }],
     ["Ambrosia spp.,Chenop.,Weed (other)", { weed: 111 }],
     ["Tree,Birch,Birch (other)", { tree: 110 }],

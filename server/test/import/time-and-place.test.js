@@ -27,6 +27,10 @@ test.each([
   expect(await loadText(`${names},grass\n${values},5`, ...AT)).toMatchObject({ firstDay: "2026-05-13", days: 1 });
 });
 
+test("a first row is not taken for a row of units", async () => {
+  expect((await loadText("date,aqi\n13-May-26,1\n14-May-26,2", ...AT)).days).toBe(2);
+});
+
 test.each([
   ["26/05/13,1\n26/05/14,1", /--date-order dmy, mdy or ymd/],
   ["26-05-13,1", /--date-order dmy, mdy or ymd/],

@@ -10,7 +10,7 @@ export type Role = (typeof ROLES)[number];
 const ROLE_NAMES = bySpelling<Exclude<Role, "ignore">>({
   date: "date datetime timestamp referencetimestamp validtime validdate currentweathertime datum fecha data дата",
   year: "year yr yyyy yy jahr annee ano год",
-  month: "month mo mon monat mois mes месяц",
+  month: "month mo mm mon monat mois mes месяц",
   day: "day dy dd tag jour dia день",
   doy: "doy dayofyear",
   time: "time hour hr hh stunde uhrzeit zeit heure hora время",

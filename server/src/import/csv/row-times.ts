@@ -1,5 +1,6 @@
 import { dayFromNumber, dayNumber, type Point } from "@allergy-diary/domain";
 import type { ImportOptions } from "../options";
+import { quoted, Refusal } from "../refusal";
 import { MS_PER_DAY, zoneOf } from "../timeline";
 import type { Columns } from "./columns";
 import { DateReader, fullYear, type Order } from "./dates";
@@ -81,6 +82,12 @@ export function timeReader({ header, units }: Table, columns: Columns, options: 
     /** When the row's forecast was run, if it says. */
     run(cells: string[]) {
       const cell = cells[columns.run ?? -1];
+      if (cell && cell.length < 6) {
+        const option = quoted(`${header[columns.run ?? -1]}=ignore`);
+        throw new Refusal(
+          `${quoted(cell)} is not the date of a forecast's run. To leave it out, add --column ${option}.`,
+        );
+      }
       const stamp = cell ? dates.read(cell) : undefined;
       return stamp ? stamp.written - (stamp.offset ?? 0) : NaN;
     },

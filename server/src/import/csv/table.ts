@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 import { Refusal } from "../refusal";
+import { isUnit } from "../units";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 /** Further down, a header is looked for only after an empty line. */
@@ -21,6 +22,8 @@ const trimmed = (cells: string[]) => cells.map((cell) => cell.trim());
 export const cellsOf = (line: string, delimiter: string) =>
   trimmed(Papa.parse<string[]>(line, { delimiter }).data[0] ?? []);
 const isNumeric = (cell: string) => /^[-+−]?\d[\d\s.,:/tz+-]*$/i.test(cell);
+
+const mayBeUnit = (cell: string) => isUnit(cell) || /^(iso|utc|gmt)/i.test(cell) || !/^[-+−]?\d|\d\d/.test(cell);
 
 /** How much a line looks like a header: 0 for one without a date, and `complete` with readings too. */
 export type Scorer = (cells: string[]) => { points: number; complete: boolean };
@@ -59,11 +62,7 @@ function tableOf({ header, separator, line: headerLine }: Heading, body: string)
       .trimEnd(),
     separator,
   );
-  const hasUnits =
-    below.length > 1 &&
-    !HOLDS_A_DATE.test(below.join(" ")) &&
-    !below.some((cell) => isNumeric(cell) && cell !== "1") &&
-    !/\b(19|20)\d\d\b/.test(below.join(" "));
+  const hasUnits = below.length > 1 && below.every(mayBeUnit);
 
   function check(cells: string[], errors: Papa.ParseError[]) {
     if (errors.length > 0) throw new Refusal("a quotation mark is not closed.");
