@@ -2,8 +2,8 @@ import type { Conditions, Sensitivity } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
-import { Text } from "~/components/ui/text";
 import { EstimateNote } from "./estimate-note";
+import { FactLine } from "./fact-line";
 import { AirRow, AllergenRow } from "./level-row";
 import { WeatherLine } from "./weather-line";
 
@@ -27,13 +27,7 @@ export function DayLevels({ day, types }: { day: Conditions; types: readonly Sen
       <AirRow day={day} />
       <WeatherLine day={day} />
       <View className="gap-1">
-        <View className="flex-row flex-wrap gap-x-3">
-          {sources.map((source) => (
-            <Text key={source} variant="caption" tone="faint" className="shrink">
-              {source}
-            </Text>
-          ))}
-        </View>
+        <FactLine facts={sources} variant="caption" tone="faint" />
         {Object.values(day.source).includes("estimate") && <EstimateNote />}
       </View>
     </Card>

@@ -1,9 +1,8 @@
 import type { Conditions } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Divider } from "~/components/ui/row";
-import { Text } from "~/components/ui/text";
 import { useFormats, useMeasures } from "~/hooks/use-formats";
+import { FactLine } from "./fact-line";
 
 export function WeatherLine({
   day: { tempMaxC, tempMinC, humidityPct, windKph, precipMm, source },
@@ -27,13 +26,7 @@ export function WeatherLine({
   return (
     <>
       <Divider />
-      <View className="flex-row flex-wrap gap-x-4">
-        {facts.map((fact) => (
-          <Text key={fact} variant="detail" tone="soft" className="shrink">
-            {fact}
-          </Text>
-        ))}
-      </View>
+      <FactLine facts={facts} variant="detail" tone="soft" />
     </>
   );
 }

@@ -27,6 +27,7 @@ const WeekDay = memo(function WeekDay({ day, isToday, severity }: WeekDayProps) 
   const { t } = useTranslation(["today", "common"]);
   const formats = useFormats();
   const names = { weekday: formats.day(day, "weekday"), date: formats.day(day, "short") };
+  const size = 32 * Math.min(1.5, Math.max(1, useTextScale()));
   const isLogged = typeof severity === "number";
   const unlogged = severity === null ? t("week.empty", names) : `${names.weekday}, ${names.date}`;
   return (
@@ -42,10 +43,10 @@ const WeekDay = memo(function WeekDay({ day, isToday, severity }: WeekDayProps) 
       </Text>
       <View
         className={clsx(
-          "min-h-8 min-w-8 items-center justify-center rounded-full border",
+          "items-center justify-center rounded-full border",
           isToday ? "border-soft" : isLogged ? "border-page" : "border-line",
         )}
-        style={isLogged && { backgroundColor: tint(severityBand(severity)) }}
+        style={[{ width: size, height: size }, isLogged && { backgroundColor: tint(severityBand(severity)) }]}
       >
         {isLogged && (
           <Text variant="control" tone={severityBand(severity)}>
