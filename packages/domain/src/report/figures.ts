@@ -79,8 +79,14 @@ function tally(days: readonly DiaryDay[], answerOf: Answer): Tally {
 }
 
 function mean(days: readonly ReportDay[], valueOf: (day: ReportDay) => number | null | undefined): Mean {
-  const values = days.map(valueOf).filter((value) => typeof value === "number");
-  return { value: values.length < FEWEST_DAYS_FOR_MEAN ? null : meanOf(values), of: values.length };
+  let [sum, of] = [0, 0];
+  for (const day of days) {
+    const value = valueOf(day);
+    if (typeof value !== "number") continue;
+    sum += value;
+    of += 1;
+  }
+  return { value: of < FEWEST_DAYS_FOR_MEAN ? null : sum / of, of };
 }
 
 const symptomFigures = (days: readonly ReportDay[], symptom: Symptom): SymptomFigures => ({

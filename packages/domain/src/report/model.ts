@@ -1,14 +1,14 @@
 import { runThrough } from "../analysis";
-import { addDays, clockTimeOf, type Day, dayOf, monthStart, offsetOf } from "../calendar";
+import { clockTimeOf, type Day, dayOf, offsetOf } from "../calendar";
 import { compareEntries } from "../diary-days";
 import type { Conditions, Diary, Entry, Medicine, Tag } from "../records";
 import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source } from "../vocabulary";
 import { conditionsByDay } from "../whereabouts";
 import { type Analysed, analyseScope, type Scope } from "./analysed";
 import { type ReportDay, reportDays } from "./days";
-import { type Figures, figuresOf, groupBy, recordOf } from "./figures";
-import { countSources, type Level, meanLevel } from "./levels";
-import { comparedYears, diaryWithin, entriesWithin, isWithin, overlap, type Period } from "./period";
+import { type Figures, figuresOf, groupBy } from "./figures";
+import { countSources } from "./levels";
+import { comparedYears, diaryWithin, entriesWithin, isWithin, type Period } from "./period";
 import { type WeeklyPattern, weeklyPattern } from "./weeks";
 
 export interface ReportEntry extends Pick<Entry, "severity" | "symptoms" | "medication" | "impact"> {
@@ -29,12 +29,6 @@ export interface Stretch {
   days: ReportDay[];
   figures: Figures;
   pattern: WeeklyPattern;
-}
-
-export interface Month extends Figures {
-  /** Cut to the period. */
-  span: Period;
-  levels: Record<Sensitivity, Level | null>;
 }
 
 /** Everything that the three formats show. */
@@ -68,16 +62,6 @@ function yearsOf({ entries, medicines }: Diary, whole: Stretch): Report["years"]
   return { later: stretchOf(later, periods.later), earlier: stretchOf(earlier, periods.earlier) };
 }
 
-/** The months that have an entry. */
-export function monthsOf({ days, conditions, period }: Report): Month[] {
-  const conditionsIn = groupBy(conditions.values(), ({ date }) => monthStart(date));
-  return [...groupBy(days, ({ day }) => monthStart(day))].map(([from, logged]) => ({
-    ...figuresOf(logged),
-    span: overlap(period, { from, to: addDays(monthStart(addDays(from, 31)), -1) }),
-    levels: recordOf(SENSITIVITIES, (type) => meanLevel(conditionsIn.get(from) ?? [], type)),
-  }));
-}
-
 /** Looks records up by id, each once, and passes over an id that has none. */
 function finderOf<Item extends { id: string }>(items: readonly Item[]) {
   const byId = new Map(items.map((item) => [item.id, item]));
@@ -99,8 +83,10 @@ export function buildReport(diary: Diary, analysed: Analysed, withNotes: boolean
   const includedTags = diary.tags.filter(({ id }) => !leftOutTags.includes(id));
   const tagsOf = finderOf(includedTags);
   const medicinesOf = finderOf(diary.medicines);
-  const answered = ({ tagAnswers }: Entry, answer: boolean) =>
-    tagsOf(Object.keys(tagAnswers).filter((id) => tagAnswers[id] === answer));
+  function answered({ tagAnswers }: Entry) {
+    const asked = tagsOf(Object.keys(tagAnswers));
+    return { yes: asked.filter(({ id }) => tagAnswers[id]), no: asked.filter(({ id }) => !tagAnswers[id]) };
+  }
 
   return {
     ...whole,
@@ -117,7 +103,7 @@ export function buildReport(diary: Diary, analysed: Analysed, withNotes: boolean
       medicines: medicinesOf(entry.medicines),
       impact: entry.impact,
       tags: tagsOf(entry.triggerTags),
-      answered: { yes: answered(entry, true), no: answered(entry, false) },
+      answered: answered(entry),
       note: withNotes ? entry.note : "",
     })),
     conditions,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { daysNeeded } from "../../src/report";
-import { monthsOf } from "../../src/report/model";
+import { monthsOf } from "../../src/report/months";
 import { chosenPeriod, recentPeriod } from "../../src/report/period";
 import { conditions, entry, logged, medicine, reportOf, TODAY } from "./examples";
 
@@ -213,7 +213,7 @@ describe("the conditions", () => {
   });
 
   test("give a month's mean its weakest source, and none where there is no reading", () => {
-    expect(monthsOf(report)[0]).toMatchObject({
+    expect(monthsOf(report)[0]()).toMatchObject({
       span: { from: "2026-05-30", to: "2026-05-31" },
       levels: { grass: { value: 2, source: "estimate" }, tree: null },
     });

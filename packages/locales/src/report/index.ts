@@ -28,11 +28,11 @@ export function reportWording(
   const translate = translator.t as (key: string, values?: object) => string;
 
   // A long diary asks for the same few words thousands of times.
-  const plain = new Map<string, string>();
+  const known = new Map<string, string>();
   function t(key: string, values?: Record<string, string | number>) {
-    if (values) return translate(key, { count: values.count, replace: values });
-    const text = plain.get(key) ?? translate(key);
-    plain.set(key, text);
+    const asked = values ? key + JSON.stringify(values) : key;
+    const text = known.get(asked) ?? translate(key, { count: values?.count, replace: values });
+    known.set(asked, text);
     return text;
   }
   return { language, t, ...formatsFor(locale), ...measuresFor(locale, units) };

@@ -18,7 +18,7 @@ function TagChoices({ choices: { leftOutTags }, onChange, tags }: ChoicesProps &
   const { t } = useTranslation("sharing");
   const { byId } = useTags();
   return (
-    <View className="gap-1">
+    <View className="gap-1 pb-2">
       <Text variant="detail" tone="soft">
         {t("tags.hint")}
       </Text>

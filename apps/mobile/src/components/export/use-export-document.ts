@@ -1,4 +1,4 @@
-import { localRead } from "@allergy-diary/data";
+import { localRead, type Sql } from "@allergy-diary/data";
 import { runInSlices } from "@allergy-diary/data/insights";
 import { reportedDiaryQuery, reportQuery } from "@allergy-diary/data/report";
 import type { Scope } from "@allergy-diary/domain/report";
@@ -7,10 +7,20 @@ import { useMemo } from "react";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage, useUnits } from "~/hooks/use-formats";
+import { noteTouch } from "~/lib/touches";
 import { type ExportChoices, hasSummary } from "./choices";
 import { loadDocuments } from "./load-documents";
 
 const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadDocuments };
+
+/** The tap is not answered until the preview shows, so the job that reads and analyses the same diary waits. */
+const aheadOfJobs = (db: Sql): Sql => ({
+  write: db.write,
+  all(statement, params) {
+    noteTouch();
+    return db.all(statement, params);
+  },
+});
 
 function useScope(choices: ExportChoices): Scope {
   const today = useToday();
@@ -22,7 +32,7 @@ function useScope(choices: ExportChoices): Scope {
 /** `document` is undefined until it is `ready` and `reads` have answered, and null when the period has no entry. */
 export function useExportDocument(choices: ExportChoices, ready: boolean) {
   const { withNotes, leftOutTags, format, language, pageOneOnly } = choices;
-  const [db, client, units, appLanguage] = [useDatabase(), useQueryClient(), useUnits(), useLanguage()];
+  const [db, client, units, appLanguage] = [aheadOfJobs(useDatabase()), useQueryClient(), useUnits(), useLanguage()];
   const scope = useScope(choices);
   const codeRead = useQuery(codeQuery);
   const code = codeRead.data;
@@ -31,9 +41,9 @@ export function useExportDocument(choices: ExportChoices, ready: boolean) {
   // Observed here, so that leaving out a tag does not read the diary again.
   const stored = useQuery({ ...diaryQuery, enabled: Boolean(code) }).data;
   const analysedRead = useQuery({
-    ...reportQuery(["analysed", scope, leftOutTags], async () => {
+    ...reportQuery(db, ["analysed", scope, leftOutTags], async (sql) => {
       const [{ analyseScope }, { diary, ofInsights }] = [await loadDocuments(), await client.fetchQuery(diaryQuery)];
-      return { diary, analysed: await runInSlices(db, analyseScope(diary, { ...scope, leftOutTags }, ofInsights)) };
+      return { diary, analysed: await runInSlices(sql, analyseScope(diary, { ...scope, leftOutTags }, ofInsights)) };
     }),
     enabled: ready && Boolean(code),
   });

@@ -10,7 +10,7 @@ import type { Row, Section } from "./pagination";
 import { meter, table } from "./parts";
 import { BODY, CONTENT_WIDTH, ROW_HEIGHT, UPRIGHT_HEAD_HEIGHT } from "./styles";
 
-const LEADING_WIDTHS = [124, 52, 46];
+const LEADING_WIDTHS = [120, 60, 46];
 const RATING_WIDTH = 17;
 const ANSWER_WIDTH = 24;
 const WORDS_PADDING = 8;
@@ -29,9 +29,13 @@ function detailCells({ symptoms, medication, impact }: ReportEntry, shown: reado
 
 /** The entry's medicines and tags, and the tags that it said no to. */
 function namesOf({ medicines, tags, answered }: ReportEntry, nameOf: (tag: Tag) => string, { t }: Wording) {
+  if (medicines.length + tags.length + answered.no.length === 0) return "";
   const denied = answered.no.map((tag) => `${nameOf(tag)} (${t("no")})`);
   const lists = [medicines.map(({ name }) => name), [...tags.map(nameOf), ...denied]];
-  return lists.flatMap((names) => (names.length > 0 ? names.join(", ") : [])).join(" · ");
+  return lists
+    .map((names) => names.join(", "))
+    .filter(Boolean)
+    .join(" · ");
 }
 
 export function entriesSection(report: Report, wording: Wording): Section {

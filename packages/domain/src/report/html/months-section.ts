@@ -2,7 +2,8 @@ import { bandOf } from "../../scores";
 import { BANDS, SENSITIVITIES } from "../../vocabulary";
 import type { Tally } from "../figures";
 import type { Level } from "../levels";
-import { type Month, monthsOf, type Report } from "../model";
+import type { Report } from "../model";
+import { type Month, monthsOf } from "../months";
 import { lengthOf } from "../period";
 import type { Wording } from "../wording";
 import { markup } from "./markup";
@@ -12,7 +13,7 @@ import { ROW_HEIGHT } from "./styles";
 
 const HEAD_HEIGHT = 38;
 const COUNTS = ["worstSeverity", "symptomDays", "affectedDays", "medicationDays", "wheezeDays"];
-const WIDTHS = [74, 52, 0, ...COUNTS.map(() => 55), ...SENSITIVITIES.map(() => 47)];
+const WIDTHS = [74, 52, 0, ...COUNTS.map(() => 55), ...SENSITIVITIES.map((type) => (type === "mould" ? 53 : 46))];
 
 function levelCell({ number }: Wording, level: Level | null) {
   if (!level) return markup`<td class="rating">–</td>`;
@@ -46,7 +47,7 @@ export function monthsSection(report: Report, wording: Wording): Section {
   return {
     title: t("months.title"),
     aside: t("months.key"),
-    rows: listed.map((month) => ({ height: ROW_HEIGHT, draw: () => monthRow(wording, month) })),
+    rows: listed.map((addUp) => ({ height: ROW_HEIGHT, draw: () => monthRow(wording, addUp()) })),
     frame: (rows) => table(WIDTHS, head, rows),
     frameHeight: HEAD_HEIGHT,
   };

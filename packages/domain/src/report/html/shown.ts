@@ -37,9 +37,11 @@ const CUTS: Partial<Shown>[] = [
   { remedies: 2, tests: 1 },
   { remedies: 1 },
   { findings: 1 },
+  { tests: 0 },
+  { remedies: 0 },
   { medicines: 6 },
   { medicines: 4 },
-  { medicines: 0, remedies: 0, tests: 0 },
+  { medicines: 0 },
 ];
 
 /** The fullest layout whose chart has room. `backed` counts the findings that are more than hints. */
