@@ -32,6 +32,8 @@ export async function openDatabase(driver: SqlDriver, migrations = MIGRATIONS): 
   try {
     // Deleted rows are overwritten, and sorting never spills into an unencrypted temporary file.
     await driver.exec("PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY");
+    // Ten years fit in 16 MB of pages, which are then read and decrypted only once.
+    await driver.exec("PRAGMA cache_size = -16384");
     await migrate(driver, migrations);
     return connect(driver);
   } catch (error) {

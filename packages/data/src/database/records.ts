@@ -43,13 +43,15 @@ export async function readRecords<Name extends keyof Records>(
   clause = "",
   params: SqlValue[] = [],
 ) {
-  const rows = await sql.all<{ record: string }>(`SELECT record FROM ${table} ${clause}`, params);
+  // One text crosses from SQLite far faster than many rows. group_concat keeps a subquery's order.
+  const [row] = await sql.all<{ list: string | null }>(
+    `SELECT group_concat(record) AS list FROM (SELECT record FROM ${table} ${clause})`,
+    params,
+  );
+  const records = JSON.parse(`[${row?.list ?? ""}]`) as Record<string, unknown>[];
   const defaults = (DEFAULTS[table] ??= defaultsOf(SCHEMAS[table]));
-  return rows.map(({ record }) => {
-    const fields = JSON.parse(record) as Record<string, unknown>;
-    for (const [field, value] of defaults) fields[field] ??= value;
-    return fields as Records[Name];
-  });
+  for (const fields of records) for (const [field, value] of defaults) fields[field] ??= value;
+  return records as Records[Name][];
 }
 
 /**
