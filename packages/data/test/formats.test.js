@@ -66,12 +66,19 @@ describe("entries of version 1", () => {
     test.each([
       ["0002-01-04T03:54:00.000-04:56.03333333333336", "0002-01-04T03:54:00.000-04:56"],
       ["0202-01-04T03:54:00.000+00:9.35", "0202-01-04T03:54:00.000+00:09"],
-      ["20266-01-04T03:54:00+02:00", "0001-01-01T00:00:00+00:00"],
     ])("the mistyped %s is kept, and counts on no day", async (typed, loggedAt) => {
       const entries = await upgrade([old("a", { loggedAt: typed, note: "Kept" })]);
       expect(entries).toMatchObject([{ loggedAt, note: "Kept" }]);
       expect([isMisdated(loggedAt.slice(0, 10), "2026-07-01"), summariseDays(entries)]).toEqual([true, []]);
     });
+  });
+
+  test("a time that cannot be read at all is kept in a database, and named in a backup", async () => {
+    const entries = [old("a", { loggedAt: "20266-01-04T03:54:00+02:00", note: "Kept" })];
+    expect(await data.readEntries(await upgradedDatabase(entries))).toMatchObject([
+      { loggedAt: "0001-01-01T00:00:00+00:00", note: "Kept" },
+    ]);
+    expect(() => upgradedBackup(entries)).toThrow('entry 1 has no valid "loggedAt"');
   });
 
   test("a mistyped year can be mended", async () => {
