@@ -26,7 +26,7 @@ const page = await browser.newPage({
   deviceScaleFactor: 2,
 });
 await page.clock.install({ time: NOW });
-await storeDiary(page, server.url, simulateDiary({ days: 100, today: "2026-06-18", seed: 4 }));
+await storeDiary(page, server.url, simulateDiary({ days: 100, today: "2026-06-18", seed: 4, habits: "real" }));
 
 const pictures: string[] = [];
 for (const taps of SHOTS) {
