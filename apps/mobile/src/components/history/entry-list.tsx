@@ -1,6 +1,6 @@
 import { type Day, dayOf, type Entry } from "@allergy-diary/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
@@ -33,7 +33,7 @@ const groupByDay = (entries: Entry[]) =>
     return entries[index - 1]?.loggedAt.startsWith(day) ? [entry] : [day, entry];
   });
 
-function DayHeading({ day, name, severity }: { day: Day; name: string; severity: number | undefined }) {
+const DayHeading = memo(function DayHeading({ day, name, severity }: { day: Day; name: string; severity?: number }) {
   const { t } = useTranslation("history");
   const worst = t("dayWorst", { severity: severity ?? "" });
   return (
@@ -50,13 +50,23 @@ function DayHeading({ day, name, severity }: { day: Day; name: string; severity:
       </Text>
     </Touchable>
   );
+});
+
+/** True until the first frame is drawn. Not a deferred value: FlashList changes itself in a render that may be dropped. */
+function useIsOpening() {
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(() => setIsOpening(false)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isOpening;
 }
 
 export function EntryList({ subject, pages, severityByDay, header, empty, onEndReached }: EntryListProps) {
   const dayName = useDayName();
   const wordsOf = useEntryWords();
   const items = useMemo(() => groupByDay(pages.flat()), [pages]);
-  const isOpening = useDeferredValue(false, true);
+  const isOpening = useIsOpening();
   const list = useRef<FlashListRef<Day | Entry>>(null);
   useEffect(() => list.current?.scrollToTop(), [subject]);
 
@@ -76,8 +86,9 @@ export function EntryList({ subject, pages, severityByDay, header, empty, onEndR
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT}
-      renderItem={({ item }) =>
-        typeof item === "string" ? (
+      // Just after the list shrinks, FlashList can still ask for a row that is gone.
+      renderItem={({ item }: { item?: Day | Entry }) =>
+        item === undefined ? null : typeof item === "string" ? (
           <DayHeading day={item} name={dayName(item)} severity={severityByDay.get(item)} />
         ) : (
           <View className="pb-2">
