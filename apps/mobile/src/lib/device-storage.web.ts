@@ -25,22 +25,23 @@ function claimForThisTab() {
 }
 
 const FILES_ARE_HELD = /Access ?Handle|Invalid VFS state/;
-const RELOADED = "reloaded-for-files";
+const RELOADS = "reloads-for-files";
+const RELOAD_DELAYS_MS = [200, 800, 2000];
 
 /**
  * The page before this one can hold the files for a moment after its lock is gone. expo-sqlite's worker never recovers
- * from meeting that, so the page is loaded again: once by itself, and then at each Try again.
+ * from meeting that, so the page is loaded again: a few times by itself, and then on Try again.
  */
 async function openOrReload() {
-  const wasReloaded = sessionStorage.getItem(RELOADED) !== null;
-  sessionStorage.removeItem(RELOADED);
+  const reloads = Number(sessionStorage.getItem(RELOADS));
+  sessionStorage.removeItem(RELOADS);
   try {
     return await openSqlite();
   } catch (cause) {
     if (!FILES_ARE_HELD.test(String(cause))) throw cause;
-    if (wasReloaded) throw new OpenError("otherTab", cause);
-    sessionStorage.setItem(RELOADED, "");
-    location.reload();
+    if (reloads >= RELOAD_DELAYS_MS.length) throw new OpenError("otherTab", cause);
+    sessionStorage.setItem(RELOADS, String(reloads + 1));
+    setTimeout(() => location.reload(), RELOAD_DELAYS_MS[reloads]);
     return new Promise<never>(() => undefined);
   }
 }
