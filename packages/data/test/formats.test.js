@@ -15,7 +15,7 @@ const fixture = (name) => join(import.meta.dirname, "fixtures", name);
 afterAll(() => rmSync(folder, { recursive: true }));
 
 // Each released format has a pair of files here, which are never rewritten.
-test.each([1])("a database and a backup of version %d still open whole", async (version) => {
+test.each([1, 2])("a database and a backup of version %d still open whole", async (version) => {
   const path = join(folder, `v${version}.db`);
   copyFileSync(fixture(`diary-v${version}.db`), path);
   const bytes = readFileSync(fixture(`backup-v${version}.json`));
