@@ -46,7 +46,7 @@ export function markedDiary(): Backup {
   };
 }
 
-/** These are codes, which can carry no marker. */
+/** These are codes, which can carry no marker. A reloaded page's path may name its screen, so paths are left out. */
 const STAYS_ON_PHONE = new RegExp(
   `\\b(${[...IMPACTS, ...MEDICINE_KINDS].join("|")})\\b|medic|impact|remed|tagAnswers`,
   "i",
@@ -63,7 +63,7 @@ export function leaksIn({ url, body }: SentRequest, headers: object = {}): strin
       /\.\d\d/.test(position) || /49\.61|6\.13\d|48\.85|2\.34\d|52\.52|13\.41/.test(everything),
     "a single past day": pathname === "/conditions" && !(searchParams.get("start") ?? "-01").endsWith("-01"),
     "a place, id, date or note in a brief": /"(lat|lon|id|date|note)"|\d{4}-\d\d-\d\d/.test(body ?? ""),
-    "a medicine, impact, remedy or answer": STAYS_ON_PHONE.test(decodeURIComponent(url) + (body ?? "")),
+    "a medicine, impact, remedy or answer": STAYS_ON_PHONE.test(searchParams.toString() + (body ?? "")),
     "a cookie, credential or referrer": Object.keys(headers).some((name) =>
       /^(cookie|authorization|referer)$/i.test(name),
     ),
