@@ -1,6 +1,6 @@
 import { tidyLabel } from "../../tags";
 import type { Tag } from "../../records";
-import { IMPACTS, type Symptom } from "../../vocabulary";
+import { IMPACTS, RATINGS, type Symptom } from "../../vocabulary";
 import { symptomsOf } from "../facts";
 import type { Report, ReportEntry } from "../model";
 import { sentences, tagNamer, type Wording } from "../wording";
@@ -17,14 +17,18 @@ const WORDS_PADDING = 8;
 
 const EMPTY = markup`<td class="rating"></td>`;
 
-function detailCells({ symptoms, medication, impact }: ReportEntry, shown: readonly Symptom[], { t }: Wording) {
-  const answer = (yes: boolean | null) =>
-    yes === null ? EMPTY : markup`<td class="rating fine ${yes ? "strong" : "quiet"}">${t(yes ? "yes" : "no")}</td>`;
-  const ratings = shown.map((code) => {
-    const rating = symptoms[code];
-    return rating === undefined ? EMPTY : markup`<td class="rating shade${rating}">${rating}</td>`;
-  });
-  return [ratings, IMPACTS.map((area) => answer(impact && impact.includes(area))), answer(medication)];
+const RATING_CELLS = RATINGS.map((rating) => markup`<td class="rating shade${rating}">${rating}</td>`);
+
+/** Gives an entry's cells of ratings and answers. The same few cells serve every row. */
+function detailCellsOf(shown: readonly Symptom[], { t }: Wording) {
+  const yes = markup`<td class="rating fine strong">${t("yes")}</td>`;
+  const no = markup`<td class="rating fine quiet">${t("no")}</td>`;
+  const answer = (said: boolean | null) => (said === null ? EMPTY : said ? yes : no);
+  return ({ symptoms, medication, impact }: ReportEntry) => [
+    shown.map((code) => (symptoms[code] === undefined ? EMPTY : RATING_CELLS[symptoms[code]])),
+    IMPACTS.map((area) => answer(impact && impact.includes(area))),
+    answer(medication),
+  ];
 }
 
 /** The entry's medicines and tags, and the tags that it said no to. */
@@ -42,6 +46,7 @@ export function entriesSection(report: Report, wording: Wording): Section {
   const { t } = wording;
   const { entries, withNotes } = report;
   const symptoms = symptomsOf(report);
+  const detailCells = detailCellsOf(symptoms, wording);
   const nameOfTag = tagNamer(wording, report.includedTags);
   const answers = [...IMPACTS.map((area) => t(`common:impact.${area}`)), t("medication")];
   const widths = [...LEADING_WIDTHS, ...symptoms.map(() => RATING_WIDTH), ...answers.map(() => ANSWER_WIDTH), 0];
@@ -64,7 +69,7 @@ export function entriesSection(report: Report, wording: Wording): Section {
     return {
       height: ROW_HEIGHT + Math.max(0, linesOf(names) + linesOf(entry.note) - 1) * BODY.line,
       draw: () =>
-        markup`<tr><td>${wording.day(entry.day, "full")}</td><td>${wording.time(entry.time)}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 30)}</td>${detailCells(entry, symptoms, wording)}<td class="wraps">${words()}</td></tr>`,
+        markup`<tr><td>${wording.day(entry.day, "full")}</td><td>${wording.time(entry.time)}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 30)}</td>${detailCells(entry)}<td class="wraps">${words()}</td></tr>`,
     };
   }
 

@@ -16,5 +16,7 @@ function write(content: Content): string {
 
 /** A template whose every string is escaped, so that a note or a tag can only ever be text. */
 export function markup(parts: TemplateStringsArray, ...values: Content[]): Markup {
-  return { html: parts.reduce((html, part, index) => html + write(values[index - 1]) + part) };
+  let html = parts[0] ?? "";
+  for (let index = 0; index < values.length; index++) html += write(values[index]) + parts[index + 1];
+  return { html };
 }
