@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   name: "Allergy Diary",
   slug: "allergy-diary",
   scheme: SCHEME,
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND,
