@@ -26,7 +26,10 @@ function exchangeModules() {
     }
     define(load, id, dependencies);
   }
-  Object.defineProperty(globalThis, "__d", { set: (value) => (define = value), get: () => define && defineExchanged });
+  Object.defineProperty(globalThis, "__d", {
+    set: (value) => void (define = value),
+    get: () => define && defineExchanged,
+  });
 }
 
 /**

@@ -29,7 +29,10 @@ for (const [fault, how] of Object.entries(FAULTS)) {
 
     for (const [taps, text] of [
       [["Insights"], "Lines up with worse days"],
-      [["Back", "Map"], "Offline — map unavailable"],
+      [
+        ["Back", "Map"],
+        ["garbage", "half"].includes(how.reply) ? "The map could not be loaded" : "Offline — map unavailable",
+      ],
       [["Back", "Places", /^Lisbon/], "The season could not be loaded."],
       [["Back", "Compare"], "The season could not be loaded."],
     ]) {
