@@ -80,3 +80,16 @@ test.describe("after a flight from Singapore to Los Angeles", () => {
     await expect(rows(app)).toHaveAccessibleName("Thu 2 Jul, Severity 3, Moderate, 00:30");
   });
 });
+
+test("a row can be tapped the moment History opens, however slow the phone", async ({ app, page }) => {
+  await app.open("/", { diary: simulateDiary({ days: 30, entries: 60 }) });
+  const browser = await page.context().newCDPSession(page);
+  for (const rate of [1, 2, 3]) {
+    await browser.send("Emulation.setCPUThrottlingRate", { rate });
+    await app.tap("History");
+    await rows(app).first().click();
+    await expect(app.control("dialog", "Edit entry")).toBeVisible();
+    await app.tap("Close");
+    await app.tap("Back");
+  }
+});

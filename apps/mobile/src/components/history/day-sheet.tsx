@@ -1,4 +1,4 @@
-import { dayEntriesQuery } from "@allergy-diary/data";
+import { dailyConditionsQuery, dayEntriesQuery } from "@allergy-diary/data";
 import {
   addDays,
   capitalise,
@@ -83,10 +83,16 @@ function DayPages({ opened }: { opened: Day }) {
   const { t } = useTranslation("history");
   const [now, today, dayName] = [useNow(), useToday(), useDayName()];
   const [wanted, setWanted] = useState(opened);
-  const read = useQuery(dayEntriesQuery(useDatabase(), wanted));
+  const db = useDatabase();
+  const read = useQuery(dayEntriesQuery(db, wanted));
+  // A logged day waits for its conditions too, so that the sheet opens at its full height.
+  const conditions = useQuery({
+    ...dailyConditionsQuery(db, { from: wanted, to: wanted }),
+    enabled: Boolean(read.data?.length),
+  });
   // A day stays until the next one is read, so that the sheet does not jump.
-  const [shown, setShown] = useState(read.data && { day: wanted, entries: read.data });
-  if (read.data && (read.data !== shown?.entries || wanted !== shown.day))
+  const [shown, setShown] = useState<{ day: Day; entries: Entry[] }>();
+  if (read.data && !conditions.isLoading && (read.data !== shown?.entries || wanted !== shown.day))
     setShown({ day: wanted, entries: read.data });
 
   if (read.isError) {
