@@ -17,7 +17,8 @@ test.describe("catching up", () => {
     for (const [index, severity] of severities.entries()) {
       await expect(week(app).nth(index)).toHaveAccessibleName(/not logged/);
       await week(app).nth(index).click();
-      await pick(page, severity).click();
+      // The toast of the day before stays for 8 s, and must not be in the way.
+      await pick(page, severity).click({ timeout: 5000 });
       await expect(week(app).nth(index)).toHaveAccessibleName(new RegExp(`: ${severity} of 5`));
     }
     await app.tap("History");

@@ -33,20 +33,15 @@ import { DayConditions } from "./day-conditions";
 import { EntryRow } from "./entry-row";
 import { useEntryWords } from "./use-entry-words";
 
-/** Conditions stay out of sight here, so that they do not colour what the person remembers. */
-function EmptyDay({ day }: { day: Day }) {
+/** It stands in the footer, where the toast of the day filled in before cannot cover it. */
+function DayPicker({ day }: { day: Day }) {
   const { t } = useTranslation("history");
   const log = useSeverityLogger();
   function pick(severity: Severity) {
     goBack();
     void log(severity, day);
   }
-  return (
-    <>
-      <Text tone="soft">{t("day.question")}</Text>
-      <SeverityPicker label={t("day.question")} onPick={pick} />
-    </>
-  );
+  return <SeverityPicker label={t("day.question")} onPick={pick} />;
 }
 
 function LoggedDay({ day, entries }: { day: Day; entries: Entry[] }) {
@@ -113,18 +108,21 @@ function DayPages({ opened }: { opened: Day }) {
     <Sheet
       title={capitalise(dayName(day))}
       footer={
-        <View className="min-h-12 flex-row justify-between gap-2">
-          <Step by={-1} onStep={step} />
-          {!refusal && (
-            <Button
-              fill
-              look="secondary"
-              label={t(isLogged ? "day.add" : "day.fullForm")}
-              onPress={() => openFormFor(day)}
-            />
-          )}
-          <Step by={1} disabled={wanted >= today} onStep={step} />
-        </View>
+        <>
+          {!isLogged && !refusal && <DayPicker day={day} />}
+          <View className="min-h-12 flex-row justify-between gap-2">
+            <Step by={-1} onStep={step} />
+            {!refusal && (
+              <Button
+                fill
+                look="secondary"
+                label={t(isLogged ? "day.add" : "day.fullForm")}
+                onPress={() => openFormFor(day)}
+              />
+            )}
+            <Step by={1} disabled={wanted >= today} onStep={step} />
+          </View>
+        </>
       }
     >
       {isLogged ? (
@@ -132,7 +130,10 @@ function DayPages({ opened }: { opened: Day }) {
       ) : refusal ? (
         <Text tone="soft">{t(refusal === "future" ? "day.notYet" : "day.tooOld")}</Text>
       ) : (
-        <EmptyDay day={day} />
+        // Conditions stay out of sight here, so that they do not colour what the person remembers.
+        <Text tone="soft" className="min-h-10">
+          {t("day.question")}
+        </Text>
       )}
     </Sheet>
   );
