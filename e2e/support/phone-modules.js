@@ -27,7 +27,9 @@ function exchangeModules() {
     define(load, id, dependencies);
   }
   Object.defineProperty(globalThis, "__d", {
-    set: (value) => void (define = value),
+    set(value) {
+      define = value;
+    },
     get: () => define && defineExchanged,
   });
 }
