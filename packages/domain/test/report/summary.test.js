@@ -36,7 +36,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     ];
     const words = wordsFor({ entries, medicines: [medicine("m", "antihistamine", "Cetirizine")] });
     expect(words).toContain(
-      "How often Symptoms on 5.3 days a week. Longest run at 4 or more 2 weeks. " +
+      "How often Symptoms on 5.3 days a week. Longest run of 4+ days a week 2 weeks. " +
         "Weeks logged well enough to count 4 of 4. Run 3 Jun – 16 Jun 2026. " +
         "How much Sleep suffered on 14 of 21 days recorded, work or school on 10, activities on 0. " +
         "Days with any of these 14; with none 7; logged without saying 7. " +
