@@ -1,11 +1,12 @@
 import { type Day, dayOf, type Entry } from "@allergy-diary/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, memo, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactElement, memo, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useDayName } from "~/hooks/use-formats";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { openRecord } from "~/lib/navigation";
 import { EntryRow } from "./entry-row";
 import { useEntryWords } from "./use-entry-words";
@@ -51,16 +52,6 @@ const DayHeading = memo(function DayHeading({ day, name, severity }: { day: Day;
     </Touchable>
   );
 });
-
-/** True until the first frame is drawn. Not a deferred value: FlashList changes itself in a render that may be dropped. */
-function useIsOpening() {
-  const [isOpening, setIsOpening] = useState(true);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => setIsOpening(false)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return isOpening;
-}
 
 export function EntryList({ subject, pages, severityByDay, header, empty, onEndReached }: EntryListProps) {
   const dayName = useDayName();

@@ -1,4 +1,5 @@
 import { dismissUnlockNews, unlockNewsQuery } from "@allergy-diary/data/insights";
+import type { Analysis } from "@allergy-diary/domain/analysis";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +14,7 @@ import { Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { useFormats } from "~/hooks/use-formats";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { FindingLists } from "./finding-lists";
 import { OutlookStrip } from "./outlook-strip";
 import { SensitivityLines } from "./sensitivity-lines";
@@ -28,18 +30,12 @@ function useNewsSeen() {
   }, [db, isNews]);
 }
 
-export function InsightsScreen() {
+function BelowFindings({ analysis }: { analysis: Analysis | null }) {
   const { t } = useTranslation(["insights", "common"]);
   const formats = useFormats();
-  const { analysis, query } = useAnalysis();
-  useNewsSeen();
   const span = analysis?.unlocked ? analysis.span : null;
   return (
-    <Screen title={t("common:screens.insights")}>
-      <JobFailure job="conditions" />
-      {!analysis && <PendingView reads={[query]} />}
-      {analysis && (analysis.unlocked ? <OutlookStrip outlook={analysis.outlook} /> : <UnlockProgress {...analysis} />)}
-      {analysis?.unlocked && <FindingLists {...analysis} />}
+    <>
       {analysis?.unlocked && <SensitivityLines lines={analysis.sensitivities} />}
       {analysis && <TestSection tests={analysis.tagTests} />}
       {analysis && <RemedyList remedies={analysis.remedies} />}
@@ -55,6 +51,22 @@ export function InsightsScreen() {
           {t("common:disclaimer.short")}
         </Text>
       </View>
+    </>
+  );
+}
+
+export function InsightsScreen() {
+  const { t } = useTranslation();
+  const { analysis, query } = useAnalysis();
+  const isOpening = useIsOpening();
+  useNewsSeen();
+  return (
+    <Screen title={t("screens.insights")}>
+      <JobFailure job="conditions" />
+      {!analysis && <PendingView reads={[query]} />}
+      {analysis && (analysis.unlocked ? <OutlookStrip outlook={analysis.outlook} /> : <UnlockProgress {...analysis} />)}
+      {analysis?.unlocked && <FindingLists {...analysis} />}
+      {!isOpening && <BelowFindings analysis={analysis} />}
     </Screen>
   );
 }
