@@ -8,12 +8,15 @@ import { shownFigures, shownMean } from "./rule";
 export interface AnalysisWording {
   t: (key: string, values?: Record<string, string | number>) => string;
   number: (value: number, digits?: number) => string;
+  /** A tag's name among all the diary's tags, which tells two of one name apart. */
+  tagName?: (tagId: string) => string | undefined;
 }
 
 /** What Insights and the doctor's report both say. None of it addresses the reader. */
-export function analysisWords({ t, number }: AnalysisWording) {
+export function analysisWords({ t, number, tagName }: AnalysisWording) {
   /** "high grass pollen", or "the usual grass season" where no readings stand behind it. */
   function name(factor: Factor & { estimated?: boolean }) {
+    if (factor.tagId) return tagName?.(factor.tagId) ?? factorName(factor, t);
     const family = factor.kind === "condition" && parseFactor(factor.factor).family;
     return factor.estimated && isOneOf(POLLEN_TYPES, family) ? t(`insights:season.${family}`) : factorName(factor, t);
   }

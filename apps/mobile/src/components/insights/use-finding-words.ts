@@ -11,13 +11,19 @@ import {
 import { QUANTITIES } from "@allergy-diary/locales/formats";
 import { useTranslation } from "react-i18next";
 import { useFormats, useMeasures } from "~/hooks/use-formats";
+import { useTags } from "~/hooks/use-tags";
 
 /** The words that Insights shares with the doctor's report, and those that address the person. */
 export function useFindingWords() {
   const { t } = useTranslation(["insights", "common"]);
   const formats = useFormats();
   const { measure } = useMeasures();
-  const shared = analysisWords({ t: t as AnalysisWording["t"], number: formats.number });
+  const { byId } = useTags();
+  const shared = analysisWords({
+    t: t as AnalysisWording["t"],
+    number: formats.number,
+    tagName: (tagId) => byId.get(tagId)?.name,
+  });
   const days = (count: number) => t("common:days", { count });
 
   function onDays(finding: Finding) {
