@@ -1,5 +1,6 @@
 import { timeoutManager } from "@tanstack/react-query";
 import { readdirSync } from "node:fs";
+import { setTimeout as pause } from "node:timers/promises";
 import "react-native-gesture-handler/jestSetup";
 import "./app-state";
 import { dialogModule } from "./date-dialogs";
@@ -61,3 +62,5 @@ for (const file of readdirSync("test/device")) require(`../device/${file}`);
 
 beforeEach(resetPhone);
 afterAll(discardPhone);
+// The last tap's shield lasts for most of a second, and Jest gives a worker only half of one to end.
+afterAll(() => pause(1000));
