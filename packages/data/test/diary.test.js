@@ -1,5 +1,5 @@
 import { draftOf, EMPTY_DRAFT } from "@allergy-diary/domain";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, QueryObserver } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
 import { sampleEntry, sampleProfile, simulateDiary } from "../../../tools/src/simulation";
 import { databaseWith, nodeDriver } from "../../../tools/src/sqlite";
@@ -65,4 +65,15 @@ test("a full disk refuses a save and loses nothing", async () => {
   }
   await expect(fill()).rejects.toThrow(/full/);
   expect(await data.readEntries(db)).toHaveLength(saved);
+});
+
+test("a screen that closes as it saves leaves no old values for the next one", async () => {
+  const [db, client] = [await diaryOf(), new QueryClient()];
+  const query = data.remediesQuery(db);
+  await client.fetchQuery(query);
+  const close = new QueryObserver(client, query).subscribe(() => {});
+  data.refreshOnChange(db, client);
+  db.onChange(close);
+  await data.putRemedy(db, { id: "r", label: "Covers", from: "2026-06-01", until: null }, NOW);
+  await vi.waitFor(() => expect(client.getQueryData(query.queryKey)).toBeUndefined());
 });

@@ -122,7 +122,7 @@ export function RemedySheet() {
   const { t } = useTranslation("remedies");
   const key = useRecordKey();
   const query = useQuery(remediesQuery(useDatabase()));
-  if (query.data || !key) return <RemedyForm stored={query.data?.find(({ id }) => id === key)} />;
+  if (query.data || !key) return <RemedyForm key={key} stored={query.data?.find(({ id }) => id === key)} />;
   return query.isError ? (
     <Sheet title={t("edit")}>
       <PendingView reads={[query]} />
