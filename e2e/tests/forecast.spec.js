@@ -93,12 +93,16 @@ for (const [now, dates] of [
   });
 }
 
-test("a first load that fails can be tried again", async ({ app, page, backend }) => {
-  backend.fail("/conditions", { reply: "garbage" });
+test("a first load that fails can be tried again", async ({ app, page }) => {
+  // Until the tap, so that the app's own retries cannot be what loads it.
+  await page.addInitScript(() => addEventListener("click", () => (window.wasTapped = true), true));
+  await page.route("**/conditions?*", async (route) =>
+    (await page.evaluate(() => window.wasTapped).catch(() => false))
+      ? route.continue()
+      : route.fulfill({ body: "garbage" }),
+  );
   await app.open();
   const failure = page.getByText("The forecast could not be loaded.");
-  await failure.waitFor();
-  backend.recover();
   await failure.locator("..").getByRole("button", { name: "Try again" }).click();
   await expect(risk(app)).toHaveAccessibleName(/5.0 out of 10/);
 });
