@@ -9,7 +9,20 @@ import { i18n } from "~/lib/i18n";
 import { openSession } from "~/lib/session";
 import { useDraftStore } from "~/stores/draft-store";
 import { useRequestLogStore } from "~/stores/request-log-store";
-import { backend, database, find, goThrough, launch, onboard, openApp, phone, quit, screen, tap } from "./support/app";
+import {
+  backend,
+  database,
+  find,
+  goThrough,
+  launch,
+  onboard,
+  openApp,
+  phone,
+  quit,
+  screen,
+  setClock,
+  tap,
+} from "./support/app";
 
 const MARKER = "zebrafinch";
 const entries = [sampleEntry("2026-06-30T08:00:00+02:00", 4, { note: MARKER })];
@@ -62,6 +75,18 @@ describe("encryption", () => {
     launch();
     await atHome();
     expect(filesHolding(MARKER)).toEqual([]);
+  });
+
+  test("a shared file goes after a quarter of an hour, though the app keeps running", async () => {
+    await openApp();
+    await atHome();
+    await shareFile({ name: "report.txt", mimeType: "text/plain", content: MARKER });
+    setClock("2026-07-01T12:10:00+02:00");
+    await goThrough("background", "active");
+    expect(filesHolding(MARKER)).toHaveLength(1);
+    setClock("2026-07-01T12:16:00+02:00");
+    await goThrough("background", "active");
+    await waitFor(() => expect(filesHolding(MARKER)).toEqual([]));
   });
 
   test("a build without SQLCipher stores nothing", async () => {

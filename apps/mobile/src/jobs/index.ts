@@ -6,9 +6,17 @@ import { briefJob } from "./briefs";
 import { conditionsJob } from "./conditions";
 import { notificationsJob } from "./notifications";
 import { createRunner, type Runner } from "./runner";
+import { sharedFilesJob } from "./shared-files";
 
 /** All that runs without a tap, in order. */
-export const JOBS = [conditionsJob, analysisJob, briefJob("morning"), briefJob("weekly"), notificationsJob];
+export const JOBS = [
+  conditionsJob,
+  analysisJob,
+  briefJob("morning"),
+  briefJob("weekly"),
+  notificationsJob,
+  sharedFilesJob,
+];
 
 export const JOB_NAMES = JOBS.map(({ name }) => name);
 

@@ -8,15 +8,21 @@ const outbox = () => new Directory(Paths.cache, "outbox");
 /** Where expo-print writes. A PDF stays there only if the app is stopped while printing. */
 const printed = () => new Directory(Paths.cache, "Print");
 
-/** A receiving app may read a file after the share sheet has closed, so files stay until this is next called. */
+let sharedAt: number | null = null;
+
+/** Null while no file is waiting to be cleared. */
+export const lastSharedAt = () => sharedAt;
+
 export function clearSharedFiles() {
   for (const folder of [outbox(), printed()]) if (folder.exists) folder.delete();
+  sharedAt = null;
 }
 
 function putInOutbox({ name, content }: OutgoingFile) {
   const file = new File(outbox(), name);
   try {
     outbox().create({ idempotent: true });
+    sharedAt = Date.now();
     file.write(content);
     if (file.size === 0) throw new Error("The file is empty");
     return file;
