@@ -1,9 +1,11 @@
 /** Taps the control, and after `gap` ms of the app's time the same spot, a few pixels off, whatever is there by then. */
 export async function tapTwice(page, control, gap) {
   await control.hover();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  // Measured only now, since a sheet may still have been sliding in.
+  await page.waitForTimeout(200);
   const { x, y, width, height } = await control.boundingBox();
   const spot = [x + width / 2, y + height / 2];
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
   await page.touchscreen.tap(...spot);
   // In steps, so that the database and the next screen keep up with the clock.
   for (let step = 0; step < 10; step++) {
