@@ -1,10 +1,13 @@
 import { PHONE_SCREEN } from "@allergy-diary/tools/browser";
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import { chromiumPath } from "../scripts/chromium.mjs";
 
 export default defineConfig({
   testDir: "tests",
   fullyParallel: true,
+  // Tests spend much of their time waiting, so the default of half the cores leaves a small machine idle.
+  workers: Math.max(2, Math.floor(0.75 * availableParallelism())),
   forbidOnly: Boolean(process.env.CI),
   // A test that needs its retry is still listed, as flaky.
   retries: process.env.CI ? 1 : 0,
