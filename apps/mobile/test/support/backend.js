@@ -5,6 +5,8 @@ import { buffer } from "node:stream/consumers";
 /** The API stand-in of this test file. */
 export const backend = {};
 
+const openCalls = new Set();
+
 // jest-expo has no network, so requests go to the stand-in through Node.
 function fetchFromStandIn(input, init) {
   const outgoing = new Request(input, init);
@@ -17,7 +19,8 @@ function fetchFromStandIn(input, init) {
         reject,
       );
     });
-    call.on("error", reject);
+    openCalls.add(call);
+    call.on("error", reject).on("close", () => openCalls.delete(call));
     outgoing.signal?.addEventListener("abort", () => call.destroy(new Error("Aborted")));
     outgoing.text().then((body) => call.end(body), reject);
   });
@@ -27,4 +30,6 @@ globalThis.fetch = fetchFromStandIn;
 
 beforeAll(async () => void Object.setPrototypeOf(backend, await startStandIn()));
 beforeEach(() => backend.reset());
+// A request that a test left hanging would keep its time limit running.
+afterEach(() => openCalls.forEach((call) => call.destroy()));
 afterAll(() => backend.close());
