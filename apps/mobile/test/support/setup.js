@@ -62,5 +62,5 @@ for (const file of readdirSync("test/device")) require(`../device/${file}`);
 
 beforeEach(resetPhone);
 afterAll(discardPhone);
-// The last tap's shield lasts for most of a second, and Jest gives a worker only half of one to end.
-afterAll(() => pause(1000));
+// Short timers, such as the last tap's shield, outlast a test, and Jest gives a worker only half a second to end.
+afterAll(() => pause(2000));
