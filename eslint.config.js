@@ -83,7 +83,7 @@ export default tseslint.config(
   { files: ["apps/mobile/src/**/*.{ts,tsx}"], rules: imports(...appImports) },
   { files: ["apps/mobile/src/jobs/**/*.{ts,tsx}"], rules: imports(...appImports, screens) },
   {
-    files: ["apps/mobile/src/{lib,stores,styles}/**/*.{ts,tsx}"],
+    files: ["apps/mobile/src/{lib,session,stores,styles}/**/*.{ts,tsx}"],
     rules: imports(...appImports, screens, ban(["~/jobs", "~/jobs/*"], "Jobs import this, not the reverse.")),
   },
   {

@@ -33,7 +33,7 @@ function crowdedDiary(days, medicineCount, remedyCount) {
     id: `medicine-${n}`,
     name: `${MEDICINE_NAMES[n % MEDICINE_NAMES.length]}${n}`,
     kind: MEDICINE_KINDS[n % MEDICINE_KINDS.length],
-    daily: n % 2 === 0,
+    courses: n % 2 === 0 ? [{ from: null, until: null }] : [],
   }));
   const full = (n) => ({
     note: NOTES[n % NOTES.length],

@@ -113,7 +113,7 @@ test("the year before shows the same weeks", async ({ app, page }) => {
 });
 
 test("filters combine, look past the period when asked, and end when closed", async ({ app, page }) => {
-  const medicines = [{ id: "m", name: "Loratadine", kind: "antihistamine", daily: false, removed: false }];
+  const medicines = [{ id: "m", name: "Loratadine", kind: "antihistamine", courses: [], removed: false }];
   const entries = [
     entryOn("2026-06-30", 1, { triggerTags: ["pets"] }),
     entryOn("2026-06-29", 2, { triggerTags: ["pets"], medication: true, medicines: ["m"] }),

@@ -57,7 +57,7 @@ test("at 00:20 one more tap counts the entry for the day before, and at 04:00 th
 test("the questions after a log leave the numbers where they were on a small phone", async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   const profile = sampleProfile({ tagTest: { tagId: "pets", since: "2026-06-01" } });
-  const medicines = [{ id: "m", name: "Cetirizine", kind: "antihistamine", daily: true }];
+  const medicines = [{ id: "m", name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }] }];
   await app.open("/", { diary: { profile, medicines } });
   const zero = app.control("button", /Log severity 0/);
   await expect(page.getByText("Nothing logged today")).toBeVisible();

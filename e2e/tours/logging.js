@@ -2,9 +2,9 @@ import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
 import { emptyDiary, fullDiary } from "../support/tour-diary.js";
 
 const medicines = [
-  { id: "m1", name: "Cetirizine", kind: "antihistamine", daily: true, removed: false },
-  { id: "m2", name: "Mometasone", kind: "nasalSteroid", daily: true, removed: false },
-  { id: "m3", name: "Salbutamol", kind: "reliever", daily: false, removed: false },
+  { id: "m1", name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }], removed: false },
+  { id: "m2", name: "Mometasone", kind: "nasalSteroid", courses: [{ from: null, until: null }], removed: false },
+  { id: "m3", name: "Salbutamol", kind: "reliever", courses: [], removed: false },
 ];
 
 /** Everything switched on: medicines, the extra symptoms, a tested tag, and an entry in a mistyped year. */

@@ -96,7 +96,7 @@ test("each bad file gets its own message, and changes nothing", async () => {
   for (const [content, message] of [
     [text.slice(0, 5000), /cut off/],
     ["date,severity", /^This file is not a backup from/],
-    [JSON.stringify({ ...diary, version: 3 }), /newer version of the app \(format 3\)/],
+    [JSON.stringify({ ...diary, version: 4 }), /newer version of the app \(format 4\)/],
     [Buffer.alloc(50_000_001), /over 50 MB/],
     [Buffer.from(`\ufeff${text}`, "utf16le"), /^This is not a backup as the app saves one/],
     [JSON.stringify({ ...diary, entries: Array(2000).fill({}) }), /too damaged to restore/],

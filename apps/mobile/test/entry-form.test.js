@@ -18,7 +18,7 @@ async function addTag(name) {
   await tap("Add tag");
 }
 
-const cetirizine = { id: "m1", name: "Cetirizine", kind: "antihistamine", daily: false };
+const cetirizine = { id: "m1", name: "Cetirizine", kind: "antihistamine", courses: [] };
 const yesterday = (details) => sampleEntry("2026-06-30T09:00:00+02:00", 4, { id: "old", ...details });
 
 test.each([
@@ -48,7 +48,7 @@ test("a medicine added from the form needs a name and a kind, and is ticked ther
   expect(await find("checkbox", "None")).not.toBeChecked();
   await save();
   const [medicine] = await readMedicines(await database());
-  expect(medicine).toMatchObject({ name: "Cetirizine", kind: "antihistamine", daily: true });
+  expect(medicine).toMatchObject({ name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }] });
   expect(await stored()).toMatchObject([{ severity: 2, medication: true, medicines: [medicine.id] }]);
 });
 

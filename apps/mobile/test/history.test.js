@@ -33,7 +33,7 @@ test("a tap on the chart opens the day under the finger, with its conditions", a
 });
 
 test("the list is filtered by a word in any case, and by a medicine", async () => {
-  const medicines = [{ id: "m", name: "Loratadine", kind: "antihistamine", daily: false, removed: true }];
+  const medicines = [{ id: "m", name: "Loratadine", kind: "antihistamine", courses: [], removed: true }];
   const entries = [
     sampleEntry("2026-06-28T09:00:00+02:00", 3, { note: "Кошка у друзей" }),
     sampleEntry("2026-06-29T09:00:00+02:00", 4, { medication: true, medicines: ["m"], impact: ["sleep"] }),

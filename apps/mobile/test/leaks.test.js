@@ -97,7 +97,7 @@ test("a release build sends nothing over plain HTTP", async () => {
   jest.replaceProperty(globalThis, "__DEV__", false);
   jest.replaceProperty(process, "env", { ...process.env, EXPO_PUBLIC_API_URL: "http://localhost:8787" });
   let releaseApi;
-  jest.isolateModules(() => (releaseApi = require("~/lib/api").api));
+  jest.isolateModules(() => (releaseApi = require("~/session/api").api));
   await expect(releaseApi.season("paris")).rejects.toThrow("must use HTTPS");
   expect(await traffic()).toEqual([]);
 });

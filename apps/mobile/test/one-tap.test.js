@@ -8,8 +8,8 @@ const expectStored = (entries) => waitFor(async () => expect(await stored()).toM
 
 const profile = sampleProfile({ tagTest: { tagId: "pets", since: "2026-06-01" } });
 const medicines = [
-  { id: "m1", name: "Cetirizine", kind: "antihistamine", daily: true },
-  { id: "m2", name: "Salbutamol", kind: "reliever", daily: false },
+  { id: "m1", name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }] },
+  { id: "m2", name: "Salbutamol", kind: "reliever", courses: [] },
 ];
 
 test.each([0, 5])("after severity %i Home asks the same two questions, once", async (severity) => {

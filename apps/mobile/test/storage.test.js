@@ -2,11 +2,11 @@ import { MIGRATIONS, readEntries, readProfile } from "@allergy-diary/data";
 import { sampleEntry, simulateDiary } from "@allergy-diary/tools/simulation";
 import { act, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { api } from "~/lib/api";
-import { eraseEverything } from "~/lib/erase";
+import { api } from "~/session/api";
+import { eraseEverything } from "~/session/erase";
 import { shareFile } from "~/lib/files";
 import { i18n } from "~/lib/i18n";
-import { openSession } from "~/lib/session";
+import { openSession } from "~/session/session";
 import { useDraftStore } from "~/stores/draft-store";
 import { useRequestLogStore } from "~/stores/request-log-store";
 import {

@@ -1,4 +1,4 @@
-import type { Diary } from "@allergy-diary/domain";
+import { type Diary, DIARY_LIST_NAMES } from "@allergy-diary/domain";
 import type { Sql, Table } from "./database/connection";
 import { type Period, readInOrder } from "./database/in-order";
 import { readEntries } from "./entries";
@@ -8,7 +8,7 @@ import { readRemedies } from "./remedies";
 import { readTags } from "./tags";
 
 /** The tables that `readDiary` reads. */
-export const DIARY_TABLES: Table[] = ["profile", "tags", "medicines", "remedies", "entries", "conditions"];
+export const DIARY_TABLES: Table[] = ["profile", ...DIARY_LIST_NAMES];
 
 export const readConditions = (sql: Sql, period: Period = {}) => readInOrder(sql, "conditions", period);
 

@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, describe, expect, test } from "vitest";
 import { sampleEntry, sampleProfile } from "../../../tools/src/simulation";
-import { databaseWith, version1Database } from "../../../tools/src/sqlite";
+import { databaseWith, nodeDriver, version1Database } from "../../../tools/src/sqlite";
 import * as data from "../src";
 import { encrypted, holdingsOf } from "./encryption";
 
@@ -21,11 +21,26 @@ test.each([1, 2])("a database and a backup of version %d still open whole", asyn
   const bytes = readFileSync(fixture(`backup-v${version}.json`));
   const { format, exportedAt, version: stated, tags, ...records } = JSON.parse(bytes);
   expect(stated).toBe(version);
+  for (const medicine of records.medicines ?? []) {
+    medicine.courses ??= medicine.daily ? [{ from: null, until: null }] : [];
+    delete medicine.daily;
+  }
 
   expect(readBackup(bytes)).toMatchObject({ format, exportedAt, tags, ...records });
   const held = await holdingsOf(await data.openDatabase(await encrypted(path)));
   // Newer default tags follow the stored ones.
   expect({ ...held, tags: held.tags.slice(0, tags.length) }).toMatchObject({ tags, ...records });
+});
+
+test("the tags that a version 2 diary left out of its report stay out", async () => {
+  const driver = nodeDriver();
+  const old = await data.openDatabase(driver, data.MIGRATIONS.slice(0, 2));
+  await data.putProfile(old, sampleProfile());
+  await data.appState("reportChoices").write(old, { question: "Shots?", leftOutTags: ["pets"] });
+
+  const db = await data.openDatabase(driver);
+  expect((await data.readProfile(db)).leftOutTags).toEqual(["pets"]);
+  expect(await data.appState("reportChoices").read(db)).toEqual({ question: "Shots?" });
 });
 
 describe("entries of version 1", () => {

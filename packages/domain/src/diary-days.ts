@@ -20,6 +20,8 @@ export interface DiaryDay {
   medicineIds: string[];
   /** What suffered: empty for nothing, null when it was not recorded. */
   impact: Impact[] | null;
+  /** A cold or flu. Null when it was not recorded. */
+  ill: boolean | null;
   /** Where the day's last located entry was logged. */
   place: Point | null;
 }
@@ -51,6 +53,7 @@ function absorb(summary: DiaryDay, entry: Entry) {
   if (entry.medicines.length > 0) summary.medication = true;
   else if (entry.medication !== null) summary.medication ||= entry.medication;
   if (entry.impact) addNew((summary.impact ??= []), entry.impact);
+  if (entry.ill !== null) summary.ill ||= entry.ill;
   if (entry.lat !== undefined && entry.lon !== undefined) summary.place = { lat: entry.lat, lon: entry.lon };
 }
 
@@ -71,6 +74,7 @@ export function summariseDays(entries: readonly Entry[]): DiaryDay[] {
         medication: null,
         medicineIds: [],
         impact: null,
+        ill: null,
         place: null,
       };
       days.push(summary);

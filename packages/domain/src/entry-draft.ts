@@ -145,8 +145,8 @@ export function answerChanges(dayEntries: Entry[], tagId: string, yes: boolean):
   });
 }
 
-/** What "Same as last time" copies. A note and an answer belong to their own day. */
-export const REPEATED_FIELDS = DETAIL_FIELDS.filter((field) => field !== "note" && field !== "tagAnswers");
+/** What "Same as last time" copies. A note, an answer and a cold belong to their own day. */
+export const REPEATED_FIELDS = DETAIL_FIELDS.filter((field) => !["note", "tagAnswers", "ill"].includes(field));
 
 /** Fills the draft's gaps from an earlier entry, without the symptoms, tags and medicines no longer offered. */
 export function repeated(draft: EntryDraft, last: Entry, isOffered: (id: string) => boolean): EntryDraft {
@@ -162,6 +162,7 @@ export function repeated(draft: EntryDraft, last: Entry, isOffered: (id: string)
     medication,
     medicines,
     impact: draft.impact ?? last.impact,
+    ill: draft.ill,
     note: draft.note,
     loggedAt: draft.loggedAt,
   };

@@ -1,8 +1,10 @@
 export * from "./calendar";
 export * from "./coordinates";
+export * from "./courses";
 export * from "./diary-days";
 export * from "./entry-details";
 export * from "./entry-draft";
+export * from "./record-kinds";
 export * from "./records";
 export * from "./scores";
 export * from "./severity-series";
@@ -10,5 +12,6 @@ export * from "./sources";
 export * from "./tags";
 export * from "./text";
 export * from "./version-1";
+export * from "./version-2";
 export * from "./vocabulary";
 export * from "./whereabouts";

@@ -47,6 +47,12 @@ export const profileSchema = z.object({
   units: z.enum(UNIT_SYSTEMS).nullable().default(null),
   /** The tag that the app asks about after each day's first log. */
   tagTest: z.object({ tagId: id, since: day }).nullable().default(null),
+  /** The stretches in which a tag was asked about before, oldest first. `until` is the last day. */
+  pastTagTests: z.array(z.object({ tagId: id, since: day, until: day })).default([]),
+  /** The tags that the doctor's report leaves out. */
+  leftOutTags: z.array(id).default([]),
+  /** The daily notifications rest on the days before this one. */
+  restUntil: day.nullable().default(null),
   disclaimerAcceptedAt: timestamp,
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -63,6 +69,8 @@ export const entryDetailsSchema = z.object({
   medicines: z.array(id).default([]),
   /** An empty list says that nothing was affected. */
   impact: z.array(z.enum(IMPACTS)).nullable().default(null),
+  /** A cold or flu. False is the person's "no". */
+  ill: z.boolean().nullable().default(null),
   note: textUpTo(LIMITS.noteLength).default(""),
 });
 export type EntryDetails = z.infer<typeof entryDetailsSchema>;
@@ -90,11 +98,20 @@ export const tagSchema = z.object({
 });
 export type Tag = z.infer<typeof tagSchema>;
 
+/** A stretch in which a medicine is meant to be taken every day. */
+export const courseSchema = z.object({
+  /** Null when its start is not known. */
+  from: day.nullable().default(null),
+  /** Its last day, or null while it goes on. */
+  until: day.nullable().default(null),
+});
+export type Course = z.infer<typeof courseSchema>;
+
 export const medicineSchema = z.object({
   id,
   name: textUpTo(LIMITS.medicineLength).min(1),
   kind: z.enum(MEDICINE_KINDS),
-  daily: z.boolean().default(false),
+  courses: z.array(courseSchema).default([]),
   /** A removed medicine is no longer offered, but past entries keep it. */
   removed: z.boolean().default(false),
   updatedAt: timestamp.optional(),
@@ -154,13 +171,3 @@ export const briefSchema = z.object({
   createdAt: timestamp,
 });
 export type Brief = z.infer<typeof briefSchema>;
-
-/** What the analysis, the report and a brief's input are worked out from. */
-export interface Diary {
-  profile: Profile;
-  tags: Tag[];
-  medicines: Medicine[];
-  remedies: Remedy[];
-  entries: Entry[];
-  conditions: Conditions[];
-}

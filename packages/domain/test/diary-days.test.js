@@ -39,6 +39,7 @@ test("each detail, even a no, makes an entry more than a severity", () => {
     medication: false,
     medicines: ["m"],
     impact: [],
+    ill: false,
     note: "Fine",
   };
   expect(hasOnlySeverity(NO_DETAILS)).toBe(true);

@@ -5,8 +5,8 @@ const TESTED_TAG = "tag-0";
 const TEST_DAYS = 45;
 
 const MEDICINES = [
-  { id: "medicine-0", name: "Cetirizine", kind: "antihistamine", daily: false },
-  { id: "medicine-1", name: "Mometasone spray", kind: "nasalSteroid", daily: true },
+  { id: "medicine-0", name: "Cetirizine", kind: "antihistamine", courses: [] },
+  { id: "medicine-1", name: "Mometasone spray", kind: "nasalSteroid", courses: [{ from: null, until: null }] },
 ];
 
 /**
@@ -19,7 +19,9 @@ export function withRealHabits(diary: Backup, days: number, random: () => number
   const hasTest = diary.tags.some(({ id }) => id === TESTED_TAG);
 
   function detailsOfBadDay({ symptoms, triggerTags, note, medication, severity }: Entry) {
-    const medicines = MEDICINES.filter(({ daily }) => medication && (!daily || random() < 0.6)).map(({ id }) => id);
+    const medicines = MEDICINES.filter(({ courses }) => medication && (courses.length === 0 || random() < 0.6)).map(
+      ({ id }) => id,
+    );
     const impact = random() < 0.8 ? IMPACTS.filter((_, rank) => random() < severity / (6 + 3 * rank)) : null;
     return { symptoms, triggerTags, note, medication, medicines, impact };
   }

@@ -1,4 +1,5 @@
 import { MIGRATIONS, openDatabase, putProfile, putRecords, type SqlDriver } from "@allergy-diary/data";
+import { LIST_NAMES } from "@allergy-diary/domain";
 import type { Backup } from "@allergy-diary/domain/backup";
 import Sqlite from "better-sqlite3-multiple-ciphers";
 
@@ -21,8 +22,7 @@ export async function databaseWith(diary: StoredDiary, driver: SqlDriver = nodeD
   const db = await openDatabase(driver);
   await db.transaction(async (sql) => {
     await putProfile(sql, diary.profile);
-    for (const table of ["tags", "medicines", "remedies", "entries", "conditions", "places", "briefs"] as const)
-      await putRecords(sql, table, diary[table] ?? []);
+    for (const table of LIST_NAMES) await putRecords(sql, table, diary[table] ?? []);
   });
   return db;
 }

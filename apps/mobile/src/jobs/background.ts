@@ -1,5 +1,5 @@
 import { defineBackgroundTask } from "~/lib/background-task";
-import { openSession } from "~/lib/session";
+import { openSession } from "~/session/session";
 import { JOB_NAMES, runnerOf } from ".";
 
 /** Runs every job with the app closed, and resolves to whether all went well. */

@@ -1,7 +1,7 @@
 import { type BriefLink, keepBrief, readDuePeriod } from "@allergy-diary/data/briefs";
 import { type Brief, localDay } from "@allergy-diary/domain";
 import { dueMorning } from "@allergy-diary/domain/brief";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { unitsOf } from "~/lib/i18n";
 import { useShownBriefsStore } from "~/stores/shown-briefs-store";
 import { analyse } from "./analysis";

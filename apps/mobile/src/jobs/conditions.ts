@@ -2,7 +2,7 @@ import { fetchPast, noteFix, readWhereabouts } from "@allergy-diary/data/conditi
 import { forecastQuery } from "@allergy-diary/data/forecast";
 import { homeOf, localDay } from "@allergy-diary/domain";
 import { awayPoint } from "@allergy-diary/domain/conditions";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { currentLocation, mayLocate } from "~/lib/location";
 import type { Job, Run } from "./job";
 

@@ -3,7 +3,7 @@ import { forecastQuery } from "@allergy-diary/data/forecast";
 import { homeOf, localDay, type Point } from "@allergy-diary/domain";
 import { awayPoint, pointOnCard } from "@allergy-diary/domain/conditions";
 import { daysAhead } from "@allergy-diary/domain/places";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import type { Run } from "./job";
 
 /** The place and the days that Home's card shows, from the card's own cache. It makes no request. */

@@ -8,7 +8,7 @@ import { jsx } from "react/jsx-runtime";
 import { dismissToasts } from "~/components/ui/toast";
 import { openDeviceStorage } from "~/lib/device-storage";
 import { i18n } from "~/lib/i18n";
-import { closeSession, openSession } from "~/lib/session";
+import { closeSession, openSession } from "~/session/session";
 import { endProcess, phone } from "./phone";
 
 export { backend, phone, screen };

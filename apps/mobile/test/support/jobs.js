@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { runnerOf } from "~/jobs";
-import { openSession } from "~/lib/session";
+import { openSession } from "~/session/session";
 import { backend } from "./app";
 
 export const sentBriefs = () => backend.requests.filter(({ path }) => path === "/briefs").map(({ body }) => body);

@@ -1,4 +1,4 @@
-import { dayOf, localDay, localTimestamp } from "@allergy-diary/domain";
+import { dayOf, LIST_NAMES, localDay, localTimestamp } from "@allergy-diary/domain";
 import {
   BACKUP_HEADER,
   type Holdings,
@@ -16,7 +16,6 @@ import { readRemedies } from "../remedies";
 import { readTags } from "../tags";
 import { backupMarks, readEntryMark } from "./backup-status";
 
-const LISTS = ["tags", "medicines", "remedies", "entries", "conditions", "places", "briefs"] as const;
 const IN_ORDER = "ORDER BY rowid";
 
 export async function readHoldings(sql: Sql): Promise<Holdings> {
@@ -72,7 +71,7 @@ export function restoreBackup(db: Database, backup: Restorable, { now = new Date
   return db.transaction(async (sql) => {
     const { writes, outcome } = await plan(sql, backup, { now, ...choices });
     if (writes.profile) await putProfile(sql, writes.profile);
-    for (const list of LISTS) if (writes[list].length > 0) await putRecords(sql, list, writes[list]);
+    for (const list of LIST_NAMES) if (writes[list].length > 0) await putRecords(sql, list, writes[list]);
     await noteRestore(sql);
 
     // What came out of a backup needs no reminder to make one.

@@ -1,9 +1,9 @@
+import type { ListName } from "@allergy-diary/domain";
 import { createQueue } from "../queue";
 
 export type SqlValue = string | number | null;
 
-export type Table =
-  "profile" | "entries" | "tags" | "medicines" | "remedies" | "conditions" | "places" | "briefs" | "app_state";
+export type Table = "profile" | ListName | "app_state";
 
 /** One open SQLite connection, supplied by the platform. */
 export interface SqlDriver {

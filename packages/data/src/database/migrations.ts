@@ -1,4 +1,4 @@
-import { type Entry, upgradeEntry } from "@allergy-diary/domain";
+import { type Entry, upgradeEntry, upgradeMedicine } from "@allergy-diary/domain";
 import type { SqlDriver } from "./connection";
 
 export type Migration = string | ((driver: SqlDriver) => Promise<void>);
@@ -47,6 +47,19 @@ async function toVersion2(driver: SqlDriver) {
     "INSERT INTO entries (record) SELECT value FROM json_each(?) WHERE true ON CONFLICT DO UPDATE SET record = excluded.record",
     [`[${changed.join()}]`],
   );
+}
+
+async function toVersion3(driver: SqlDriver) {
+  for (const { record } of await driver.all<{ record: string }>("SELECT record FROM medicines", [])) {
+    const upgraded = JSON.stringify(upgradeMedicine(JSON.parse(record) as object));
+    await driver.run("UPDATE medicines SET record = ? WHERE record = ?", [upgraded, record]);
+  }
+  // In the profile, the tags that the report leaves out go into backups.
+  await driver.exec(`
+    UPDATE profile SET record = json_set(record, '$.leftOutTags', json(value -> '$.leftOutTags'))
+    FROM app_state WHERE key = 'reportChoices';
+    UPDATE app_state SET value = json_remove(value, '$.leftOutTags') WHERE key = 'reportChoices';
+  `);
 }
 
 /**
@@ -112,4 +125,5 @@ export const MIGRATIONS: readonly Migration[] = [
   }');
   `,
   toVersion2,
+  toVersion3,
 ];

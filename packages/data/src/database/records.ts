@@ -1,26 +1,8 @@
-import {
-  briefSchema,
-  conditionsSchema,
-  entrySchema,
-  medicineSchema,
-  profileSchema,
-  remedySchema,
-  savedPlaceSchema,
-  tagSchema,
-} from "@allergy-diary/domain";
+import { LIST_SCHEMAS, profileSchema } from "@allergy-diary/domain";
 import type { z } from "zod";
 import type { Sql, SqlValue } from "./connection";
 
-const SCHEMAS = {
-  profile: profileSchema,
-  entries: entrySchema,
-  tags: tagSchema,
-  medicines: medicineSchema,
-  remedies: remedySchema,
-  conditions: conditionsSchema,
-  places: savedPlaceSchema,
-  briefs: briefSchema,
-};
+const SCHEMAS = { profile: profileSchema, ...LIST_SCHEMAS };
 
 export type Records = { [Name in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Name]> };
 

@@ -41,8 +41,5 @@ export const reportQuery = <Data>(db: Sql, key: unknown[], read: (sql: Sql) => P
 export const reportedDiaryQuery = (db: Sql, days: Days, today: Day) =>
   reportQuery(db, ["diary", days, today], (sql) => readForReport(sql, days, today));
 
-/** Kept between visits, so that a question can be noted days ahead and a private tag stays out. */
-export const keptReportChoices = appState<{ question: string; leftOutTags: string[] }>("reportChoices", {
-  question: "",
-  leftOutTags: [],
-});
+/** Kept between visits, so that a question can be noted days ahead. */
+export const keptReportChoices = appState("reportChoices", { question: "" });

@@ -1,5 +1,5 @@
 import { addDays, believableDays, type Day, eachDay } from "../calendar";
-import type { Diary } from "../records";
+import type { Diary } from "../record-kinds";
 import { FORECAST_DAYS } from "../places/forecast";
 import { coverageOf } from "./coverage";
 import { findingOf } from "./detail";

@@ -1,8 +1,9 @@
 import { type Day, dayOf } from "../calendar";
+import { tookAsNeeded } from "../courses";
 import { type DiaryDay, summariseDays } from "../diary-days";
-import type { Conditions, Diary } from "../records";
+import type { Diary } from "../record-kinds";
+import type { Conditions } from "../records";
 import { conditionsByDay } from "../whereabouts";
-import { wasTreated } from "./medicine";
 import type { Steps } from "./steps";
 
 export interface History {
@@ -42,7 +43,7 @@ export function* readHistory(diary: Diary, { from, to }: { from: Day; to: Day })
     for (const day of days) {
       history.days.push(day);
       history.severities.push(day.severity);
-      history.treated.push(wasTreated(day, diary.medicines));
+      history.treated.push(tookAsNeeded(day, diary.medicines));
     }
     conditionsByDay(diary.profile, days, stored.get(month) ?? []).forEach((conditions, day) =>
       history.conditions.set(day, conditions),

@@ -1,5 +1,5 @@
 import type { Day } from "../calendar";
-import type { Diary } from "../records";
+import type { Diary } from "../record-kinds";
 import { isOneOf } from "../vocabulary";
 import { CARRY_OVERS, CARRY_OVERS_UNMEASURED } from "./carry-over";
 import { FAMILIES } from "./factors";

@@ -1,5 +1,6 @@
 import type { Day } from "../calendar";
-import type { Diary, Remedy } from "../records";
+import type { Diary } from "../record-kinds";
+import type { Remedy } from "../records";
 import { isOneOf, SENSITIVITIES } from "../vocabulary";
 import { doseOf, doseOfDays, exposureTo, type Lag, type Ramp } from "./doses";
 import { FAMILIES, type Family, tagSubject } from "./factors";

@@ -1,19 +1,10 @@
 import { z } from "zod";
 import { believableDays, type Day, dayOf } from "../calendar";
-import {
-  briefSchema,
-  conditionsSchema,
-  entrySchema,
-  medicineSchema,
-  type Profile,
-  profileSchema,
-  remedySchema,
-  savedPlaceSchema,
-  tagSchema,
-} from "../records";
+import { LIST_SCHEMAS } from "../record-kinds";
+import { entrySchema, medicineSchema, type Profile, profileSchema } from "../records";
 import { IMPACTS, isOneOf, MEDICINE_KINDS, RATINGS, type Symptom, SYMPTOMS } from "../vocabulary";
 
-export const BACKUP_HEADER = { format: "allergy-diary", version: 2 } as const;
+export const BACKUP_HEADER = { format: "allergy-diary", version: 3 } as const;
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
@@ -30,18 +21,14 @@ function knownImpact(listed: string[] | null | undefined) {
 
 /** The records as a file may hold them: values from a later app are passed over. */
 export const FILE_RECORDS = {
-  tags: tagSchema,
+  ...LIST_SCHEMAS,
   medicines: medicineSchema.extend({
     kind: z.string().transform((kind) => (isOneOf(MEDICINE_KINDS, kind) ? kind : "other")),
   }),
-  remedies: remedySchema,
   entries: entrySchema.extend({
     symptoms: symptoms.default({}),
     impact: z.array(z.string()).nullish().transform(knownImpact),
   }),
-  conditions: conditionsSchema,
-  places: savedPlaceSchema,
-  briefs: briefSchema,
 };
 
 export const backupSchema = z.object({

@@ -1,6 +1,7 @@
 import { type Day, dayOf, isMisdated } from "../calendar";
 import { roundCoordinate, roundPoint } from "../coordinates";
-import type { Brief, Conditions, Entry, Medicine, Profile, Remedy, SavedPlace, Tag } from "../records";
+import type { Lists } from "../record-kinds";
+import type { Conditions, Entry, Profile } from "../records";
 import { mergeConditions } from "../sources";
 import { LIMITS } from "../vocabulary";
 import { byId, changesBy, isSame, laterEdit } from "./changes";
@@ -8,15 +9,8 @@ import type { Restorable } from "./document";
 import { MEDICINE_NAMING, mergeNamed, REMEDY_NAMING, TAG_NAMING } from "./merge-named";
 
 /** The records that a backup covers. The profile is null before onboarding. */
-export interface Holdings {
+export interface Holdings extends Lists {
   profile: Profile | null;
-  tags: Tag[];
-  medicines: Medicine[];
-  remedies: Remedy[];
-  entries: Entry[];
-  conditions: Conditions[];
-  places: SavedPlace[];
-  briefs: Brief[];
 }
 
 export interface RestoreOptions {

@@ -3,7 +3,7 @@ import { dayOf } from "../calendar";
 import { profileSchema } from "../records";
 import { BackupError, type DamagedRecord, DamagedRecordsError, describeDamage } from "./backup-error";
 import { type Backup, BACKUP_HEADER, backupSchema, FILE_RECORDS } from "./document";
-import { upgradeFileEntry } from "./upgrade";
+import { upgradeFileEntry, upgradeFileMedicine } from "./upgrade";
 
 /** Past either the file is wrecked, and reading on would only take time. */
 const MAX_DAMAGED = 1000;
@@ -13,7 +13,7 @@ const MAX_FIELD_SIZE = 2000;
 
 const list = z.custom<unknown[]>(Array.isArray);
 const outlineSchema = z.object({
-  version: z.literal([1, 2]),
+  version: z.literal([1, 2, 3]),
   exportedAt: backupSchema.shape.exportedAt,
   profile: z.unknown().optional(),
   tags: list,
@@ -81,7 +81,7 @@ export function readDocument(document: unknown): Backup {
     ...BACKUP_HEADER,
     exportedAt: outline.exportedAt,
     tags: read("tag", FILE_RECORDS.tags, outline.tags),
-    medicines: read("medicine", FILE_RECORDS.medicines, outline.medicines),
+    medicines: read("medicine", FILE_RECORDS.medicines, outline.medicines, upgradeFileMedicine),
     remedies: read("remedy", FILE_RECORDS.remedies, outline.remedies),
     entries: read("entry", FILE_RECORDS.entries, outline.entries, outline.version === 1 ? upgradeFileEntry : undefined),
     conditions: read("conditions", FILE_RECORDS.conditions, outline.conditions),

@@ -1,6 +1,7 @@
 import { type Analysis, analyseInSteps, type RemedyResult, type Steps } from "../analysis";
 import { addDays, believableDays, type Day, periodStart } from "../calendar";
-import type { Diary, Remedy } from "../records";
+import type { Diary } from "../record-kinds";
+import type { Remedy } from "../records";
 import { chosenPeriod, diaryWithin, entriesWithin, overlap, type Period, recentPeriod, YEAR_OF_WEEKS } from "./period";
 
 /** What a report is to cover. */

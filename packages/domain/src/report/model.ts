@@ -1,7 +1,8 @@
 import { runThrough } from "../analysis";
 import { clockTimeOf, type Day, dayOf, offsetOf } from "../calendar";
 import { compareEntries } from "../diary-days";
-import type { Conditions, Diary, Entry, Medicine, Tag } from "../records";
+import type { Diary } from "../record-kinds";
+import type { Conditions, Entry, Medicine, Tag } from "../records";
 import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source } from "../vocabulary";
 import { conditionsByDay } from "../whereabouts";
 import { type Analysed, analyseScope, type Scope } from "./analysed";

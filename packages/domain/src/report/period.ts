@@ -1,5 +1,6 @@
 import { addDays, believableDays, type Day, dayOf, daysBetween, periodStart } from "../calendar";
-import type { Diary, Entry } from "../records";
+import type { Diary } from "../record-kinds";
+import type { Entry } from "../records";
 
 /** Both days are included. */
 export interface Period {

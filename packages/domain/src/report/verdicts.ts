@@ -61,8 +61,8 @@ export const remedyVerdicts = ({ remedies }: Report, wording: Wording) =>
   remedies.map((remedy) => remedyVerdict(wording, remedy));
 
 export const medicineVerdicts = ({ medicines }: Report, wording: Wording): Verdict[] =>
-  medicines.map(({ medicine: { name, kind, daily }, days }) => ({
-    name: `${name} (${[wording.t(`common:medicineKind.${kind}`), ...(daily ? [wording.t("daily")] : [])].join(", ")})`,
+  medicines.map(({ medicine: { name, kind, courses }, days }) => ({
+    name: `${name} (${[wording.t(`common:medicineKind.${kind}`), ...(courses.length > 0 ? [wording.t("daily")] : [])].join(", ")})`,
     verdict: countOfDays(wording, days),
     basis: "",
   }));

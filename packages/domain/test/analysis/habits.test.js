@@ -63,7 +63,7 @@ describe("medicine", () => {
   }));
   const treated = (fields) => {
     const diary = diaryOf(days);
-    diary.medicines = [{ id: "spray", name: "Spray", kind: "nasalSteroid", daily: true }];
+    diary.medicines = [{ id: "spray", name: "Spray", kind: "nasalSteroid", courses: [{ from: null, until: null }] }];
     diary.entries.forEach((entry, n) => n % 10 < 3 && Object.assign(entry, fields));
     return analyse(diary, dayAt(300));
   };

@@ -50,7 +50,13 @@ const named = (prefix, nameField, shape) =>
     .filter((list) => new Set(list.map((item) => labelKey(item[nameField]))).size === list.length);
 
 const tags = named("t", "label", { isDefault: fc.constant(false), removed: fc.boolean() });
-const medicines = named("m", "name", { kind: fc.constantFrom(...MEDICINE_KINDS), daily: fc.boolean() });
+const medicines = named("m", "name", {
+  kind: fc.constantFrom(...MEDICINE_KINDS),
+  courses: fc.subarray([
+    { from: null, until: "2025-08-31" },
+    { from: "2026-03-01", until: null },
+  ]),
+});
 const remedies = named("r", "label", { from: day(2) });
 
 const entry = (tagIds, medicineIds) =>
@@ -121,6 +127,6 @@ export const anyBackup = fc.tuple(tags, medicines).chain(([ownTags, ownMedicines
     places: fc.uniqueArray(place, { selector: (item) => item.providerId, maxLength: 10 }),
     briefs: fc.uniqueArray(brief, { selector: ({ kind, periodStart }) => kind + periodStart }),
   }).map((rest) =>
-    backupSchema.parse({ format: "allergy-diary", version: 2, tags: ownTags, medicines: ownMedicines, ...rest }),
+    backupSchema.parse({ format: "allergy-diary", version: 3, tags: ownTags, medicines: ownMedicines, ...rest }),
   ),
 );

@@ -57,7 +57,7 @@ describe("reading", () => {
     const { version, entries } = JSON.parse(
       await writeBackup(backupOf({ entries: [entry(), entry({ impact: [] })] }), null),
     );
-    expect([version, "impact" in entries[0], entries[1].impact]).toEqual([2, false, []]);
+    expect([version, "impact" in entries[0], entries[1].impact]).toEqual([3, false, []]);
   });
 
   test("in version 1, “no medication” stands only beside another detail, and a mistyped year opens", () => {
@@ -85,7 +85,7 @@ describe("reading", () => {
     ["a spreadsheet", "date,severity\n2026-06-19,3", "foreign", "not an Allergy Diary backup"],
     ["another app's JSON", { format: "pollen-log", version: 9 }, "foreign", "not an Allergy Diary backup"],
     ["JSON that is no object", "null", "foreign", "not an Allergy Diary backup"],
-    ["a newer version", { format: "allergy-diary", version: 3 }, "newer", "version 3"],
+    ["a newer version", { format: "allergy-diary", version: 4 }, "newer", "version 4"],
     ["broken JSON", JSON.stringify(diary).replace(',"tags"', '"tags"'), "damaged", "garbled"],
     [
       "an impossible value",
@@ -164,7 +164,7 @@ describe("locking", () => {
   test("a file locked by version 2 still opens", async () => {
     const file = readBackup(readFileSync(new URL("locked-version-2.json", import.meta.url)));
     expect(await unlockBackup(file, PASSPHRASE)).toMatchObject({
-      medicines: [{ name: "Cetirizin", daily: true }],
+      medicines: [{ name: "Cetirizin", courses: [{ from: null, until: null }] }],
       remedies: [{ label: "Mattress covers" }],
       entries: [{ note: "Grün", medicines: ["m1"], impact: ["sleep"], tagAnswers: { t1: false } }, { impact: null }],
     });

@@ -16,7 +16,7 @@ export function entry(when, fields = {}) {
 
 export const logged = (from, to, fields) => eachDay(from, to).map((day) => entry(day, fields));
 
-export const medicine = (id, kind, name = id) => ({ id, name, kind, daily: false });
+export const medicine = (id, kind, name = id) => ({ id, name, kind, courses: [] });
 
 export const conditions = (date, fields = {}) =>
   conditionsSchema.parse({

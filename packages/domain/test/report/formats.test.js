@@ -33,7 +33,7 @@ describe.each(REPORT_FORMATS)("%s", (format) => {
     const report = reportOf({
       entries: days.map((day, n) => entry(day, n % 2 ? details : { severity: 0 })),
       tags: [{ id: "t", label: "Cat" }],
-      medicines: [{ ...medicine("m", "reliever"), daily: true }],
+      medicines: [{ ...medicine("m", "reliever"), courses: [{ from: null, until: null }] }],
       remedies: [{ id: "r", label: "Covers", from: "2026-06-01", until: null }],
       conditions: days.slice(9).map((day, n) => conditions(day, { source: { pollen: sources[n % 3] } })),
       analysis: {

@@ -2,9 +2,11 @@ import backup from "./backup.json";
 import briefs from "./briefs.json";
 import common from "./common.json";
 import sharing from "./sharing.json";
+import device from "./device.json";
 import forecast from "./forecast.json";
 import history from "./history.json";
 import home from "./home.json";
+import importing from "./importing.json";
 import insights from "./insights.json";
 import log from "./log.json";
 import map from "./map.json";
@@ -14,6 +16,7 @@ import places from "./places.json";
 import privacy from "./privacy.json";
 import remedies from "./remedies.json";
 import reminder from "./reminder.json";
+import season from "./season.json";
 import settings from "./settings.json";
 import today from "./today.json";
 
@@ -22,9 +25,11 @@ export const fr = {
   briefs,
   common,
   sharing,
+  device,
   forecast,
   history,
   home,
+  importing,
   insights,
   log,
   map,
@@ -34,6 +39,7 @@ export const fr = {
   privacy,
   remedies,
   reminder,
+  season,
   settings,
   today,
 };

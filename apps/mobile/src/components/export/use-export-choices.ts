@@ -7,6 +7,7 @@ import { showToast } from "~/components/ui/toast";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage } from "~/hooks/use-formats";
+import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { defaultChoices, type ExportChoices } from "./choices";
 
 /**
@@ -20,14 +21,17 @@ export function useExportChoices() {
   const [defaults] = useState(defaultChoices(period, useToday(), useLanguage()));
   const keptRead = useQuery(keptReportChoices.query(db));
   const [changes, setChanges] = useState<Partial<ExportChoices>>({});
-  const choices = { ...defaults, ...keptRead.data, ...changes };
+  const { leftOutTags } = useProfile();
+  const setProfile = useProfileSetter();
+  const choices = { ...defaults, ...keptRead.data, leftOutTags, ...changes };
 
   function change(changed: Partial<ExportChoices>) {
     setChanges((before) => ({ ...before, ...changed }));
-    if (!("question" in changed || "leftOutTags" in changed)) return;
-    const { question, leftOutTags } = { ...choices, ...changed };
+    const { question, leftOutTags } = changed;
+    if (leftOutTags) setProfile({ leftOutTags });
+    if (question === undefined) return;
     keptReportChoices
-      .write(db, { question, leftOutTags })
+      .write(db, { question })
       .catch(() => showToast(t("writeFailed"), { tone: "danger", topic: "reportChoices" }));
   }
   return { choices, change, keptRead };

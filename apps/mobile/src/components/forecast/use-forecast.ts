@@ -4,7 +4,7 @@ import { daysAhead } from "@allergy-diary/domain/places";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { useNow } from "~/hooks/use-clock";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 
 /** The five days from a place's today; none until a first answer has come. */
 export function useForecast(point: Point) {

@@ -7,7 +7,7 @@ import { useEffect } from "react";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useProfile } from "~/hooks/use-profile";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 
 /** Holds home and the saved places in the offline cache, without asking for them, and lets the rest go. */
 export function useKeptPlaces() {

@@ -9,7 +9,7 @@ import { usePlaceName } from "~/components/places/use-place-name";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useProfile } from "~/hooks/use-profile";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { nearestTown } from "~/lib/towns";
 
 /** A place's forecast as far as it has arrived, without asking for it. */

@@ -4,10 +4,8 @@ import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, View } from "react-native";
-import { BackupReminder } from "~/components/backup/backup-reminder";
 import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
 import { HomeForecast } from "~/components/forecast/home-forecast";
-import { UnlockedCard } from "~/components/insights/unlocked-card";
 import { JobFailure } from "~/components/shell/job-failure";
 import { IconButton } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
@@ -15,6 +13,7 @@ import { useToday } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useRefresh } from "~/hooks/use-jobs";
 import { palette } from "~/styles/tokens";
+import { HomeNotice } from "./home-notice";
 import { HubLinks } from "./hub-links";
 import { QuickLog } from "./quick-log";
 import { WeekStrip } from "./week-strip";
@@ -46,15 +45,14 @@ export function HomeScreen() {
       footer={<QuickLog />}
     >
       <View className="-mt-2 gap-3">
+        <HomeNotice />
         <WeekStrip />
         <HubLinks />
         <HomeForecast>
           <MorningBriefCard />
           <JobFailure job="notifications" />
-          <UnlockedCard />
         </HomeForecast>
       </View>
-      <BackupReminder />
     </Screen>
   );
 }

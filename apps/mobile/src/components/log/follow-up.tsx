@@ -1,5 +1,12 @@
 import { changeEntries, dayEntriesQuery } from "@allergy-diary/data";
-import { answerChanges, type Day, type EntryChange, summariseDays, withMedicines } from "@allergy-diary/domain";
+import {
+  answerChanges,
+  type Day,
+  type EntryChange,
+  isInCourse,
+  summariseDays,
+  withMedicines,
+} from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -31,7 +38,7 @@ function useOpenQuestions(day: Day, today: Day): Question[] {
   const { data: entries = [] } = useQuery(dayEntriesQuery(useDatabase(), day));
   const { tagTest } = useProfile();
   const tag = useTags().byId.get(tagTest?.tagId ?? "");
-  const daily = useMedicines().current.filter((medicine) => medicine.daily);
+  const daily = useMedicines().current.filter((medicine) => isInCourse(medicine, day));
   const dayName = useDayName();
 
   const [summary] = summariseDays(entries);

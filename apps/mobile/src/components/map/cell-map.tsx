@@ -13,7 +13,7 @@ import { Screen } from "~/components/ui/screen";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useOnline } from "~/hooks/use-online";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { palette } from "~/styles/tokens";
 import { centreOf, drawnBox, keyOf, pointAt } from "./camera";
 import { CellSheet, useLevelText } from "./cell-sheet";

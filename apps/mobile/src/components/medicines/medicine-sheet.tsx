@@ -25,7 +25,7 @@ function MedicineForm({ original }: { original?: Medicine }) {
   const [others] = useState(() => [...byId.values()].filter((other) => other.id !== id));
   const [typed, setTyped] = useState(original?.name ?? "");
   const [kind, setKind] = useState(original?.kind);
-  const [daily, setDaily] = useState(original?.daily ?? false);
+  const [daily, setDaily] = useState(Boolean(original?.courses.length));
   const [wasRefused, setWasRefused] = useState(false);
 
   const name = tidyLabel(typed);
@@ -41,7 +41,8 @@ function MedicineForm({ original }: { original?: Medicine }) {
   };
 
   function submit() {
-    if (!problem && kind) return save({ id, ...(original ?? namesake), name, kind, daily, removed: false });
+    const courses = daily ? [{ from: null, until: null }] : [];
+    if (!problem && kind) return save({ id, ...(original ?? namesake), name, kind, courses, removed: false });
     setWasRefused(true);
     haptics.refused();
   }

@@ -21,12 +21,12 @@ function MedicineList() {
     <>
       <Text tone="soft">{t("help")}</Text>
       <Card flush>
-        {current.map(({ id, name, kind, daily }, index) => (
+        {current.map(({ id, name, kind, courses }, index) => (
           <Fragment key={id}>
             {index > 0 && <Divider />}
             <Row
               title={name}
-              detail={[t(`common:medicineKind.${kind}`), ...(daily ? [t("daily.title")] : [])].join(" · ")}
+              detail={[t(`common:medicineKind.${kind}`), ...(courses.length > 0 ? [t("daily.title")] : [])].join(" · ")}
               onPress={() => openRecord("/medicine", id)}
             />
           </Fragment>

@@ -15,7 +15,7 @@ import { Section } from "~/components/ui/section";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { Heading, Text } from "~/components/ui/text";
 import { showToast } from "~/components/ui/toast";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { AllergenChoice, useAllergenChoice } from "./allergen-choice";
 import { SeasonScale } from "./season-scale";
 import { SeasonTable } from "./season-table";

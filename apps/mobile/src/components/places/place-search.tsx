@@ -12,7 +12,7 @@ import { LoadingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useAfterPause } from "~/hooks/use-after-pause";
 import { useLanguage } from "~/hooks/use-formats";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 
 export function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }) {
   const { t } = useTranslation("places");

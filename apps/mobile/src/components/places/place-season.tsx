@@ -9,7 +9,7 @@ import { NoAnswerYet } from "~/components/forecast/no-answer-yet";
 import { Card } from "~/components/ui/card";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { AllergenChoice, useAllergenChoice } from "./allergen-choice";
 import { SeasonBars } from "./season-bars";
 import { SeasonScale } from "./season-scale";

@@ -16,7 +16,7 @@ import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useOnline } from "~/hooks/use-online";
 import { useProfile } from "~/hooks/use-profile";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 import { useTextScale } from "~/lib/text-scale";
 import { useOpenPlace } from "./open-place";
 import { usePlaceActions } from "./use-saved-places";

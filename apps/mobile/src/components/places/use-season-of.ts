@@ -1,7 +1,7 @@
 import { seasonQuery } from "@allergy-diary/data/forecast";
 import type { Place } from "@allergy-diary/domain/places";
 import { useQueries } from "@tanstack/react-query";
-import { api } from "~/lib/api";
+import { api } from "~/session/api";
 
 /** The twelve months of a place that may not be there, once they have arrived. */
 export const useSeasonOf = (place: Place | null) =>

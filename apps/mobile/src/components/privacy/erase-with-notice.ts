@@ -1,5 +1,5 @@
 import { dismissToasts, showToast } from "~/components/ui/toast";
-import { eraseEverything } from "~/lib/erase";
+import { eraseEverything } from "~/session/erase";
 import { i18n } from "~/lib/i18n";
 
 /** The screen that asked is gone before the work ends, so a failure is told in a toast. */

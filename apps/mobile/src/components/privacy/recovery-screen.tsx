@@ -7,8 +7,8 @@ import { Screen } from "~/components/ui/screen";
 import { Sheet } from "~/components/ui/sheet";
 import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { replaceUnreadableDiary } from "~/lib/erase";
-import { openSession } from "~/lib/session";
+import { replaceUnreadableDiary } from "~/session/erase";
+import { openSession } from "~/session/session";
 import { eraseWithNotice } from "./erase-with-notice";
 
 interface RecoveryScreenProps {

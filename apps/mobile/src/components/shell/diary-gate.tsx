@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { DatabaseContext } from "~/hooks/use-database";
 import { SessionContext } from "~/hooks/use-jobs";
 import { FONT_ASSETS } from "~/lib/fonts";
-import { openSession } from "~/lib/session";
+import { openSession } from "~/session/session";
 import { useSessionStore } from "~/stores/session-store";
 import { OpenFailureScreen } from "./open-failure-screen";
 

@@ -6,7 +6,7 @@ import { RecoveryScreen } from "~/components/privacy/recovery-screen";
 import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
-import { openSession } from "~/lib/session";
+import { openSession } from "~/session/session";
 
 /** A broken Keystore key or a damaged file fails in these ways for good. */
 const MAY_LAST: OpenFailure[] = ["keyUnavailable", "storage"];

@@ -48,7 +48,12 @@ export const medicineLane = (
 ): Lane => ({
   heights: NAMED_HEIGHTS,
   draw: (height) => [
-    nameAndKind(medicine.name, t(`common:medicineKind.${medicine.kind}`), height, medicine.daily ? t("daily") : ""),
+    nameAndKind(
+      medicine.name,
+      t(`common:medicineKind.${medicine.kind}`),
+      height,
+      medicine.courses.length > 0 ? t("daily") : "",
+    ),
     yesMarks(slots, axis, ({ medicineIds }) => medicineIds.includes(medicine.id), -4.2),
     total(axis, -5, days),
   ],

@@ -3,11 +3,11 @@ import { restoreBackup } from "@allergy-diary/data/backup";
 import type { Restorable } from "@allergy-diary/domain/backup";
 import { useDraftStore } from "~/stores/draft-store";
 import { useQuickLogStore } from "~/stores/quick-log-store";
-import { eraseDeviceStorage, openDeviceStorage } from "./device-storage";
-import { clearSharedFiles } from "./files";
-import { deviceLanguage, i18n } from "./i18n";
-import { cancelAllNotifications } from "./notifications";
-import { removeLogShortcut } from "./quick-actions";
+import { eraseDeviceStorage, openDeviceStorage } from "~/lib/device-storage";
+import { clearSharedFiles } from "~/lib/files";
+import { deviceLanguage, i18n } from "~/lib/i18n";
+import { cancelAllNotifications } from "~/lib/notifications";
+import { removeLogShortcut } from "~/lib/quick-actions";
 import { whileClosed } from "./session";
 
 function forgetScreens() {

@@ -1,6 +1,6 @@
 import { createApiClient } from "@allergy-diary/data/api";
 import { Platform } from "react-native";
-import { backend } from "./backend-address";
+import { backend } from "~/lib/backend-address";
 import { logNoAnswer, logRequest } from "./request-log";
 
 export const api = createApiClient({

@@ -1,8 +1,8 @@
 import { openDatabase, OpenError, profileQuery } from "@allergy-diary/data";
 import { whereaboutsQuery } from "@allergy-diary/data/conditions";
 import { type Session, useSessionStore } from "~/stores/session-store";
-import { openDeviceStorage } from "./device-storage";
-import { i18n } from "./i18n";
+import { openDeviceStorage } from "~/lib/device-storage";
+import { i18n } from "~/lib/i18n";
 import { openQueryCache } from "./query-cache";
 import { closeRequestLog, openRequestLog } from "./request-log";
 
