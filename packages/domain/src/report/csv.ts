@@ -62,6 +62,7 @@ function columnsOf({ withNotes, days, remedies, includedTags }: Report, wording:
       ({ day }) => asList(remedies.filter(({ span }) => isWithin(span, day)).map(({ label }) => label)),
     ],
     [t("csv.csms"), ({ day }) => csmsOn.get(day)],
+    [t("csv.ill"), (entry) => answer(entry.ill)],
   ];
 }
 

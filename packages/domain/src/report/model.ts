@@ -12,7 +12,7 @@ import { countSources } from "./levels";
 import { comparedYears, diaryWithin, entriesWithin, isWithin, type Period } from "./period";
 import { type WeeklyPattern, weeklyPattern } from "./weeks";
 
-export interface ReportEntry extends Pick<Entry, "severity" | "symptoms" | "medication" | "impact"> {
+export interface ReportEntry extends Pick<Entry, "severity" | "symptoms" | "medication" | "impact" | "ill"> {
   day: Day;
   time: string;
   offset: string;
@@ -103,6 +103,7 @@ export function buildReport(diary: Diary, analysed: Analysed, withNotes: boolean
       medication: entry.medicines.length > 0 || entry.medication,
       medicines: medicinesOf(entry.medicines),
       impact: entry.impact,
+      ill: entry.ill,
       tags: tagsOf(entry.triggerTags),
       answered: answered(entry),
       note: withNotes ? entry.note : "",

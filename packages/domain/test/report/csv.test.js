@@ -13,7 +13,7 @@ test("a row holds the entry and its day's conditions, with unknowns empty", () =
     { id: "t", label: "Hay, wet", isDefault: false },
   ];
   expect(write(reportOf({ entries, tags, conditions: [cold] }), "csv").split("\r\n")[1]).toBe(
-    '2026-06-30,00:30,UTC-03:30,2,,,,,0,3,,"Pets | Hay, wet",,Hi,,7.1,,,Measured,,-3,-7.5,,0,,Forecast,,,,,,,,,,,,,',
+    '2026-06-30,00:30,UTC-03:30,2,,,,,0,3,,"Pets | Hay, wet",,Hi,,7.1,,,Measured,,-3,-7.5,,0,,Forecast,,,,,,,,,,,,,,',
   );
 });
 
@@ -22,6 +22,7 @@ test("the columns of the first release keep their places, and the new ones follo
   const details = {
     medicines: ["a", "s"],
     impact: ["sleep"],
+    ill: true,
     triggerTags: ["cat"],
     tagAnswers: { cat: true, hay: false },
   };
@@ -41,10 +42,10 @@ test("the columns of the first release keep their places, and the new ones follo
       "Mould spores (0-10),Pollen source,Dust mite risk (0-10),Max temperature (°C),Min temperature (°C),Humidity (%)," +
       "Rain (mm),Wind (km/h),Weather source,Air quality (US AQI),Air quality source",
   );
-  expect([first[12], first.slice(28).join()]).toEqual(["no", ",,,,no,no,no,,,,"]);
+  expect([first[12], first.slice(28).join()]).toEqual(["no", ",,,,no,no,no,,,,,"]);
   expect([second[12], second.slice(28).join()]).toEqual([
     "yes",
-    "1,0,Cetirizine 10 mg | Spray,Antihistamine | Steroid nasal spray,yes,no,no,Cat,Hay,Covers,3.33",
+    "1,0,Cetirizine 10 mg | Spray,Antihistamine | Steroid nasal spray,yes,no,no,Cat,Hay,Covers,3.33,yes",
   ]);
 });
 
@@ -57,8 +58,8 @@ test.each(LANGUAGES.filter((language) => language !== "en"))("%s has semicolons 
   const entries = [entry("2026-06-29", { note: "a;b,c" }), entry(TODAY)];
   const csv = write(reportOf({ entries, conditions: [cold] }), "csv", language);
   const rows = parseCsv(csv, { header: false, delimiter: ";" });
-  expect(rows.map((row) => row.length)).toEqual([39, 39, 39]);
-  expect(new Set(rows[0]).size).toBe(39);
+  expect(rows.map((row) => row.length)).toEqual([40, 40, 40]);
+  expect(new Set(rows[0]).size).toBe(40);
   expect(csv).toContain(";7,1;");
   expect(csv).toContain(";-3;-7,5;");
 });
