@@ -1,5 +1,5 @@
 import { dayOf } from "@allergy-diary/domain";
-import { type Analysis, analyse, type Finding, type Stretch } from "@allergy-diary/domain/analysis";
+import { type Analysis, analyse, type Finding, type Tally } from "@allergy-diary/domain/analysis";
 import { readBackupFile } from "./backup-file";
 
 const toHundredth = (value: number) => Math.round(value * 100) / 100;
@@ -24,7 +24,9 @@ const maskedLine = (finding: Finding) => ({
   apartFrom: finding.mask?.days === "apart" ? finding.mask.from.factor : null,
 });
 
-const stretchLine = (stretch: Stretch | null) => stretch && { ...stretch, mean: toHundredth(stretch.mean) };
+const tallyLine = ({ from, to, days, mean, badDays, asNeededDays }: Tally) => {
+  return { from, to, days, mean: toHundredth(mean), badDays, medicineDays: asNeededDays };
+};
 
 const analysisLine = (analysis: Analysis) => ({
   unlocked: analysis.unlocked,
@@ -36,9 +38,14 @@ const analysisLine = (analysis: Analysis) => ({
   tagTests: analysis.tagTests.map(({ factor, result, daysYes, daysNo, daysNeeded }) => {
     return { factor, result, daysYes, daysNo, daysNeeded };
   }),
-  remedies: analysis.remedies.map(({ label, verdict, before, after }) => {
-    return { label, verdict, before: stretchLine(before), after: stretchLine(after) };
+  remedies: analysis.treatments.map(({ label, verdict, reason, before, during }) => {
+    return { label, verdict, reason, before: before && tallyLine(before), after: during && tallyLine(during) };
   }),
+  seasons: analysis.seasons.map((season) => {
+    const { peak, startSeen, endSeen } = season;
+    return { ...tallyLine(season), peak, startSeen, endSeen };
+  }),
+  headsUp: analysis.comingSeasons[0]?.headsUp ?? null,
 });
 
 /** Prints a line of JSON for each file. A bad file is reported, and the files after it are still read. */

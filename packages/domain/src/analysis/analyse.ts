@@ -1,23 +1,30 @@
 import { addDays, believableDays, type Day, eachDay } from "../calendar";
 import type { Diary } from "../record-kinds";
 import { FORECAST_DAYS } from "../places/forecast";
+import { POLLEN_TYPES } from "../vocabulary";
+import { comingSeasons } from "./coming-seasons";
 import { coverageOf } from "./coverage";
 import { findingOf } from "./detail";
+import { subjectOf } from "./factors";
 import { grade, type Grounds } from "./grade";
 import { readHistory } from "./history";
 import { maskedSplits } from "./masked";
 import { fitModel } from "./model";
 import { outlookOf } from "./outlook";
-import { remedyResult } from "./remedies";
+import { asRemedyResult } from "./remedy-result";
 import { type Analysis, EVIDENCE, type Finding, isBacked } from "./results";
 import { flagged, type Split, splitDays } from "./rule";
+import { findSeasons } from "./seasons";
 import { sensitivityLine } from "./sensitivities";
 import { mapInSteps, runThrough, type Steps } from "./steps";
 import { tagTestOf, testedTags } from "./tag-tests";
+import { treatmentResult } from "./treatment-verdict";
+import { treatmentsOf } from "./treatments";
 import { unlockState } from "./unlock";
+import { compareYears, latestWeeks } from "./years";
 
 /** Raise it when a result would differ, so that stored results are worked out again. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 /** The part of a diary to analyse; by default, all of it. */
 export interface Scope {
@@ -52,7 +59,7 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
   const history = yield* readHistory(diary, { from: scope.from ?? believable.from, to });
   const [first, last] = [history.days[0], history.days.at(-1)];
   const span = first && last ? { from: first.day, to: last.day, days: history.days.length } : null;
-  const unlock = unlockState(span?.from ?? null, history.entries, lastDay);
+  const unlock = unlockState(history.firstDay, history.entries, lastDay);
 
   const allSplits = unlock.unlocked ? yield* splitDays(history, diary.tags) : [];
   const tested = testedTags(history, diary.tags, diary.profile);
@@ -74,8 +81,16 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
   const sensitivities = yield* mapInSteps(diary.profile.sensitivities, (sensitivity) =>
     sensitivityLine(sensitivity, history, { findings, splits, model }),
   );
-  const remedies: Analysis["remedies"] = [];
-  for (const remedy of diary.remedies) remedies.push(yield* remedyResult(remedy, history, model, lastDay));
+  const suspected: string[] = [...diary.profile.sensitivities, ...findings.filter(isBacked).map(subjectOf)];
+  const treatments = treatmentsOf(diary);
+  const seasons = yield* findSeasons(history, {
+    pollens: POLLEN_TYPES.filter((type) => suspected.includes(type)),
+    treatmentStarts: treatments.map(({ from }) => from),
+    today: lastDay,
+  });
+  const judged: Analysis["treatments"] = [];
+  for (const treatment of treatments)
+    judged.push(yield* treatmentResult(treatment, { history, model, seasons, treatments, today: lastDay }));
   return {
     ...unlock,
     today,
@@ -83,8 +98,14 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
     ...lists,
     sensitivities,
     tagTests,
-    remedies,
-    outlook: model ? yield* outlookOf(model) : [],
+    coldDays: history.colds.length,
+    treatments: judged,
+    remedies: judged.filter(({ kind }) => kind === "remedy").map(asRemedyResult),
+    seasons,
+    yearOnYear: yield* compareYears(history, seasons),
+    comingSeasons: comingSeasons(seasons, lastDay),
+    weeks: latestWeeks(history, lastDay),
+    outlook: model ? yield* outlookOf(model, history) : [],
     coverage: model && coverageOf(history, splits),
   };
 }

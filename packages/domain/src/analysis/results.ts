@@ -1,20 +1,18 @@
 import type { Day } from "../calendar";
 import type { Sensitivity, Severity, Symptom } from "../vocabulary";
+import type { ComingSeason } from "./coming-seasons";
 import type { Factor, TagFactor } from "./factors";
+import type { Comparison } from "./rule";
+import type { Season } from "./seasons";
+import type { LikeDays } from "./tally";
+import type { RemedyResult } from "./remedy-result";
+import type { TreatmentResult } from "./treatment-verdict";
 import type { Unlock } from "./unlock";
+import type { Week } from "./years";
 
 /** Weakest first. */
 export const EVIDENCE = ["hint", "likely", "strong"] as const;
 export type Evidence = (typeof EVIDENCE)[number];
-
-export interface Comparison {
-  /** Mean severity with the factor minus without, unrounded. */
-  effect: number;
-  meanWith: number;
-  meanWithout: number;
-  daysWith: number;
-  daysWithout: number;
-}
 
 /** Of the days on which any symptom was rated, those on which this one was noted. One that was not rated is unknown. */
 export interface SymptomChange {
@@ -100,34 +98,6 @@ export type TagTest = TagFactor & {
   daysNeeded: number;
 };
 
-/** The logged days of a period, and their mean severity. */
-export interface Stretch {
-  from: Day;
-  to: Day;
-  days: number;
-  mean: number;
-  /** Days with a medicine that is taken as needed. */
-  medicineDays: number;
-}
-
-/** A verdict takes this many logged days on each side of a remedy's start. */
-export const REMEDY_DAYS = 14;
-
-export interface RemedyResult {
-  id: string;
-  label: string;
-  from: Day;
-  until: Day | null;
-  verdict: "helped" | "noSign" | "unclear" | "tooEarly";
-  /** The side that has too few logged days for a verdict. */
-  lacking: "before" | "after" | null;
-  /** Up to a year before its start, and its own days. Null where no day was logged. */
-  before: Stretch | null;
-  after: Stretch | null;
-  /** Its latest weeks beside the same weeks of the year before its start. */
-  sameWeeks: { before: Stretch; after: Stretch } | null;
-}
-
 export interface OutlookDay {
   day: Day;
   /** The severity to expect, 0–5, to one decimal. */
@@ -153,8 +123,9 @@ export interface Coverage {
 /** Plain JSON, so that it can be stored as it is. While it is locked, there are no findings and no outlook. */
 export interface Analysis extends Unlock {
   today: Day;
-  /** The first and last logged day, and how many days were logged. Null for an empty diary. */
+  /** The first and last day that was analysed, and how many were. Colds are not. Null where there is none. */
   span: { from: Day; to: Day; days: number } | null;
+  coldDays: number;
   /** What lines up with worse days, best backed first. */
   findings: Finding[];
   /** What the model backs but the rule misses. */
@@ -165,8 +136,17 @@ export interface Analysis extends Unlock {
   sensitivities: SensitivityLine[];
   /** The running test first. */
   tagTests: TagTest[];
-  /** In the diary's order. */
+  /** The remedies in the diary's order, and then the medicines that have a course with a start. */
+  treatments: TreatmentResult[];
   remedies: RemedyResult[];
+  /** The person's own, oldest first. */
+  seasons: Season[];
+  /** Each season's dates in two years running, oldest first. */
+  yearOnYear: LikeDays[];
+  /** Soonest first. */
+  comingSeasons: ComingSeason[];
+  /** The last two years. */
+  weeks: Week[];
   /** Today and the four days after. */
   outlook: OutlookDay[];
   /** Null while locked. */

@@ -11,7 +11,6 @@ import {
   tagFactor,
 } from "./factors";
 import type { History } from "./history";
-import type { Comparison } from "./results";
 import type { Steps } from "./steps";
 
 export const RULE = { difference: 1, daysInGroup: 3 } as const;
@@ -19,6 +18,15 @@ const REAL_DAYS = 30;
 
 /** For each logged day, whether it had the factor; null where that is unknown. */
 export type Presence = (boolean | null)[];
+
+export interface Comparison {
+  /** Mean severity with the factor minus without, unrounded. */
+  effect: number;
+  meanWith: number;
+  meanWithout: number;
+  daysWith: number;
+  daysWithout: number;
+}
 
 export interface Split {
   factor: Factor;

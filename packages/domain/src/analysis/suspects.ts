@@ -1,12 +1,11 @@
-import type { Day } from "../calendar";
 import type { Diary } from "../record-kinds";
-import type { Remedy } from "../records";
 import { isOneOf, SENSITIVITIES } from "../vocabulary";
 import { doseOf, doseOfDays, exposureTo, type Lag, type Ramp } from "./doses";
 import { FAMILIES, type Family, tagSubject } from "./factors";
 import { readingsOf } from "./readings";
 import type { Steps } from "./steps";
 import type { Timeline } from "./timeline";
+import { isInUse, treatmentsOf, treatmentSubject } from "./treatments";
 
 /** A term of the regression, with what is expected of it before the diary is read. */
 export interface Term {
@@ -84,10 +83,6 @@ const BASELINES = [
   { effect: { mean: 3, spread: 1 }, chance: 0.05 },
 ];
 export const BASELINE = "baseline";
-
-export const remedySubject = ({ id }: Remedy) => `remedy:${id}`;
-
-export const isInUse = ({ from, until }: Remedy, day: Day) => day >= from && (until === null || day <= until);
 
 /** The harm that a dose may do, and the relief that it may bring instead. */
 function eitherWay(harm: Suspect, reliefOdds: number): Suspect[] {
@@ -167,11 +162,11 @@ export function* listSuspects(timeline: Timeline, diary: Diary, testedIds: reado
     suspects.push({ subject: tagSubject(tagId), dose, rising: true, effect: EFFECTS.tag, logOdds });
     yield;
   }
-  for (const remedy of diary.remedies) {
-    const dose = Float64Array.from(timeline.rows, ({ day }) => Number(isInUse(remedy, day)));
+  for (const treatment of treatmentsOf(diary)) {
+    const dose = Float64Array.from(timeline.rows, ({ day }) => Number(isInUse(treatment, day)));
     const logOdds = Math.log(ODDS.remedy);
     if (dose.includes(0) && dose.includes(1))
-      suspects.push({ subject: remedySubject(remedy), dose, rising: false, effect: EFFECTS.remedy, logOdds });
+      suspects.push({ subject: treatmentSubject(treatment), dose, rising: false, effect: EFFECTS.remedy, logOdds });
     yield;
   }
   return suspects;

@@ -2,7 +2,6 @@ import { type Day, dayFromNumber, dayNumber } from "../calendar";
 import type { DiaryDay } from "../diary-days";
 import type { Conditions } from "../records";
 import type { History } from "./history";
-import { MEDICINE_RELIEF } from "./medicine";
 import type { Steps } from "./steps";
 
 /** Exposure is felt on its own day and this many after it. */
@@ -33,23 +32,22 @@ export interface Timeline {
 }
 
 /** `outlookDays` are consecutive. */
-export function* layOut({ days, treated, conditions }: History, outlookDays: readonly Day[]): Steps<Timeline> {
-  const places = new Map<Day, number>(outlookDays.map((day) => [day, days.length]));
-  days.forEach(({ day }, place) => places.set(day, place));
+export function* layOut(
+  { days, places, untreated, conditions }: History,
+  outlookDays: readonly Day[],
+): Steps<Timeline> {
   const rows: Row[] = [];
   const lived: Timeline["lived"] = [];
   let start = 0;
   yield;
-  for (const day of [...places.keys()].sort()) {
+  for (const day of [...places.keys(), ...outlookDays.filter((ahead) => !places.has(ahead))].sort()) {
     const number = dayNumber(day);
     const gap = number - (lived.at(-1)?.number ?? number);
     for (let before = Math.min(LAG_DAYS, gap - 1); before > 0; before--)
       lived.push({ number: number - before, conditions: conditions.get(dayFromNumber(number - before)) });
     if (day === outlookDays[0]) start = rows.length;
     const place = places.get(day) ?? days.length;
-    const logged = days[place];
-    const untreated = (logged?.severity ?? 0) + (treated[place] ? MEDICINE_RELIEF : 0);
-    rows.push({ day, logged, untreated, gap, at: lived.length });
+    rows.push({ day, logged: days[place], untreated: untreated[place] ?? 0, gap, at: lived.length });
     lived.push({ number, conditions: conditions.get(day) });
     if (rows.length % DAYS_PER_STEP === 0) yield;
   }

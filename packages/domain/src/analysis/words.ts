@@ -1,8 +1,11 @@
 import { capitalise } from "../text";
 import { isOneOf, POLLEN_TYPES } from "../vocabulary";
 import { type Factor, factorName, parseFactor } from "./factors";
-import type { Comparison, Finding, RemedyResult, SensitivityLine, TagTest } from "./results";
-import { shownFigures, shownMean } from "./rule";
+import type { RemedyResult } from "./remedy-result";
+import type { Finding, SensitivityLine, TagTest } from "./results";
+import { type Comparison, shownFigures, shownMean } from "./rule";
+import { COMPARED_DAYS } from "./tally";
+import type { TreatmentResult } from "./treatment-verdict";
 
 /** One language's texts, by keys with their namespace, and its formats. */
 export interface AnalysisWording {
@@ -50,6 +53,13 @@ export function analysisWords({ t, number, tagName }: AnalysisWording) {
     testResult: ({ result }: TagTest) => t(`insights:status.${result}`),
     testAnswers: ({ daysYes, daysNo }: TagTest) =>
       t("insights:test.answers", { yes: number(daysYes), no: number(daysNo) }),
-    remedyVerdict: ({ verdict }: RemedyResult) => t(`remedies:verdict.${verdict}`),
+    remedyVerdict: ({ verdict }: RemedyResult) => t(`insights:treatment.verdict.${verdict}`),
+    findingVerdict: ({ evidence }: Finding) => t(`insights:evidence.${evidence}`),
+    treatmentVerdict: ({ verdict }: TreatmentResult) => t(`insights:treatment.verdict.${verdict}`),
+    /** One sentence on why. */
+    treatmentReason({ reason, otherChange: other }: TreatmentResult) {
+      const what = other?.kind === "condition" ? t(`insights:family.${other.family}`) : (other?.label ?? "");
+      return t(`insights:treatment.reason.${reason}`, { what, days: COMPARED_DAYS });
+    },
   };
 }
