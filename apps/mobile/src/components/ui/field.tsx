@@ -38,11 +38,18 @@ export function Field({ label, hideLabel, error, ...props }: FieldProps) {
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.faint}
         selectionColor={palette.soft}
+        // Keeps notes and names out of the keyboard's dictionary, as far as the platform allows.
+        autoCorrect={false}
+        spellCheck={false}
+        autoComplete="off"
         className={clsx(
           "min-h-11 rounded-md border bg-raised px-3 py-2.5 font-regular text-body text-chalk",
           error ? "border-danger" : "border-line",
+          props.multiline && "max-h-40 web:[field-sizing:content]",
         )}
         {...props}
+        // A field of several lines grows with its text. Held to a number of them, Android hides a line that wraps.
+        numberOfLines={undefined}
       />
       <FieldError message={error} />
     </View>
