@@ -36,8 +36,9 @@ export function settleDay(answer: Conditions, { stored, visited, logged }: Known
   const standsIn = (record: Conditions) => !isWrong(record) && (isNear(record, answer) || !wasAt(answer));
   if (isOver && (isWrong(answer) || (!same && others.some(standsIn)))) return { write: null, drop: [] };
 
-  // The phone's clock may have been changed, so the order of arrival says which is newer.
-  const merged = same ? mergeConditions({ ...same, fetchedAt: answer.fetchedAt }, answer) : answer;
+  // Only a past day keeps its better source, so a withdrawn forecast goes. The phone's clock may have been changed, so
+  // the order of arrival says which is newer.
+  const merged = same && isOver ? mergeConditions({ ...same, fetchedAt: answer.fetchedAt }, answer) : answer;
   const isNews = !same || readingsOf(merged) !== readingsOf(same) || isAhead(merged) !== isAhead(same);
   return { write: isNews ? merged : null, drop: others.filter(isWrong) };
 }
