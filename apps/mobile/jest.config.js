@@ -10,7 +10,7 @@ const deviceModules = readdirSync(`${__dirname}/test/device`).map((file) => [
 ]);
 
 const UNCOMPILED =
-  "react-native|expo|nativewind|sonner|navigation|gorhom|shopify|nanoid|noble|scure|formatjs|d3-|internmap";
+  "react-native|expo|nativewind|sonner|navigation|gorhom|shopify|nanoid|exodus|noble|scure|formatjs|d3-|internmap";
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
