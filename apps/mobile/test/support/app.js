@@ -10,6 +10,7 @@ import { openDeviceStorage } from "~/lib/device-storage";
 import { i18n } from "~/lib/i18n";
 import { closeSession, openSession } from "~/session/session";
 import { endProcess, phone } from "./phone";
+import { skipTimers } from "./timers";
 
 export { backend, phone, screen };
 
@@ -34,6 +35,15 @@ globalThis.Date = new Proxy(RealDate, {
 export function setClock(moment) {
   clockOffset = new Date(moment) - RealDate.now();
   backend.setNow(moment);
+}
+
+/** Lets `ms` go by on the phone without waiting for them, in steps, so that what one timer starts can follow. */
+export async function passTime(ms) {
+  const step = ms / 20;
+  for (let passed = 0; passed < ms; passed += step) {
+    setClock(Date.now() + step);
+    await act(() => skipTimers(step));
+  }
 }
 
 let app;

@@ -1,6 +1,5 @@
-import { timeoutManager } from "@tanstack/react-query";
+import { dropTimers } from "./timers";
 import { readdirSync } from "node:fs";
-import { setTimeout as pause } from "node:timers/promises";
 import "react-native-gesture-handler/jestSetup";
 import "./app-state";
 import { dialogModule } from "./date-dialogs";
@@ -43,14 +42,6 @@ for (const [name, action] of [
   }
 }
 
-// React Query sets a five-minute timer to forget each query that a closed screen used, even after its cache is cleared.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
 // Hermes lacks these, so code that needs them must fail here too.
 for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
 delete Array.prototype.toSorted;
@@ -62,5 +53,4 @@ for (const file of readdirSync("test/device")) require(`../device/${file}`);
 
 beforeEach(resetPhone);
 afterAll(discardPhone);
-// Short timers, such as the last tap's shield, outlast a test, and Jest gives a worker only half a second to end.
-afterAll(() => pause(2000));
+afterAll(dropTimers);
