@@ -1,5 +1,5 @@
 import { readBackup } from "@allergy-diary/domain/backup";
-import { replaceDatabase } from "@allergy-diary/tools/browser";
+import { storeDatabase } from "@allergy-diary/tools/browser";
 import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { readFile } from "node:fs/promises";
 import { expect, test } from "../support/fixtures.js";
@@ -94,7 +94,7 @@ test("a damaged database can be replaced by a backup, once trying again has not 
   backend,
 }) => {
   await app.open("/health");
-  await page.evaluate(replaceDatabase, btoa("not a database".repeat(1000)));
+  await storeDatabase(page, backend.url, Buffer.from("not a database".repeat(1000)));
   await page.goto(backend.url);
   for (const button of ["Try again", "Try again", "Restore a backup"]) await app.tap(button);
   await choose({ app, page }, JSON.stringify(diary));

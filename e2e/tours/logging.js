@@ -45,6 +45,7 @@ export const tours = {
   },
   "logging-busy": {
     diary: busyDiary,
+    inEachLanguage: true,
     now: "2026-07-02T00:20:00+02:00",
     stops: {
       question: [
