@@ -9,10 +9,11 @@ import { dismissToasts } from "~/components/ui/toast";
 import { openDeviceStorage } from "~/lib/device-storage";
 import { i18n } from "~/lib/i18n";
 import { closeSession, openSession } from "~/session/session";
+import { setClock } from "./clock";
 import { endProcess, phone } from "./phone";
 import { skipTimers } from "./timers";
 
-export { backend, phone, screen };
+export { backend, phone, screen, setClock };
 
 export const NOW = "2026-07-01T12:00:00+02:00";
 
@@ -22,20 +23,6 @@ configure({ asyncUtilTimeout: 15_000 });
 const EXPECTED_WARNINGS = /not wrapped in act|not configured to support act|are worklets and some are not/;
 const reportError = console.error;
 console.error = (...args) => EXPECTED_WARNINGS.test(args[0]) || reportError(...args);
-
-const RealDate = Date;
-let clockOffset = 0;
-const shiftedNow = () => RealDate.now() + clockOffset;
-globalThis.Date = new Proxy(RealDate, {
-  construct: (target, args, kind) => Reflect.construct(target, args.length > 0 ? args : [shiftedNow()], kind),
-  get: (target, key) => (key === "now" ? shiftedNow : target[key]),
-});
-
-/** Sets the phone's clock and the backend's; both run on from there. */
-export function setClock(moment) {
-  clockOffset = new Date(moment) - RealDate.now();
-  backend.setNow(moment);
-}
 
 /** Lets `ms` go by on the phone without waiting for them, in steps, so that what one timer starts can follow. */
 export async function passTime(ms) {
