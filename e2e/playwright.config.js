@@ -7,10 +7,8 @@ export default defineConfig({
   testDir: "tests",
   fullyParallel: true,
   // Tests spend much of their time waiting, so the default of half the cores leaves a small machine idle.
-  workers: Math.max(2, Math.floor(0.75 * availableParallelism())),
+  workers: Math.max(2, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
-  // A test that needs its retry is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
