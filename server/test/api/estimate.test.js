@@ -75,6 +75,17 @@ test.each([
   ["Chukotka, past the date line", 66.5, -175],
 ])("%s is land", async (_name, lat, lon) => expect((await yearAt(lat, lon))[0].source.weather).toBe("estimate"));
 
+test.each([
+  ["Bermuda", 32.3, -64.8, 18, 27],
+  ["Lerwick", 60.2, -1.1, 4, 12],
+  ["the Falklands", -51.7, -57.9, 10, 2],
+  ["Unalaska", 53.9, -166.5, 0, 11],
+  ["Ogasawara", 27.1, 142.2, 18, 28],
+])("%s has an island's mild year, not the nearest mainland's", (_name, lat, lon, january, july) => {
+  const { meanTempC } = climateAt({ lat, lon }, 20);
+  expect(Math.max(Math.abs(meanTempC[0] - january), Math.abs(meanTempC[2] - july))).toBeLessThan(2.5);
+});
+
 test("a mountain town is cooler, and its grass later, than the plain nearby", async () => {
   const [davos, zurich] = [await yearAt(46.8, 9.8), await yearAt(47.4, 8.5)];
   const peakDay = (year) => year.findIndex(({ pollen }) => pollen.grass >= 4);

@@ -76,6 +76,7 @@ export const EASTERN_NORTH_AMERICA: Record<string, Region> = {
     places: [
       ["Miami", 25.8, -80.2, 5, [20, 25, 29, 27], [73, 67, 75, 75], [46, 85, 187, 194], 8, 14],
       ["Tampa", 28, -82.5, 10, [17, 23, 29, 25], [75, 69, 77, 74], [67, 65, 197, 60], 9, 12],
+      ["Bermuda", 32.3, -64.8, 20, [18, 19, 27, 25], [73, 74, 78, 74], [135, 95, 125, 160], 5, 21],
     ],
   },
   // Mountain cedar in midwinter, oak in spring, cedar elm and ragweed in autumn.
