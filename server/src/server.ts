@@ -1,7 +1,7 @@
-import type { FastifyInstance } from "fastify";
 import { ensureAtlas, openAtlas } from "./atlas";
 import { createBriefService } from "./briefs";
 import type { Services } from "./http";
+import { drain } from "./http/drain";
 import { createPublicApp } from "./http/public-app";
 import { startInbox } from "./import";
 import { cellsIn } from "./services/cells";
@@ -15,17 +15,6 @@ export interface ServerOptions {
   webRoot?: string | undefined;
   log?: (message: string) => void;
   now?: () => Date;
-}
-
-const SHUTDOWN_GRACE_MS = 8000;
-
-/** Lets the requests under way finish, without waiting for connections that are merely kept alive. */
-async function drain(app: FastifyInstance) {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
 }
 
 export async function startServer(settings: Settings, options: ServerOptions = {}) {

@@ -16,7 +16,7 @@ interface Options extends FastifyServerOptions {
 export async function createBaseApp({ corsOrigins, log = console.error, checkHealth, ...options }: Options = {}) {
   const answerError = errorAnswerer(log);
   // Fastify's own logger stays off: it writes addresses and URLs.
-  const app = Fastify({ frameworkErrors: answerError, ...options });
+  const app = Fastify({ frameworkErrors: answerError, return503OnClosing: false, ...options });
   app.setValidatorCompiler(strictValidator());
   // Quicker for these replies than the serialisers that Fastify would compile, at start-up too.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));

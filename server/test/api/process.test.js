@@ -31,11 +31,16 @@ function launch(command, prepare = () => {}) {
   return { child, dataDir, ended };
 }
 
-async function stopDuringRequest(command) {
-  const { child, ended } = launch(command);
+async function addressOf(child) {
   let url;
   for await (const line of createInterface(child.stdout)) if ((url = /http:\S+$/.exec(line)?.[0])) break;
   child.stdout.resume();
+  return url;
+}
+
+async function stopDuringRequest(command) {
+  const { child, ended } = launch(command);
+  const url = await addressOf(child);
 
   const headers = { "content-type": "application/json", expect: "100-continue" };
   const unfinished = request(`${url}/briefs`, { method: "POST", headers });
@@ -49,6 +54,20 @@ async function stopDuringRequest(command) {
 
 test("on SIGTERM, npm run server finishes the request under way and exits with 0", async () => {
   expect(await stopDuringRequest("npm run -s server")).toEqual({ answer: 200, exit: [0, null] });
+});
+
+test("on SIGTERM, requests that wait on new connections are all answered", async () => {
+  const { child, ended } = launch(`node --import tsx ${SERVE}`);
+  const url = await addressOf(child);
+  // A stopped process stands for a busy one: the system takes the connections, and nothing reads them.
+  child.kill("SIGSTOP");
+  const sent = Array.from({ length: 30 }, () => request(`${url}/conditions?lat=49.6&lon=6.1`, { agent: false }).end());
+  const answers = Promise.all(sent.map(async (one) => (await once(one, "response"))[0].resume().statusCode));
+  await Promise.all(sent.map((one) => once(one, "finish")));
+  child.kill("SIGTERM");
+  child.kill("SIGCONT");
+  expect(await answers).toEqual(Array(30).fill(200));
+  expect(await ended).toEqual([0, null]);
 });
 
 test("under npx, whose shell keeps the signal, it finishes the request and ends too", async () => {
