@@ -14,7 +14,6 @@ const EARTH_RADIUS_KM = 6371;
 /** A kilometre of height separates two climates as much as this many on the level. */
 const KM_PER_KM_OF_HEIGHT = 250;
 const BLENDED = 4;
-const TILE_DEGREES = 10;
 
 function calendarOf({ tree, grass, weed, mould, places: [[, lat, , , meanTempC]] }: Region): Calendar {
   const spring = Math.abs(lat) < TROPIC ? null : lat > 0 ? 1 : 3;
@@ -48,37 +47,15 @@ const REFERENCES = REGIONS.flatMap((region) => {
 
 type Ranked = { reference: (typeof REFERENCES)[number]; km: number };
 
-const tiles = new Map<number, { centre: Position; ranked: Ranked[] }>();
-
-/**
- * The references in order of distance from a centre near the point, so that a search among them can stop early. That
- * makes a map's estimates three times as quick.
- */
-function tileAt(point: Point) {
-  const lat = Math.round(point.lat / TILE_DEGREES) * TILE_DEGREES;
-  const lon = Math.round(point.lon / TILE_DEGREES) * TILE_DEGREES;
-  const key = lat * 1000 + lon;
-  let tile = tiles.get(key);
-  if (!tile) {
-    const centre = positionOf({ lat, lon }, 0);
-    const ranked = REFERENCES.map((reference) => ({ reference, km: kmBetween(centre, reference.position) }));
-    tiles.set(key, (tile = { centre, ranked: ranked.sort((a, b) => a.km - b.km) }));
-  }
-  return tile;
-}
-
 /**
  * The nearest reference places, nearest first, with weights that sum to 1. A weight falls to 0 just as its place drops
  * out of the nearest few (Franke and Little's form of inverse distance), so the blend has no seams.
  */
 export function referencesNear(point: Point, elevationM: number, without?: Calendar) {
   const here = positionOf(point, elevationM);
-  const { centre, ranked } = tileAt(point);
-  const offCentre = kmBetween(here, centre);
   const nearest: Ranked[] = [];
   let reach = Infinity;
-  for (const { reference, km: fromCentre } of ranked) {
-    if (fromCentre - offCentre > reach) break;
+  for (const reference of REFERENCES) {
     const km = kmBetween(here, reference.position);
     if (km >= reach || reference.calendar === without) continue;
     let rank = Math.min(nearest.length, BLENDED);

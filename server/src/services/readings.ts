@@ -66,6 +66,3 @@ export function readingsOf(
     },
   };
 }
-
-/** Whether the files leave nothing to estimate, in which case the climate need not be worked out. */
-export const isWhole = (loaded: LoadedDay | undefined) => Boolean(loaded?.source.pollen && loaded.source.weather);

@@ -11,7 +11,6 @@ import { prepareWrites } from "./writes";
 export { StoreError } from "./failure";
 export * from "./grid";
 export type { LoadedDay, LoadedSource } from "./loaded-day";
-export type { LoadedCell } from "./map-reads";
 export { type Part, type Run, WITHDRAWN } from "./offers";
 export { pollenIndex } from "./pollen-index";
 export { type Field, FIELDS, rankOf } from "./schema";

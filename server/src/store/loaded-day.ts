@@ -36,6 +36,13 @@ function sourceOf(row: Row, from: number, count: number) {
   return source;
 }
 
+/** What the dust mite rule reads. */
+export const airOf = (row: Row) => ({
+  tempMaxC: valueOf(row[5]),
+  tempMinC: valueOf(row[6]),
+  humidityPct: valueOf(row[7]),
+});
+
 export function toLoadedDay(row: Row): LoadedDay {
   const counts = { tree: valueOf(row[0]), grass: valueOf(row[1]), weed: valueOf(row[2]), mould: valueOf(row[3]) };
   return {
@@ -47,9 +54,7 @@ export function toLoadedDay(row: Row): LoadedDay {
     },
     counts,
     aqi: valueOf(row[4]),
-    tempMaxC: valueOf(row[5]),
-    tempMinC: valueOf(row[6]),
-    humidityPct: valueOf(row[7]),
+    ...airOf(row),
     precipMm: valueOf(row[8]),
     windKph: valueOf(row[9]),
     source: {

@@ -1,71 +1,57 @@
-import { type Day, dayNumber, type Point, POLLEN_TYPES } from "@allergy-diary/domain";
+import { type Day, dayNumber, type Point } from "@allergy-diary/domain";
 import { sql } from "kysely";
+import { setImmediate as giveWay } from "node:timers/promises";
+import { Block } from "./block";
 import type { Connection, Row } from "./connection";
 import { cellAt, CELLS_PER_DEGREE, COLUMNS, EQUATOR_ROW } from "./grid";
-import { keyOf, type LoadedDay, marked, READINGS, toLoadedDay, valueOf } from "./loaded-day";
-import { WEATHER_FIELDS } from "./schema";
+import { keyOf, marked, READINGS, valueOf } from "./loaded-day";
 
-export type LoadedCell = LoadedDay & { humidityBefore: [number | null, number | null] };
+/** SQLite reads on the one thread, and a loaded continent has 300,000 cells a day. */
+const ROWS_AT_A_TIME = 500;
 
-const PEAK_FIELDS = [...POLLEN_TYPES, "aqi"] as const;
-const NO_WEATHER = WEATHER_FIELDS.map(() => null);
-/** More than there are cells, so that a cell's number can ride below a value. */
-const CELL_CODES = 10_000_000;
-
-/** Squares of `side` cells, centred on the multiples of `side`. Rows are shifted to count from a multiple too. */
-const blockColumn = (cell: number, side: number) => Math.floor((((cell % COLUMNS) + (side >> 1)) % COLUMNS) / side);
+/** Squares of `side` cells, centred on the multiples of `side`. A cell on an edge joins the square to its north or east. */
+const shiftOf = (side: number) => side >> 1;
+const blockColumn = (cell: number, side: number) => Math.floor(((cell + shiftOf(side)) % COLUMNS) / side);
 const blockRow = (cell: number, side: number) =>
-  Math.floor((Math.floor(cell / COLUMNS) + EQUATOR_ROW + (side >> 1)) / side);
-
-/** The two functions above in SQL, over a row `asked` of parameters. */
-const WIDTH = sql.lit(COLUMNS);
-const BLOCK_COLUMN = sql`(cell % ${WIDTH} + side / 2) % ${WIDTH} / side`;
-const BLOCK_ROW = sql`(cell / ${WIDTH} + ${sql.lit(EQUATOR_ROW)} + side / 2) / side`;
-const ASKED = ["date", "side", "low", "high", "west", "east"].map(
-  (name) => sql`cast(${0} as integer) as ${sql.id(name)}`,
-);
-const HAS_WEATHER = sql`coalesce(${sql.join(WEATHER_FIELDS.map((field) => sql.ref(field)))}) is not null`;
-
-const BLOCKS = sql`select ${sql.join(PEAK_FIELDS.map((field) => sql`max(${marked(field)})`))},
-    cast(max(case when ${HAS_WEATHER} then cast(coalesce("humidityPct" + 1, 0) as bigint) * ${sql.lit(CELL_CODES)} + cell end)
-      % ${sql.lit(CELL_CODES)} as integer),
-    ${BLOCK_ROW} * ${WIDTH} + ${BLOCK_COLUMN} as block
-  from (select ${sql.join(ASKED)}) as asked cross join cells
-  where day = asked.date and cell between low and high and ${BLOCK_COLUMN} between west and east
-  group by block`;
+  Math.floor((Math.floor(cell / COLUMNS) + EQUATOR_ROW + shiftOf(side)) / side);
+const blockOf = (cell: number, side: number) => blockRow(cell, side) * COLUMNS + blockColumn(cell, side);
 
 export function prepareMapReads({ db, prepare, listed }: Connection) {
-  // The zero stands for a parameter.
-  const ofDay = db.selectFrom("cells").where("day", "=", 0).where("cell", "in", listed);
-  const someCells = prepare(ofDay.select([...READINGS, "cell"]));
-  const someHumidities = prepare(ofDay.select(["cell", marked("humidityPct").as("humidity")]));
-  const someBlocks = prepare({ compile: () => BLOCKS.compile(db) });
+  // Each zero stands for a parameter.
+  const ofDay = db.selectFrom("cells").where("day", "=", 0);
+  const someCells = prepare(ofDay.where("cell", "in", listed).select([...READINGS, "cell"]));
+  const someHumidities = prepare(
+    ofDay.where("cell", "in", listed).select(["cell", marked("humidityPct").as("humidity")]),
+  );
+  const nextCells = prepare(
+    ofDay
+      .where(sql<boolean>`cell between ${0} and ${0} and (cell + ${0}) % ${sql.lit(COLUMNS)} between ${0} and ${0}`)
+      .select([...READINGS, "cell"])
+      .orderBy("cell")
+      .limit(sql.lit(ROWS_AT_A_TIME)),
+  );
 
-  const rowsOf = async (day: number, cells: number[]) =>
-    new Map((await someCells([day, JSON.stringify(cells)])).map((row) => [keyOf(row), row]));
-
-  /** For each block, a row of its highest pollen and AQI, with the weather and key of its most humid cell. */
-  async function blockRowsOf(day: number, centres: number[], side: number) {
-    const columns = centres.map((cell) => blockColumn(cell, side));
-    const reach = (side / 2 + 1) * COLUMNS;
-    const bounds = [Math.min(...centres) - reach, Math.max(...centres) + reach].map(Math.round);
-    const blocks = await someBlocks([day, side, ...bounds, Math.min(...columns), Math.max(...columns)]);
-    const humid = await rowsOf(
-      day,
-      blocks.flatMap((block) => block[PEAK_FIELDS.length] ?? []),
-    );
-    const found = new Map(
-      blocks.map((block) => {
-        const weather = humid.get(block[PEAK_FIELDS.length] as number)?.slice(PEAK_FIELDS.length) ?? NO_WEATHER;
-        return [block.at(-1), [...block.slice(0, PEAK_FIELDS.length), ...weather]];
-      }),
-    );
-    return centres.map((cell, at) => found.get(blockRow(cell, side) * COLUMNS + (columns[at] as number)));
+  async function* rowsAt(day: number, cells: number[]) {
+    for (let from = 0; from < cells.length; from += ROWS_AT_A_TIME)
+      yield someCells([day, JSON.stringify(cells.slice(from, from + ROWS_AT_A_TIME))]);
   }
 
-  async function humiditiesOf(day: number, rows: (Row | undefined)[]) {
-    const cells = rows.flatMap((row) => (row && keyOf(row)) ?? []);
-    return new Map((await someHumidities([day, JSON.stringify(cells)])) as [number, number | null][]);
+  async function* rowsAround(day: number, centres: number[], side: number) {
+    const columns = centres.map((cell) => blockColumn(cell, side) * side);
+    const span = [shiftOf(side), Math.min(...columns), Math.max(...columns) + side - 1];
+    const reach = (shiftOf(side) + 1) * COLUMNS;
+    const last = Math.max(...centres) + reach;
+    for (let first = Math.min(...centres) - reach; ;) {
+      const rows = await nextCells([day, first, last, ...span]);
+      yield rows;
+      if (rows.length < ROWS_AT_A_TIME) return;
+      first = Math.max(...rows.map(keyOf)) + 1;
+    }
+  }
+
+  async function humiditiesOf(day: number, rows: Row[]) {
+    const found = rows.length > 0 ? await someHumidities([day, JSON.stringify(rows.map(keyOf))]) : [];
+    return new Map(found.map(([cell, humidity]) => [cell, valueOf(humidity)]));
   }
 
   return {
@@ -76,15 +62,22 @@ export function prepareMapReads({ db, prepare, listed }: Connection) {
     async readCells(centres: readonly Point[], date: Day, size = 1 / CELLS_PER_DEGREE) {
       const [day, side, cells] = [dayNumber(date), Math.round(size * CELLS_PER_DEGREE), centres.map(cellAt)];
       if (cells.length === 0) return [];
-      const rows =
-        side === 1
-          ? await rowsOf(day, cells).then((found) => cells.map((cell) => found.get(cell)))
-          : await blockRowsOf(day, cells, side);
-      const before = await Promise.all([humiditiesOf(day - 2, rows), humiditiesOf(day - 1, rows)]);
-      return rows.map((row) => {
-        const humidityBefore = row && before.map((humidities) => valueOf(humidities.get(keyOf(row))));
-        return row && (Object.assign(toLoadedDay(row), { humidityBefore }) as LoadedCell);
-      });
+      const blocks = new Map<number, Block>();
+      function blockFor(row: Row) {
+        const key = blockOf(keyOf(row), side);
+        if (!blocks.has(key)) blocks.set(key, new Block());
+        return blocks.get(key) as Block;
+      }
+
+      for await (const rows of side === 1 ? rowsAt(day, cells) : rowsAround(day, cells, side)) {
+        for (const row of rows) blockFor(row).addPeaks(row);
+        const rivals = rows.filter((row) => blockFor(row).mayBeWorst(row));
+        const [earlier, later] = await Promise.all([humiditiesOf(day - 2, rivals), humiditiesOf(day - 1, rivals)]);
+        for (const row of rivals)
+          blockFor(row).addWeather(row, [earlier.get(keyOf(row)) ?? null, later.get(keyOf(row)) ?? null]);
+        await giveWay();
+      }
+      return cells.map((cell) => blocks.get(blockOf(cell, side))?.toCell());
     },
   };
 }

@@ -47,31 +47,11 @@ export function connectSqlite(path: string): Connection {
   }
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
 
-  // Taking the file's lock is a fifth of a read, so the reads of requests that arrive together share one.
-  const [begin, end] = [file.prepare("begin"), file.prepare("rollback")];
-  let isShared = false;
-  function releaseLock() {
-    if (isShared && file.inTransaction) end.run();
-    isShared = false;
-  }
-  function shareLock() {
-    if (file.inTransaction) return;
-    begin.run();
-    isShared = true;
-    queueMicrotask(releaseLock);
-  }
-
   return {
     dialect: "sqlite",
     db,
     listed: sql`(select value from json_each(${""}))`,
-    prepare(query) {
-      const read = asJsonRead(file, query.compile().sql);
-      return (parameters) => {
-        shareLock();
-        return read(parameters);
-      };
-    },
+    prepare: (query) => asJsonRead(file, query.compile().sql),
     probe() {
       const afresh = new Database(path, { readonly: true, timeout: READER_PATIENCE_MS });
       try {
@@ -84,7 +64,6 @@ export function connectSqlite(path: string): Connection {
       db.connection().execute(async (own) => {
         file.pragma(`busy_timeout = ${WRITER_PATIENCE_MS}`);
         try {
-          releaseLock();
           file.exec("begin immediate");
           const result = await work(writerOf(file, own));
           file.exec("commit");

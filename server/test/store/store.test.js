@@ -1,3 +1,5 @@
+import { dustMiteRisk } from "@allergy-diary/domain";
+import fc from "fast-check";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { openStore, pollenIndex } from "../../src/store";
 import { BERN, onEachDatabase, POSTGRES, row } from "./scratch-store";
@@ -70,18 +72,18 @@ function storeTests(scratch) {
     expect(cells[301]).toMatchObject({ humidityPct: 63, humidityBefore: [61, 62] });
   });
 
-  test("gives a coarse cell the highest pollen and AQI inside it, and its most humid cell's weather", async () => {
+  test("gives a coarse cell the highest pollen and AQI inside it, and the weather that suits dust mites best", async () => {
     const [a, b] = [
       { lat: 52.4, lon: 13.3 },
       { lat: 52.7, lon: 13.7 },
     ];
     await store.write(["humidityPct"], [row(b, "2026-04-30", [65])]);
     await store.write(
-      ["grass", "aqi", "humidityPct", "tempMinC"],
+      ["grass", "aqi", "humidityPct", "tempMinC", "tempMaxC"],
       [
-        row(a, "2026-05-01", [63, 120, 40, 9], { measured: true }),
-        row(b, "2026-05-01", [5, 30, 80, -2]),
-        row({ lat: 52.8, lon: 13.7 }, "2026-05-01", [900, NaN, NaN, NaN]),
+        row(a, "2026-05-01", [63, 120, 95, -2, 9], { measured: true }),
+        row(b, "2026-05-01", [5, 30, 80, 18, 26]),
+        row({ lat: 52.8, lon: 13.7 }, "2026-05-01", [900, NaN, NaN, NaN, NaN]),
       ],
     );
     const [inside, north, empty] = await store.readCells(
@@ -93,12 +95,44 @@ function storeTests(scratch) {
       pollen: { grass: 7, tree: null },
       aqi: 120,
       humidityPct: 80,
-      tempMinC: -2,
+      tempMinC: 18,
       humidityBefore: [null, 65],
     });
     expect(inside.source).toEqual({ pollen: "measured", weather: "forecast", air: "measured" });
     expect(north).toMatchObject({ counts: { grass: 900 }, source: { weather: null }, humidityBefore: [null, null] });
     expect(empty).toBeUndefined();
+  });
+
+  test("gives each coarse cell of a large area the highest of its fine cells, and lets other work run meanwhile", async () => {
+    const points = Array.from({ length: 2500 }, (_, at) => ({ lat: Math.floor(at / 50) / 10, lon: (at % 50) / 10 }));
+    const readings = fc.tuple(
+      fc.nat(300),
+      fc.integer({ min: 40, max: 72 }),
+      fc.nat(17),
+      fc.integer({ min: 17, max: 25 }),
+    );
+    for (const [seed, date] of ["2026-04-29", "2026-04-30", "2026-05-01"].entries()) {
+      const values = fc.sample(readings, { seed, numRuns: points.length });
+      const rows = points.map((point, at) => row(point, date, values[at]));
+      await store.write(["aqi", "humidityPct", "tempMinC", "tempMaxC"], rows);
+    }
+    const riskOf = (cell) => dustMiteRisk(cell, cell.humidityBefore);
+    const centres = Array.from({ length: 169 }, (_, at) => ({ lat: Math.floor(at / 13) * 0.4, lon: (at % 13) * 0.4 }));
+    let turns = 0;
+    let turn = setImmediate(function count() {
+      turns++;
+      turn = setImmediate(count);
+    });
+    const coarse = await store.readCells(centres, "2026-05-01", 0.4).finally(() => clearImmediate(turn));
+    expect(turns).toBeGreaterThanOrEqual(5);
+
+    const fine = await store.readCells(points, "2026-05-01");
+    const square = (degrees) => Math.round(Math.round(degrees * 10) / 4);
+    for (const [at, cell] of coarse.entries()) {
+      const inside = fine.filter((_, n) => square(points[n].lat) * 13 + square(points[n].lon) === at);
+      expect(cell.aqi).toBe(Math.max(...inside.map(({ aqi }) => aqi)));
+      expect(riskOf(cell)).toBe(Math.max(...inside.map(riskOf)));
+    }
   });
 
   test.each([2, 3, 8, 25, 60])("puts each cell into the nearest square of side %i, anywhere", async (side) => {
