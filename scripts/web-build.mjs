@@ -18,11 +18,12 @@ function lastChange(folder) {
 
 /** Builds the app for the browser, unless the last build is newer than every source file. */
 export function buildWebIfNeeded() {
-  const page = join(root, WEB_BUILD, "index.html");
+  const lastFile = join(root, WEB_BUILD, "service-worker.js");
   const changed = Math.max(
     statSync(join(root, "pnpm-lock.yaml")).mtimeMs,
     ...SOURCES.map((folder) => lastChange(join(root, folder))),
   );
-  if (!existsSync(page) || statSync(page).mtimeMs < changed)
-    run("expo export --platform web --output-dir dist/web", { cwd: mobile, env: { EXPO_OFFLINE: "1" } });
+  if (existsSync(lastFile) && statSync(lastFile).mtimeMs >= changed) return;
+  run("expo export --platform web --output-dir dist/web", { cwd: mobile, env: { EXPO_OFFLINE: "1" } });
+  run(`node scripts/service-worker.mjs ${WEB_BUILD}`);
 }
