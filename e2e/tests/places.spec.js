@@ -96,12 +96,14 @@ test("Compare takes two or three places, for my allergens or one type", async ({
   const profile = sampleProfile({ sensitivities: ["tree", "grass", "dustMite"] });
   await app.open("/compare", { diary: { profile, places: savedPlaces("lisbon", "sydney", "paris", "tokyo") } });
   await app.tap("Paris", "checkbox");
-  await expect(app.control("img", "April: Lisbon 7.0, High; Sydney 5.0, Moderate; Paris 7.0, High")).toBeVisible();
+  await expect(app.control("img", "April: Lisbon ≈7.0, High; Sydney ≈5.0, Moderate; Paris ≈7.0, High")).toHaveText(
+    "Apr≈7.0≈5.0≈7.0",
+  );
   await expect(page.getByText("Easiest: January–February, August")).toHaveCount(2);
   await expect(page.getByText(/dust mite risk comes from outdoor weather/)).toBeVisible();
   await expectAccessible(page);
   await app.tap("Mould", "radio");
-  await expect(app.control("img", "April: Lisbon 1.0, Low; Sydney 2.0, Low; Paris 1.0, Low")).toBeVisible();
+  await expect(app.control("img", "April: Lisbon ≈1.0, Low; Sydney ≈2.0, Low; Paris ≈1.0, Low")).toBeVisible();
 
   await app.tap("Tokyo", "checkbox");
   await expect(page.getByText(/Three places at most/)).toBeVisible();
@@ -112,7 +114,7 @@ test("Compare takes two or three places, for my allergens or one type", async ({
 test("Compare offers home beside a single saved place, and with all ten saved", async ({ app }) => {
   await app.open("/places", withPlaces("sydney"));
   await app.tap("Compare");
-  await expect(app.control("img", "June: Sydney 0.0, Low; Luxembourg (home) 7.0, High")).toBeVisible();
+  await expect(app.control("img", "June: Sydney ≈0.0, Low; Luxembourg (home) ≈7.0, High")).toBeVisible();
 
   const away = TOWNS.filter(({ providerId }) => providerId !== "luxembourg").slice(0, 10);
   await app.open("/compare", withPlaces(...away.map(({ providerId }) => providerId)));
@@ -144,6 +146,16 @@ test("a tap anywhere above a month gives its value beside home's", async ({ app,
   await expect(reading).toHaveText("JuneSydney · ≈4.0, ModerateLuxembourg (home) · ≈2.0, Low");
   await app.control("button", "Next month’s value").press("Enter");
   await expect(reading).toContainText("July");
+});
+
+test("the refresh button renews a place's season too", async ({ app, page }) => {
+  await app.open("/places", withPlaces("sydney"));
+  await app.tap(/^Sydney/);
+  await page.getByText("Easiest: April–September").waitFor();
+  const measured = (_, at) => ({ month: at + 1, tree: 0, grass: at, weed: 0, mould: 0, source: "measured" });
+  await page.route("**/season", (route) => route.fulfill({ json: Array.from({ length: 12 }, measured) }));
+  await app.tap("Update the forecast");
+  await expect(page.getByText("Easiest: January", { exact: true })).toBeVisible();
 });
 
 test("no place is in an address or a title, so a reload leads to Places", async ({ app, page, backend }) => {

@@ -1,6 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { cameraOn, offsetOf, pointAt, zoomed } from "~/components/map/camera";
+import { cameraOn, centreOf, offsetOf, pointAt, zoomed } from "~/components/map/camera";
+import { cellUnder } from "~/components/map/layers";
 import { nearestTown } from "~/lib/towns";
 import { useClockStore } from "~/stores/clock-store";
 import { backend, find, openApp, phone, screen, setClock, tap } from "./support/app";
@@ -44,6 +45,17 @@ test("it moves to the new day at midnight", async () => {
   setClock("2026-07-02T00:00:00+02:00");
   act(() => useClockStore.setState({ now: new Date() }));
   await find("button", /^Centre: 9.0/);
+});
+
+test("a home on the corner of four cells is always in the one that the backend counts it in", () => {
+  for (const size of [0.2, 0.4, 0.6, 1])
+    for (let step = -60; step <= 60; step++) {
+      const degrees = (steps) => Math.round(steps * size * 10) / 10;
+      const around = [step, step + 1].map(degrees);
+      const cells = around.flatMap((lat) => around.map((lon) => ({ lat, lon, size })));
+      const home = { lat: degrees(step + 0.5), lon: degrees(step + 0.5) };
+      expect(cellUnder(centreOf(cameraOn(home)), cells)).toBe(cells[3]);
+    }
 });
 
 test("zooming keeps the spot under the fingers, up to the limit", () => {

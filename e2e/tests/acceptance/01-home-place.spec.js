@@ -16,7 +16,7 @@ test("check 1: without location, Home asks for a place and then shows its condit
   await searchFor(page, "lisb");
   await app.tap(/^Lisbon/);
   await expect(app.control("button", "Lisbon, change home place")).toBeVisible();
-  await expect(app.control("group", /^Grass, 6.4, High/)).toBeVisible();
+  await expect(app.control("group", /6.4 out of 10, High, From grass pollen/)).toBeVisible();
   await expect(app.control("group", /^Air \(US AQI\), 77, Moderate/)).toBeVisible();
   await expect(app.control("heading", "Where is home?")).toHaveCount(0);
 });

@@ -24,9 +24,10 @@ describe("the morning brief", () => {
     const tomorrow = day(1, { conditions: conditions({ source: "estimate", grass: 1 }) });
     const days = [day(0, { conditions: estimate }), tomorrow];
     const text = written(morning({}, { days, findings: [finding("condition", "grass>6")] }));
-    expect(text).toContain("is estimated to be high");
-    expect(text).toContain("At this time of year, levels are usually high for grass pollen.");
-    expect(text).not.toMatch(/Rain|Tomorrow|such a day/);
+    expect(text).toMatch(/^At this time of year, levels are usually high for grass pollen\./);
+    expect(text).not.toMatch(/Rain|Tomorrow|such a day|out of 10|unknown/);
+    const smoggy = { ...estimate, aqi: 120, source: { ...estimate.source, air: "forecast" } };
+    expect(written(morning({}, { days: [day(0, { conditions: smoggy })] }))).toContain("is estimated to be high");
   });
 
   test("keeps missing apart from zero", () => {
@@ -90,7 +91,7 @@ describe("the weekly brief", () => {
       conditions: conditions({ grass: n === 4 ? 7.5 : 7, precipMm: n >= 4 ? 6 : 0 }),
     });
     expect(weekly([...week(-7, [2, null, 5, 4, 2, 1, 1], more), ...week(-14, [1, 1, 2])])).toBe(
-      "You logged 6 of 7 days last week, and your symptoms averaged 2.5 out of 5. " +
+      "Last week your symptoms averaged 2.5 out of 5, going by 6 of 7 days. " +
         "That is worse than the week before, which averaged 1.3. Your symptoms peaked on Wednesday, at 5 out of 5. " +
         "Your allergy risk reached 7.5 out of 10 on Friday, mainly from grass pollen. " +
         "You felt worse on days tagged “own:1”. You felt better on rainy days. Over a single week, that may be chance.",
@@ -113,7 +114,9 @@ describe("the weekly brief", () => {
 
   test("falls back on the week's own course, and draws no trend from one day", () => {
     expect(weekly(week(-7, [4, 4, 3, 2, 1, 1, 1]))).toContain("You felt better as the week went on.");
-    expect(weekly([...week(-7, [null, 3]), ...week(-14, [1, 1])])).toMatch(/^Last week you logged only on Tuesday/);
+    expect(weekly([...week(-7, [null, 3]), ...week(-14, [1, 1])])).toMatch(
+      /^Last week has only your rating on Tuesday/,
+    );
   });
 
   test("never suggests that more pollen helps", () => {
@@ -122,7 +125,7 @@ describe("the weekly brief", () => {
   });
 
   test("says so when nothing was logged", () => {
-    expect(weekly(week(-14, [2, 2]))).toContain("You logged nothing last week.");
+    expect(weekly(week(-14, [2, 2]))).toContain("There are no allergy ratings for last week.");
     expect(weekly([])).toContain("conditions only");
   });
 });

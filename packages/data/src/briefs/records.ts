@@ -1,9 +1,9 @@
-import { type Brief, localDay, localTimestamp, type Profile } from "@allergy-diary/domain";
+import { addDays, type Brief, localDay, localTimestamp, type Profile, summariseDays } from "@allergy-diary/domain";
 import { type BriefPeriod, dueMorning, dueWeekly, stillHolds } from "@allergy-diary/domain/brief";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
 import { putRecords, readRecords } from "../database/records";
-import { readFirstLoggedDay } from "../entries";
+import { readEntries, readFirstLoggedDay } from "../entries";
 import { newId } from "../ids";
 
 export const readBrief = async (sql: Sql, { kind, periodStart }: BriefPeriod) =>
@@ -11,6 +11,13 @@ export const readBrief = async (sql: Sql, { kind, periodStart }: BriefPeriod) =>
 
 export const briefQuery = (db: Database, period: BriefPeriod) =>
   localQuery(["briefs"], ["brief", period.kind, period.periodStart], () => readBrief(db, period));
+
+/** How many days of a weekly brief's week were a cold, which the brief itself is not told. */
+export const coldDaysQuery = (db: Database, { periodStart: from }: BriefPeriod) =>
+  localQuery(["entries"], ["coldDaysOfWeek", from], async () => {
+    const days = summariseDays(await readEntries(db, { from, to: addDays(from, 6) }));
+    return days.filter(({ ill }) => ill).length;
+  });
 
 /** The brief of this kind that is current, if one is due. */
 export async function readDuePeriod(sql: Sql, kind: Brief["kind"], profile: Profile, now: Date) {

@@ -1,4 +1,4 @@
-import { addDays, clockTimeOf, type Day, dayOf, localDay, localTimestamp, weekStart } from "../calendar";
+import { addDays, clockTimeOf, type Day, dayOf, isMisdated, localDay, localTimestamp, weekStart } from "../calendar";
 import type { Brief, Profile } from "../records";
 
 export type BriefPeriod = Pick<Brief, "kind" | "periodStart">;
@@ -22,5 +22,7 @@ export function dueWeekly(
 ): BriefPeriod | null {
   const today = localDay(now);
   const began = profile.diaryInBriefs ? firstLoggedDay : dayOf(profile.disclaimerAcceptedAt);
-  return began !== null && began < weekStart(today) ? lastWeek(today) : null;
+  // An onboarding that lies ahead was done under a wrong clock.
+  const isUndated = !profile.diaryInBriefs && began !== null && isMisdated(began, today);
+  return isUndated || (began !== null && began < weekStart(today)) ? lastWeek(today) : null;
 }

@@ -45,7 +45,9 @@ export function briefInput(period: BriefPeriod, { profile, tags, entries, units,
   const { from, to } = briefWindow(period);
   const { nameOf, labels } = disguiseTags(tags);
   // A morning brief looks ahead, so the day's own entries are no part of it.
-  const logged = profile.diaryInBriefs ? summariseDays(entries.filter(({ loggedAt }) => dayOf(loggedAt) < day)) : [];
+  const before = profile.diaryInBriefs ? summariseDays(entries.filter(({ loggedAt }) => dayOf(loggedAt) < day)) : [];
+  // A day with a cold goes as one without an entry: it is no allergy, and no business of the backend's.
+  const logged = before.filter(({ ill }) => !ill);
 
   const days = eachDay(from, to).map((date) => {
     const summary = logged.find((candidate) => candidate.day === date);
@@ -68,6 +70,8 @@ export function briefInput(period: BriefPeriod, { profile, tags, entries, units,
       const factor = finding.kind === "tag" ? nameOf(finding.tagId) : finding.factor;
       return factor ? [{ kind, factor, effect: roundToTenth(effect), evidence, ...(estimated && { estimated }) }] : [];
     });
-  const expected = period.kind === "morning" ? analysis.outlook.find((outlook) => outlook.day === day) : undefined;
+  // The place's own date, which is not the phone's across the date line.
+  const dayThere = period.kind === "morning" && conditions.get(day)?.date;
+  const expected = analysis.outlook.find((outlook) => outlook.day === dayThere);
   return { request: { ...request, outlook: expected?.severity ?? null, findings }, labels };
 }

@@ -1,7 +1,6 @@
 import { addDays, type Day, dayOf } from "../calendar";
 import type { Conditions } from "../records";
 import type { RiskScore } from "../scores";
-import { mergeConditions } from "../sources";
 
 export const FORECAST_DAYS = 5;
 
@@ -50,15 +49,6 @@ export function daysAhead(answer: readonly ForecastDay[], now: Date): DayAhead[]
   return Array.from({ length: FORECAST_DAYS }, (_, step) => {
     const date = addDays(today, step);
     return { date, conditions: answer.find((day) => day.date === date) ?? null };
-  });
-}
-
-/** A new answer, keeping whatever the previous one knew from a better source. */
-export function renewForecast(previous: readonly ForecastDay[], answer: readonly ForecastDay[]): ForecastDay[] {
-  return answer.map((day) => {
-    const known = previous.find(({ date }) => date === day.date);
-    // Two copies of the backend need not agree on the time, so the order of arrival says which is newer.
-    return known ? { ...day, ...mergeConditions({ ...known, fetchedAt: day.fetchedAt }, day) } : day;
   });
 }
 

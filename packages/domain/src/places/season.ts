@@ -13,6 +13,7 @@ export interface SeasonMonth extends Record<PollenType, number | null> {
 export type MonthSpan = [first: number, last: number];
 
 const AS_EASY_WITHIN = 0.5;
+const FEWEST_KNOWN_MONTHS = 6;
 
 /** The highest of the types, as in the risk score; null when none has a value. */
 export function monthLevel(month: SeasonMonth | undefined, types: readonly Sensitivity[]) {
@@ -21,16 +22,20 @@ export function monthLevel(month: SeasonMonth | undefined, types: readonly Sensi
 }
 
 /** The source of the reading that a month's level rests on. */
-export function monthSource(month: SeasonMonth, types: readonly Sensitivity[]) {
+export function monthSource(month: SeasonMonth | undefined, types: readonly Sensitivity[]) {
   const level = monthLevel(month, types);
-  if (level === null) return null;
+  if (!month || level === null) return null;
   const driver = types.find((type) => monthLevel(month, [type]) === level);
   return (driver === "dustMite" ? month.dustMiteSource : month.source) ?? null;
 }
 
-/** The months whose level is within half a point of the lowest. */
+/**
+ * The months whose level is within half a point of the lowest. One that lacks any of the types may be that type's
+ * peak, so it is never named, and none is where most of the year is like that.
+ */
 export function easiestMonths(season: readonly SeasonMonth[], types: readonly Sensitivity[]) {
-  const known = season.filter((month) => monthLevel(month, types) !== null);
+  const known = season.filter((month) => types.every((type) => monthLevel(month, [type]) !== null));
+  if (known.length < FEWEST_KNOWN_MONTHS) return [];
   const levelOf = (month: SeasonMonth) => monthLevel(month, types) ?? 0;
   const lowest = Math.min(...known.map(levelOf));
   return known.filter((month) => roundToTenth(levelOf(month) - lowest) <= AS_EASY_WITHIN).map(({ month }) => month);

@@ -99,6 +99,22 @@ describe("a brief's input", () => {
     expect(briefInput(MORNING, { ...diary(true), entries })).toEqual(briefInput(MORNING, diary(true)));
   });
 
+  test("sends a day with a cold as a day without an entry, and a day that was no cold as it is", () => {
+    const withIll = (ill) => ({
+      ...diary(true),
+      entries: [...diary(true).entries, entry("2026-06-16T12:00:00-07:00", 1, { ill })],
+    });
+    for (const period of [MORNING, { kind: "weekly", periodStart: "2026-06-15" }]) {
+      expect(briefInput(period, withIll(true))).toEqual(briefInput(period, { ...diary(true), entries: [] }));
+      expect(briefInput(period, withIll(false))).toEqual(briefInput(period, diary(true)));
+    }
+  });
+
+  test("gives the outlook of the day on Home's card, where the place's date is not the phone's", () => {
+    const conditions = new Map([["2026-06-17", stored("2026-06-16", TRIP, 9)]]);
+    expect(briefInput(MORNING, { ...diary(true), conditions }).request.outlook).toBe(1);
+  });
+
   test("says when a finding rests on the typical season", () => {
     const findings = [{ kind: "condition", factor: "grass>6", effect: 2, evidence: "likely", estimated: true }];
     const { request } = briefInput(MORNING, { ...diary(true), analysis: { ...analysis, findings } });
@@ -156,6 +172,7 @@ describe("what is due", () => {
     const profile = { diaryInBriefs: false, disclaimerAcceptedAt: "2026-06-17T08:00:00+02:00" };
     expect(dueWeekly(profile, "2020-01-01", new Date(2026, 5, 21))).toBeNull();
     expect(dueWeekly(profile, null, new Date(2026, 5, 22)).periodStart).toBe("2026-06-15");
+    expect(dueWeekly(profile, null, new Date(2025, 5, 23)).periodStart).toBe("2025-06-16");
   });
 
   test.each([

@@ -5,10 +5,11 @@ export function* morningStatements(facts: MorningFacts, wording: Wording): Gener
   const { say, tenths } = wording;
   const { risk, outlook, latest, pattern, weather } = facts;
 
-  if (risk) {
+  // The typical levels say all that an estimated risk would, unless the air adds to it.
+  if (risk && (!risk.estimated || risk.raisedByAir)) {
     const values = { band: say(`band.${risk.band}`), score: tenths(risk.score) };
     yield { text: say(risk.estimated ? "morning.estimatedRisk" : "morning.risk", values) };
-  } else if (!facts.isUnsure || facts.levels.length + facts.typicalLevels.length === 0)
+  } else if (!risk && (!facts.isUnsure || facts.levels.length + facts.typicalLevels.length === 0))
     yield { text: say("morning.noRisk") };
   yield* wording.levels("morning.levels", facts.levels);
   yield* wording.levels("morning.typicalLevels", facts.typicalLevels);

@@ -39,11 +39,21 @@ function Status({ icon, text, onRetry }: { icon: LucideIcon; text: string; onRet
   );
 }
 
-function Written({ brief: { text, writer }, isCurrent }: { brief: Brief; isCurrent: boolean }) {
+interface WrittenProps extends Pick<BriefCardProps, "footnote"> {
+  brief: Brief;
+  isCurrent: boolean;
+}
+
+function Written({ brief: { text, writer }, isCurrent, footnote }: WrittenProps) {
   const { t } = useTranslation(["briefs", "common"]);
   return (
     <View className="gap-2">
       <Text tone={isCurrent ? "chalk" : "faint"}>{text}</Text>
+      {isCurrent && footnote ? (
+        <Text variant="detail" tone="soft">
+          {footnote}
+        </Text>
+      ) : null}
       {writer && <Badge label={t(`writer.${writer}`)} />}
       <Text variant="caption" tone="faint">
         {t("common:disclaimer.short")}
@@ -66,15 +76,17 @@ interface BriefCardProps {
   period: BriefPeriod;
   /** The conditions that the screen shows beside it. */
   conditions: Surroundings["conditions"];
-  /** When it was written, or the days that it covers. */
-  dateOf: (brief: Brief) => string;
+  /** The place or the days that it covers. */
+  aboutOf: (brief: Brief) => string;
+  /** What the phone adds, since the backend is not told of it. */
+  footnote?: string | null;
   /** Why there can be no brief, even if one was written before. */
   unavailable: string | null;
   /** Why none has been begun yet. */
   tooEarly?: string | null;
 }
 
-export function BriefCard({ period, conditions, dateOf, unavailable, tooEarly }: BriefCardProps) {
+export function BriefCard({ period, conditions, aboutOf, footnote, unavailable, tooEarly }: BriefCardProps) {
   const { t } = useTranslation(["briefs", "common"]);
   const [profile, units, isOnline] = [useProfile(), useUnits(), useOnline()];
   const { data: brief, isPending, isError, refetch } = useQuery(briefQuery(useDatabase(), period));
@@ -111,13 +123,18 @@ export function BriefCard({ period, conditions, dateOf, unavailable, tooEarly }:
             {t(`title.${period.kind}`)}
           </Heading>
           {written && (
-            <Text variant="caption" tone={isCurrent ? "faint" : "chalk"}>
-              {isCurrent ? dateOf(written) : t("outOfDate")}
+            <Text
+              variant="caption"
+              tone={isCurrent ? "soft" : "chalk"}
+              numberOfLines={1}
+              className="shrink grow basis-28 text-right"
+            >
+              {isCurrent ? aboutOf(written) : t("outOfDate")}
             </Text>
           )}
         </View>
         {status()}
-        {written && <Written brief={written} isCurrent={isCurrent} />}
+        {written && <Written brief={written} isCurrent={isCurrent} footnote={footnote} />}
       </View>
     </Card>
   );

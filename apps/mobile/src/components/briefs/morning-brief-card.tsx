@@ -1,9 +1,9 @@
-import { clockTimeOf, localDay } from "@allergy-diary/domain";
+import { localDay } from "@allergy-diary/domain";
 import { dueMorning, morningConditions } from "@allergy-diary/domain/brief";
 import { daysAhead } from "@allergy-diary/domain/places";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useCachedForecast, useShownPoint } from "~/components/forecast/use-shown-place";
+import { useCachedForecast, useShownPlace } from "~/components/places/use-shown-place";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
@@ -14,8 +14,8 @@ export function MorningBriefCard() {
   const formats = useFormats();
   const profile = useProfile();
   const now = useNow();
-  const { point } = useShownPoint();
-  const forecast = useCachedForecast(point);
+  const place = useShownPlace();
+  const forecast = useCachedForecast(place);
   const shown = useMemo(() => {
     const period = { kind: "morning", periodStart: localDay(now) } as const;
     return { period, conditions: morningConditions(period, daysAhead(forecast ?? [], now)) };
@@ -24,8 +24,8 @@ export function MorningBriefCard() {
   return (
     <BriefCard
       {...shown}
-      dateOf={({ createdAt }) => formats.time(clockTimeOf(createdAt))}
-      unavailable={point ? null : t("needsHome")}
+      aboutOf={() => place?.name ?? ""}
+      unavailable={place ? null : t("needsHome")}
       tooEarly={tooEarly}
     />
   );

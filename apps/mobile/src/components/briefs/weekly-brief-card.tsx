@@ -1,4 +1,5 @@
 import { firstLoggedDayQuery } from "@allergy-diary/data";
+import { coldDaysQuery } from "@allergy-diary/data/briefs";
 import { addDays, type Day, localDay } from "@allergy-diary/domain";
 import { dueWeekly, lastWeek } from "@allergy-diary/domain/brief";
 import { useQuery } from "@tanstack/react-query";
@@ -17,11 +18,14 @@ export function WeeklyBriefCard() {
   const profile = useProfile();
   const now = useNow();
   const firstLoggedDay = useQuery(firstLoggedDayQuery(useDatabase())).data ?? null;
+  const period = lastWeek(localDay(now));
+  const colds = useQuery(coldDaysQuery(useDatabase(), period)).data;
   return (
     <BriefCard
-      period={lastWeek(localDay(now))}
+      period={period}
+      footnote={profile.diaryInBriefs && colds ? t("withoutColds", { count: colds }) : null}
       conditions={NO_CONDITIONS}
-      dateOf={({ periodStart }) =>
+      aboutOf={({ periodStart }) =>
         [periodStart, addDays(periodStart, 6)].map((day) => formats.day(day, "short")).join(" – ")
       }
       unavailable={dueWeekly(profile, firstLoggedDay, now) ? null : t("notYet.weekly")}

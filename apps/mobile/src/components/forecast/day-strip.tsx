@@ -1,14 +1,16 @@
 import { type Day, riskScore, SENSITIVITIES, type Sensitivity } from "@allergy-diary/domain";
 import { type DayAhead, scoreSource } from "@allergy-diary/domain/places";
 import clsx from "clsx";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "~/components/ui/icon";
 import { ProgressLine } from "~/components/ui/progress-line";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useFormats } from "~/hooks/use-formats";
 import { useTextScale } from "~/lib/text-scale";
-import { EstimateNote, marked } from "./estimate-note";
+import { marked } from "./estimate-note";
 
 interface DayStripProps {
   days: DayAhead[];
@@ -26,23 +28,26 @@ function riskOn({ conditions }: DayAhead, sensitivities: readonly Sensitivity[])
   return risk && { ...risk, isEstimate: scoreSource(conditions, risk) === "estimate" };
 }
 
-/** Each day's score, or its highest level for someone with no sensitivities. Large text turns the columns into rows. */
+/**
+ * Each day's score, or its highest level for someone with no sensitivities. The chosen day points to its score in the
+ * dial. Large text turns the columns into rows.
+ */
 export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProps) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
   const inRows = useTextScale() > 1.15;
-  const risks = days.map((day) => riskOn(day, sensitivities));
 
   return (
-    <View className="gap-1.5 px-2 pb-2">
+    <View className="gap-1.5 px-2">
       {sensitivities.length === 0 && (
         <Text variant="caption" tone="faint" className="px-2">
           {t("strip.highest")}
         </Text>
       )}
       <View role="radiogroup" aria-label={t("strip.label")} className={inRows ? "flex-col" : "flex-row"}>
-        {days.map(({ date }, step) => {
-          const risk = risks[step];
+        {days.map((day, step) => {
+          const { date } = day;
+          const risk = riskOn(day, sensitivities);
           const isChosen = date === chosen;
           const name = step === 0 ? t("strip.today") : formats.day(date, "weekday");
           const figure = risk ? formats.number(risk.score, 1) : "–";
@@ -66,9 +71,15 @@ export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProp
               <Text variant="caption" tone={isChosen ? "chalk" : "soft"} className={clsx(inRows && "w-2/5")}>
                 {name}
               </Text>
-              <Text variant="control" tone={risk ? "chalk" : "faint"} className={clsx(inRows && "w-1/3")}>
-                {marked(figure, risk?.isEstimate)}
-              </Text>
+              <View className={clsx("justify-center", inRows ? "w-1/3" : "grow")}>
+                {isChosen && sensitivities.length > 0 ? (
+                  <Icon of={ChevronUp} size={16} colour="chalk" />
+                ) : (
+                  <Text variant="control" tone={risk ? "chalk" : "faint"}>
+                    {marked(figure, risk?.isEstimate)}
+                  </Text>
+                )}
+              </View>
               <View className={inRows ? "flex-1" : "w-8"}>
                 <ProgressLine share={(risk?.score ?? 0) / 10} colour={risk?.band} />
               </View>
@@ -76,11 +87,6 @@ export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProp
           );
         })}
       </View>
-      {risks.some((risk) => risk?.isEstimate) && (
-        <View className="px-2 pb-1">
-          <EstimateNote />
-        </View>
-      )}
     </View>
   );
 }

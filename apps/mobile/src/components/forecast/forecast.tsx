@@ -8,17 +8,17 @@ import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
 import { DayLevels } from "./day-levels";
 import { DayStrip } from "./day-strip";
-import { Freshness } from "./freshness";
-import { AllergenRow } from "./level-row";
+import { EstimateNote, hasEstimate } from "./estimate-note";
+import { LastUpdated, RefreshButton } from "./freshness";
+import { DustMiteNote, OwnLevels } from "./level-row";
 import { NoAnswerYet } from "./no-answer-yet";
 import { RiskSummary, SensitivitiesPrompt } from "./risk-summary";
 import { useForecast } from "./use-forecast";
 
 interface ForecastProps {
   point: Point;
-  header?: ReactNode;
-  /** By default, only this forecast is asked for again. */
-  onRefresh?: () => Promise<unknown>;
+  header: ReactNode;
+  onRefresh: () => Promise<unknown>;
   /** What matters more than the readings that the person does not react to. */
   children?: ReactNode;
 }
@@ -33,42 +33,51 @@ export function Forecast({ point, header, onRefresh, children }: ForecastProps) 
   const day = days.find(({ date }) => date === chosen) ?? days[0];
   const conditions = day?.conditions;
   const isPersonal = sensitivities.length > 0;
-  // More rows with bars would push the brief out of view.
-  const isCrowded = sensitivities.length > 2;
 
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       <Card flush>
-        <View className="flex-row flex-wrap items-center pr-1">
-          {header}
-          {day && <Freshness query={query} onRefresh={onRefresh ?? query.refetch} />}
+        <View className="min-h-11 flex-row items-center pr-1">
+          <View className="flex-1 items-start">{header}</View>
+          {day && <RefreshButton query={query} onRefresh={onRefresh} />}
         </View>
-        <View className="gap-3 px-4 pb-3">
-          {!day ? (
-            <NoAnswerYet queries={[query]} failed={t("failed")} offline={t("offline")} />
-          ) : isPersonal ? (
-            <RiskSummary day={day} isToday={day === days[0]} sensitivities={sensitivities} />
-          ) : (
-            <SensitivitiesPrompt />
-          )}
-          {conditions && isPersonal && (
-            <View role="group" aria-label={t("levels.yours")} className={isCrowded ? "gap-0.5" : "gap-2"}>
-              {sensitivities.map((type) => (
-                <AllergenRow key={type} day={conditions} type={type} compact={isCrowded} />
-              ))}
+        {day ? (
+          <>
+            <View className="gap-2 px-4 pb-2">
+              {isPersonal ? (
+                <RiskSummary day={day} isToday={day === days[0]} sensitivities={sensitivities} />
+              ) : (
+                <SensitivitiesPrompt />
+              )}
+              {conditions && <OwnLevels day={conditions} sensitivities={sensitivities} />}
             </View>
-          )}
-        </View>
-        {day && <DayStrip days={days} sensitivities={sensitivities} chosen={day.date} onChoose={setChosen} />}
+            <DayStrip days={days} sensitivities={sensitivities} chosen={day.date} onChoose={setChosen} />
+            <View className="flex-row flex-wrap items-center gap-x-3 px-4 pb-2.5 pt-1.5">
+              <LastUpdated query={query} />
+              {days.some((one) => one.conditions && hasEstimate(one.conditions)) && <EstimateNote />}
+              {conditions && sensitivities.includes("dustMite") && <DustMiteNote day={conditions} />}
+            </View>
+          </>
+        ) : (
+          <View className="px-4 pb-3">
+            <NoAnswerYet queries={[query]} failed={t("failed")} offline={t("offline")} />
+          </View>
+        )}
       </Card>
       {children}
       {conditions && (
-        <Section
-          label={t(isPersonal ? "levels.others" : "levels.all")}
-          aside={formats.day(conditions.date, "withWeekday")}
-        >
-          <DayLevels day={conditions} types={SENSITIVITIES.filter((type) => !sensitivities.includes(type))} />
-        </Section>
+        <View className="pt-1">
+          <Section
+            label={t(isPersonal ? "levels.others" : "levels.all")}
+            aside={formats.day(conditions.date, "withWeekday")}
+          >
+            <DayLevels
+              day={conditions}
+              types={SENSITIVITIES.filter((type) => !sensitivities.includes(type))}
+              isMarkExplained
+            />
+          </Section>
+        </View>
       )}
     </View>
   );

@@ -3,7 +3,6 @@ import { type DayAhead, scoreSource } from "@allergy-diary/domain/places";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "~/components/ui/badge";
 import { Button } from "~/components/ui/button";
 import { Text } from "~/components/ui/text";
 import { useToday } from "~/hooks/use-clock";
@@ -54,7 +53,7 @@ export function RiskSummary({ day: { date, conditions }, isToday, sensitivities 
     <View
       accessible
       role="group"
-      aria-label={[title, score, verdict, ...reasons, isEstimate && t("estimate")].filter(Boolean).join(", ")}
+      aria-label={[title, score, verdict, ...reasons, isEstimate && t("estimated")].filter(Boolean).join(", ")}
       className="flex-row flex-wrap items-center gap-x-4 gap-y-2"
     >
       <ScoreDial score={risk?.score ?? null} isEstimate={isEstimate} />
@@ -62,16 +61,9 @@ export function RiskSummary({ day: { date, conditions }, isToday, sensitivities 
         <Text variant="control" tone="soft">
           {title}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="title" tone={risk?.band ?? "soft"} className="shrink">
-            {verdict}
-          </Text>
-          {isEstimate && (
-            <View>
-              <Badge label={t("estimated")} />
-            </View>
-          )}
-        </View>
+        <Text variant="title" tone={risk?.band ?? "soft"}>
+          {verdict}
+        </Text>
         {reasons.map((reason) => (
           <Text key={reason} variant="detail" tone="soft">
             {reason}

@@ -8,7 +8,7 @@ import { useTextScale } from "~/lib/text-scale";
 import { palette } from "~/styles/tokens";
 import { ABOUT } from "./estimate-note";
 
-const SIZE = 88;
+const SIZE = 84;
 
 /** Three quarters of a circle, open at the bottom. */
 export function ScoreDial({ score, isEstimate }: { score: number | null; isEstimate: boolean }) {

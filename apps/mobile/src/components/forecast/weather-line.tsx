@@ -2,6 +2,7 @@ import type { Conditions } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { Divider } from "~/components/ui/row";
 import { useFormats, useMeasures } from "~/hooks/use-formats";
+import { marked } from "./estimate-note";
 import { FactLine } from "./fact-line";
 
 export function WeatherLine({
@@ -12,14 +13,16 @@ export function WeatherLine({
   const { t } = useTranslation("forecast");
   const { number } = useFormats();
   const { amount, measure } = useMeasures();
+  const isEstimate = source.weather === "estimate";
+  const about = (figure: string) => marked(figure, isEstimate);
   // An estimate spreads the month's rain over its days, which says nothing of this one.
-  const rain = source.weather === "estimate" ? null : precipMm;
+  const rain = isEstimate ? null : precipMm;
   const facts = [
     tempMaxC !== null &&
       tempMinC !== null &&
-      t("weather.temperature", { min: amount("temp", tempMinC), max: measure("temp", tempMaxC) }),
-    humidityPct !== null && t("weather.humidity", { value: number(humidityPct) }),
-    windKph !== null && t("weather.wind", { value: measure("wind", windKph) }),
+      t("weather.temperature", { min: about(amount("temp", tempMinC)), max: measure("temp", tempMaxC) }),
+    humidityPct !== null && t("weather.humidity", { value: about(number(humidityPct)) }),
+    windKph !== null && t("weather.wind", { value: about(measure("wind", windKph)) }),
     rain !== null && rain > 0 && t("weather.rain", { value: measure("rain", rain) }),
   ].filter((fact) => fact !== false);
   if (!source.weather || facts.length === 0) return null;

@@ -1,9 +1,38 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
 import { useBackupNotice } from "~/components/backup/use-backup-notice";
 import { useInsightsNotice } from "~/components/insights/use-insights-notice";
+import { ClockNotice } from "~/components/shell/clock-notice";
 import { Notice } from "~/components/ui/notice";
+import { useClockDoubt } from "~/hooks/use-clock-doubt";
 
-/** One notice at a time; the next waits until this one is dealt with. */
-export function HomeNotice() {
+const REST_MS = 350;
+
+/** True for a moment after `value` has changed. */
+function useHasJustChanged(value: unknown) {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), REST_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settled !== value;
+}
+
+/**
+ * One notice at a time above `children`; the next waits until this one is dealt with. Its coming or going moves every
+ * control below, so a tap that was aimed before then lands on glass.
+ */
+export function UnderNotice({ children }: { children: ReactNode }) {
+  const doubt = useClockDoubt();
   const notice = [useInsightsNotice(), useBackupNotice()].find(Boolean);
-  return notice ? <Notice {...notice} /> : null;
+  const hasMoved = useHasJustChanged(doubt ? "clock" : notice?.title);
+  return (
+    <View className="-mt-2 gap-3">
+      {doubt ? <ClockNotice {...doubt} /> : notice && <Notice {...notice} />}
+      {children}
+      {hasMoved && (
+        <View aria-hidden collapsable={false} onStartShouldSetResponder={() => true} className="absolute inset-0" />
+      )}
+    </View>
+  );
 }

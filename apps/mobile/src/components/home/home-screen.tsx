@@ -1,11 +1,12 @@
+import { renewSeasons } from "@allergy-diary/data/forecast";
 import { capitalise } from "@allergy-diary/domain";
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, View } from "react-native";
+import { RefreshControl } from "react-native";
 import { MorningBriefCard } from "~/components/briefs/morning-brief-card";
-import { HomeForecast } from "~/components/forecast/home-forecast";
 import { JobFailure } from "~/components/shell/job-failure";
 import { IconButton } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
@@ -13,14 +14,17 @@ import { useToday } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { useRefresh } from "~/hooks/use-jobs";
 import { palette } from "~/styles/tokens";
-import { HomeNotice } from "./home-notice";
+import { HomeForecast } from "./home-forecast";
+import { UnderNotice } from "./home-notice";
 import { HubLinks } from "./hub-links";
 import { QuickLog } from "./quick-log";
 import { WeekStrip } from "./week-strip";
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const refreshAll = useRefresh();
+  const client = useQueryClient();
+  const runJobs = useRefresh();
+  const refreshAll = () => Promise.all([runJobs(), renewSeasons(client)]);
   const date = useFormats().day(useToday(), "long");
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -44,15 +48,14 @@ export function HomeScreen() {
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={palette.soft} />}
       footer={<QuickLog />}
     >
-      <View className="-mt-2 gap-3">
-        <HomeNotice />
+      <UnderNotice>
         <WeekStrip />
         <HubLinks />
-        <HomeForecast>
+        <HomeForecast onRefresh={refreshAll}>
           <MorningBriefCard />
           <JobFailure job="notifications" />
         </HomeForecast>
-      </View>
+      </UnderNotice>
     </Screen>
   );
 }

@@ -65,7 +65,6 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const shown = cells.data ?? NO_CELLS;
   const centre = centreOf(camera);
   const centreCell = cellUnder(centre, shown);
-  const centreIsMarked = centreCell && whereabouts.marks.some((mark) => cellUnder(mark, [centreCell]));
   const selected = opened ? cellUnder(opened, shown) : undefined;
   const isWaiting = cells.isPending || cells.isPlaceholderData || basemap.isPending;
   const centreLevel = centreCell
@@ -104,7 +103,7 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
               <Drawing
                 key={keyOf(camera)}
                 {...{ camera, live, screen, layer }}
-                outlined={opened ? selected : centreIsMarked ? undefined : centreCell}
+                outlined={opened ? selected : centreCell}
                 basemap={basemap.data}
                 cells={shown}
                 marks={whereabouts.marks}

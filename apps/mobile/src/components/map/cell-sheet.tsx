@@ -2,13 +2,13 @@ import { type Band, isOneOf, POLLEN_TYPES, type Source } from "@allergy-diary/do
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { EstimateNote, marked } from "~/components/forecast/estimate-note";
+import { marked, useSourceName } from "~/components/forecast/estimate-note";
 import { Badge } from "~/components/ui/badge";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
-import { bandIn, type Cell, digitsIn, isSummary, type Layer, sourceIn } from "./layers";
+import { bandIn, type Cell, digitsIn, isHighestIn, type Layer, sourceIn } from "./layers";
 
 /** A band in the words that Home uses, where air is "Good" and not "Low". */
 export function useBandWord() {
@@ -53,13 +53,12 @@ function Level({ name, detail, cell, layer, value }: LevelProps) {
   );
 }
 
-function Group({ label, source, children }: { label: string; source: Source | null; children: ReactNode }) {
-  const { t } = useTranslation();
-  const aside = source && (
-    <Text variant="caption" tone="soft">
-      {t(`source.${source}`)}
-    </Text>
-  );
+function Group({ label, layer, cell, children }: { label: string; layer: Layer; cell: Cell; children: ReactNode }) {
+  const { t } = useTranslation("map");
+  const sourceName = useSourceName();
+  const source = sourceIn(layer, cell);
+  const name = source && sourceName(source);
+  const aside = name && (isHighestIn(layer, cell) ? `${name} · ${t("highest")}` : name);
   return (
     <View className="pt-1">
       <Section label={label} aside={aside}>
@@ -88,13 +87,8 @@ function Readings({ cell }: { cell: Cell }) {
           {formats.day(cell.date, "long")}
         </Text>
         <Text variant="strong">{t("dominant", { allergen: dominant })}</Text>
-        {isSummary(cell) && (
-          <Text variant="caption" tone="soft">
-            {t("highest")}
-          </Text>
-        )}
       </View>
-      <Group label={t("layer.pollen")} source={sourceIn("pollen", cell)}>
+      <Group label={t("layer.pollen")} layer="pollen" cell={cell}>
         {POLLEN_TYPES.map((type) => (
           <Level
             key={type}
@@ -106,13 +100,12 @@ function Readings({ cell }: { cell: Cell }) {
           />
         ))}
       </Group>
-      <Group label={t("layer.dustMite")} source={sourceIn("dustMite", cell)}>
+      <Group label={t("layer.dustMite")} layer="dustMite" cell={cell}>
         <Level name={t("risk")} cell={cell} layer="dustMite" value={cell.dustMiteRisk} />
       </Group>
-      <Group label={t("airQuality")} source={sourceIn("aqi", cell)}>
+      <Group label={t("airQuality")} layer="aqi" cell={cell}>
         <Level name={t("layer.aqi")} cell={cell} layer="aqi" value={cell.aqi} />
       </Group>
-      {Object.values(cell.source).includes("estimate") && <EstimateNote />}
     </>
   );
 }

@@ -30,9 +30,9 @@ export const sourceIn = (layer: Layer, cell: Cell) => cell.source[GROUPS[layer]]
 
 const FINEST_DEGREES = 0.1;
 
-/** Whether a cell sums up finer ones that were loaded from files. */
-export const isSummary = ({ size, source }: Cell) =>
-  size > FINEST_DEGREES && Object.values(source).some((of) => of !== null && of !== "estimate");
+/** Whether a cell's values in a layer are the highest of finer ones. An estimate is that of its centre. */
+export const isHighestIn = (layer: Layer, cell: Cell) =>
+  cell.size > FINEST_DEGREES && valueIn(layer, cell) !== null && sourceIn(layer, cell) !== "estimate";
 
 /** The sources behind a layer's colours, best first. */
 export const sourcesIn = (layer: Layer, cells: readonly Cell[]) =>
@@ -40,6 +40,11 @@ export const sourcesIn = (layer: Layer, cells: readonly Cell[]) =>
     cells.some((cell) => sourceIn(layer, cell) === source && valueIn(layer, cell) !== null),
   ).reverse();
 
-// The slack leaves no crack between neighbours.
-export const cellUnder = ({ lat, lon }: Point, cells: readonly Cell[]) =>
-  cells.find((cell) => Math.max(Math.abs(cell.lat - lat), Math.abs(wrapped(cell.lon - lon))) <= cell.size / 2 + 1e-9);
+/** Far more than a projection's rounding, and far less than a pixel. */
+const NUDGE = 1e-6;
+
+/** Home often lies on an edge. That belongs to the cell north or east of it, which is where the backend counts it. */
+export function cellUnder({ lat, lon }: Point, cells: readonly Cell[]) {
+  const isWithin = (offset: number, size: number) => Math.abs(offset + NUDGE) < size / 2;
+  return cells.find((cell) => isWithin(lat - cell.lat, cell.size) && isWithin(wrapped(lon - cell.lon), cell.size));
+}

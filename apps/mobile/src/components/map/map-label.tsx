@@ -7,28 +7,33 @@ import { Text } from "~/components/ui/text";
 import { type Label, LABEL_WIDTH } from "./labels";
 
 const ICONS = { home: House, saved: Star, location: Navigation };
-const [MARK_SIZE, DOT_SIZE] = [22, 5];
+const DOT_SIZE = 5;
 
-/** A dot or a mark on the spot, with its name below. Its parent's corner is the view's centre. */
+/** A dot on the spot, with its name below. A mark's hangs clear of its cell. Its parent's corner is the view's centre. */
 export function MapLabel({ x, y, kind, name }: Label) {
-  const size = kind === "town" ? DOT_SIZE : MARK_SIZE;
   return (
     <View
-      className="absolute items-center gap-0.5"
-      style={{ left: x - LABEL_WIDTH / 2, top: y - size / 2, width: LABEL_WIDTH }}
+      className="absolute items-center"
+      style={{ left: x - LABEL_WIDTH / 2, top: y - DOT_SIZE / 2, width: LABEL_WIDTH }}
     >
-      <View
-        testID={`mark-${kind}`}
-        className="items-center justify-center rounded-full bg-chalk"
-        style={{ width: size, height: size }}
-      >
-        {kind !== "town" && <Icon of={ICONS[kind]} size={14} colour="page" />}
-      </View>
-      {name ? (
-        <Text variant="caption" numberOfLines={1} className="max-w-full rounded-sm bg-page/50 px-1">
+      <View testID={`mark-${kind}`} className="rounded-full bg-chalk" style={{ width: DOT_SIZE, height: DOT_SIZE }} />
+      {kind === "town" ? (
+        <Text variant="caption" numberOfLines={1} className="mt-0.5 max-w-full rounded-sm bg-page/50 px-1">
           {name}
         </Text>
-      ) : null}
+      ) : (
+        <>
+          <View className="h-3 w-[1px] bg-chalk" />
+          <View className="min-h-5 max-w-full flex-row items-center gap-1 rounded-full bg-chalk px-1.5">
+            <Icon of={ICONS[kind]} size={12} colour="page" />
+            {name ? (
+              <Text variant="caption" tone="page" numberOfLines={1} className="shrink">
+                {name}
+              </Text>
+            ) : null}
+          </View>
+        </>
+      )}
     </View>
   );
 }

@@ -1,4 +1,6 @@
+import { forecastQuery, renewSeasons } from "@allergy-diary/data/forecast";
 import { type Place, whereIs } from "@allergy-diary/domain/places";
+import { useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import Trash from "lucide-react-native/icons/trash-2";
@@ -8,6 +10,7 @@ import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
+import { api } from "~/session/api";
 import { useOpenedPlace } from "./open-place";
 import { PlaceSeason } from "./place-season";
 import { usePlaceActions, useSavedPlaces } from "./use-saved-places";
@@ -29,17 +32,18 @@ function SaveOrDelete({ place }: { place: Place }) {
 }
 
 export function PlaceScreen() {
+  const client = useQueryClient();
   const place = useOpenedPlace();
   if (!place) return <Redirect href="/places" />;
-  const where = whereIs(place);
-  const header = where && (
+  const refresh = () => Promise.all([client.refetchQueries(forecastQuery(api, place)), renewSeasons(client)]);
+  const header = (
     <Text variant="control" tone="soft" className="shrink py-3 pl-4">
-      {where}
+      {whereIs(place)}
     </Text>
   );
   return (
     <Screen title={place.name} footer={<SaveOrDelete place={place} />}>
-      <Forecast point={place} header={header || undefined} />
+      <Forecast point={place} header={header} onRefresh={refresh} />
       <PlaceSeason place={place} />
     </Screen>
   );

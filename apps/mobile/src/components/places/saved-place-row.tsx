@@ -21,7 +21,7 @@ import { useTextScale } from "~/lib/text-scale";
 import { useOpenPlace } from "./open-place";
 import { usePlaceActions } from "./use-saved-places";
 
-/** Today's score at a place, with a word of caution where it is stale or only estimated. */
+/** Today's score at a place, with a word of caution where it is stale. */
 function useTodayAt(place: SavedPlace) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
@@ -35,7 +35,7 @@ function useTodayAt(place: SavedPlace) {
   return {
     band: risk.band,
     score: `${marked(formats.number(risk.score, 1), isEstimate)} ${t(`common:band.${risk.band}`)}`,
-    caution: isOld ? t("stale") : isEstimate ? t("estimated") : null,
+    caution: isOld ? t("stale") : null,
   };
 }
 

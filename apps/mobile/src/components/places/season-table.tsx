@@ -1,7 +1,8 @@
 import { bandOf, type Sensitivity } from "@allergy-diary/domain";
-import { monthLevel, type SeasonMonth } from "@allergy-diary/domain/places";
+import { monthLevel, monthSource, type SeasonMonth } from "@allergy-diary/domain/places";
 import clsx from "clsx";
 import { View } from "react-native";
+import { marked } from "~/components/forecast/estimate-note";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useTextScale } from "~/lib/text-scale";
@@ -19,12 +20,12 @@ const MONTH_WIDTH = 36;
 /** About how many letters fit across all of the columns on a narrow phone. */
 const HEADER_LETTERS = 34;
 
-function MonthBar({ level, isStacked }: { level: number | null; isStacked: boolean }) {
+function MonthBar({ level, isEstimate, isStacked }: { level: number | null; isEstimate: boolean; isStacked: boolean }) {
   const formats = useFormats();
   return (
     <View className={clsx("flex-1", isStacked ? "flex-col" : "flex-row items-center gap-1")}>
-      <Text variant="caption" tone={level ? "chalk" : "faint"} className={clsx(!isStacked && "w-7")}>
-        {level === null ? "–" : formats.number(level, 1)}
+      <Text variant="caption" tone={level ? "chalk" : "faint"} className={clsx(!isStacked && "w-9")}>
+        {level === null ? "–" : marked(formats.number(level, 1), isEstimate)}
       </Text>
       <View className="h-3 grow overflow-hidden rounded-[3px] bg-raised">
         {level !== null && (
@@ -68,8 +69,11 @@ export function SeasonTable({ places, types }: { places: NamedSeason[]; types: r
         const levels = places.map(({ season, ...place }) => ({
           ...place,
           level: monthLevel(season[at], types),
+          isEstimate: monthSource(season[at], types) === "estimate",
         }));
-        const spoken = levels.map(({ name, level }) => `${name} ${words.level(level)}`).join("; ");
+        const spoken = levels
+          .map(({ name, level, isEstimate }) => `${name} ${words.level(level, isEstimate)}`)
+          .join("; ");
         return (
           <View
             key={at}
@@ -81,8 +85,8 @@ export function SeasonTable({ places, types }: { places: NamedSeason[]; types: r
             <Text variant="caption" tone="soft" style={monthColumn}>
               {words.monthName(at + 1, "monthShort")}
             </Text>
-            {levels.map(({ providerId, level }) => (
-              <MonthBar key={providerId} level={level} isStacked={scale > 1.05} />
+            {levels.map(({ providerId, level, isEstimate }) => (
+              <MonthBar key={providerId} level={level} isEstimate={isEstimate} isStacked={scale > 1.05} />
             ))}
           </View>
         );

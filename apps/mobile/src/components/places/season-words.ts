@@ -1,12 +1,13 @@
 import { bandOf, capitalise, type Sensitivity, SOURCES } from "@allergy-diary/domain";
 import { easiestMonths, monthLevel, monthSource, monthSpans, type SeasonMonth } from "@allergy-diary/domain/places";
 import { useTranslation } from "react-i18next";
-import { marked } from "~/components/forecast/estimate-note";
+import { marked, useSourceName } from "~/components/forecast/estimate-note";
 import { useFormats } from "~/hooks/use-formats";
 
 export function useSeasonWords() {
   const { t } = useTranslation(["places", "common"]);
   const formats = useFormats();
+  const sourceName = useSourceName();
   const monthName = (month: number, style: "month" | "monthShort" = "month") =>
     formats.day(`2001-${String(month).padStart(2, "0")}-01`, style);
   const spans = (months: number[]) =>
@@ -25,11 +26,11 @@ export function useSeasonWords() {
     level,
 
     month: (month: SeasonMonth | undefined, types: readonly Sensitivity[]) =>
-      level(monthLevel(month, types), month && monthSource(month, types) === "estimate"),
+      level(monthLevel(month, types), monthSource(month, types) === "estimate"),
 
     easiest(season: SeasonMonth[], types: readonly Sensitivity[]) {
       const months = easiestMonths(season, types);
-      if (months.length === 0) return t("common:noData");
+      if (months.length === 0) return t("season.unknown");
       return months.length === 12 ? t("season.even") : t("season.easiest", { months: spans(months) });
     },
 
@@ -42,9 +43,7 @@ export function useSeasonWords() {
       };
       const lacking = (type: Sensitivity) => t("season.lacking", { type: t(`common:allergen.${type}`) });
       return [
-        ...SOURCES.flatMap((source) =>
-          note(t(`common:source.${source}`), (month) => monthSource(month, types) === source),
-        ),
+        ...SOURCES.flatMap((source) => note(sourceName(source), (month) => monthSource(month, types) === source)),
         ...types.flatMap((type) => note(lacking(type), (month) => monthLevel(month, [type]) === null)),
       ].join(" · ");
     },

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { BriefSettings } from "~/components/briefs/brief-settings";
 import { InsightSettingsRows } from "~/components/insights/settings-rows";
 import { LoggingSettings } from "~/components/log/logging-settings";
+import { FollowRow } from "~/components/places/follow-row";
 import { HomePlaceRow } from "~/components/places/home-place-row";
 import { DataSettings } from "~/components/privacy/data-settings";
 import { Card } from "~/components/ui/card";
@@ -36,6 +37,8 @@ export function SettingsScreen() {
       <Section label={t("diary")}>
         <Card flush>
           <HomePlaceRow />
+          <Divider />
+          <FollowRow />
           <Divider />
           <LoggingSettings />
           <Divider />

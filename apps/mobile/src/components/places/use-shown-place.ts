@@ -4,13 +4,13 @@ import { homeOf, type Point } from "@allergy-diary/domain";
 import { awayPoint, pointOnCard } from "@allergy-diary/domain/conditions";
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useHomePlace } from "~/components/places/use-home-place";
-import { usePlaceName } from "~/components/places/use-place-name";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useProfile } from "~/hooks/use-profile";
 import { api } from "~/session/api";
 import { nearestTown } from "~/lib/towns";
+import { useHomePlace } from "./use-home-place";
+import { usePlaceName } from "./use-place-name";
 
 /** A place's forecast as far as it has arrived, without asking for it. */
 export function useCachedForecast(point: Point | null) {
@@ -19,7 +19,7 @@ export function useCachedForecast(point: Point | null) {
 }
 
 /** The point whose forecast Home shows, and the phone's fix if that is away from home. */
-export function useShownPoint() {
+function useShownPoint() {
   const home = homeOf(useProfile());
   const today = useToday();
   const whereabouts = useQuery(whereaboutsQuery(useDatabase())).data;
