@@ -81,7 +81,7 @@ test("pollen, medicine days and a remedy line up with the bars", async ({ app, p
   };
   await app.open("/history", { diary });
   await app.tap("Grass", "checkbox");
-  await expect(page.getByText("Estimate, not a reading")).toBeVisible();
+  await expect(page.getByText("Typical for the season")).toBeVisible();
 
   const dots = await pointsOf(page.getByTestId("medicine-days"));
   for (const [index, line] of ["levels", "estimated-levels"].entries()) {

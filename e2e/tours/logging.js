@@ -2,12 +2,31 @@ import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
 import { emptyDiary, fullDiary } from "../support/tour-diary.js";
 
 const medicines = [
-  { id: "m1", name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }], removed: false },
-  { id: "m2", name: "Mometasone", kind: "nasalSteroid", courses: [{ from: null, until: null }], removed: false },
-  { id: "m3", name: "Salbutamol", kind: "reliever", courses: [], removed: false },
-];
+  { id: "m1", name: "Cetirizine", kind: "antihistamine", courses: [{ from: null, until: null }] },
+  {
+    id: "m2",
+    name: "Mometasone",
+    kind: "nasalSteroid",
+    courses: [
+      { from: "2025-04-01", until: "2025-08-31" },
+      { from: "2026-04-10", until: null },
+    ],
+  },
+  ...["Salbutamol", "Azelastine drops", "Saline"].map((name) => ({ id: name, name, kind: "other", courses: [] })),
+].map((medicine) => ({ ...medicine, removed: false }));
 
-/** Everything switched on: medicines, the extra symptoms, a tested tag, and an entry in a mistyped year. */
+const filledIn = {
+  id: "full",
+  symptoms: { sneezing: 2, cough: 1, wheeze: 0 },
+  triggerTags: ["pets", "dust", "smoke", "bedding", "cleaning", "exercise", "sleepingAway"],
+  medication: true,
+  medicines: ["m1", "m2"],
+  impact: ["sleep"],
+  ill: true,
+  note: "Stayed with friends in the country, and slept badly in the attic room.",
+};
+
+/** Everything switched on: treatments, the extra symptoms, a tested tag, a cold, and an entry in a mistyped year. */
 const busyDiary = (language) => ({
   profile: sampleProfile({
     language,
@@ -16,8 +35,22 @@ const busyDiary = (language) => ({
     tagTest: { tagId: "openWindow", since: "2026-06-01" },
   }),
   medicines,
-  entries: [sampleEntry("0002-06-04T03:54:00-04:56", 2, { id: "mistyped", createdAt: "2026-06-05T08:00:00+02:00" })],
+  remedies: [{ id: "r1", label: "Mattress covers", from: "2026-03-01", until: "2026-06-01" }],
+  entries: [
+    sampleEntry("0002-06-04T03:54:00-04:56", 2, { id: "mistyped", createdAt: "2026-06-05T08:00:00+02:00" }),
+    sampleEntry("2026-06-29T09:00:00+02:00", 2),
+    sampleEntry("2026-06-30T09:00:00+02:00", 4, filledIn),
+  ],
 });
+
+const logNumber =
+  (severity) =>
+  ({ page }) =>
+    page
+      .getByRole("main")
+      .getByRole("button", { name: new RegExp(`^\\D+ ${severity}\\b.*, \\D+$`) })
+      .last()
+      .click();
 
 const choose =
   (role, index, times = 1) =>
@@ -39,30 +72,37 @@ export const tours = {
     diary: emptyDiary,
     stops: {
       log: ["/log", "common.actions.save"],
-      medicines: ["/medicines"],
-      medicine: [null, "medicines.add", "common.actions.save"],
+      treatments: ["/treatments"],
+      medicine: [null, "treatments.medicine.add", "common.actions.save"],
+    },
+  },
+  "logging-toasts": {
+    diary: busyDiary,
+    now: "2026-07-02T00:20:00+02:00",
+    inEachLanguage: true,
+    stops: {
+      corrected: ["/", logNumber(3), logNumber(4)],
+      care: [null, "log.quick.logNow", choose("radio", 4), choose("checkbox", 5, 3), "common.actions.save"],
     },
   },
   "logging-busy": {
     diary: busyDiary,
-    inEachLanguage: true,
-    now: "2026-07-02T00:20:00+02:00",
     stops: {
-      question: [
-        "/",
-        ({ page }) =>
-          page
-            .getByRole("main")
-            .getByRole("button", { name: /^\D+ 3\b.*, \D+$/ })
-            .last()
-            .click(),
-      ],
-      usual: [null, "log.yes"],
-      log: [null, "log.quick.logNow"],
-      care: [null, choose("radio", 4), choose("checkbox", 5, 3), "common.actions.save"],
-      mend: ["/log#mistyped"],
-      medicines: ["/medicines"],
-      medicine: [null, /^Mometasone/],
+      edit: ["/log#full"],
+      tags: [null, /More tags$/],
+      medicines: [null, "common.actions.done", /More medicines$/],
+      when: [null, "common.actions.done", /^When/],
+      day: ["/day#2026-06-30"],
+      cold: [null, "log.cold.more"],
+      history: ["/history"],
+      mend: [null, /^Fix the date/],
+      treatments: ["/treatments"],
+      undated: [null, /^Cetirizine/],
+      courses: [null, ({ page }) => page.goBack(), /^Mometasone/],
+      rename: [null, ({ page }) => page.getByRole("textbox").first().fill("Nasal spray"), "common.actions.save"],
+      remedy: ["/remedy#r1"],
+      question: ["/", logNumber(3), ({ page }) => page.clock.fastForward(9000)],
+      usual: [null, "log.followUp.skip", "log.followUp.skip", "treatments.usual.notAll"],
     },
   },
   logging: {

@@ -7,6 +7,7 @@ import { AppState } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { DiaryGate } from "~/components/shell/diary-gate";
+import { TapShield } from "~/components/ui/tap-shield";
 import { ToastHost } from "~/components/ui/toast";
 import { watchConnection } from "~/lib/connectivity";
 import { clearSharedFiles } from "~/lib/files";
@@ -37,6 +38,7 @@ export function Providers({ children }: { children: ReactNode }) {
           <StatusBar style="light" />
           <DiaryGate>{children}</DiaryGate>
           <ToastHost />
+          <TapShield />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,6 @@
-import { type Diary, DIARY_LIST_NAMES } from "@allergy-diary/domain";
+import { type DaySpan, type Diary, DIARY_LIST_NAMES } from "@allergy-diary/domain";
 import type { Sql, Table } from "./database/connection";
-import { type Period, readInOrder } from "./database/in-order";
+import { readInOrder } from "./database/in-order";
 import { readEntries } from "./entries";
 import { readMedicines } from "./medicines";
 import { readProfile } from "./profile";
@@ -10,10 +10,10 @@ import { readTags } from "./tags";
 /** The tables that `readDiary` reads. */
 export const DIARY_TABLES: Table[] = ["profile", ...DIARY_LIST_NAMES];
 
-export const readConditions = (sql: Sql, period: Period = {}) => readInOrder(sql, "conditions", period);
+export const readConditions = (sql: Sql, period: Partial<DaySpan> = {}) => readInOrder(sql, "conditions", period);
 
 /** The diary, or a period of it. Null until onboarding is finished. */
-export async function readDiary(sql: Sql, period: Period = {}): Promise<Diary | null> {
+export async function readDiary(sql: Sql, period: Partial<DaySpan> = {}): Promise<Diary | null> {
   const profile = await readProfile(sql);
   if (!profile) return null;
   return {

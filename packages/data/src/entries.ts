@@ -2,6 +2,7 @@ import {
   type CompleteDraft,
   type Day,
   dayOf,
+  type DaySpan,
   EARLIEST_DAY,
   type Entry,
   type EntryChange,
@@ -15,7 +16,7 @@ import {
   type Tag,
 } from "@allergy-diary/domain";
 import type { Database, Sql } from "./database/connection";
-import { type Period, readInOrder } from "./database/in-order";
+import { readInOrder } from "./database/in-order";
 import { localQuery } from "./database/queries";
 import { putRecords, readRecords } from "./database/records";
 
@@ -27,7 +28,7 @@ export const positionOf = ({ loggedAt, id }: Entry) => [dayOf(loggedAt), loggedA
 
 const readEntry = async (sql: Sql, id: string) => (await readRecords(sql, "entries", "WHERE id = ?", [id]))[0] ?? null;
 
-export async function readEntries(sql: Sql, period: Period = {}) {
+export async function readEntries(sql: Sql, period: Partial<DaySpan> = {}) {
   // By id, because an entry whose time is edited between two batches could be met twice.
   const entries = await readInOrder(sql, "entries", period);
   return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
@@ -51,8 +52,17 @@ export const dayEntriesQuery = (db: Database, day: Day) =>
 // A tag that was an answer does not count, since it is not repeated.
 const HAS_TICKED_TAG = `EXISTS (SELECT 1 FROM json_each(record, '$.triggerTags')
   WHERE value NOT IN (SELECT key FROM json_each(record, '$.tagAnswers')))`;
+// Nor do the day's usual medicines, or "none", which are the answers to a question too.
+const IS_USUAL = `EXISTS (SELECT 1 FROM medicines, json_each(medicines.record, '$.courses') AS course
+  WHERE medicines.id = named.value
+    AND day BETWEEN coalesce(course.value ->> 'from', day) AND coalesce(course.value ->> 'until', day))`;
+const REPEATABLE: { [Field in keyof EntryDetails]?: string } = {
+  triggerTags: HAS_TICKED_TAG,
+  medication: "(record ->> 'medication' AND json_array_length(record, '$.medicines') = 0)",
+  medicines: `EXISTS (SELECT 1 FROM json_each(entries.record, '$.medicines') AS named WHERE NOT ${IS_USUAL})`,
+};
 const isRecorded = (field: keyof EntryDetails) =>
-  field === "triggerTags" ? HAS_TICKED_TAG : `record -> '$.${field}' <> '${JSON.stringify(NO_DETAILS[field])}'`;
+  REPEATABLE[field] ?? `record -> '$.${field}' <> '${JSON.stringify(NO_DETAILS[field])}'`;
 
 /** What "Same as last time" repeats: the latest entry that has details and is not in the future. */
 export async function readLastDetailedEntry(sql: Sql, now: Date) {
@@ -62,7 +72,24 @@ export async function readLastDetailedEntry(sql: Sql, now: Date) {
 }
 
 export const lastDetailedEntryQuery = (db: Database) =>
-  localQuery(["entries"], ["lastDetailedEntry"], () => readLastDetailedEntry(db, new Date()));
+  localQuery(["entries", "medicines"], ["lastDetailedEntry"], () => readLastDetailedEntry(db, new Date()));
+
+const RECENT_ENTRIES = 200;
+
+/** How many of the latest entries have each tag and each medicine. */
+export function usesQuery(db: Database) {
+  const counts = (field: string) =>
+    `(SELECT json_group_object(id, uses) FROM
+       (SELECT value AS id, count(*) AS uses FROM recent, json_each(record, '$.${field}') GROUP BY value))`;
+  return localQuery(["entries"], ["uses"], async () => {
+    const [row] = await db.all<{ tags: string; medicines: string }>(
+      `WITH recent AS (SELECT record FROM entries ${NEWEST_FIRST} LIMIT ${RECENT_ENTRIES})
+       SELECT ${counts("triggerTags")} AS tags, ${counts("medicines")} AS medicines`,
+    );
+    const parse = (json = "{}") => JSON.parse(json) as Record<string, number>;
+    return { tags: parse(row?.tags), medicines: parse(row?.medicines) };
+  });
+}
 
 /** A new entry in one statement, which spares one tap a transaction's round trips. */
 export const addEntry = (db: Database, id: string, draft: CompleteDraft, now: Date) =>
@@ -91,6 +118,15 @@ export function changeEntries(db: Database, changes: EntryChange[], now: Date) {
       undo.push(Object.fromEntries(fields.map((field) => [field, entry[field]])) as EntryChange);
     }
     return undo;
+  });
+}
+
+/** Gives a corrected entry its severity back, and stores the correction beside it. */
+export function splitEntry(db: Database, earlier: EntryChange, id: string, draft: CompleteDraft, now: Date) {
+  return db.transaction(async (sql) => {
+    const entry = await readEntry(sql, earlier.id);
+    const restored = entry ? [{ ...entry, ...earlier, updatedAt: stampAfter(entry.updatedAt, now) }] : [];
+    await putRecords(sql, "entries", [...restored, entryFrom(draft, now, { id })]);
   });
 }
 

@@ -11,6 +11,7 @@ export * from "./history";
 export * from "./ids";
 export * from "./medicines";
 export * from "./profile";
+export * from "./questions";
 export * from "./queue";
 export * from "./remedies";
 export * from "./tags";

@@ -110,6 +110,10 @@ const BEDTIME_ENDS = 4;
 export const endOfDayBefore = (now: Date) =>
   now.getHours() < BEDTIME_ENDS ? localTimestamp(subMinutes(startOfDay(now), 1)) : null;
 
+/** For an entry made since midnight, the time that counts it for the day before, for as long as that is offered. */
+export const dayBeforeTime = (loggedAt: string | null, now: Date) =>
+  loggedAt === null || dayOf(loggedAt) === localDay(now) ? endOfDayBefore(now) : null;
+
 /**
  * The timestamp for a picked `YYYY-MM-DDTHH:mm`. An entry from another time zone keeps its offset, because the picker
  * showed that zone's clock.
@@ -133,17 +137,6 @@ export function withTags({ tagAnswers }: EntryDetails, triggerTags: string[]) {
 
 /** With no medicine left, nothing is recorded: that is not the person's "none". */
 export const withMedicines = (medicines: string[]) => ({ medicines, medication: medicines.length > 0 || null });
-
-/** A day's answer about a tag goes into its last entry. A no also takes back that day's ticks. */
-export function answerChanges(dayEntries: Entry[], tagId: string, yes: boolean): EntryChange[] {
-  return dayEntries.flatMap((entry) => {
-    const { id, triggerTags, tagAnswers } = entry;
-    const others = triggerTags.filter((other) => other !== tagId);
-    if (entry === dayEntries.at(-1))
-      return { id, triggerTags: yes ? [...others, tagId] : others, tagAnswers: { ...tagAnswers, [tagId]: yes } };
-    return !yes && triggerTags.includes(tagId) ? { id, ...withTags(entry, others) } : [];
-  });
-}
 
 /** What "Same as last time" copies. A note, an answer and a cold belong to their own day. */
 export const REPEATED_FIELDS = DETAIL_FIELDS.filter((field) => !["note", "tagAnswers", "ill"].includes(field));

@@ -4,6 +4,7 @@ export * from "./courses";
 export * from "./diary-days";
 export * from "./entry-details";
 export * from "./entry-draft";
+export * from "./entry-questions";
 export * from "./record-kinds";
 export * from "./records";
 export * from "./scores";

@@ -1,1 +1,1 @@
-export { MedicineSheet as default } from "~/components/medicines/medicine-sheet";
+export { MedicineSheet as default } from "~/components/treatments/medicine-sheet";

@@ -1,1 +1,1 @@
-export { RemedySheet as default } from "~/components/remedies/remedy-sheet";
+export { RemedySheet as default } from "~/components/treatments/remedy-sheet";

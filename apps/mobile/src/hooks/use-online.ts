@@ -1,4 +1,1 @@
-import { onlineManager } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
-
-export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+export { useOnline } from "~/lib/online";

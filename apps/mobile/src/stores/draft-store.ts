@@ -6,8 +6,6 @@ export interface FormContent {
   draft: EntryDraft;
   /** The tags that were made, or brought back, in this form. */
   newTags: Tag[];
-  /** What is in the field for a new tag, or null while that is closed. */
-  typedTag: string | null;
 }
 
 /** A form on its way back, after Undo on "Changes discarded". */

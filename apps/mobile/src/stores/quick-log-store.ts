@@ -2,10 +2,18 @@ import { type Day, localDay } from "@allergy-diary/domain";
 import { create } from "zustand";
 
 interface QuickLogState {
-  /** The day of the newest entry, which Home may ask about, and the day on which that entry was made. */
-  lastLogged: { day: Day; on: Day } | null;
+  /** The days that got a new entry, which Home may ask about. The latest entry's comes first. */
+  days: Day[];
+  /** The day on which those entries were made. */
+  on: Day | null;
 }
 
-export const useQuickLogStore = create<QuickLogState>(() => ({ lastLogged: null }));
+export const useQuickLogStore = create<QuickLogState>(() => ({ days: [], on: null }));
 
-export const noteLoggedDay = (day: Day) => useQuickLogStore.setState({ lastLogged: { day, on: localDay(new Date()) } });
+export function noteLoggedDay(day: Day) {
+  const today = localDay(new Date());
+  useQuickLogStore.setState(({ days, on }) => ({
+    days: [...new Set([day, ...(on === today ? days : [])])],
+    on: today,
+  }));
+}

@@ -1,11 +1,6 @@
-import { addDays, type Day, dayOf } from "@allergy-diary/domain";
+import { addDays, type Day, dayOf, type DaySpan } from "@allergy-diary/domain";
 import type { Sql } from "./connection";
 import { type Records, readRecords } from "./records";
-
-export interface Period {
-  from?: Day;
-  to?: Day;
-}
 
 export const FIRST_DAY = "0000-01-01";
 const LAST_DAY = "9999-12-31";
@@ -22,7 +17,7 @@ const ORDERS: {
 export async function readInOrder<Name extends keyof typeof ORDERS>(
   sql: Sql,
   table: Name,
-  { from = FIRST_DAY, to = LAST_DAY }: Period,
+  { from = FIRST_DAY, to = LAST_DAY }: Partial<DaySpan>,
 ) {
   const { column, order, dayOf } = ORDERS[table];
   const batchEnd = `SELECT ${column} FROM ${table} WHERE ${column} BETWEEN ? AND ? ORDER BY ${column} LIMIT 1 OFFSET ${BATCH}`;

@@ -35,6 +35,12 @@ export function medicineDaysQuery(db: Database, span: DaySpan) {
   return localQuery(["entries"], ["medicineDays", span], () => readAsList<Day>(db, "day", rows, span));
 }
 
+/** The days that are marked as a cold or flu. */
+export function coldDaysQuery(db: Database, span: DaySpan) {
+  const rows = "SELECT DISTINCT day FROM entries WHERE day BETWEEN ? AND ? AND record ->> 'ill'";
+  return localQuery(["entries"], ["coldDays", span], async () => new Set(await readAsList<Day>(db, "day", rows, span)));
+}
+
 /** Each day's stored conditions, for where the person was. */
 export function dailyConditionsQuery(db: Database, span: DaySpan) {
   // A day's place is that of its last located entry, so no other entry has to be read.

@@ -15,20 +15,34 @@ export const NO_FILTER: EntryFilter = { tagId: null, medicineId: null, words: ""
 
 export const TOOK_MEDICINE = "(record ->> 'medication' OR json_array_length(record, '$.medicines') > 0)";
 
-const ACCENTED = "àáâãäåçèéêëìíîïñòóôõöùúûüýÿё";
-const bare = (letter: string) => (ACCENTED.includes(letter) ? letter.normalize("NFD").charAt(0) : letter);
+/** One sign that is typed as two letters. Both the note and the words are spelled out before they are compared. */
+const SPELLED_OUT = { ß: "ss", ẞ: "ss", œ: "oe", Œ: "oe", æ: "ae", Æ: "ae" };
+const NOTE = Object.entries(SPELLED_OUT).reduce(
+  (note, [sign, letters]) => `replace(${note}, '${sign}', '${letters}')`,
+  "record ->> 'note'",
+);
+const spelledOut = (text: string) =>
+  Object.entries(SPELLED_OUT).reduce((rest, [sign, letters]) => rest.replaceAll(sign, letters), text);
+
+/** Each stands for the first of its group. Unicode does not take these apart into a letter and an accent. */
+const LOOKALIKES = ["'’‘ʼ`´", '"“”„«»', "iı", "oøØ", "lłŁ", "dđĐ", "еёЁ"];
+const LATIN = Array.from({ length: 0x180 - 0xc0 }, (_, step) => String.fromCodePoint(0xc0 + step));
+
+function plainForm(character: string) {
+  const bare = LATIN.includes(character) ? character.normalize("NFD").charAt(0) : character;
+  return LOOKALIKES.find((group) => group.includes(bare))?.charAt(0) ?? bare.toLowerCase();
+}
 
 /** SQLite's LIKE ignores case only in ASCII, so each letter becomes the set of its cases and accents. */
 function anyFormOf(character: string) {
   if ("*?[".includes(character)) return `[${character}]`;
-  const letter = bare(character.toLowerCase());
-  const forms = [letter, ...[...ACCENTED].filter((accented) => bare(accented) === letter)].join("");
-  // The capital of ß is two letters.
-  const capitals = forms.toUpperCase().length === forms.length ? forms.toUpperCase() : "";
-  return capitals === forms ? character : `[${character}${forms}${capitals}]`;
+  const plain = plainForm(character);
+  const others = [...LATIN, ...LOOKALIKES.join(""), plain.toUpperCase()].filter((form) => plainForm(form) === plain);
+  const forms = [...new Set([character, plain, ...others])];
+  return forms.length > 1 ? `[${forms.join("")}]` : character;
 }
 
-const wordsOf = ({ words }: EntryFilter) => words.normalize("NFC").split(/\s+/).filter(Boolean);
+const wordsOf = ({ words }: EntryFilter) => spelledOut(words.normalize("NFC")).split(/\s+/).filter(Boolean);
 
 export const isFiltering = (filter: EntryFilter) =>
   filter.tagId !== null || filter.medicineId !== null || wordsOf(filter).length > 0;
@@ -45,6 +59,6 @@ export function conditionOf(filter: EntryFilter) {
   if (filter.tagId !== null) demand(lists("triggerTags"), filter.tagId);
   if (filter.medicineId === ANY_MEDICINE) demand(TOOK_MEDICINE);
   else if (filter.medicineId !== null) demand(lists("medicines"), filter.medicineId);
-  for (const word of wordsOf(filter)) demand("record ->> 'note' GLOB ?", `*${[...word].map(anyFormOf).join("")}*`);
+  for (const word of wordsOf(filter)) demand(`${NOTE} GLOB ?`, `*${[...word].map(anyFormOf).join("")}*`);
   return { condition: tests.join(" "), params };
 }

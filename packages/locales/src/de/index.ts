@@ -10,7 +10,6 @@ import importing from "./importing.json";
 import insights from "./insights.json";
 import log from "./log.json";
 import map from "./map.json";
-import medicines from "./medicines.json";
 import onboarding from "./onboarding.json";
 import places from "./places.json";
 import privacy from "./privacy.json";
@@ -19,6 +18,7 @@ import reminder from "./reminder.json";
 import season from "./season.json";
 import settings from "./settings.json";
 import today from "./today.json";
+import treatments from "./treatments.json";
 
 export const de = {
   backup,
@@ -33,7 +33,6 @@ export const de = {
   insights,
   log,
   map,
-  medicines,
   onboarding,
   places,
   privacy,
@@ -42,4 +41,5 @@ export const de = {
   season,
   settings,
   today,
+  treatments,
 };

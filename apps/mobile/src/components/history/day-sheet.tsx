@@ -17,7 +17,9 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { DayQuestions } from "~/components/log/day-questions";
 import { SeverityPicker } from "~/components/log/severity-picker";
+import { useSeverityLogger } from "~/components/log/use-severity-logger";
 import { Button } from "~/components/ui/button";
 import { Icon } from "~/components/ui/icon";
 import { Sheet } from "~/components/ui/sheet";
@@ -27,13 +29,11 @@ import { Touchable } from "~/components/ui/touchable";
 import { useNow, useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useDayName } from "~/hooks/use-formats";
-import { useSeverityLogger } from "~/hooks/use-severity-logger";
 import { goBack, openFormFor, useRecordKey } from "~/lib/navigation";
 import { DayConditions } from "./day-conditions";
 import { EntryRow } from "./entry-row";
 import { useEntryWords } from "./use-entry-words";
 
-/** It stands in the footer, where the toast of the day filled in before cannot cover it. */
 function DayPicker({ day }: { day: Day }) {
   const { t } = useTranslation("history");
   const log = useSeverityLogger();
@@ -51,9 +51,10 @@ function LoggedDay({ day, entries }: { day: Day; entries: Entry[] }) {
     <>
       <View className="gap-2">
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} dayName={dayName(day)} wordsOf={wordsOf} />
+          <EntryRow key={entry.id} entry={entry} dayName={dayName(day)} wordsOf={wordsOf} showsWholeNote />
         ))}
       </View>
+      <DayQuestions day={day} entries={entries} />
       <DayConditions day={day} />
     </>
   );
@@ -115,6 +116,7 @@ function DayPages({ opened }: { opened: Day }) {
             {!refusal && (
               <Button
                 fill
+                writes={false}
                 look="secondary"
                 label={t(isLogged ? "day.add" : "day.fullForm")}
                 onPress={() => openFormFor(day)}

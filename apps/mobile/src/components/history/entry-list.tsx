@@ -17,6 +17,9 @@ interface EntryListProps {
   /** Newest first. */
   pages: Entry[][];
   severityByDay: ReadonlyMap<Day, number>;
+  coldDays: ReadonlySet<Day>;
+  /** A match can lie anywhere in a note. */
+  showsWholeNotes: boolean;
   header: ReactElement;
   /** Stands in for the entries when there are none. */
   empty: ReactElement;
@@ -34,9 +37,16 @@ const groupByDay = (entries: Entry[]) =>
     return entries[index - 1]?.loggedAt.startsWith(day) ? [entry] : [day, entry];
   });
 
-const DayHeading = memo(function DayHeading({ day, name, severity }: { day: Day; name: string; severity?: number }) {
-  const { t } = useTranslation("history");
-  const worst = t("dayWorst", { severity: severity ?? "" });
+interface DayHeadingProps {
+  day: Day;
+  name: string;
+  severity?: number;
+  isCold: boolean;
+}
+
+const DayHeading = memo(function DayHeading({ day, name, severity, isCold }: DayHeadingProps) {
+  const { t } = useTranslation(["history", "log"]);
+  const worst = `${isCold ? `${t("log:cold.name")} · ` : ""}${t("dayWorst", { severity: severity ?? "" })}`;
   return (
     <Touchable
       aria-label={`${name}. ${worst}`}
@@ -53,7 +63,8 @@ const DayHeading = memo(function DayHeading({ day, name, severity }: { day: Day;
   );
 });
 
-export function EntryList({ subject, pages, severityByDay, header, empty, onEndReached }: EntryListProps) {
+export function EntryList(props: EntryListProps) {
+  const { subject, pages, severityByDay, coldDays, showsWholeNotes, header, empty, onEndReached } = props;
   const dayName = useDayName();
   const wordsOf = useEntryWords();
   const items = useMemo(() => groupByDay(pages.flat()), [pages]);
@@ -80,10 +91,15 @@ export function EntryList({ subject, pages, severityByDay, header, empty, onEndR
       // Just after the list shrinks, FlashList can still ask for a row that is gone.
       renderItem={({ item }: { item?: Day | Entry }) =>
         item === undefined ? null : typeof item === "string" ? (
-          <DayHeading day={item} name={dayName(item)} severity={severityByDay.get(item)} />
+          <DayHeading day={item} name={dayName(item)} severity={severityByDay.get(item)} isCold={coldDays.has(item)} />
         ) : (
           <View className="pb-2">
-            <EntryRow entry={item} dayName={dayName(dayOf(item.loggedAt))} wordsOf={wordsOf} />
+            <EntryRow
+              entry={item}
+              dayName={dayName(dayOf(item.loggedAt))}
+              wordsOf={wordsOf}
+              showsWholeNote={showsWholeNotes}
+            />
           </View>
         )
       }

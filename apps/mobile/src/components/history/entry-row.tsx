@@ -3,12 +3,12 @@ import Pill from "lucide-react-native/icons/pill";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useEntryDeleter } from "~/components/log/use-entry-actions";
 import { Icon } from "~/components/ui/icon";
 import { SeverityMark } from "~/components/ui/severity-mark";
 import { SwipeToDelete } from "~/components/ui/swipe-to-delete";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
-import { useEntryDeleter } from "~/hooks/use-entry-actions";
 import { useFormats } from "~/hooks/use-formats";
 import { openRecord } from "~/lib/navigation";
 import type { EntryWords } from "./use-entry-words";
@@ -17,9 +17,10 @@ interface EntryRowProps {
   entry: Entry;
   dayName: string;
   wordsOf: EntryWords;
+  showsWholeNote?: boolean;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf, showsWholeNote }: EntryRowProps) {
   const { t } = useTranslation(["common", "log"]);
   const deleteEntry = useEntryDeleter();
   const time = useFormats().time(clockTimeOf(entry.loggedAt));
@@ -62,7 +63,7 @@ export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf }: Entr
             </Text>
           )}
           {entry.note ? (
-            <Text variant="detail" tone="faint" numberOfLines={2}>
+            <Text variant="detail" tone="faint" numberOfLines={showsWholeNote ? undefined : 2}>
               {entry.note}
             </Text>
           ) : null}

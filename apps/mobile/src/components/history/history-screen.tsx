@@ -9,19 +9,24 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, IconButton } from "~/components/ui/button";
-import { ChipChoice } from "~/components/ui/chip";
+import { Chip, ChipRow } from "~/components/ui/chip";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
+import { useFormats } from "~/hooks/use-formats";
+import { useRecordKey } from "~/lib/navigation";
 import { FilterPanel } from "./filter-panel";
 import { MisdatedNotice } from "./misdated-notice";
-import { type Period, PERIODS } from "./period";
+import { type HistoryRange, PERIODS, spanInKey } from "./period";
 import { PeriodEntries } from "./period-entries";
 
 export function HistoryScreen() {
   const { t } = useTranslation(["history", "common"]);
-  const [period, setPeriod] = useState<Period>(30);
+  const formats = useFormats();
+  const [tapped] = useState(spanInKey(useRecordKey()));
+  const [chosen, setChosen] = useState<HistoryRange | null>(tapped);
+  const period = chosen ?? 30;
   const [filter, setFilter] = useState<EntryFilter | null>(null);
   const changeFilter = useCallback(
     (change: Partial<EntryFilter>) => setFilter((current) => current && { ...current, ...change }),
@@ -43,8 +48,13 @@ export function HistoryScreen() {
       </Screen>
     );
   }
-  const choice = typeof period === "object" ? null : period;
-  const openExport = () => router.navigate({ pathname: "/export", params: { period: choice ?? "all" } });
+  // The export has a default of its own, so it is handed only what the person chose.
+  const params = chosen === null ? {} : typeof chosen === "object" ? { ...chosen } : { period: chosen };
+  const openExport = () => router.navigate({ pathname: "/export", params });
+  function nameOf(option: HistoryRange) {
+    if (typeof option === "object") return formats.span(option);
+    return option === "all" ? t("all") : t("common:days", { count: option });
+  }
   return (
     <Screen
       title={title}
@@ -58,23 +68,31 @@ export function HistoryScreen() {
         />
       }
       // An export takes no notice of the filters, and the keyboard needs the room.
-      footer={!filter && <Button look="secondary" icon={Stethoscope} label={t("export")} onPress={openExport} />}
+      footer={
+        !filter && (
+          <Button writes={false} look="secondary" icon={Stethoscope} label={t("export")} onPress={openExport} />
+        )
+      }
     >
       <View className="gap-1 px-5 pb-2">
-        <ChipChoice
-          label={t("period")}
-          options={PERIODS}
-          value={choice}
-          nameOf={(option) => (option === "all" ? t("all") : t("common:days", { count: option }))}
-          onChange={setPeriod}
-        />
+        <ChipRow role="radiogroup" label={t("period")}>
+          {(tapped ? ([tapped, "all"] as const) : PERIODS).map((option) => (
+            <Chip
+              key={nameOf(option)}
+              role="radio"
+              label={nameOf(option)}
+              selected={option === period}
+              onPress={() => setChosen(option)}
+            />
+          ))}
+        </ChipRow>
         {filter && <FilterPanel filter={filter} onChange={changeFilter} />}
       </View>
-      <PeriodEntries period={period} onPeriod={setPeriod} filter={filter} firstDay={firstDay}>
+      <PeriodEntries period={period} onWiden={() => setChosen("all")} filter={filter} firstDay={firstDay}>
         {extent.isError ? (
           <PendingView reads={[extent]} />
         ) : (
-          <MisdatedNotice count={misdatedCount} entries={misdated} />
+          misdatedCount > 0 && <MisdatedNotice count={misdatedCount} entries={misdated} />
         )}
       </PeriodEntries>
     </Screen>

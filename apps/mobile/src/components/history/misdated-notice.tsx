@@ -3,9 +3,11 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ClockNotice } from "~/components/shell/clock-notice";
 import { Card } from "~/components/ui/card";
 import { Divider, Row } from "~/components/ui/row";
 import { Heading, Text } from "~/components/ui/text";
+import { useClockDoubt } from "~/hooks/use-clock-doubt";
 import { useFormats } from "~/hooks/use-formats";
 import { openRecord } from "~/lib/navigation";
 
@@ -13,7 +15,8 @@ import { openRecord } from "~/lib/navigation";
 export function MisdatedNotice({ count, entries }: { count: number; entries: Entry[] }) {
   const { t } = useTranslation(["history", "common"]);
   const formats = useFormats();
-  if (count === 0) return null;
+  const doubt = useClockDoubt();
+  if (doubt !== null) return doubt && <ClockNotice {...doubt} />;
   return (
     <Card flush>
       <View className="gap-1 p-4">

@@ -1,4 +1,11 @@
-import { dailySeverityQuery, type EntryFilter, entryPagesQuery, isFiltering, NO_FILTER } from "@allergy-diary/data";
+import {
+  coldDaysQuery,
+  dailySeverityQuery,
+  type EntryFilter,
+  entryPagesQuery,
+  isFiltering,
+  NO_FILTER,
+} from "@allergy-diary/data";
 import type { Day } from "@allergy-diary/domain";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -11,12 +18,13 @@ import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { EntryList } from "./entry-list";
 import { MatchCount } from "./match-count";
-import { chartedDays, listedDays, type Period } from "./period";
+import { chartedDays, type HistoryRange, listedDays } from "./period";
 import { SeverityChart } from "./severity-chart";
 
 interface PeriodEntriesProps {
-  period: Period;
-  onPeriod: (period: Period) => void;
+  period: HistoryRange;
+  /** Shows the whole diary. */
+  onWiden: () => void;
   /** Null while the filters are closed. The chart makes way for them. */
   filter: EntryFilter | null;
   firstDay: Day | null | undefined;
@@ -24,30 +32,35 @@ interface PeriodEntriesProps {
   children: ReactNode;
 }
 
-export function PeriodEntries({ period, onPeriod, filter, firstDay, children }: PeriodEntriesProps) {
+export function PeriodEntries({ period, onWiden, filter, firstDay, children }: PeriodEntriesProps) {
   const { t } = useTranslation("history");
   const db = useDatabase();
   const today = useToday();
   const span = listedDays(period, today);
   const daily = useQuery(dailySeverityQuery(db, span));
+  const colds = useQuery(coldDaysQuery(db, span));
   const entries = useInfiniteQuery({
     ...entryPagesQuery(db, span, filter ?? NO_FILTER),
     placeholderData: keepPreviousData,
   });
   // The chart of the last period stays until the next one is read.
-  const [charted, setCharted] = useState(daily.data && { period, severityByDay: daily.data });
-  if (daily.data && (daily.data !== charted?.severityByDay || period !== charted.period))
-    setCharted({ period, severityByDay: daily.data });
-  if (!charted || !entries.data || daily.isError) return <PendingView reads={[daily, entries]} />;
+  const read = daily.data && colds.data && { period, severityByDay: daily.data, coldDays: colds.data };
+  const [charted, setCharted] = useState(read);
+  if (read && (daily.data !== charted?.severityByDay || colds.data !== charted.coldDays || period !== charted.period))
+    setCharted(read);
+  if (!charted || !entries.data || daily.isError || colds.isError)
+    return <PendingView reads={[daily, colds, entries]} />;
 
-  const { severityByDay } = charted;
+  const { severityByDay, coldDays } = charted;
   const isFiltered = filter !== null && isFiltering(filter);
-  const widen = period === "all" ? undefined : () => onPeriod("all");
+  const widen = period === "all" ? undefined : onWiden;
   return (
     <EntryList
       subject={JSON.stringify([span, filter])}
       pages={entries.data.pages}
       severityByDay={severityByDay}
+      coldDays={coldDays}
+      showsWholeNotes={Boolean(filter?.words.trim())}
       header={
         <View className="gap-3">
           {!filter && children}
@@ -56,7 +69,7 @@ export function PeriodEntries({ period, onPeriod, filter, firstDay, children }: 
               span={chartedDays(charted.period, today, severityByDay)}
               severityByDay={severityByDay}
               firstDay={firstDay ?? today}
-              onZoom={onPeriod}
+              coldDays={coldDays}
             />
           )}
           {isFiltered && <MatchCount span={span} filter={filter} isListed={!entries.isPlaceholderData} />}
@@ -70,7 +83,9 @@ export function PeriodEntries({ period, onPeriod, filter, firstDay, children }: 
             action={widen && { label: t("filter.searchAll"), onPress: widen }}
           />
         ) : (
-          <View className="pt-3">{widen && <Button look="quiet" label={t("showAll")} onPress={widen} />}</View>
+          <View className="pt-3">
+            {widen && <Button writes={false} look="quiet" label={t("showAll")} onPress={widen} />}
+          </View>
         )
       }
       onEndReached={() => entries.hasNextPage && void entries.fetchNextPage({ cancelRefetch: false })}

@@ -17,6 +17,7 @@ import { Touchable } from "~/components/ui/touchable";
 import { useFormats } from "~/hooks/use-formats";
 import { openRecord } from "~/lib/navigation";
 import { palette } from "~/styles/tokens";
+import { openSpan } from "./period";
 import { plotFrame } from "./plot-frame";
 import { PlotLegend } from "./plot-legend";
 import { PlotOverlay } from "./plot-overlay";
@@ -27,15 +28,21 @@ const HEIGHT = 168;
 interface BarsProps {
   slots: Slots;
   severityByDay: ReadonlyMap<Day, number>;
+  coldDays: ReadonlySet<Day>;
   description: string;
 }
 
-/** The costly part, which a change of layers leaves alone. */
-const Bars = memo(function Bars({ slots, severityByDay, description }: BarsProps) {
+const withoutDays = (values: ReadonlyMap<Day, number>, days: ReadonlySet<Day>) =>
+  days.size > 0 ? new Map([...values].filter(([day]) => !days.has(day))) : values;
+
+/** The costly part, which a change of layers leaves alone. A bar of nothing but a cold is grey. */
+const Bars = memo(function Bars({ slots, severityByDay, coldDays, description }: BarsProps) {
+  const means = meansOver(slots, withoutDays(severityByDay, coldDays));
+  const colds = meansOver(slots, new Map([...severityByDay].filter(([day]) => coldDays.has(day))));
   return (
     <BarPlot
       description={description}
-      data={meansOver(slots, severityByDay).map((severity, index) => ({ index, severity }))}
+      data={means.map((mean, index) => ({ index, severity: mean ?? colds[index], isCold: mean === null }))}
       xKey="index"
       yKey="severity"
       height={HEIGHT}
@@ -43,7 +50,7 @@ const Bars = memo(function Bars({ slots, severityByDay, description }: BarsProps
       yTickCount={6}
       barWidthRatio={0.72}
       showXAxisLabels={false}
-      colourOf={(severity) => palette[severityBand(severity)]}
+      colourOf={(severity, row) => palette[row?.isCold ? "faint" : severityBand(severity)]}
     />
   );
 });
@@ -54,27 +61,27 @@ interface PeriodPlotProps {
   span: DaySpan;
   severityByDay: ReadonlyMap<Day, number>;
   allergen: Sensitivity | null;
-  /** A tap on a week or a month. */
-  onZoom: (span: DaySpan) => void;
+  coldDays: ReadonlySet<Day>;
 }
 
-function useSummary(severityByDay: ReadonlyMap<Day, number>) {
+function useSummary(severityByDay: ReadonlyMap<Day, number>, coldDays: ReadonlySet<Day>) {
   const { t } = useTranslation(["history", "common"]);
   const { number } = useFormats();
-  const severities = [...severityByDay.values()];
-  if (severities.length === 0) return t("emptyPeriod");
+  const severities = [...withoutDays(severityByDay, coldDays).values()];
+  const days = t("common:days", { count: severityByDay.size });
+  if (severities.length === 0) return severityByDay.size > 0 ? days : t("emptyPeriod");
   return t("chart.summary", {
-    days: t("common:days", { count: severities.length }),
+    days,
     mean: number(severities.reduce((sum, severity) => sum + severity, 0) / severities.length, 1),
     worst: Math.max(...severities),
   });
 }
 
 /** One period's bars, with what is laid over them. A tap opens the day under the finger, logged or not. */
-export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: PeriodPlotProps) {
+export function PeriodPlot({ title, span, severityByDay, coldDays, allergen }: PeriodPlotProps) {
   const { t } = useTranslation("history");
   const formats = useFormats();
-  const summary = useSummary(severityByDay);
+  const summary = useSummary(severityByDay, coldDays);
   const slots = useMemo(() => slotsOf(span), [span]);
   const { medicineDays, levels, failed } = usePlotLayers(span, slots, allergen);
   const [width, setWidth] = useState(0);
@@ -87,7 +94,7 @@ export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: Per
     const slot = slots.slots[frame.indexAt(touchedAt.current)];
     touchedAt.current = Infinity;
     if (slot && slots.step === "day") openRecord("/day", slot.from);
-    else if (slot) onZoom(slot);
+    else if (slot) openSpan(slot);
   }
 
   return (
@@ -106,7 +113,7 @@ export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: Per
         </Text>
       </View>
       <View className="-mt-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Bars slots={slots} severityByDay={severityByDay} description={`${heading}. ${summary}`} />
+        <Bars coldDays={coldDays} slots={slots} severityByDay={severityByDay} description={`${heading}. ${summary}`} />
         <View aria-hidden className="absolute">
           {width > 0 && <PlotOverlay frame={frame} slots={slots} medicineDays={medicineDays} levels={levels} />}
         </View>
@@ -120,7 +127,13 @@ export function PeriodPlot({ title, span, severityByDay, allergen, onZoom }: Per
           <Touchable fill aria-label={t(slots.step === "day" ? "chart.open" : "chart.zoom")} onPress={open} />
         </View>
       </View>
-      <PlotLegend slots={slots} hasMedicineDays={medicineDays.length > 0} allergen={allergen} levels={levels} />
+      <PlotLegend
+        slots={slots}
+        coldDays={coldDays.size}
+        hasMedicineDays={medicineDays.length > 0}
+        allergen={allergen}
+        levels={levels}
+      />
       {failed.length > 0 && <PendingView reads={failed} />}
     </View>
   );

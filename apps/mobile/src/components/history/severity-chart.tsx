@@ -1,4 +1,4 @@
-import { dailySeverityQuery } from "@allergy-diary/data";
+import { coldDaysQuery, dailySeverityQuery } from "@allergy-diary/data";
 import {
   type Day,
   type DaySpan,
@@ -20,12 +20,15 @@ import { PeriodPlot } from "./period-plot";
 
 type PlotProps = ComponentProps<typeof PeriodPlot>;
 
-function EarlierPlot(plot: Omit<PlotProps, "severityByDay">) {
-  const daily = useQuery(dailySeverityQuery(useDatabase(), plot.span));
-  return daily.data ? <PeriodPlot {...plot} severityByDay={daily.data} /> : <PendingView reads={[daily]} />;
+function EarlierPlot(plot: Omit<PlotProps, "severityByDay" | "coldDays">) {
+  const db = useDatabase();
+  const daily = useQuery(dailySeverityQuery(db, plot.span));
+  const colds = useQuery(coldDaysQuery(db, plot.span));
+  if (!daily.data || !colds.data) return <PendingView reads={[daily, colds]} />;
+  return <PeriodPlot {...plot} severityByDay={daily.data} coldDays={colds.data} />;
 }
 
-interface SeverityChartProps extends Pick<PlotProps, "severityByDay" | "onZoom"> {
+interface SeverityChartProps extends Pick<PlotProps, "severityByDay" | "coldDays"> {
   span: DaySpan;
   /** The diary's first logged day. */
   firstDay: Day;
@@ -59,7 +62,7 @@ export function SeverityChart({ span: { from, to }, firstDay, ...plot }: Severit
       {hasEarlier && wantsEarlier && (
         <>
           <Divider />
-          <EarlierPlot title={t("chart.yearBefore")} span={earlier} allergen={allergen} onZoom={plot.onZoom} />
+          <EarlierPlot title={t("chart.yearBefore")} span={earlier} allergen={allergen} />
         </>
       )}
     </Card>

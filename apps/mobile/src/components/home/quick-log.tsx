@@ -1,4 +1,4 @@
-import { dayEntriesQuery, lastDetailedEntryQuery, tagUsesQuery } from "@allergy-diary/data";
+import { dayEntriesQuery, lastDetailedEntryQuery, usesQuery } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ListPlus from "lucide-react-native/icons/list-plus";
@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FollowUp } from "~/components/log/follow-up";
 import { SeverityPicker } from "~/components/log/severity-picker";
+import { useSeverityLogger } from "~/components/log/use-severity-logger";
 import { Icon } from "~/components/ui/icon";
 import { Heading, Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
-import { useSeverityLogger } from "~/hooks/use-severity-logger";
 
 function TodaySoFar() {
   const { t } = useTranslation(["log", "common"]);
@@ -37,7 +37,7 @@ function FormButton() {
   const db = useDatabase();
   // What a new form needs is kept read, so that it opens in one drawing.
   useQuery({ ...lastDetailedEntryQuery(db), notifyOnChangeProps: [] });
-  useQuery({ ...tagUsesQuery(db), notifyOnChangeProps: [] });
+  useQuery({ ...usesQuery(db), notifyOnChangeProps: [] });
   return (
     <View className="-mt-3 items-center">
       <Touchable
@@ -46,14 +46,14 @@ function FormButton() {
         onPress={() => router.navigate("/log")}
         className="justify-end"
       >
-        <View className="min-h-8 flex-row items-center gap-1.5 rounded-md bg-chalk px-3">
-          <Icon of={ListPlus} colour="page" />
-          <Text variant="control" tone="page">
+        <View className="min-h-8 flex-row items-center gap-1.5 rounded-md border border-line px-3">
+          <Icon of={ListPlus} />
+          <Text variant="control" tone="soft">
             {t("quick.logNow")}
           </Text>
         </View>
       </Touchable>
-      <Text aria-hidden variant="caption" tone="soft">
+      <Text aria-hidden variant="caption" tone="faint">
         {t("quick.withDetails")}
       </Text>
     </View>

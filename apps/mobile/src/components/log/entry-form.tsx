@@ -1,6 +1,7 @@
 import {
   characterCount,
   CORE_SYMPTOMS,
+  dayOf,
   type Entry,
   type EntryDraft,
   EXTRA_SYMPTOMS,
@@ -10,23 +11,26 @@ import {
 } from "@allergy-diary/domain";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { Button } from "~/components/ui/button";
-import { Field, FieldError } from "~/components/ui/field";
+import { FieldError } from "~/components/ui/field";
 import { Section } from "~/components/ui/section";
 import { Sheet, SLIDE } from "~/components/ui/sheet";
-import { dismissToast } from "~/components/ui/toast";
+import { Text } from "~/components/ui/text";
+import { useToday } from "~/hooks/use-clock";
 import { useProfile } from "~/hooks/use-profile";
 import { useTextScale } from "~/lib/text-scale";
+import type { Choice } from "./choice-rows";
 import { ImpactPicker } from "./impact-picker";
-import { MedicinePicker, useMedicineRows } from "./medicine-picker";
-import { NewTagField } from "./new-tag-field";
+import { AllMedicines, MedicinePicker, useMedicineChoice } from "./medicine-picker";
+import { NoteField } from "./note-field";
 import { SeverityPicker } from "./severity-picker";
-import { SymptomGrid } from "./symptom-grid";
-import { TagPicker } from "./tag-picker";
-import { TimeField } from "./time-field";
-import { useSpareRows } from "./use-chip-layout";
+import { SymptomPicker, useSymptomRows } from "./symptom-picker";
+import { AllTags, TagPicker } from "./tag-picker";
+import { TimeChip, TimePicker } from "./time-picker";
+import { useListRows } from "./use-chip-layout";
+import { dismissOffers } from "./use-day-toast";
 import { useEntryForm } from "./use-entry-form";
 
 export interface EntryFormProps {
@@ -37,9 +41,8 @@ export interface EntryFormProps {
   lastEntry?: Entry;
   /** The ids of the tags on offer, in order. */
   offeredTags: string[];
+  medicineUses: Record<string, number>;
 }
-
-const ONE_LINE_OF_NOTE = /^.{0,32}$/;
 
 /** The time and the note stand last, out of sight on a small phone. Each new reason scrolls to them. */
 function useScrollToEnd(reason: string | false) {
@@ -52,32 +55,44 @@ function useScrollToEnd(reason: string | false) {
   return scroller;
 }
 
-/** What these toasts offer would change an entry behind the form's back. They go once the sheet has slid in. */
-function dismissOffers() {
-  const timer = setTimeout(() => ["logging", "answer"].forEach(dismissToast), SLIDE.duration);
+function dismissOffersOnceOpen() {
+  const timer = setTimeout(dismissOffers, SLIDE.duration);
   return () => clearTimeout(timer);
 }
 
-export function EntryForm({ initial, original, lastEntry, offeredTags }: EntryFormProps) {
+export function EntryForm({ initial, original, lastEntry, offeredTags, medicineUses }: EntryFormProps) {
   const { t } = useTranslation(["log", "common"]);
   const { extraSymptoms } = useProfile();
+  const today = useToday();
   // Two buttons no longer fit side by side, and the footer must stay one line high above the keyboard.
   const isTextLarge = useTextScale() > 1.4;
   const form = useEntryForm(initial, original);
   const { draft, change, problems, undoRepeat } = form;
-  useEffect(dismissOffers, []);
+  useEffect(dismissOffersOnceOpen, []);
 
-  const extras = EXTRA_SYMPTOMS.filter((symptom) => extraSymptoms || symptom in initial.symptoms);
-  const symptoms = [...CORE_SYMPTOMS, ...extras];
-  const spareRows = useSpareRows(Number(extras.length > 0) + Number(initial.loggedAt !== null));
-  const medicineRows = Math.min(useMedicineRows(), spareRows - 1, 3);
+  const [over, setOver] = useState<"tags" | "medicines" | "time">();
+  const open = (list?: typeof over) => () => {
+    Keyboard.dismiss();
+    setOver(list);
+  };
+
+  const day = draft.loggedAt ? dayOf(draft.loggedAt) : today;
+  const symptoms = [...CORE_SYMPTOMS, ...EXTRA_SYMPTOMS.filter((extra) => extraSymptoms || extra in initial.symptoms)];
+  const medicines = useMedicineChoice(draft, day, medicineUses, change);
+  const tags: Choice = {
+    offered: offeredTags,
+    selected: draft.triggerTags,
+    nameOf: form.tagName,
+    onChange: (ticked) => change(withTags(initial, ticked)),
+  };
+  const rows = useListRows(useSymptomRows(symptoms), medicines.labels);
 
   const [isMending] = useState(() => original !== undefined && needsNewDate(original, new Date()));
-  const [timeChanges, setTimeChanges] = useState(0);
-  const hasLowProblem = Boolean(problems.time ?? problems.note);
+  const timeError = problems.time && t(`time.${problems.time}`);
+  const noteError =
+    problems.note && t("note.tooLong", { length: characterCount(draft.note.trim()), limit: LIMITS.noteLength });
   const scroller = useScrollToEnd(
-    (isMending || timeChanges > 0 || hasLowProblem) &&
-      [timeChanges, hasLowProblem && form.refusals, problems.time, problems.note].join(),
+    Boolean(isMending || timeError || noteError) && [form.refusals, problems.time, problems.note].join(),
   );
 
   const secondAction = original ? (
@@ -86,83 +101,71 @@ export function EntryForm({ initial, original, lastEntry, offeredTags }: EntryFo
     lastEntry && (
       <Button
         fill
+        writes={false}
         look="secondary"
         label={t(undoRepeat ? "common:actions.undo" : "repeat")}
-        onPress={undoRepeat ?? (() => form.repeat(lastEntry, symptoms))}
+        onPress={undoRepeat ?? (() => form.repeat(lastEntry, symptoms, day))}
       />
     )
   );
 
   return (
-    <Sheet
-      full
-      dense
-      scrollRef={scroller}
-      title={t(original ? "editTitle" : "title")}
-      pinned={
-        <Section
-          dense
-          label={t("severity.label")}
-          aside={<FieldError message={problems.severity && t("severity.missing")} />}
-        >
-          <View className="pt-0.5">
-            <SeverityPicker
-              label={t("severity.label")}
-              value={draft.severity}
-              onPick={(severity) => change({ severity })}
-            />
-          </View>
-        </Section>
-      }
-      footer={
-        <>
-          <FieldError message={form.writeFailed ? t("common:writeFailed") : form.isBlocked && t("blocked")} />
-          <View className="flex-row gap-2">
-            {!isTextLarge && secondAction}
-            <Button fill label={t("common:actions.save")} onPress={form.save} />
-          </View>
-        </>
-      }
-    >
-      {isTextLarge && <View className="flex-row">{secondAction}</View>}
-      <SymptomGrid symptoms={symptoms} ratings={draft.symptoms} onChange={(ratings) => change({ symptoms: ratings })} />
-      <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
-      <TagPicker
-        offered={offeredTags}
-        nameOf={form.tagName}
-        rows={Math.min(2, spareRows - medicineRows)}
-        selected={draft.triggerTags}
-        onChange={(ticked) => change(withTags(initial, ticked))}
-        onAdd={() => form.typeTag("")}
-        adding={
-          form.typedTag !== null && (
-            <NewTagField label={form.typedTag} onChange={form.typeTag} onDone={form.addTypedTag} />
-          )
+    <>
+      <Sheet
+        full
+        dense
+        isCovered={over !== undefined}
+        scrollRef={scroller}
+        title={t(original ? "editTitle" : "title")}
+        pinned={
+          <Section
+            dense
+            label={t("severity.label")}
+            aside={<FieldError message={problems.severity && t("severity.missing")} />}
+          >
+            <View className="pt-0.5">
+              <SeverityPicker
+                label={t("severity.label")}
+                value={draft.severity}
+                onPick={(severity) => change({ severity })}
+              />
+            </View>
+          </Section>
         }
-      />
-      <MedicinePicker taken={draft} rows={medicineRows} onChange={change} />
-      <TimeField
-        loggedAt={draft.loggedAt}
-        initial={initial.loggedAt}
-        onChange={(loggedAt) => {
-          change({ loggedAt });
-          setTimeChanges(timeChanges + 1);
-        }}
-        notice={isMending && t("time.mend")}
-        error={problems.time && t(`time.${problems.time}`)}
-      />
-      <Field
-        hideLabel
-        multiline
-        numberOfLines={ONE_LINE_OF_NOTE.test(draft.note) ? 1 : 4}
-        label={t("note.label")}
-        placeholder={t("note.label")}
-        value={draft.note}
-        onChangeText={(note) => change({ note })}
-        error={
-          problems.note && t("note.tooLong", { length: characterCount(draft.note.trim()), limit: LIMITS.noteLength })
+        footer={
+          <>
+            <FieldError message={form.writeFailed ? t("common:writeFailed") : form.isBlocked && t("blocked")} />
+            <View className="flex-row gap-2">
+              {!isTextLarge && secondAction}
+              <Button fill label={t("common:actions.save")} onPress={form.save} />
+            </View>
+          </>
         }
-      />
-    </Sheet>
+      >
+        {isTextLarge && <View className="flex-row">{secondAction}</View>}
+        <SymptomPicker offered={symptoms} felt={draft} onChange={change} />
+        <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
+        <TagPicker choice={tags} rows={rows.tags} onMore={open("tags")} />
+        <MedicinePicker medicines={medicines} rows={rows.medicines} onMore={open("medicines")} />
+        <View className="flex-row flex-wrap items-start gap-x-1.5">
+          <TimeChip loggedAt={draft.loggedAt} onPress={open("time")} />
+          <NoteField note={draft.note} isRefused={Boolean(noteError)} onChange={(note) => change({ note })} />
+        </View>
+        {isMending && !timeError && <Text variant="detail">{t("time.mend")}</Text>}
+        <FieldError message={over !== "time" && timeError} />
+        <FieldError message={noteError} />
+      </Sheet>
+      {over === "tags" && <AllTags choice={tags} onAdd={form.addTag} onClose={open()} />}
+      {over === "medicines" && <AllMedicines medicines={medicines} onClose={open()} />}
+      {over === "time" && (
+        <TimePicker
+          loggedAt={draft.loggedAt}
+          initial={initial.loggedAt}
+          error={timeError}
+          onChange={(loggedAt) => change({ loggedAt })}
+          onClose={open()}
+        />
+      )}
+    </>
   );
 }

@@ -1,114 +1,93 @@
-import { changeEntries, dayEntriesQuery } from "@allergy-diary/data";
-import {
-  answerChanges,
-  type Day,
-  type EntryChange,
-  isInCourse,
-  summariseDays,
-  withMedicines,
-} from "@allergy-diary/domain";
-import { useQuery } from "@tanstack/react-query";
+import { askedDaysQuery, changeEntries, skipKey, skippedQuestionsQuery, skipQuestion } from "@allergy-diary/data";
+import { type AskedDay, type EntryChange, isOpenQuestion, type Question, usualChanges } from "@allergy-diary/domain";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/ui/button";
-import { Chip } from "~/components/ui/chip";
-import { Text } from "~/components/ui/text";
-import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
+import { Chip, ChipRow } from "~/components/ui/chip";
+import { showWriteFailure, undoAction } from "~/components/ui/toast";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useDayName } from "~/hooks/use-formats";
-import { useMedicines } from "~/hooks/use-medicines";
-import { useProfile } from "~/hooks/use-profile";
-import { useTags } from "~/hooks/use-tags";
-import { useTextScale } from "~/lib/text-scale";
 import { useQuickLogStore } from "~/stores/quick-log-store";
+import { ChoiceChips } from "./choice-rows";
+import { QuestionRow } from "./question-row";
+import { useDayToast } from "./use-day-toast";
+import { changesFor, useQuestions } from "./use-questions";
 
-interface Question {
-  key: string;
-  text: string;
-  detail: string;
-  answers: { label: string; changes: EntryChange[] }[];
-}
-
-/** What a logged day leaves open. It never depends on the severity, which would skew the answers. */
-function useOpenQuestions(day: Day, today: Day): Question[] {
-  const { t } = useTranslation(["log", "medicines"]);
-  const { data: entries = [] } = useQuery(dayEntriesQuery(useDatabase(), day));
-  const { tagTest } = useProfile();
-  const tag = useTags().byId.get(tagTest?.tagId ?? "");
-  const daily = useMedicines().current.filter((medicine) => isInCourse(medicine, day));
-  const dayName = useDayName();
-
-  const [summary] = summariseDays(entries);
-  const id = entries.at(-1)?.id;
-  if (!summary || !id) return [];
-  const about = (text: string) => (day === today ? text : `${dayName(day)} · ${text}`);
-  const questions: Question[] = [];
-  if (tagTest && tag && !tag.removed && day >= tagTest.since && !(tag.id in summary.tagAnswers)) {
-    questions.push({
-      key: `${day} ${tag.id}`,
-      text: t(day === today ? "followUp.tagToday" : "followUp.tagThatDay", { tag: tag.name }),
-      detail: about(t("followUp.test")),
-      answers: [true, false].map((yes) => ({
-        label: t(yes ? "yes" : "no"),
-        changes: answerChanges(entries, tag.id, yes),
-      })),
-    });
-  }
-  if (daily.length > 0 && summary.medication === null) {
-    questions.push({
-      key: day,
-      text: t("medicines:usual.question"),
-      detail: about(daily.map(({ name }) => name).join(", ")),
-      answers: [
-        { label: t("yes"), changes: [{ id, ...withMedicines(daily.map((medicine) => medicine.id)) }] },
-        { label: t("medicines:usual.none"), changes: [{ id, medication: false }] },
-      ],
-    });
-  }
-  return questions;
-}
-
-/** One short row after a log, about that day. It can be ignored, which records nothing. */
-export function FollowUp() {
-  const { t } = useTranslation("log");
+function OpenQuestion({ asked: { day, entries }, question }: { asked: AskedDay; question: Question }) {
+  const { t } = useTranslation(["log", "treatments", "common"]);
   const db = useDatabase();
-  const today = useToday();
-  const isTextLarge = useTextScale() > 1.3;
-  const loggedDay = useQuickLogStore(({ lastLogged }) => (lastLogged?.on === today ? lastLogged.day : today));
-  const [skipped, setSkipped] = useState<string[]>([]);
-  const open = [...useOpenQuestions(loggedDay, today), ...useOpenQuestions(today, today)];
-  const question = open.find(({ key }) => !skipped.includes(key));
-  if (!question) return null;
+  const [today, dayName, showDayToast, words] = [useToday(), useDayName(), useDayToast(), useQuestions()];
+  const usual = question.kind === "medicines" ? question.usual : [];
+  /** The medicines that are still ticked, while the person leaves some out. */
+  const [taken, setTaken] = useState<string[]>();
+  const text = question.kind === "cold" ? t("cold.still") : words.textOf(question, day);
+  const names = (ids: string[]) => ids.map(words.medicineName).join(", ");
 
-  const { key, text, detail, answers } = question;
-  async function answer(label: string, changes: EntryChange[]) {
+  async function store(said: string, changes: EntryChange[]) {
     const undo = await changeEntries(db, changes, new Date());
     const actions = [undoAction(() => changeEntries(db, undo, new Date()))];
-    showToast(`${text} ${label}`, { topic: "answer", actions });
+    showDayToast(day, `${text} ${said}`, { topic: "answer", actions });
   }
+  const answer = (label: string, changes: () => EntryChange[], said = label) => (
+    <Chip role="button" writes label={label} onPress={() => void store(said, changes()).catch(showWriteFailure)} />
+  );
+  const yes = answer(t("yes"), () => changesFor(question, entries, true));
+  const no = answer(words.noOf(question), () => changesFor(question, entries, false));
+  const about = question.kind === "tag" ? t("followUp.test") : !taken && names(usual);
 
   return (
-    <View role="group" aria-label={text} className="-mr-2.5 -mt-1.5 flex-row flex-wrap items-center gap-x-1.5">
-      <View aria-live="polite" className={isTextLarge ? "w-full" : "flex-1"}>
-        <Text variant="control">{text}</Text>
-        {!isTextLarge && (
-          <Text variant="caption" tone="soft" numberOfLines={2}>
-            {detail}
-          </Text>
+    <View className="-mr-2.5 -mt-1.5">
+      <QuestionRow text={text} detail={[day !== today && dayName(day), about].filter(Boolean).join(" · ")}>
+        {taken
+          ? answer(
+              t("common:actions.save"),
+              () => usualChanges(entries, usual, taken),
+              names(taken) || words.noOf(question),
+            )
+          : yes}
+        {usual.length > 1 && !taken ? (
+          <Chip role="button" label={t("treatments:usual.notAll")} onPress={() => setTaken(usual)} />
+        ) : (
+          no
         )}
-      </View>
-      {answers.map(({ label, changes }) => (
-        <Chip
-          key={label}
-          role="button"
-          label={label}
-          onPress={() => void answer(label, changes).catch(showWriteFailure)}
+        <IconButton
+          icon={X}
+          tone="soft"
+          writes
+          label={t("followUp.skip")}
+          onPress={() => void skipQuestion(db, skipKey(day, question.key)).catch(showWriteFailure)}
         />
-      ))}
-      <IconButton icon={X} tone="soft" label={t("followUp.skip")} onPress={() => setSkipped([...skipped, key])} />
+      </QuestionRow>
+      {taken && (
+        <ChipRow label={t("treatments:form.label")}>
+          <ChoiceChips
+            ids={usual}
+            choice={{ offered: usual, selected: taken, nameOf: words.medicineName, onChange: setTaken }}
+          />
+        </ChipRow>
+      )}
     </View>
   );
+}
+
+/** One short row about today, or about a day that was just filled in. It can be ignored, which records nothing. */
+export function FollowUp() {
+  const db = useDatabase();
+  const today = useToday();
+  const questions = useQuestions();
+  const logged = useQuickLogStore();
+  const days = [...new Set([...(logged.on === today ? logged.days : []), today])];
+  const { data: askedDays = [] } = useQuery({ ...askedDaysQuery(db, days), placeholderData: keepPreviousData });
+  const { data: skipped } = useQuery(skippedQuestionsQuery(db));
+  for (const asked of skipped ? askedDays : []) {
+    const isOpen = (question: Question) =>
+      isOpenQuestion(question, asked) && !skipped?.includes(skipKey(asked.day, question.key));
+    const question = questions.on(asked).find(isOpen);
+    if (question) return <OpenQuestion key={skipKey(asked.day, question.key)} asked={asked} question={question} />;
+  }
+  return null;
 }

@@ -2,9 +2,9 @@ import { type Impact, IMPACTS } from "@allergy-diary/domain";
 import clsx from "clsx";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Chip } from "~/components/ui/chip";
 import { Section } from "~/components/ui/section";
 import { useTextScale } from "~/lib/text-scale";
-import { Tile } from "./tile";
 
 /** Null is not recorded, and an empty list is the person's "nothing". */
 type Affected = Impact[] | null;
@@ -20,8 +20,8 @@ export function ImpactPicker({ affected, onChange }: { affected: Affected; onCha
   }
   // Only a name of several words gives way, by taking a second line.
   const option = (name: string, selected: boolean, onPress: () => void) => (
-    <View key={name} className={clsx("max-w-full grow p-0.5", name.includes(" ") && "shrink")}>
-      <Tile name={name} selected={selected} onPress={onPress} />
+    <View key={name} className={clsx("max-w-full grow", name.includes(" ") && "shrink")}>
+      <Chip tight label={name} selected={selected} onPress={onPress} />
     </View>
   );
 
@@ -30,7 +30,7 @@ export function ImpactPicker({ affected, onChange }: { affected: Affected; onCha
       <View
         role="group"
         aria-label={t("impact.label")}
-        className={clsx("-mx-0.5 flex-row", isTextLarge && "flex-wrap")}
+        className={clsx("flex-row gap-x-1.5", isTextLarge && "flex-wrap")}
       >
         {IMPACTS.map((impact) =>
           option(t(`common:impact.${impact}`), Boolean(affected?.includes(impact)), () => toggle(impact)),

@@ -8,14 +8,14 @@ import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 
 /** The rows of a flush card in Settings that shape the form. */
 export function LoggingSettings() {
-  const { t } = useTranslation(["settings", "medicines"]);
+  const { t } = useTranslation(["settings", "treatments"]);
   const { extraSymptoms } = useProfile();
   const setProfile = useProfileSetter();
   return (
     <>
       <Row icon={Tags} title={t("tags.title")} onPress={() => router.navigate("/tags")} />
       <Divider />
-      <Row icon={Pill} title={t("medicines:title")} onPress={() => router.navigate("/medicines")} />
+      <Row icon={Pill} title={t("treatments:title")} onPress={() => router.navigate("/treatments")} />
       <Divider />
       <SwitchRow
         icon={Eye}

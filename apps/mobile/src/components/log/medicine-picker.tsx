@@ -1,87 +1,129 @@
-import { type EntryDetails, toggled, withMedicines } from "@allergy-diary/domain";
+import { type Day, type EntryDetails, isInCourse, withMedicines } from "@allergy-diary/domain";
 import { router } from "expo-router";
+import Pill from "lucide-react-native/icons/pill";
 import Plus from "lucide-react-native/icons/plus";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Card } from "~/components/ui/card";
 import { Chip, ChipRow } from "~/components/ui/chip";
+import { Divider, Row } from "~/components/ui/row";
 import { Section } from "~/components/ui/section";
 import { useMedicines } from "~/hooks/use-medicines";
-import { ICON, useRowCounter, useShownChips } from "./use-chip-layout";
+import { type Choice, ChoiceChips, ChoiceRows } from "./choice-rows";
+import { OverForm } from "./over-form";
 
 type Taken = Pick<EntryDetails, "medication" | "medicines">;
 
-function useFixedLabels() {
-  const { t } = useTranslation("medicines");
-  return [t("form.none"), ICON];
-}
-
-/** The rows that all of the person's medicines would take. */
-export function useMedicineRows() {
-  const names = useMedicines().current.map(({ name }) => name);
-  return useRowCounter()([...names, ...useFixedLabels()]);
-}
-
-interface MedicinePickerProps {
-  taken: Taken;
-  rows: number;
-  onChange: (taken: Taken) => void;
-}
-
-export function MedicinePicker({ taken: { medication, medicines }, rows, onChange }: MedicinePickerProps) {
-  const { t } = useTranslation(["medicines", "log"]);
+/** The form's medicines: those in course on `day` first, then the most used. */
+export function useMedicineChoice(
+  { medication, medicines }: Taken,
+  day: Day,
+  uses: Record<string, number>,
+  onChange: (taken: Taken) => void,
+) {
+  const { t } = useTranslation(["treatments", "log"]);
   const { byId, current } = useMedicines();
-  const { shown, showRest } = useShownChips({
-    ids: current.map(({ id }) => id),
+  const inOrder = [...current].sort(
+    (a, b) => Number(isInCourse(b, day)) - Number(isInCourse(a, day)) || (uses[b.id] ?? 0) - (uses[a.id] ?? 0),
+  );
+  // An edit keeps offering a removed medicine that the entry names.
+  const [named] = useState(medicines);
+  const choice: Choice = {
+    offered: [...new Set([...inOrder.map(({ id }) => id), ...named])],
     selected: medicines,
     nameOf: (id) => byId.get(id)?.name,
-    fixed: useFixedLabels(),
-    more: t("log:more"),
-    rows,
-  });
+    onChange: (selected) => onChange(withMedicines(selected)),
+  };
 
-  // Whoever adds a medicine from here has taken it.
-  const known = useRef(current);
+  // Whoever adds a medicine from the form has taken it.
+  const knownBeforeAdding = useRef<string[]>(null);
   useEffect(() => {
-    const added = current.filter(({ id }) => !known.current.some((other) => other.id === id)).map(({ id }) => id);
-    known.current = current;
-    if (added.length > 0) onChange(withMedicines([...new Set([...medicines, ...added])]));
+    const added = current.find(({ id }) => knownBeforeAdding.current?.includes(id) === false);
+    if (!added) return;
+    knownBeforeAdding.current = null;
+    choice.onChange([...new Set([...medicines, added.id])]);
   });
+  function add() {
+    knownBeforeAdding.current = current.map(({ id }) => id);
+    router.navigate("/medicine");
+  }
+  function openList() {
+    knownBeforeAdding.current = null;
+    router.navigate("/treatments");
+  }
 
   // An entry can say yes without naming a medicine, also for someone who has some now.
+  const hasNames = choice.offered.length > 0;
   const isUnnamed = medication === true && medicines.length === 0;
   const [wasUnnamed, setWasUnnamed] = useState(false);
-  if (isUnnamed && shown.length > 0 && !wasUnnamed) setWasUnnamed(true);
+  if (isUnnamed && hasNames && !wasUnnamed) setWasUnnamed(true);
+  const answer = (label: string, value: boolean, selected: boolean) => ({
+    label,
+    selected,
+    onPress: () => onChange({ medicines: [], medication: selected ? null : value }),
+  });
+  const answers = [
+    ...(!hasNames || wasUnnamed ? [answer(t(hasNames ? "form.unnamed" : "log:yes"), true, isUnnamed)] : []),
+    answer(t(hasNames ? "form.none" : "log:no"), false, medication === false),
+  ];
+  const labels = [
+    ...choice.offered.map((id) => choice.nameOf(id) ?? ""),
+    ...answers.map(({ label }) => label),
+    t("log:more"),
+  ];
+  return { choice, answers, labels, hasNames, add, openList };
+}
 
-  const hasNames = shown.length > 0;
-  const answer = (label: string, value: boolean, selected: boolean) => (
-    <Chip
-      label={label}
-      selected={selected}
-      onPress={() => onChange({ medicines: [], medication: selected ? null : value })}
-    />
-  );
+type Medicines = ReturnType<typeof useMedicineChoice>;
+
+const Answers = ({ answers }: Pick<Medicines, "answers">) =>
+  answers.map((answer) => <Chip key={answer.label} {...answer} />);
+
+interface MedicinePickerProps {
+  medicines: Medicines;
+  rows: number;
+  onMore: () => void;
+}
+
+export function MedicinePicker({ medicines: { choice, answers, hasNames, add }, rows, onMore }: MedicinePickerProps) {
+  const { t } = useTranslation("treatments");
+  const label = t("form.label");
   return (
-    <Section dense label={t("form.label")}>
-      <ChipRow label={t("title")}>
-        {shown.map((id) => (
-          <Chip
-            key={id}
-            label={byId.get(id)?.name ?? ""}
-            selected={medicines.includes(id)}
-            onPress={() => onChange(withMedicines(toggled(medicines, id)))}
-          />
-        ))}
-        {showRest && <Chip role="button" label={t("log:more")} aria-label={t("form.moreLabel")} onPress={showRest} />}
-        {(!hasNames || wasUnnamed) && answer(t(hasNames ? "form.unnamed" : "log:yes"), true, isUnnamed)}
-        {answer(t(hasNames ? "form.none" : "log:no"), false, medication === false)}
-        <Chip
-          role="button"
-          icon={Plus}
-          label={hasNames ? "" : t("add")}
-          aria-label={t("add")}
-          onPress={() => router.navigate("/medicine")}
-        />
-      </ChipRow>
+    <Section dense label={label}>
+      {hasNames ? (
+        <ChoiceRows
+          label={label}
+          choice={choice}
+          rows={rows}
+          fixed={answers.map((answer) => answer.label)}
+          more={{ label: t("form.moreLabel"), onPress: onMore }}
+        >
+          <Answers answers={answers} />
+        </ChoiceRows>
+      ) : (
+        <ChipRow label={label}>
+          <Answers answers={answers} />
+          <Chip role="button" icon={Plus} label={t("medicine.add")} onPress={add} />
+        </ChipRow>
+      )}
     </Section>
+  );
+}
+
+export function AllMedicines({ medicines, onClose }: { medicines: Medicines; onClose: () => void }) {
+  const { t } = useTranslation("treatments");
+  const { choice, answers, add, openList } = medicines;
+  return (
+    <OverForm title={t("form.label")} onClose={onClose}>
+      <ChipRow label={t("form.label")}>
+        <ChoiceChips ids={[...new Set([...choice.offered, ...choice.selected])]} choice={choice} />
+        <Answers answers={answers} />
+      </ChipRow>
+      <Card flush>
+        <Row icon={Plus} title={t("medicine.add")} onPress={add} />
+        <Divider />
+        <Row icon={Pill} title={t("title")} onPress={openList} />
+      </Card>
+    </OverForm>
   );
 }

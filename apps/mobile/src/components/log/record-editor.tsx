@@ -7,18 +7,24 @@ import { showToast, showWriteFailure, undoAction } from "~/components/ui/toast";
 import { goBack } from "~/lib/navigation";
 import { useTextScale } from "~/lib/text-scale";
 
-/** Saving and removing in the sheet of a tag or a medicine. Both close it; a removal offers Undo. */
+/** Runs one write at a time, and closes the sheet after it. A failure leaves the sheet as it was, and says so. */
+export function useSheetWriter() {
+  const { mutate, isPending } = useMutation({
+    mutationFn: (write: () => Promise<unknown>) => write(),
+    onError: showWriteFailure,
+  });
+  return (write: () => Promise<unknown>) => void (isPending || mutate(write, { onSuccess: goBack }));
+}
+
+/** Saving and removing in a tag's sheet. A removal offers Undo. */
 export function useRecordEditor<Item extends { removed: boolean }>(put: (item: Item) => Promise<Item>) {
   const { t } = useTranslation("settings");
-  const { mutate, isPending } = useMutation({ mutationFn: put, onError: showWriteFailure });
-  function store(item: Item, onSuccess: (stored: Item) => void) {
-    if (!isPending) mutate(item, { onSuccess });
-  }
+  const write = useSheetWriter();
   return {
-    save: (item: Item) => store(item, goBack),
+    save: (item: Item) => write(() => put(item)),
     remove: (item: Item, name: string) =>
-      store({ ...item, removed: true }, (stored) => {
-        goBack();
+      write(async () => {
+        const stored = await put({ ...item, removed: true });
         showToast(t("removed", { name }), { actions: [undoAction(() => put({ ...stored, removed: false }))] });
       }),
   };

@@ -30,6 +30,7 @@ export function SeverityPicker({ label, value, onPick }: SeverityPickerProps) {
             <Touchable
               key={severity}
               fill
+              writes={!isChoice}
               role={isChoice ? "radio" : "button"}
               aria-checked={isChoice ? selected : undefined}
               aria-label={t(isChoice ? "log:severity.option" : "log:quick.option", words)}

@@ -3,16 +3,14 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTextScale } from "~/lib/text-scale";
 
-const GUTTERS = 40;
+// The last chip of a row has no gap after it.
+const GUTTERS = 40 - 6;
 const WIDEST_PAGE = 560;
 const CHIP_PADDING = 32;
 const ROW_HEIGHT = 44;
-/** The form without its tags and medicines, and without the rows that only some forms have. */
-const REST_OF_FORM = 641;
+/** The form with two lines of a note, and without the rows of its symptoms, tags and medicines. */
+const REST_OF_FORM = 437;
 const ROWS_WHEN_SCROLLING = 5;
-
-/** How wide an icon makes a chip, as text. */
-export const ICON = "++r";
 
 // Geist's letters at 14 px, by how wide they roughly are.
 function widthOf(letter: string) {
@@ -42,38 +40,41 @@ export function useRowCounter() {
   };
 }
 
-/** The rows that tags and medicines can share if the form is not to scroll. Where it scrolls anyway, they get more. */
-export function useSpareRows(optionalRows: number) {
+/**
+ * The rows that tags and medicines get beside the symptoms', so that the form does not scroll. Where it scrolls anyway,
+ * they get their most.
+ */
+export function useListRows(symptomRows: number, medicineLabels: string[]) {
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - Math.max(0, bottom - 12);
-  const rows = Math.floor((height - REST_OF_FORM) / ROW_HEIGHT);
-  return useTextScale() > 1.1 || rows < 2 ? ROWS_WHEN_SCROLLING : Math.max(2, rows - optionalRows);
+  const left = Math.floor((height - REST_OF_FORM) / ROW_HEIGHT) - symptomRows;
+  const spare = useTextScale() > 1.1 || left < 2 ? ROWS_WHEN_SCROLLING : left;
+  const medicines = Math.min(useRowCounter()(medicineLabels), Math.ceil(spare / 2));
+  return { medicines, tags: Math.min(2, spare - medicines) };
 }
 
-interface Offer {
-  /** In the order that they are offered. */
-  ids: string[];
+export interface Offer {
+  /** The most used first. */
+  offered: string[];
   selected: string[];
   nameOf: (id: string) => string | undefined;
-  /** The labels of the other chips in these rows, and of the one that shows the rest. */
-  fixed: string[];
-  more: string;
-  rows: number;
 }
 
-/** As many chips as fit, and any that are selected. They are only ever appended, so none moves during a visit. */
-export function useShownChips({ ids, selected, nameOf, fixed, more, rows }: Offer) {
+/**
+ * The chips that stand in `rows` rows beside those labelled `fixed`: all that is chosen, then the most used. A tap on
+ * one of them moves none. Null where the chosen ones alone take more room.
+ */
+export function useShownChips({ offered, selected, nameOf }: Offer, fixed: string[], rows: number) {
   const countRows = useRowCounter();
-  const [shown, setShown] = useState(() => {
-    const all = [...new Set([...selected, ...ids])].filter(nameOf);
-    const names = all.map((id) => nameOf(id) ?? "");
-    if (countRows([...names, ...fixed]) <= rows) return all;
-    let count = Math.max(1, selected.length);
-    while (count < all.length && countRows([...names.slice(0, count + 1), more, ...fixed]) <= rows) count++;
-    return all.slice(0, count);
-  });
-  const notShown = (some: string[]) => some.filter((id) => nameOf(id) && !shown.includes(id));
-  if (notShown(selected).length > 0) setShown([...shown, ...notShown(selected)]);
-  const hidden = notShown(ids);
-  return { shown, showRest: hidden.length > 0 ? () => setShown([...shown, ...hidden]) : undefined };
+  const [kept, setKept] = useState(selected);
+  const inOrder = [...new Set([...offered, ...kept])].filter((id) => nameOf(id));
+  const first = (count: number) => inOrder.filter((id, place) => place < count || kept.includes(id));
+  const fits = (ids: string[]) => countRows([...ids.map((id) => nameOf(id) ?? ""), ...fixed]) <= rows;
+
+  let count = 0;
+  while (count < inOrder.length && fits(first(count + 1))) count += 1;
+  const shown = fits(first(count)) || kept.length === 0 ? first(count) : null;
+  const isOutdated = shown ? selected.some((id) => nameOf(id) && !shown.includes(id)) : selected !== kept;
+  if (isOutdated) setKept(selected);
+  return shown;
 }

@@ -1,9 +1,11 @@
 import { newId } from "@allergy-diary/data";
 import {
+  type Day,
+  dayOf,
   type Entry,
   type EntryDraft,
+  isInCourse,
   labelKey,
-  labelProblem,
   problemsOf,
   repeated,
   stampAfter,
@@ -11,21 +13,17 @@ import {
   withTags,
 } from "@allergy-diary/domain";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { showToast } from "~/components/ui/toast";
-import { useDatabase } from "~/hooks/use-database";
-import { dayBeforeOffer, useEntryDeleter, useEntrySaver } from "~/hooks/use-entry-actions";
 import { useMedicines } from "~/hooks/use-medicines";
 import { useTags } from "~/hooks/use-tags";
 import { haptics } from "~/lib/haptics";
-import { goBack, useRecordKey } from "~/lib/navigation";
+import { goBack } from "~/lib/navigation";
 import { type FormContent, useDraftStore } from "~/stores/draft-store";
-import { useDiscardUndo } from "./use-discard-undo";
+import { useEntryDeleter, useEntrySaver } from "./use-entry-actions";
+import { useFormToasts } from "./use-form-toasts";
+import { useLeaving } from "./use-leaving";
 
 /** The form's state and what it can do. `original` is the entry being edited, if any. */
 export function useEntryForm(initial: EntryDraft, original: Entry | undefined) {
-  const { t } = useTranslation("log");
-  const db = useDatabase();
   const saveEntry = useEntrySaver();
   const deleteEntry = useEntryDeleter();
   const tags = useTags();
@@ -33,14 +31,15 @@ export function useEntryForm(initial: EntryDraft, original: Entry | undefined) {
 
   const [id] = useState(() => original?.id ?? newId());
   const [content, setContent] = useState<FormContent>(
-    () => useDraftStore.getState().recovered ?? { draft: initial, newTags: [], typedTag: null },
+    () => useDraftStore.getState().recovered ?? { draft: initial, newTags: [] },
   );
-  const { draft, newTags, typedTag } = content;
+  const { draft, newTags } = content;
   const [lastRepeat, setLastRepeat] = useState<{ before: EntryDraft; after: EntryDraft }>();
   const [refusals, setRefusals] = useState(0);
   const [writeFailed, setWriteFailed] = useState(false);
   const isWriting = useRef(false);
-  const keepChanges = useDiscardUndo(draft === initial && !typedTag ? null : content, useRecordKey());
+  const toasts = useFormToasts(id, original);
+  const keepChanges = useLeaving(() => (draft === initial ? toasts.unchanged() : toasts.discarded(content)));
 
   const change = (changes: Partial<EntryDraft>) =>
     setContent((current) => ({ ...current, draft: { ...current.draft, ...changes } }));
@@ -62,46 +61,40 @@ export function useEntryForm(initial: EntryDraft, original: Entry | undefined) {
     );
   }
 
-  /** The form with the typed tag ticked: one that has its name already, or a new one. */
-  function withTypedTag(): FormContent {
-    const label = tidyLabel(typedTag ?? "");
-    if (!label) return { ...content, typedTag: null };
+  /** Ticks the tag that has this name already, or a new one. */
+  function addTag(typed: string) {
+    const label = tidyLabel(typed);
+    if (!label) return;
     const known = newTags.find((tag) => labelKey(tag.label) === labelKey(label)) ?? tags.findByName(label);
     const tag = known ?? { id: newId(), label, isDefault: false, removed: false };
     const toStore = { ...tag, removed: false, updatedAt: stampAfter(tag.updatedAt, new Date()) };
-    return {
+    setContent({
       draft: { ...draft, ...withTags(initial, [...new Set([...draft.triggerTags, tag.id])]) },
       newTags: known && !known.removed ? newTags : [...newTags, toStore],
-      typedTag: null,
-    };
+    });
   }
 
-  function repeat(last: Entry, symptoms: string[]) {
-    const isOffered = (key: string) =>
-      symptoms.includes(key) || (tags.byId.get(key) ?? medicines.byId.get(key))?.removed === false;
+  function repeat(last: Entry, symptoms: string[], day: Day) {
+    function isOffered(key: string) {
+      const medicine = medicines.byId.get(key);
+      const hasStopped = medicine && isInCourse(medicine, dayOf(last.loggedAt)) && !isInCourse(medicine, day);
+      return symptoms.includes(key) || ((tags.byId.get(key) ?? medicine)?.removed === false && !hasStopped);
+    }
     const after = repeated(draft, last, isOffered);
     setLastRepeat({ before: draft, after });
     setContent({ ...content, draft: after });
   }
 
-  const tagIsTooLong = labelProblem(typedTag ?? "") === "tooLong";
-
   function save() {
     const { severity } = draft;
-    if (severity === null || tagIsTooLong || Object.keys(problemsOf(draft, new Date(), original)).length > 0) {
+    if (severity === null || Object.keys(problemsOf(draft, new Date(), original)).length > 0) {
       setRefusals(refusals + 1);
       return haptics.refused();
     }
-    const whole = withTypedTag();
-    const ticked = whole.newTags.filter((tag) => whole.draft.triggerTags.includes(tag.id));
+    const ticked = newTags.filter((tag) => draft.triggerTags.includes(tag.id));
     writeAndClose(async () => {
-      await saveEntry(id, { ...whole.draft, severity }, { isNew: !original, newTags: ticked });
-      const isWheezing = draft.symptoms.wheeze === 3 && original?.symptoms.wheeze !== 3;
-      const offers = !original && draft.loggedAt === null ? dayBeforeOffer(db, id) : [];
-      showToast(t("saved"), {
-        ...(isWheezing && { detail: t("wheezeCare"), topic: "care" }),
-        ...(offers.length > 0 && { actions: offers, topic: "logging" }),
-      });
+      await saveEntry(id, { ...draft, severity }, { isNew: !original, newTags: ticked });
+      toasts.saved(draft);
     });
   }
 
@@ -111,12 +104,10 @@ export function useEntryForm(initial: EntryDraft, original: Entry | undefined) {
     change,
     problems: refusals > 0 ? problems : { ...problems, severity: undefined },
     refusals,
-    isBlocked: refusals > 0 && (tagIsTooLong || Boolean(problems.time ?? problems.note)),
+    isBlocked: refusals > 0 && Boolean(problems.time ?? problems.note),
     writeFailed,
     tagName: (key: string) => tags.byId.get(key)?.name ?? newTags.find((tag) => tag.id === key)?.label,
-    typedTag,
-    typeTag: (text: string) => setContent({ ...content, typedTag: text }),
-    addTypedTag: () => void (tagIsTooLong || setContent(withTypedTag())),
+    addTag,
     repeat,
     /** Present until something else is changed. */
     undoRepeat: lastRepeat?.after === draft ? () => setContent({ ...content, draft: lastRepeat.before }) : undefined,

@@ -1,10 +1,11 @@
 import clsx from "clsx";
 import { useFocusEffect } from "expo-router";
-import { type ComponentProps, type ReactNode, useCallback, useState } from "react";
+import { type ComponentProps, type ReactNode, useCallback, useEffect, useId, useRef, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useFooterStore } from "~/stores/footer-store";
+import { noteScreenChange } from "~/stores/tap-store";
+import { noteHeight } from "~/stores/toast-room-store";
 
 export interface BodyProps {
   children: ReactNode;
@@ -20,6 +21,35 @@ export interface BodyProps {
 
 const SPACING = { page: "gap-6 pb-6 pt-2", card: "gap-3 pb-3 pt-2", dense: "gap-1.5 pb-1 pt-1" };
 
+interface SurfaceProps {
+  surface: "page" | "card";
+  /** Room that is kept clear for toasts, above the footer. */
+  toastRoom?: number;
+  /** The height that toasts stay above, where that is not the footer's. */
+  toastFloor?: number;
+}
+
+/** Tells the tap guard when this screen or sheet comes and goes, and the toasts where to stand while it is on top. */
+function useLayer(toastFloor: number) {
+  const id = useId();
+  const layer = useRef({ toastFloor, isFocused: false });
+  useFocusEffect(
+    useCallback(() => {
+      function setFocused(isFocused: boolean) {
+        layer.current.isFocused = isFocused;
+        noteScreenChange();
+        noteHeight("floors", id, isFocused ? layer.current.toastFloor : null);
+      }
+      setFocused(true);
+      return () => setFocused(false);
+    }, [id]),
+  );
+  useEffect(() => {
+    layer.current.toastFloor = toastFloor;
+    if (layer.current.isFocused) noteHeight("floors", id, toastFloor);
+  }, [id, toastFloor]);
+}
+
 /** What lies below the title of a screen or a sheet. */
 export function Body({
   children,
@@ -29,11 +59,13 @@ export function Body({
   scrollRef,
   refreshControl,
   surface,
-}: BodyProps & { surface: "page" | "card" }) {
+  toastRoom = 0,
+  toastFloor,
+}: BodyProps & SurfaceProps) {
   const { bottom } = useSafeAreaInsets();
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const footerHeight = footer ? measuredHeight : 0;
-  useFocusEffect(useCallback(() => useFooterStore.setState({ height: footerHeight }), [footerHeight]));
+  useLayer(toastFloor ?? footerHeight);
 
   return (
     <>
@@ -51,6 +83,7 @@ export function Body({
       ) : (
         <View className="flex-1">{children}</View>
       )}
+      {toastRoom > 0 && <View style={{ height: toastRoom + (footer ? 0 : bottom) }} />}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View

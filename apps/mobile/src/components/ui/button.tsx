@@ -15,7 +15,7 @@ const LOOKS = {
 
 interface ButtonProps extends Pick<
   TouchableProps,
-  "onPress" | "disabled" | "fill" | "role" | "aria-label" | "aria-expanded"
+  "onPress" | "disabled" | "fill" | "writes" | "role" | "aria-label" | "aria-expanded"
 > {
   label: string;
   look?: keyof typeof LOOKS;
@@ -23,10 +23,12 @@ interface ButtonProps extends Pick<
   busy?: boolean;
 }
 
+/** It counts as writing unless it says `writes={false}`, as one that only opens or closes something should. */
 export function Button({ label, look = "primary", icon, busy = false, disabled, ...props }: ButtonProps) {
   const { box, tone } = LOOKS[look];
   return (
     <Touchable
+      writes
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -45,7 +47,7 @@ export function Button({ label, look = "primary", icon, busy = false, disabled, 
   );
 }
 
-interface IconButtonProps extends Pick<TouchableProps, "onPress" | "disabled" | "repeatable"> {
+interface IconButtonProps extends Pick<TouchableProps, "onPress" | "disabled" | "repeatable" | "writes"> {
   icon: LucideIcon;
   label: string;
   tone?: "chalk" | "soft" | "danger";

@@ -6,18 +6,33 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
 
-interface ChipProps extends Pick<TouchableProps, "onPress" | "disabled" | "aria-label" | "aria-expanded"> {
+export interface ChipProps extends Pick<
+  TouchableProps,
+  | "onPress"
+  | "onLongPress"
+  | "disabled"
+  | "writes"
+  | "repeatable"
+  | "aria-checked"
+  | "aria-label"
+  | "aria-expanded"
+  | "accessibilityHint"
+> {
   /** Empty for a chip that is only its icon, and is named by `aria-label`. */
   label: string;
   role?: "checkbox" | "radio" | "button";
   selected?: boolean;
   icon?: LucideIcon;
+  /** A number on its corner, which leaves its width alone. */
+  badge?: number;
+  /** With less padding, for a row that must stay one line. */
+  tight?: boolean;
 }
 
 export const selectableBox = (selected: boolean) => (selected ? "border-soft bg-chalk/15" : "border-line bg-raised");
 
 /** The pill is 36 px high, inside a 44 px target. */
-export function Chip({ label, role = "checkbox", selected = false, icon, ...props }: ChipProps) {
+export function Chip({ label, role = "checkbox", selected = false, icon, badge, tight, ...props }: ChipProps) {
   const tone = selected ? "chalk" : "soft";
   return (
     <Touchable
@@ -29,17 +44,30 @@ export function Chip({ label, role = "checkbox", selected = false, icon, ...prop
     >
       <View
         className={clsx(
-          "min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1",
+          "min-h-9 grow flex-row items-center justify-center gap-1.5 rounded-full border",
+          tight ? "px-2" : "px-3 py-1",
           selectableBox(selected),
         )}
       >
         {icon && <Icon of={icon} size={15} colour={tone} />}
         {label ? (
-          <Text variant="control" tone={tone} className="shrink">
+          <Text variant="control" tone={tone} className={clsx("shrink", tight && "text-center")}>
             {label}
           </Text>
         ) : null}
       </View>
+      {badge !== undefined && (
+        <View
+          className={clsx(
+            "absolute -right-0.5 top-0 min-w-4.5 items-center rounded-full px-1 py-[1px]",
+            badge > 0 ? "bg-chalk" : "bg-edge",
+          )}
+        >
+          <Text variant="caption" tone={badge > 0 ? "page" : "chalk"} maxFontSizeMultiplier={1.3}>
+            {badge}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

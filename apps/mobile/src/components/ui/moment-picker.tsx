@@ -1,8 +1,9 @@
-import { clockTimeOf, dayOf } from "@allergy-diary/domain";
+import { clockTimeOf, dayOf, type Language } from "@allergy-diary/domain";
+import { formatsFor } from "@allergy-diary/locales/formats";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { useFormats, useLanguage } from "~/hooks/use-formats";
 import { localeOf } from "~/lib/i18n";
 import { palette } from "~/styles/tokens";
 import { Chip } from "./chip";
@@ -26,8 +27,8 @@ function openAndroidDialog(mode: "date" | "time", value: Date, is24Hour: boolean
 }
 
 export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps) {
-  const formats = useFormats();
-  const locale = localeOf(useLanguage());
+  const locale = localeOf(useTranslation().i18n.language as Language);
+  const formats = formatsFor(locale);
   const date = MODES[mode].toDate(value);
   const report = (picked: Date) => onChange(MODES[mode].toValue(picked.toISOString()));
 

@@ -1,7 +1,7 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { Icon } from "./icon";
 import { Text } from "./text";
 

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { selectableBox } from "./chip";
 import { Icon } from "./icon";
 import { Text } from "./text";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
 interface RowContent {
   title: string;
@@ -37,10 +37,14 @@ export function RowBody({ title, detail, icon, tone = "chalk" }: RowContent) {
   );
 }
 
+interface RowProps extends RowContent, Pick<TouchableProps, "onPress" | "writes"> {
+  role?: "button" | "link";
+}
+
 /** A row of a flush card that leads somewhere. */
-export function Row({ onPress, role, ...content }: RowContent & { onPress: () => void; role?: "button" | "link" }) {
+export function Row({ onPress, role, writes, ...content }: RowProps) {
   return (
-    <Touchable role={role} aria-label={spoken(content)} onPress={onPress} className={ROW}>
+    <Touchable role={role} writes={writes} aria-label={spoken(content)} onPress={onPress} className={ROW}>
       <RowBody {...content} />
       <Icon of={ChevronRight} colour="faint" />
     </Touchable>

@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack, useAndroidBack } from "~/lib/navigation";
+import { isSecondTap, restSpot } from "~/stores/tap-store";
+import { TOAST_MARGIN, useToastsHeight } from "~/stores/toast-room-store";
 import { Body, type BodyProps } from "./body";
 import { IconButton } from "./button";
-import { isSecondTap, shieldSpot } from "./tap-shield";
 import { Heading } from "./text";
 
 interface SheetProps extends BodyProps {
@@ -17,6 +18,8 @@ interface SheetProps extends BodyProps {
   pinned?: ReactNode;
   /** As tall as the screen allows, in place of as tall as its content. A sheet that opens the keyboard needs it. */
   full?: boolean;
+  /** While a sibling lies over it, a screen reader finds only that one. */
+  isCovered?: boolean;
   onClose?: () => void;
 }
 
@@ -36,16 +39,21 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 );
 
 /** The whole of a route in `(modals)`, or a sibling that follows a `Screen`. */
-export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }: SheetProps) {
+export function Sheet({ title, action, pinned, full, isCovered, onClose = goBack, ...body }: SheetProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [available, setAvailable] = useState(useWindowDimensions().height);
   useAndroidBack(onClose);
   const room = available - top - TOP_GAP - HANDLE_HEIGHT;
+  // Toasts stand above a short sheet. A tall one clears room for them, so that they cover nothing of it.
+  const [height, setHeight] = useState(0);
+  const toastsHeight = useToastsHeight();
+  const hasRoomAbove = !full && height + toastsHeight + TOAST_MARGIN <= room;
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={onClose}
       onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.height)}
@@ -56,7 +64,7 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
         tabIndex={-1}
         onPress={(event) => {
           if (isSecondTap(event)) return;
-          shieldSpot(event);
+          restSpot(event);
           onClose();
         }}
         className="flex-1 bg-scrim/70"
@@ -74,7 +82,10 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
         backgroundComponent={Background}
         onClose={onClose}
       >
-        <BottomSheetView style={full ? { height: room } : { maxHeight: room }}>
+        <BottomSheetView
+          style={full ? { height: room } : { maxHeight: room }}
+          onLayout={full ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
           <View className="flex-row items-center gap-1 pl-5 pr-2.5">
             <Heading level={1} variant="lead" className="flex-1">
               {title}
@@ -83,7 +94,11 @@ export function Sheet({ title, action, pinned, full, onClose = goBack, ...body }
             <IconButton icon={X} tone="soft" label={t("actions.close")} onPress={onClose} />
           </View>
           {pinned ? <View className="px-5 pb-1">{pinned}</View> : null}
-          <Body surface="card" {...body} />
+          <Body
+            surface="card"
+            {...(hasRoomAbove ? { toastFloor: height + HANDLE_HEIGHT } : { toastRoom: toastsHeight })}
+            {...body}
+          />
         </BottomSheetView>
       </BottomSheet>
     </View>

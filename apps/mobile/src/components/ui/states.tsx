@@ -29,7 +29,7 @@ export function EmptyView({ icon, title, body, action, children }: EmptyViewProp
         </Text>
       ) : null}
       <View className="mt-3 max-w-full gap-2">
-        {action && <Button {...action} />}
+        {action && <Button writes={false} {...action} />}
         {children}
       </View>
     </View>

@@ -1,52 +1,64 @@
-import { View } from "react-native";
-import { create } from "zustand";
+import { useLayoutEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { REACH, restSpot, type Spot, useTapStore } from "~/stores/tap-store";
 
-interface Spot {
-  pageX: number;
-  pageY: number;
-}
+export { restSpot as shieldSpot };
 
-/** A press by keyboard or screen reader has no spot. */
-type Press = { nativeEvent: Partial<Spot> } | undefined;
+const takeTouch = () => true;
+const squareAt = (x: number, y: number) => ({ left: x - REACH, top: y - REACH, width: 2 * REACH, height: 2 * REACH });
 
-// A gap of 800 ms, and the time that the finger is down.
-const SHIELD_MS = 950;
-const REACH = 24;
-
-const useShieldStore = create<{ spot: Spot | null }>(() => ({ spot: null }));
-
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-/** Call it for a tap that may change what lies under the finger. For a moment, nothing at that spot takes another. */
-export function shieldSpot(press: Press) {
-  const { pageX, pageY } = press?.nativeEvent ?? {};
-  if (!pageX || !pageY) return;
-  useShieldStore.setState({ spot: { pageX, pageY } });
-  clearTimeout(timer);
-  timer = setTimeout(() => useShieldStore.setState({ spot: null }), SHIELD_MS);
-}
-
-/** A busy phone can take the second touch before it has drawn the shield. */
-export function isSecondTap(press: Press) {
-  const { spot } = useShieldStore.getState();
-  const { pageX, pageY } = press?.nativeEvent ?? {};
-  if (!spot || !pageX || !pageY) return false;
-  // Clear of the shield's edge, so that a tap just outside it is never taken for one inside.
-  return Math.max(Math.abs(pageX - spot.pageX), Math.abs(pageY - spot.pageY)) < REACH - 1;
-}
-
-/** A fingertip's worth of glass over the last tap. It also covers text fields, the map and the system's pickers. */
+/** A fingertip's worth of glass over a resting spot. It also covers text fields, the map and the system's pickers. */
 export function TapShield() {
-  const { spot } = useShieldStore();
+  const spot = useTapStore(({ spot, isResting }) => (isResting ? spot : null));
   return (
     spot && (
       <View
         aria-hidden
         collapsable={false}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={takeTouch}
         className="absolute web:fixed web:touch-manipulation web:select-none"
-        style={{ left: spot.pageX - REACH, top: spot.pageY - REACH, width: 2 * REACH, height: 2 * REACH }}
+        style={squareAt(spot.pageX, spot.pageY)}
       />
     )
   );
+}
+
+/** The part of the glass that lies on one control, which may still be sliding in. */
+function Patch({ spot: { pageX, pageY } }: { spot: Spot }) {
+  const frame = useRef<View>(null);
+  const [at, setAt] = useState<{ x: number; y: number }>();
+  useLayoutEffect(() => {
+    let next = 0;
+    function follow() {
+      frame.current?.measureInWindow((left, top) => {
+        const [x, y] = [pageX - left, pageY - top];
+        setAt((last) => (last?.x === x && last.y === y ? last : { x, y }));
+      });
+      next = requestAnimationFrame(follow);
+    }
+    follow();
+    return () => cancelAnimationFrame(next);
+  }, [pageX, pageY]);
+  return (
+    <View
+      ref={frame}
+      aria-hidden
+      collapsable={false}
+      pointerEvents="box-none"
+      className="absolute bottom-0 left-0 right-0 top-0 overflow-hidden"
+    >
+      <View
+        collapsable={false}
+        onStartShouldSetResponder={takeTouch}
+        className="absolute web:touch-manipulation web:select-none"
+        style={at ? squareAt(at.x, at.y) : StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+/** Lies on a control that writes, shares or deletes, and keeps the glass there for the longer rest. */
+export function WriteShield() {
+  const spot = useTapStore(({ spot, isResting, hasScreenChanged }) => (hasScreenChanged && !isResting ? spot : null));
+  return spot && <Patch spot={spot} />;
 }

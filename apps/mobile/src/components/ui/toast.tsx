@@ -1,12 +1,13 @@
 import { newId } from "@allergy-diary/data";
-import { AccessibilityInfo, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { toast, Toaster } from "sonner-native";
 import { i18n } from "~/lib/i18n";
-import { useFooterStore } from "~/stores/footer-store";
+import { useClockStore } from "~/stores/clock-store";
+import { noteHeight, TOAST_GAP, TOAST_MARGIN, useToastFloor } from "~/stores/toast-room-store";
 import { Button } from "./button";
-import { TapShield } from "./tap-shield";
 import { Text } from "./text";
 
 export interface ToastAction {
@@ -14,18 +15,21 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-interface ToastOptions {
+export interface ToastOptions {
   /** A second line. */
   detail?: string;
   actions?: ToastAction[];
   tone?: "chalk" | "danger";
   /** A toast takes the place of the last one on its topic. */
   topic?: string;
+  /** However it ends, also when another takes its place. */
   onClose?: () => void;
 }
 
-// The library's own animations do not run in a browser.
-const FADE = { enter: FadeIn.duration(100), exit: FadeOut.duration(100) };
+// In a browser a fade starts a frame late, so that the toast blinks. The library takes null for no animation.
+const NONE = null as never;
+const FADE =
+  Platform.OS === "web" ? { enter: NONE, exit: NONE } : { enter: FadeIn.duration(100), exit: FadeOut.duration(100) };
 const NOTICE = "notice";
 const NOTICE_MS = 3000;
 // More than anyone can delete while the first Undo lasts.
@@ -34,13 +38,34 @@ const MOST_AT_ONCE = 12;
 /** How long a toast stays that has something to read or to tap. */
 export const TOAST_MS = 8000;
 
-export const dismissToasts = () => void toast.dismiss();
+// The library's own timer stands still while a toast is touched, which would let a toast outlive what it offers.
+const shown = new Map<string, { endsAt: number; timer: ReturnType<typeof setTimeout>; onClose?: () => void }>();
 
-export const dismissToast = (topic: string) => void toast.dismiss(topic);
+function forget(id: string) {
+  const { timer, onClose } = shown.get(id) ?? {};
+  clearTimeout(timer);
+  shown.delete(id);
+  onClose?.();
+}
+
+export function dismissToast(topic: string) {
+  if (!shown.has(topic)) return;
+  forget(topic);
+  toast.dismiss(topic);
+}
+
+export const dismissToasts = () => [...shown.keys()].forEach(dismissToast);
+
+/** Timers stand still while a phone sleeps. */
+const dismissOverdue = () => shown.forEach(({ endsAt }, id) => endsAt <= Date.now() && dismissToast(id));
 
 function ToastCard({ id, message, detail, actions = [], tone }: ToastOptions & { id: string; message: string }) {
+  useEffect(() => () => noteHeight("heights", id, null), [id]);
   return (
-    <View className="mx-5 min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded-lg border border-edge bg-raised px-2">
+    <View
+      onLayout={({ nativeEvent }) => noteHeight("heights", id, nativeEvent.layout.height)}
+      className="mx-5 min-h-13 flex-row flex-wrap content-center items-center justify-between gap-x-2 rounded-lg border border-edge bg-raised px-2"
+    >
       <View accessible role="alert" className="shrink px-2 py-2">
         <Text variant="control" tone={tone}>
           {message}
@@ -73,11 +98,13 @@ export function showToast(message: string, { topic, onClose, ...options }: Toast
   const { actions, detail, tone } = options;
   const id = topic ?? (actions ? newId() : NOTICE);
   if (id !== NOTICE) dismissToast(NOTICE);
+  forget(id);
+  const duration = actions || detail || tone ? TOAST_MS : NOTICE_MS;
+  shown.set(id, { endsAt: Date.now() + duration, timer: setTimeout(() => dismissToast(id), duration), onClose });
   toast.custom(<ToastCard id={id} message={message} {...options} />, {
     id,
-    duration: actions || detail || tone ? TOAST_MS : NOTICE_MS,
-    onDismiss: onClose,
-    onAutoClose: onClose,
+    duration: Infinity,
+    onDismiss: () => forget(id),
   });
   AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
 }
@@ -90,23 +117,20 @@ export const undoAction = (undo: () => Promise<unknown>): ToastAction => ({
   onPress: () => void undo().catch(showWriteFailure),
 });
 
-/** What lies over every screen: the toasts, and over those the shield against a second tap. */
 export function ToastHost() {
-  const footerHeight = useFooterStore(({ height }) => height);
+  const floor = useToastFloor();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => useClockStore.subscribe(dismissOverdue), []);
   return (
-    <>
-      <Toaster
-        visibleToasts={MOST_AT_ONCE}
-        gap={4}
-        theme="dark"
-        fullWindowOverlay={false}
-        animation={FADE}
-        position="bottom-center"
-        swipeToDismissDirection="left"
-        offset={Math.max(footerHeight, bottom) + 8}
-      />
-      <TapShield />
-    </>
+    <Toaster
+      visibleToasts={MOST_AT_ONCE}
+      gap={TOAST_GAP}
+      theme="dark"
+      fullWindowOverlay={false}
+      animation={FADE}
+      position="bottom-center"
+      swipeToDismissDirection="left"
+      offset={Math.max(floor, bottom) + TOAST_MARGIN}
+    />
   );
 }

@@ -4,8 +4,9 @@ import { Animated, Platform, Pressable, type PressableProps, type StyleProp, typ
 import { useReducedMotion } from "react-native-reanimated";
 import { haptics } from "~/lib/haptics";
 import { noteTouch } from "~/lib/touches";
+import { isSecondTap, restSpot } from "~/stores/tap-store";
 import { PRESS_SPRING } from "~/styles/tokens";
-import { isSecondTap, shieldSpot } from "./tap-shield";
+import { WriteShield } from "./tap-shield";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
@@ -14,6 +15,8 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
   fill?: boolean;
   /** Takes taps in quick succession, as a zoom button must. Checkboxes, radios and switches do by default. */
   repeatable?: boolean;
+  /** A tap on it writes, shares or deletes, so it waits longer for a double tap to end. Switches do by default. */
+  writes?: boolean;
 }
 
 /** True inside a row that is being swiped: a mouse that is released there would also click it. */
@@ -37,6 +40,7 @@ export function Touchable({
   className,
   role = "button",
   repeatable = role !== "button" && role !== "link",
+  writes = role === "switch",
   disabled,
   ...props
 }: TouchableProps) {
@@ -56,13 +60,14 @@ export function Touchable({
         }}
         onPressOut={() => spring.to(0)}
         onPress={(event) => {
-          if (isDragged || isSecondTap(event)) return;
-          if (!repeatable) shieldSpot(event);
+          if (isDragged || isSecondTap(event, writes)) return;
+          if (!repeatable) restSpot(event);
           noteTouch();
           haptics.tap();
           onPress();
         }}
       />
+      {writes && <WriteShield />}
     </Animated.View>
   );
 }

@@ -1,21 +1,13 @@
-import {
-  addEntry,
-  attachLocation,
-  changeEntries,
-  type Database,
-  deleteEntry,
-  reinstateEntry,
-  saveEntry,
-} from "@allergy-diary/data";
-import { clockTimeOf, type CompleteDraft, dayOf, endOfDayBefore, localDay, type Tag } from "@allergy-diary/domain";
+import { addEntry, attachLocation, changeEntries, deleteEntry, reinstateEntry, saveEntry } from "@allergy-diary/data";
+import { clockTimeOf, type CompleteDraft, dayBeforeTime, dayOf, localDay, type Tag } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
-import { showToast, showWriteFailure, type ToastAction, undoAction } from "~/components/ui/toast";
+import { showWriteFailure, type ToastAction, undoAction } from "~/components/ui/toast";
+import { useDatabase } from "~/hooks/use-database";
+import { useDayName, useFormats } from "~/hooks/use-formats";
 import { haptics } from "~/lib/haptics";
-import { i18n } from "~/lib/i18n";
 import { currentLocation } from "~/lib/location";
 import { noteLoggedDay } from "~/stores/quick-log-store";
-import { useDatabase } from "./use-database";
-import { useDayName, useFormats } from "./use-formats";
+import { topicOf, useDayToast } from "./use-day-toast";
 
 /** Saves a new entry or an edit. It waits for the database alone, and rejects if that fails. */
 export function useEntrySaver() {
@@ -41,11 +33,13 @@ export function useEntryDeleter() {
   const { t } = useTranslation("log");
   const dayName = useDayName();
   const formats = useFormats();
+  const showDayToast = useDayToast();
   return async (id: string) => {
     const entry = await deleteEntry(db, id);
     if (!entry) return;
     const { loggedAt, severity } = entry;
-    showToast(t("deleted"), {
+    showDayToast(dayOf(loggedAt), t("deleted"), {
+      namesDay: true,
       detail: t("deletedWhich", { day: dayName(dayOf(loggedAt)), time: formats.time(clockTimeOf(loggedAt)), severity }),
       actions: [undoAction(() => reinstateEntry(db, entry))],
     });
@@ -53,14 +47,19 @@ export function useEntryDeleter() {
 }
 
 /** For an entry logged just after midnight, the toast's offer to count it for the day before. Otherwise none. */
-export function dayBeforeOffer(db: Database, id: string): ToastAction[] {
-  const loggedAt = endOfDayBefore(new Date());
-  if (!loggedAt) return [];
-  const move = async () => {
+export function useDayBeforeOffer() {
+  const db = useDatabase();
+  const { t } = useTranslation("log");
+  const showDayToast = useDayToast();
+  async function move(id: string, loggedAt: string) {
+    const day = dayOf(loggedAt);
     const undo = await changeEntries(db, [{ id, loggedAt }], new Date());
-    noteLoggedDay(dayOf(loggedAt));
+    noteLoggedDay(day);
     const actions = [undoAction(() => changeEntries(db, undo, new Date()))];
-    showToast(i18n.t("log:dayBefore.done"), { topic: "logging", actions });
+    showDayToast(day, t("dayBefore.done"), { topic: topicOf(day), namesDay: true, actions });
+  }
+  return (id: string, loggedAt: string | null): ToastAction[] => {
+    const time = dayBeforeTime(loggedAt, new Date());
+    return time ? [{ label: t("dayBefore.offer"), onPress: () => void move(id, time).catch(showWriteFailure) }] : [];
   };
-  return [{ label: i18n.t("log:dayBefore.offer"), onPress: () => void move().catch(showWriteFailure) }];
 }

@@ -1,1 +1,0 @@
-export { MedicinesScreen as default } from "~/components/medicines/medicines-screen";

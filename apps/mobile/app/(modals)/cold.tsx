@@ -1,0 +1,1 @@
+export { ColdSheet as default } from "~/components/log/cold-sheet";

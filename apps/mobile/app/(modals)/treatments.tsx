@@ -1,0 +1,1 @@
+export { TreatmentsSheet as default } from "~/components/treatments/treatments-sheet";

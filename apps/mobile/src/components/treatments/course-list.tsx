@@ -1,0 +1,86 @@
+import { type Course, type Day, openCourseOf, startedOn, stoppedAfter } from "@allergy-diary/domain";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DateFields } from "~/components/log/date-fields";
+import { IconButton } from "~/components/ui/button";
+import { Chip, ChipRow } from "~/components/ui/chip";
+import { SwitchRow } from "~/components/ui/row";
+import { Text } from "~/components/ui/text";
+import { useToday } from "~/hooks/use-clock";
+import { useFormats } from "~/hooks/use-formats";
+
+interface CourseListProps {
+  courses: Course[];
+  stored: Course[];
+  /** The first day on which an entry names the medicine. */
+  firstRecorded?: Day;
+  onChange: (courses: Course[]) => void;
+}
+
+/** The switch starts a course today, or ends one. Each course's dates can then be corrected, the latest first. */
+export function CourseList({ courses, stored, firstRecorded, onChange }: CourseListProps) {
+  const { t } = useTranslation("treatments");
+  const today = useToday();
+  const { day } = useFormats();
+
+  // Switching straight back takes the switch back, where it would otherwise leave a course of one day.
+  const [lastSwitch, setLastSwitch] = useState<{ before: Course[]; after: Course[] }>();
+  function switchTo(isDaily: boolean) {
+    const after =
+      lastSwitch?.after === courses ? lastSwitch.before : (isDaily ? startedOn : stoppedAfter)(courses, today);
+    setLastSwitch({ before: courses, after });
+    onChange(after);
+  }
+
+  function row(course: Course, index: number) {
+    const change = (dates: Partial<Course>) =>
+      onChange(courses.map((other) => (other === course ? { ...course, ...dates } : other)));
+    const lastDay = course.until ?? today;
+    const suggested = firstRecorded && firstRecorded <= lastDay ? firstRecorded : null;
+    return (
+      <View key={index} className="gap-1">
+        {course.from === null && (
+          <>
+            <Text variant="detail" tone="soft">
+              {t("course.noStart")}
+            </Text>
+            <ChipRow label={t("course.noStart")}>
+              <Chip
+                role="button"
+                label={suggested ? t("course.firstRecorded", { day: day(suggested) }) : t("course.choose")}
+                onPress={() => change({ from: suggested ?? lastDay })}
+              />
+            </ChipRow>
+          </>
+        )}
+        {(course.from ?? course.until) && (
+          <DateFields dates={course} isStored={stored.includes(course)} onChange={change}>
+            {course.until && (
+              <IconButton
+                icon={Trash}
+                tone="soft"
+                label={t("course.delete")}
+                onPress={() => onChange(courses.filter((other) => other !== course))}
+              />
+            )}
+          </DateFields>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      <SwitchRow
+        bare
+        title={t("course.daily")}
+        detail={t("course.otherwise")}
+        value={openCourseOf(courses) !== undefined}
+        onChange={switchTo}
+      />
+      {courses.map(row).reverse()}
+    </View>
+  );
+}
