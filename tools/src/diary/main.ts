@@ -1,10 +1,13 @@
 const USAGE = `Usage:
   diary analyse FILE...
-  diary export --format csv|text|html [--language de] [--no-notes] [--from DAY] [--to DAY] FILE`;
+  diary export --format csv|text|html [--language de] [--no-notes] [--from DAY] [--to DAY] FILE
+  diary import [--date COLUMN] [--time COLUMN] [--severity COLUMN] [--values "WORD=0,WORD=5"]
+               [--tags COLUMN] [--note COLUMN] [--date-order dmy|mdy] FILE`;
 
 const commands = new Map([
   ["analyse", () => import("./analyse")],
   ["export", () => import("./export")],
+  ["import", () => import("./import")],
 ]);
 
 const [name = "", ...args] = process.argv.slice(2);

@@ -1,0 +1,36 @@
+import { isDate, readClock } from "../spellings";
+import { meaningOf } from "./headings";
+import { ImportError } from "./import-error";
+import { cellOf, dateReader, SAMPLE_ROWS, type Table } from "./table";
+
+export const COLUMN_ROLES = ["date", "severity", "time", "tags", "note"] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** The place of each column in the table, or null where there is none or it is not clear which. */
+export type Columns = Record<ColumnRole, number | null>;
+
+const theOnly = ([column, other]: number[]) => (column !== undefined && other === undefined ? column : null);
+
+/** What the headings and the first rows make plain. Throws an `ImportError` if no column could be the date. */
+export function suggestColumns({ headings, rows }: Table): Columns {
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  const all = headings.map((_, column) => column);
+  const meanings = headings.map(meaningOf);
+  const named = (...wanted: typeof meanings) => all.filter((column) => wanted.includes(meanings[column]));
+
+  const dateIn = dateReader(headings);
+  const dated = all.filter((column) => sample.some((row) => isDate(dateIn(row, column))));
+  if (dated.length === 0) throw new ImportError("noDates");
+  const datedAmong = (columns: number[]) => theOnly(columns.filter((column) => dated.includes(column)));
+  const date = datedAmong(named("date")) ?? datedAmong(named("date", "day", "time")) ?? theOnly(dated);
+
+  const others = all.filter((column) => column !== date && sample.some((row) => cellOf(row, column)));
+  const isClock = (column: number) => column !== date && sample.some((row) => readClock(cellOf(row, column)));
+  return {
+    date,
+    severity: theOnly(named("severity")) ?? (others.some((column) => meanings[column]) ? null : theOnly(others)),
+    time: theOnly(named("time").filter(isClock)),
+    tags: theOnly(named("tags")),
+    note: theOnly(named("note")),
+  };
+}

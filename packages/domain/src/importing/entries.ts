@@ -1,0 +1,136 @@
+import type { Steps } from "../analysis/steps";
+import { type Day, dayOf, isMisdated } from "../calendar";
+import { NO_DETAILS } from "../entry-details";
+import type { Lists } from "../record-kinds";
+import type { Entry } from "../records";
+import { isBlank } from "../spellings";
+import { labelKey } from "../tags";
+import { LIMITS, type Severity } from "../vocabulary";
+import { momentReader } from "./moments";
+import { medicineRegister, remediesOf, shorten, tagRegister } from "./named-records";
+import type { Reading, RowDetails } from "./reading";
+import { ROWS_PER_STEP } from "./survey";
+import { cellOf, type Row, type Table } from "./table";
+
+export type RowFault = "date" | "time" | "misdated" | "noSeverity" | "severity" | "details" | "cells";
+
+export interface LeftOutRow {
+  row: number;
+  /** Its date as written, by which a person would know it. */
+  text: string;
+  fault: RowFault;
+}
+
+export type ImportedLists = Pick<Lists, "entries" | "tags" | "medicines" | "remedies">;
+
+export interface Imported {
+  /** What is new to the diary, with the tags and medicines that it names. */
+  lists: ImportedLists;
+  /** The rows for whose minute the diary has an entry. */
+  alreadyHere: number;
+  leftOut: LeftOutRow[];
+  /** The rows whose note was longer than an entry's may be. */
+  shortened: number[];
+}
+
+interface ReadRow extends RowDetails {
+  number: number;
+  id: string;
+  loggedAt: string;
+  severity: Severity;
+}
+
+const minuteOf = ({ loggedAt }: { loggedAt: string }) => loggedAt.slice(0, 16);
+
+function* readRows({ headings, rows }: Table, reading: Reading, today: Day) {
+  const momentOf = momentReader(headings, reading);
+  const inMinute = new Map<string, number>();
+
+  function read(row: Row): ReadRow | RowFault {
+    const moment = momentOf(row);
+    if (typeof moment === "string") return moment;
+    if (isMisdated(dayOf(moment.loggedAt), today)) return "misdated";
+    // A separator inside a cell has moved the others.
+    if (row.cells.slice(headings.length).some((cell) => cell.trim())) return "cells";
+    const cell = cellOf(row, reading.severity);
+    const severity = reading.severityOf(cell);
+    if (severity === undefined) return isBlank(cell) ? "noSeverity" : "severity";
+    const details = reading.detailsOf(row);
+    if (!details) return "details";
+    const minute = minuteOf(moment);
+    const place = inMinute.get(minute) ?? 0;
+    inMinute.set(minute, place + 1);
+    // Ids order the entries of one moment, and stay the same when the file is imported again.
+    const id = `csv-${minute}-${String(place).padStart(3, "0")}`;
+    return Object.assign(details, moment, { id, severity, number: row.number });
+  }
+
+  const [kept, leftOut]: [ReadRow[], LeftOutRow[]] = [[], []];
+  for (const [at, row] of rows.entries()) {
+    if (at % ROWS_PER_STEP === 0) yield;
+    const result = read(row);
+    if (typeof result !== "string") kept.push(result);
+    else leftOut.push({ row: row.number, text: shorten(cellOf(row, reading.date), 30), fault: result });
+  }
+  return { kept, leftOut };
+}
+
+/** Each entry here stands for one row: that which it came from, or one of its minute, by preference of its severity. */
+function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
+  const keys: ((item: ReadRow | Entry) => string)[] = [({ id }) => id, (item) => minuteOf(item) + item.severity, minuteOf];
+  let [fresh, unmatched] = [rows, here];
+  for (const keyOf of keys) {
+    const held = new Map<string, Entry[]>();
+    for (const entry of unmatched) {
+      const key = keyOf(entry);
+      if (!held.get(key)?.push(entry)) held.set(key, [entry]);
+    }
+    yield;
+    if (held.size > 0) fresh = fresh.filter((row) => !held.get(keyOf(row))?.pop());
+    unmatched = [...held.values()].flat();
+    yield;
+  }
+  return fresh;
+}
+
+const distinct = (ids: string[]) => (ids.length > 1 ? [...new Set(ids)] : ids);
+
+/** The records that a table adds to the diary `here`. It changes none of those. */
+export function* importRows(table: Table, reading: Reading, here: ImportedLists, today: Day): Steps<Imported> {
+  const { kept, leftOut } = yield* readRows(table, reading, today);
+  const fresh = yield* withoutHeld(kept, here.entries);
+  const names = new Set<string>();
+  for (const { tags, answers = [] } of fresh) {
+    for (const tag of tags) names.add(tag);
+    for (const [tag] of answers) names.add(tag);
+  }
+  const [tags, medicines] = [tagRegister(here.tags, names, reading.wording), medicineRegister(here.medicines)];
+
+  const [entries, shortened]: [Entry[], number[]] = [[], []];
+  for (const [at, row] of fresh.entries()) {
+    if (at % ROWS_PER_STEP === 0) yield;
+    const { id, loggedAt, severity, symptoms = {}, medication = null, impact = null, ill = null, answers = [] } = row;
+    const note = shorten(row.note, LIMITS.noteLength);
+    if (note !== row.note) shortened.push(row.number);
+    entries.push({
+      ...NO_DETAILS,
+      ...{ id, loggedAt, severity, symptoms, medication, impact, ill, note, createdAt: loggedAt, updatedAt: loggedAt },
+      triggerTags: distinct(row.tags.flatMap(tags.idOf)),
+      tagAnswers: Object.fromEntries(answers.flatMap(([tag, yes]) => tags.idOf(tag).map((tagId) => [tagId, yes]))),
+      medicines: distinct(row.medicines?.flatMap(medicines.idOf) ?? []),
+    });
+  }
+
+  const days = new Map(kept.map(({ loggedAt, remedies = [] }) => [dayOf(loggedAt), remedies]));
+  yield;
+  const heldRemedies = new Set(here.remedies.flatMap(({ id, label }) => [id, labelKey(label)]));
+  const remedies = remediesOf([...days].sort(([a], [b]) => (a < b ? -1 : 1))).filter(
+    ({ id, label }) => !heldRemedies.has(id) && !heldRemedies.has(labelKey(label)),
+  );
+  return {
+    lists: { entries, tags: [...tags.used], medicines: [...medicines.used], remedies },
+    alreadyHere: kept.length - fresh.length,
+    leftOut,
+    shortened,
+  };
+}

@@ -1,0 +1,3 @@
+export { type Clock, readClock, readOffset } from "./clock";
+export * from "./dates";
+export * from "./names";
