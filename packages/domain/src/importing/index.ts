@@ -6,4 +6,4 @@ export { ownExport } from "./own-export";
 export type { Reading } from "./reading";
 export { MAX_VALUES, type Scale, severityIn, type Survey, surveyColumns, valueKey } from "./survey";
 export { cellOf, readTable, type Table } from "./table";
-export { checkImportSize } from "./text";
+export { checkImportSize, isTable } from "./text";

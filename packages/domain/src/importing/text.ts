@@ -8,6 +8,12 @@ export function checkImportSize(bytes: number) {
   if (bytes > MAX_BYTES) throw new ImportError("tooLarge");
 }
 
+/** Whether a file starts like a table: with separators in plain text. */
+export function isTable(bytes: Uint8Array) {
+  const start = legacyHookDecode(bytes.subarray(0, 2000));
+  return /[,;\t|]/.test(start) && !/^\s*[{[<%]/.test(start) && !start.includes("\0");
+}
+
 /** Throws an `ImportError` for what cannot be a table. */
 export function textOf(bytes: Uint8Array) {
   checkImportSize(bytes.length);
