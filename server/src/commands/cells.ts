@@ -18,7 +18,11 @@ const USAGE = `Usage: cells import [OPTION...] FILE...   load CSV or NetCDF file
   --unit NAME=UNIT              a column's or variable's unit: F, mph, in, ppb, fraction...
   --date-order dmy|mdy|ymd      for dates such as 03/04/2026
   --decimal point|comma         for numbers such as 1,234
-  --utc                         hourly times without an offset are UTC, not the place's own
+  --year YYYY                   for dates or days of the year without one
+  --zone ZONE                   for times without one: UTC (or --utc), +02:00, Europe/Vienna or local
+  --daily                       each value is a whole day's, whatever time it has
+  --accumulated run|day|no      rain is a total since the forecast's start, since 00 UTC, or neither
+  --encoding NAME               for a file that is not UTF-8: windows-1252...
   --run TIME                    when the forecast was run, for a file that does not say
   --written TIME                when the file was written (now); it replaces no later file's values`;
 

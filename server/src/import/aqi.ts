@@ -29,8 +29,8 @@ export function usAqi(pollutant: Pollutant, micrograms: number) {
   // The method truncates; the allowance keeps 9.2, stored as 9.1999998, from becoming 9.1.
   const steps = Math.floor(micrograms / (microgramsPerPpb(pollutant) ?? 1) / step + 0.001);
   const band = tops.findIndex((top) => steps <= top);
-  if (band === -1) return AQI_TOPS[tops.length - 1] as number;
+  const [top, aqiTop = 500] = [tops[band], AQI_TOPS[band === -1 ? tops.length - 1 : band]];
+  if (top === undefined) return aqiTop;
   const [bottom, aqiBottom] = [(tops[band - 1] ?? -1) + 1, (AQI_TOPS[band - 1] ?? -1) + 1];
-  const share = (steps - bottom) / ((tops[band] as number) - bottom);
-  return Math.round(aqiBottom + share * ((AQI_TOPS[band] as number) - aqiBottom));
+  return Math.round(aqiBottom + ((steps - bottom) / (top - bottom)) * (aqiTop - aqiBottom));
 }

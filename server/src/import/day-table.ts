@@ -6,6 +6,17 @@ import type { Timeline } from "./timeline";
 
 /** Three quarters of a day, as air-quality agencies ask for a daily value. */
 const WHOLE_DAY_HOURS = 18;
+const DROPPED = "Days with less than 18 hours of readings were left out.";
+const KEPT =
+  "Some values rest on less than 18 hours, and give way to any whole day's. If each is a whole day's, add --daily.";
+
+/** An operator's file, opened and understood. Reading its rows may still throw a refusal, or add a note. */
+export interface SourceFile {
+  parts: Part[];
+  rows(onProgress: (share: number) => void): Iterable<CellDay>;
+  /** What the operator should know about how the file was read. */
+  notes: Set<string>;
+}
 
 /** The parts that some readings are stored as, and for each reading's id, the place among them of what it gives. */
 export function layoutOf(readings: readonly Reading[]) {
@@ -15,62 +26,55 @@ export function layoutOf(readings: readonly Reading[]) {
   const pollutants = parts.flatMap((part, at) => (part.startsWith("aqi:") ? [at] : []));
   return { parts, columns, aqi: parts.indexOf("aqi"), pollutants };
 }
-type Layout = ReturnType<typeof layoutOf>;
 
 /** The order in which readings must be added: a final one comes after those that it replaces. */
 export const finalLast = (a: Reading, b: Reading) => Number(a.final) - Number(b.final);
 
-/** What the summary tells the operator about days that the file covers only in part. */
-export interface ShortDays {
-  dropped: boolean;
-  kept: boolean;
-}
-
 /** Where a place's values came from, and how far from the cell that is. */
-export type Origin = Pick<CellDay, "station" | "run"> & { measured: boolean; distanceKm: number };
+type Origin = Pick<CellDay, "station" | "run"> & { measured: boolean; distanceKm: number };
 
 const isWithdrawn = (value: unknown) => value === WITHDRAWN;
 
-/** The daily values of some places, filled one reading at a time. */
+/** The daily values of some places, filled one reading at a time. The one place that decides whether a day is whole. */
 export class DayTable {
   private readonly values: Float32Array;
   private readonly short: Uint8Array;
 
   constructor(
-    private readonly layout: Layout,
+    private readonly layout: ReturnType<typeof layoutOf>,
     places: number,
     private readonly firstDay: number,
     private readonly dayCount: number,
-    private readonly shortDays: ShortDays,
+    private readonly notes: Set<string>,
   ) {
     this.values = new Float32Array(places * dayCount * layout.parts.length).fill(NaN);
     this.short = new Uint8Array(this.values.length);
   }
 
   add(place: number, { quantity, id, final }: Reading, samples: Samples, timeline: Timeline) {
-    const columns = this.layout.columns.get(id) as number[];
+    const columns = this.layout.columns.get(id) ?? [];
     const hasWholeDay = timeline.days.some((span) => coveredHours(samples, timeline, span) >= WHOLE_DAY_HOURS);
     for (const span of timeline.days) {
       // A day's single temperature is neither its highest nor its lowest.
-      if (quantity === "temperature" && (timeline.daily || timeline.hours[span.from] === 24)) continue;
+      if (quantity === "temperature" && (span.to - span.from === 1 || timeline.hours[span.from] === 24)) continue;
       const start = (place * this.dayCount + span.day - this.firstDay) * this.layout.parts.length;
       const covered = coveredHours(samples, timeline, span);
       const short = covered < WHOLE_DAY_HOURS;
-      if (short && covered > 0) this.shortDays[hasWholeDay ? "dropped" : "kept"] = true;
+      if (short && covered > 0) this.notes.add(hasWholeDay ? DROPPED : KEPT);
       // The few night hours at the end of a forecast would pass for a day without pollen.
       if (covered === 0 || (short && hasWholeDay)) {
         if (covered + coveredHours(samples, timeline, span, isWithdrawn) < WHOLE_DAY_HOURS) continue;
-        for (const column of columns)
-          if (Number.isNaN(this.values[start + column])) this.values[start + column] = WITHDRAWN;
+        for (const at of columns) if (Number.isNaN(this.values[start + at])) this.values[start + at] = WITHDRAWN;
         continue;
       }
 
       QUANTITIES[quantity].gives.forEach(({ by, wholeDay, then }, given) => {
-        if (wholeDay && short) return;
-        const at = start + (columns[given] as number);
+        const at = start + (columns[given] ?? NaN);
+        const held = this.values[at] ?? NaN;
+        if (short && (wholeDay || (Number.isFinite(held) && !this.short[at]))) return;
         const daily = statistic(by, samples, timeline, span);
         const value = then ? then(daily) : daily;
-        if (!final && (this.values[at] as number) > value) return;
+        if (!final && held > value && this.short[at] === Number(short)) return;
         this.values[at] = value;
         this.short[at] = Number(short);
       });
@@ -80,13 +84,11 @@ export class DayTable {
   /** One place's days, for one of the cells that it serves. */
   *rows(place: number, cell: number, { measured, distanceKm, station, run }: Origin): Generator<CellDay> {
     const { parts, aqi, pollutants } = this.layout;
-    const [whole, short] = [true, false].map((wholeDay) => rankOf({ measured, distanceKm, wholeDay })) as [
-      number,
-      number,
-    ];
+    const whole = rankOf({ measured, distanceKm, wholeDay: true });
+    const short = rankOf({ measured, distanceKm, wholeDay: false });
     for (let step = 0; step < this.dayCount; step++) {
       const start = (place * this.dayCount + step) * parts.length;
-      const values = parts.map((_, at) => this.values[start + at] as number);
+      const values = parts.map((_, at) => this.values[start + at] ?? NaN);
       if (values.every(Number.isNaN)) continue;
       // A file's own index stands, whatever its pollutants would give.
       if (Number.isFinite(values[aqi])) for (const at of pollutants) values[at] = NaN;

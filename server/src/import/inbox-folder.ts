@@ -10,6 +10,8 @@ const UNFINISHED = /^[.~]|~$|\.(part|partial|tmp|temp|crdownload|download)$/i;
 export interface InboxFile {
   path: string;
   modifiedAt: number;
+  /** Renamed or given its times since the last write, as a finished copy is. */
+  wasMoved: boolean;
   options: string[];
   /** The path, less its ending, of this version's claim and report. It changes when the file or its options do. */
   record: string;
@@ -38,7 +40,8 @@ async function waitingIn(folder: string) {
       .update([status.size, status.mtimeMs, ...options].join())
       .digest("hex");
     const record = join(folder, REPORTS, `${name}.${version.slice(0, 10)}`);
-    files.push({ path: join(folder, name), modifiedAt: status.mtimeMs, options, record });
+    const wasMoved = status.ctimeMs > status.mtimeMs;
+    files.push({ path: join(folder, name), modifiedAt: status.mtimeMs, wasMoved, options, record });
   }
 
   if (files.length > 0) await mkdir(join(folder, REPORTS), { recursive: true });

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { type InboxFile, waitingFiles } from "./inbox-folder";
 import { REFUSED } from "./refusal";
+import { isOpenForWriting, mayBeCutOff } from "./unfinished";
 
 export interface InboxSettings {
   folder: string;
@@ -20,6 +21,8 @@ const COMMAND = fileURLToPath(new URL("./cells-worker.ts", import.meta.url));
 
 /** A claim that has not been touched for this many intervals belongs to a copy that stopped, or to a failed try. */
 const CLAIM_LIFETIME = 30;
+/** For so many intervals, a file that stops in the middle of a line may get its rest. */
+const LOOKS_AT_UNENDED = 30;
 
 const modifiedAt = (path: string) =>
   stat(path).then(
@@ -31,11 +34,12 @@ const modifiedAt = (path: string) =>
 export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings) {
   const stopping = new AbortController();
 
-  async function runImport({ path, options, modifiedAt }: InboxFile) {
+  async function runImport({ path, options, modifiedAt }: InboxFile, unended: boolean) {
     // A file that is tried again must not undo one that came after it.
     const written = `--written=${new Date(Math.max(0, Math.min(modifiedAt, Date.now()))).toISOString()}`;
     const loader = COMMAND.endsWith(".ts") ? ["--import", "tsx"] : [];
-    const child = spawn(process.execPath, [...loader, COMMAND, "import", written, ...options, path], {
+    const found = [written, `--seen=${modifiedAt}`, ...(unended ? ["--unended"] : [])];
+    const child = spawn(process.execPath, [...loader, COMMAND, "import", ...found, ...options, path], {
       cwd: dirname(COMMAND),
       env: { ...process.env, DATABASE_URL: "", ...env, DATA_DIR: resolve(env.DATA_DIR) },
       stdio: ["ignore", "pipe", "pipe"],
@@ -47,7 +51,7 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
     stopping.signal.addEventListener("abort", kill);
     if (stopping.signal.aborted) kill();
     const [status] = await once(child, "close").finally(() => stopping.signal.removeEventListener("abort", kill));
-    return { status: status as number | null, output: output.replace(/^.* \d+%\n/gm, "") };
+    return { status, output: output.replace(/^.* \d+%\n/gm, "") };
   }
 
   /** Only one copy of the server can create the claim. */
@@ -60,7 +64,9 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
     );
   }
 
-  async function load(file: InboxFile) {
+  async function load(file: InboxFile, looks: number) {
+    const unended = await mayBeCutOff(file);
+    if ((unended && looks < LOOKS_AT_UNENDED) || (await isOpenForWriting(file.path))) return;
     const held = `${file.record}.loading`;
     if (!(await claim(held))) return;
     // Another copy may have finished the file since the folder was listed.
@@ -68,7 +74,7 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
       return rm(held);
 
     const heartbeat = setInterval(() => utimes(held, new Date(), new Date()).catch(() => {}), interval);
-    const { status, output } = await runImport(file).finally(() => clearInterval(heartbeat));
+    const { status, output } = await runImport(file, unended).finally(() => clearInterval(heartbeat));
     if (status === 0 || status === REFUSED) {
       await writeFile(held, output);
       await rename(held, `${file.record}.${status === 0 ? "loaded" : "refused"}.txt`);
@@ -78,16 +84,17 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
   }
 
   async function watch() {
-    let seen = new Set<string>();
+    let looks = new Map<string, number>();
     let told = new Set<string>();
     while (!stopping.signal.aborted) {
       const problems = new Set<string>();
       const note = (path: string, { message }: Error) => void problems.add(`The inbox cannot use ${path}: ${message}`);
       const files = await waitingFiles(resolve(folder), note);
-      const settled = files.filter(({ record }) => seen.has(record));
-      seen = new Set(files.map(({ record }) => record));
-      for (const file of settled)
-        if (!stopping.signal.aborted) await load(file).catch((error) => note(file.path, error));
+      looks = new Map(files.map(({ record }) => [record, (looks.get(record) ?? 0) + 1]));
+      for (const file of files) {
+        const count = looks.get(file.record) ?? 0;
+        if (count > 1 && !stopping.signal.aborted) await load(file, count).catch((error) => note(file.path, error));
+      }
       for (const problem of problems) if (!told.has(problem)) log(problem);
       told = problems;
       await sleep(interval, undefined, { signal: stopping.signal }).catch(() => {});

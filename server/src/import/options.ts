@@ -1,14 +1,15 @@
+import { DATE_ORDERS, fold } from "@allergy-diary/domain/spellings";
+import { normalizeEncoding } from "@exodus/bytes/encoding-lite.js";
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { fold } from "./names";
 import { QUANTITIES } from "./quantities";
 import { recognise } from "./readings";
 import { quoted, Refusal } from "./refusal";
 
 /** What a CSV column can be, besides a reading. */
 export const ROLES = [
-  ...(["date", "year", "month", "day", "doy", "time", "minute", "zone", "run"] as const),
-  ...(["lat", "lon", "station", "source", "taxon", "value", "unit", "factor", "ignore"] as const),
+  ...["date", "year", "month", "day", "doy", "time", "minute", "zone", "run"] as const,
+  ...["lat", "lon", "station", "source", "taxon", "value", "unit", "factor", "ignore"] as const,
 ] as const;
 
 export const STATION_RADIUS_KM = 25;
@@ -31,9 +32,18 @@ const schema = z.object({
   unit: z.array(z.string()).default([]),
   run: moment.optional(),
   written: moment.optional(),
-  "date-order": z.enum(["dmy", "mdy", "ymd"]).optional(),
+  "date-order": z.enum(DATE_ORDERS).optional(),
   decimal: z.enum(["point", "comma"]).optional(),
+  year: z.string().regex(/^(19|20)\d\d$/, "write it as 2026").optional(),
+  zone: z.string().optional(),
+  accumulated: z.enum(["run", "day", "no"]).optional(),
+  encoding: z.string().refine((label) => /^(utf|windows|iso-8859|koi8|mac|ibm)/.test(normalizeEncoding(label) ?? ""), "write it as windows-1252").optional(),
+  /** From the inbox: the modification time at which it found the file at rest. */
+  seen: numberFrom(-Infinity, Infinity).optional(),
   utc: z.boolean().default(false),
+  daily: z.boolean().default(false),
+  /** From the inbox: the file's last line may be cut off. */
+  unended: z.boolean().default(false),
 });
 
 function parseColumn(pair: string) {
@@ -55,22 +65,13 @@ function parseUnit(pair: string) {
 function splitArguments(args: string[]) {
   // parseArgs takes the value in `--lon -71.1` for another option.
   const joined = args.join("\0").replace(/(^|\0)(--lat|--lon)\0-/g, "$1$2=-");
-  const text = { type: "string" } as const;
+  const kindOf = (name: string) =>
+    ({ type: /^(utc|daily|unended)$/.test(name) ? "boolean" : "string", multiple: /^(column|unit)$/.test(name) }) as const;
+  const options = Object.fromEntries(Object.keys(schema.shape).map((name) => [name, kindOf(name)]));
   try {
-    return parseArgs({
-      args: joined.split("\0").filter(Boolean),
-      allowPositionals: true,
-      options: {
-        ...{ lat: text, lon: text, radius: text, source: text, station: text, "date-order": text, decimal: text },
-        run: text,
-        written: text,
-        column: { type: "string", multiple: true },
-        unit: { type: "string", multiple: true },
-        utc: { type: "boolean" },
-      },
-    });
+    return parseArgs({ args: joined.split("\0").filter(Boolean), allowPositionals: true, options });
   } catch (error) {
-    throw new Refusal((error as Error).message);
+    throw new Refusal(error instanceof Error ? error.message : String(error));
   }
 }
 
@@ -80,7 +81,7 @@ export function parseImportArguments(args: string[]) {
   if (!parsed.success) {
     throw new Refusal(parsed.error.issues.map(({ path, message }) => `--${path.join()}: ${message}`).join("\n"));
   }
-  const { lat, lon, column, unit, "date-order": dateOrder, ...rest } = parsed.data;
+  const { lat, lon, column, unit, "date-order": dateOrder, utc, zone = utc ? "UTC" : undefined, ...rest } = parsed.data;
   if ((lat === undefined) !== (lon === undefined)) throw new Refusal("--lat and --lon go together.");
   const position = lat !== undefined && lon !== undefined ? { lat, lon } : undefined;
   /** The operator's meaning for each folded name. */
@@ -88,7 +89,7 @@ export function parseImportArguments(args: string[]) {
   const units = new Map(unit.map(parseUnit));
   // `*` folds to nothing.
   const ignoreUnknown = meanings.get("") === "ignore";
-  return { files: positionals, options: { ...rest, position, dateOrder, meanings, units, ignoreUnknown } };
+  return { files: positionals, options: { ...rest, position, zone, dateOrder, meanings, units, ignoreUnknown } };
 }
 
 export type ImportOptions = ReturnType<typeof parseImportArguments>["options"];

@@ -2,7 +2,8 @@ import type { Point } from "@allergy-diary/domain";
 import { climateAt, typicalWeather } from "../estimate";
 import type { Quantity } from "./quantities";
 import { quoted, Refusal } from "./refusal";
-import { askForUnit, knowsUnit } from "./units";
+import { utcDay } from "./timeline";
+import { askForUnit } from "./units";
 
 /** A series whose highest value is above 0 and no more than this is plainly in another unit than ours. */
 const TOO_SMALL: Partial<Record<Quantity, [highest: number, likelyUnit: string]>> = {
@@ -19,36 +20,52 @@ const TOO_SMALL: Partial<Record<Quantity, [highest: number, likelyUnit: string]>
 
 const WORLD_RECORD_C = 56.7;
 
-/** The unit that a series seems to be in. A stated one is doubted only where no weather could give such values. */
-export function unitBySize(quantity: Quantity, highest: number, stated: boolean) {
-  if (knowsUnit(quantity, "F")) return highest > WORLD_RECORD_C ? "F" : undefined;
-  if (stated && quantity !== "humidityPct") return undefined;
-  const [limit = 0, unit] = TOO_SMALL[quantity] ?? [];
-  return highest > 0 && highest <= limit ? unit : undefined;
+interface Checked {
+  name: string;
+  quantity: Quantity;
+  unit: string | undefined;
+  unitGiven: boolean;
+  scale: number;
 }
 
-export interface Temperature extends Point {
-  day: number;
-  value: number;
-}
+const isTemperature = ({ quantity }: Checked) => quantity.startsWith("temp");
 
-/** Whether some temperatures, read as °C, lie further above their places' climate than any heat wave does. */
-export function looksLikeFahrenheit(quantity: Quantity, temperatures: Temperature[]) {
-  const excesses = temperatures.map(({ day, value, ...point }) => {
-    const { tempMaxC, tempMinC } = typicalWeather(climateAt(point, 0), day);
-    return (
-      value - (quantity === "tempMinC" ? tempMinC : quantity === "tempMaxC" ? tempMaxC : (tempMaxC + tempMinC) / 2)
-    );
-  });
-  const days = new Set(temperatures.map(({ day }) => day)).size;
-  const meanExcess = excesses.reduce((sum, excess) => sum + excess, 0) / excesses.length;
-  return meanExcess > (days < 10 ? 22 : 15);
-}
+/** Refuses readings that are plainly not in the unit that they would be read in. It never picks another. */
+export class UnitCheck {
+  private readonly seen = new Map<Checked, { count: number; highest: number; excess: number[]; days: Set<number> }>();
 
-/** Refuses a file for the readings whose unit is in doubt, each with the one that it seems to be in. */
-export function refuseDoubts(doubts: [name: string, likelyUnit: string | undefined][]) {
-  const found = doubts.filter(([, unit]) => unit);
-  if (!found[0]) return;
-  const list = found.map(([name, unit]) => `${quoted(name)} seems to be in ${unit}`).join("; ");
-  throw new Refusal(`${list}. Give each true unit with ${askForUnit(found[0][0])}.`);
+  /** Without a place, only the value's size is judged. */
+  observe(reading: Checked, value: number, place?: Point, time = 0) {
+    if (!Number.isFinite(value)) return;
+    const seen = this.seen.get(reading) ?? { count: 0, highest: 0, excess: [], days: new Set() };
+    if (seen.count++ === 0) this.seen.set(reading, seen);
+    seen.highest = Math.max(seen.highest, value);
+    // The climate is looked up ever more rarely, so that a few hundred samples span a long file.
+    if (!place || reading.unit || !isTemperature(reading) || seen.count % Math.ceil(seen.count / 100) !== 0) return;
+    const climate = climateAt({ lat: place.lat, lon: ((place.lon + 180) % 360) - 180 }, 0);
+    const { tempMaxC: high, tempMinC: low } = typicalWeather(climate, utcDay(time));
+    seen.excess.push(value - (reading.quantity === "tempMinC" ? low : reading.quantity === "tempMaxC" ? high : (high + low) / 2));
+    seen.days.add(utcDay(time));
+  }
+
+  settle() {
+    const likely = new Map<Checked, string>();
+    for (const [reading, { highest, excess, days }] of this.seen) {
+      if (reading.unitGiven) continue;
+      const [limit = 0, unit = ""] = TOO_SMALL[reading.quantity] ?? [];
+      // No heat wave lies so far above a place's climate.
+      const isHot = excess.reduce((sum, one) => sum + one, 0) / excess.length > (days.size < 10 ? 22 : 15);
+      if (isTemperature(reading) && (isHot || highest > WORLD_RECORD_C)) likely.set(reading, "F");
+      // A stated unit is doubted only where no weather could give such values.
+      if ((!reading.unit || reading.quantity === "humidityPct") && highest > 0 && highest <= limit) likely.set(reading, unit);
+    }
+    const readings = [...this.seen.keys()];
+    const hasFahrenheit = readings.some((reading) => reading.scale === 5 / 9 || likely.get(reading) === "F");
+    const rain = readings.find(({ quantity, unit }) => quantity === "precipMm" && !unit);
+    if (hasFahrenheit && rain) likely.set(rain, "inches");
+    const [first] = likely.keys();
+    if (!first) return;
+    const list = [...likely].map(([{ name }, unit]) => `${quoted(name)} seems to be in ${unit}`).join("; ");
+    throw new Refusal(`${list}. Give each true unit with ${askForUnit(first.name)}.`);
+  }
 }

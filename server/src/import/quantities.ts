@@ -135,11 +135,11 @@ export const isPollen = (quantity: Quantity) => isOneOf(POLLEN_TYPES, quantity);
 /** Whether a number is a code for "no value", such as -9998 or 999.9. `converted` is the same in our unit. */
 export function isPlaceholder(written: number, converted: number, quantity: Quantity) {
   if (written > -9 && written < 99) return false;
-  if (Math.abs(written) >= 1e19) return Number.isFinite(written);
+  if (Math.abs(written) >= 1e19 || written <= -999) return Number.isFinite(written);
   const digits = String(Number(written.toPrecision(7)));
   const [least, most] = QUANTITIES[quantity].range;
   const possible = converted >= least && converted <= most;
-  if (written < 0) return /^-(9+8?|7777|8888|3276[78])(\.9+8?)?$/.test(digits) && (written <= -99 || !possible);
+  if (written < 0) return /^-9+8?(\.9+8?)?$/.test(digits) && (written <= -99 || !possible);
   if (!/^9+(\.9+)?$/.test(digits)) return false;
   const nines = digits.replace(/[^9]/g, "").length;
   if (!possible) return nines >= 3;

@@ -1,6 +1,6 @@
 import { isOneOf, POLLEN_TYPES } from "@allergy-diary/domain";
+import { bySpelling, fold, wordsOf } from "@allergy-diary/domain/spellings";
 import type { Field, Part } from "../store";
-import { bySpelling, fold, wordsOf } from "./names";
 import { isPollen, QUANTITIES, type Quantity } from "./quantities";
 import { findTaxon } from "./taxa";
 
@@ -84,3 +84,4 @@ export function recognise(name: string, given?: string): Reading | undefined {
   const known = byName(name);
   return known?.quantity === quantity ? known : readingOf(quantity, `given ${fold(name)}`);
 }
+

@@ -12,7 +12,7 @@ export function coveredHours(
   counts: (value: unknown) => boolean = Number.isFinite,
 ) {
   let covered = 0;
-  for (let at = from; at < to; at++) if (counts(samples[at])) covered += hours[at] as number;
+  for (let at = from; at < to; at++) if (counts(samples[at])) covered += hours[at] ?? NaN;
   return covered;
 }
 
@@ -20,9 +20,9 @@ export function statistic(by: Statistic, samples: Samples, timeline: Timeline, s
   if (by === "max8h") return highestEightHours(samples, timeline, span);
   let [sum, weighted, covered, max, min] = [0, 0, 0, -Infinity, Infinity];
   for (let at = span.from; at < span.to; at++) {
-    const value = samples[at] as number;
+    const value = samples[at] ?? NaN;
     if (!Number.isFinite(value)) continue;
-    const hours = timeline.hours[at] as number;
+    const hours = timeline.hours[at] ?? NaN;
     sum += value;
     weighted += value * hours;
     covered += hours;
@@ -37,13 +37,13 @@ function highestEightHours(samples: Samples, timeline: Timeline, span: Span) {
   let [highest, weighted, covered, start] = [-Infinity, 0, 0, span.from];
   const include = (at: number, sign: number) => {
     if (!Number.isFinite(samples[at])) return;
-    weighted += sign * (samples[at] as number) * (hours[at] as number);
-    covered += sign * (hours[at] as number);
+    weighted += sign * (samples[at] ?? NaN) * (hours[at] ?? NaN);
+    covered += sign * (hours[at] ?? NaN);
   };
   for (let end = span.from; end < span.to; end++) {
     include(end, 1);
-    while ((times[end] as number) - (times[start] as number) >= 8 * MS_PER_HOUR) include(start++, -1);
-    const full = (times[end] as number) - (times[span.from] as number) + (hours[end] as number) * MS_PER_HOUR;
+    while ((times[end] ?? NaN) - (times[start] ?? NaN) >= 8 * MS_PER_HOUR) include(start++, -1);
+    const full = (times[end] ?? NaN) - (times[span.from] ?? NaN) + (hours[end] ?? NaN) * MS_PER_HOUR;
     if (covered >= 6 && full >= 8 * MS_PER_HOUR) highest = Math.max(highest, weighted / covered);
   }
   return highest === -Infinity ? statistic("mean", samples, timeline, span) : highest;

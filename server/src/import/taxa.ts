@@ -1,5 +1,5 @@
-import type { PollenType } from "@allergy-diary/domain";
-import { wordsOf } from "./names";
+import { POLLEN_TYPES, type PollenType } from "@allergy-diary/domain";
+import { wordsOf } from "@allergy-diary/domain/spellings";
 
 /**
  * One taxon between commas: its Latin name, then other names for it, in CAMS and the app's languages.
@@ -48,11 +48,14 @@ export interface Taxon {
 }
 
 const BY_NAME = new Map<string, Taxon>();
-for (const [type, list] of Object.entries(TAXA) as [PollenType, string][]) {
-  for (const names of list.split(",").map(wordsOf)) {
-    for (const name of names) BY_NAME.set(name, { type, id: names[0] as string });
+for (const type of POLLEN_TYPES) {
+  for (const [id = "", ...others] of TAXA[type].split(",").map(wordsOf)) {
+    for (const name of [id, ...others]) BY_NAME.set(name, { type, id });
   }
 }
+
+/** Names for a part of a genus, which a station may count beside the rest of it. */
+export const KINDS = wordsOf("aspen boxelder calluna cottonwood lambsquarters pecan pigweed sagebrush sorrel sycamore");
 
 /** A name, or the start of a Latin one, such as the four-letter code `BETU`. */
 function byStart(start: string) {

@@ -2,27 +2,79 @@ import { dayNumber, type Point } from "@allergy-diary/domain";
 import zoneAt from "@photostructure/tz-lookup";
 import type { Run } from "../store";
 
-export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+/** Three readings a day are the fewest that cover it. One that stands further from its neighbours is an hour's. */
+const LONGEST_STEP = 8 * MS_PER_HOUR;
+
+export interface Moment {
+  /** The date and time as written, in milliseconds as if they were UTC. */
+  written: number;
+  /** Milliseconds ahead of UTC, or NaN on the place's own clock. */
+  offset: number;
+}
 
 /** A series' ascending times, cut into calendar days. */
 export interface Timeline {
   times: readonly number[];
-  /** How many hours each sample stands for. */
+  /** How many hours each sample stands for: 24 in a daily series. */
   hours: readonly number[];
   /** Each day's samples, from `from` up to but not including `to`. */
   days: { day: number; from: number; to: number }[];
-  /** Each sample is a whole day's value. */
-  daily: boolean;
 }
 
 export const utcDay = (time: number) => Math.floor(time / MS_PER_DAY);
+export const timeOfDay = (time: number) => time - utcDay(time) * MS_PER_DAY;
+export const instantOf = ({ written, offset }: Moment) => written - (offset || 0);
 
-/** Ascending times are daily if they come about once a day, even where some day was read twice. */
-export const isDaily = (times: readonly number[]) =>
-  times.length === 1 ||
-  (times.length <= 1.5 * new Set(times.map(utcDay)).size &&
-    times.some((time, at) => time - (times[at - 1] ?? time) > 12 * MS_PER_HOUR));
+export const zoneOf = ({ lat, lon }: Point) => zoneAt(lat, ((((lon + 180) % 360) + 360) % 360) - 180);
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** What a zone's clocks show at an instant, in milliseconds as if that were UTC. */
+export function clockIn(timeZone: string, instant: number) {
+  // Swedish writes YYYY-MM-DD HH:mm.
+  const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
+  clocks.set(timeZone, clock);
+  const [day = "", hour, minute] = clock.format(instant).split(/[ :]/);
+  return dayNumber(day) * MS_PER_DAY + Number(hour) * MS_PER_HOUR + Number(minute) * MS_PER_MINUTE;
+}
+
+/** 00:00 or 23:59, with which files stamp a whole day. */
+const isDaysEdge = (time: number) => timeOfDay(time + MS_PER_MINUTE) <= MS_PER_MINUTE;
+
+/**
+ * The one place that decides whether a series is daily. It is if the file or the operator says so, or if its times
+ * show a step of a day: over three days or more, or over two at midnight. A lone time shows no step, and is an hour's.
+ */
+export function timelineOf(moments: readonly Moment[], place: Point, statedDaily: boolean): Timeline {
+  const times = moments.map(instantOf);
+  let zone: string | undefined;
+  const local = moments.map((moment) =>
+    Number.isNaN(moment.offset) ? moment.written : clockIn((zone ??= zoneOf(place)), instantOf(moment)),
+  );
+  const atEdge = moments.map(({ written }, at) => isDaysEdge(written) || isDaysEdge(local[at] ?? NaN));
+  const gaps = times.slice(1).map((time, at) => time - (times[at] ?? NaN));
+  const longGaps = gaps.filter((gap) => gap >= MS_PER_DAY - 4 * MS_PER_HOUR).length;
+  const daily = statedDaily || (2 * longGaps >= gaps.length && longGaps >= (atEdge.every(Boolean) ? 1 : 2));
+
+  const days: Timeline["days"] = [];
+  moments.forEach(({ written }, at) => {
+    const keepsDate = (daily || moments.length === 1) && isDaysEdge(written);
+    const [day, current] = [utcDay(keepsDate ? written : (local[at] ?? NaN)), days.at(-1)];
+    if (current && current.day >= day) current.to++;
+    else days.push({ day, from: at, to: at + 1 });
+  });
+  const hours = times.map((_, at) => {
+    // The shorter gap beside a sample, so that it is not stretched over hours that are missing.
+    const gap = Math.min(gaps[at - 1] ?? Infinity, gaps[at] ?? Infinity);
+    // A station's daily years may stand before its hourly ones.
+    if (daily || (gap === MS_PER_DAY && atEdge[at])) return 24;
+    return gap <= LONGEST_STEP ? gap / MS_PER_HOUR : 1;
+  });
+  return { times, hours, days };
+}
 
 /** `stated` is the run's own time, where the file or the operator gives it. */
 export const runOf = (first: number, last: number, stated: number | undefined): Run => ({
@@ -30,32 +82,3 @@ export const runOf = (first: number, last: number, stated: number | undefined): 
   to: Math.floor(last / MS_PER_HOUR),
   stated: stated !== undefined,
 });
-
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
-
-export function dayInZone(time: number, timeZone: string) {
-  // Swedish writes dates as YYYY-MM-DD.
-  const format = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone });
-  dateFormats.set(timeZone, format);
-  return dayNumber(format.format(time));
-}
-
-export const zoneOf = ({ lat, lon }: Point) => zoneAt(lat, ((((lon + 180) % 360) + 360) % 360) - 180);
-
-/** Without a zone, times are taken as the place's own clock. */
-export function timelineOf(times: readonly number[], daily: boolean, zone?: string): Timeline {
-  const days: Timeline["days"] = [];
-  times.forEach((time, at) => {
-    const day = zone ? dayInZone(time, zone) : utcDay(time);
-    const current = days.at(-1);
-    if (current && current.day >= day) current.to++;
-    else days.push({ day, from: at, to: at + 1 });
-  });
-  // The shorter gap beside a sample, so that it is not stretched over hours that are missing.
-  const hours = times.map((time, at) => {
-    const gap = Math.min(time - (times[at - 1] ?? -Infinity), (times[at + 1] ?? Infinity) - time);
-    // A station's daily years may stand before its hourly ones.
-    return daily || gap === MS_PER_DAY ? 24 : Math.min(gap / MS_PER_HOUR, 12);
-  });
-  return { times, hours, days, daily };
-}

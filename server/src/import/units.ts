@@ -1,13 +1,14 @@
-import { fold } from "./names";
+import { fold } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "./options";
 import { QUANTITIES, type Quantity } from "./quantities";
 import { type Reading, readingOf } from "./readings";
 import { quoted, Refusal } from "./refusal";
 
-/** `m s**-1` and `m/s` are both `ms`. CAMS writes µ in a broken encoding, so any odd start before `g` is taken as µ. */
+/** `m s**-1` and `m/s` are both `ms`. CAMS and spreadsheets write µ and ³ in bytes that are no UTF-8. */
 const unitKey = (unit: string) =>
   unit
     .replace(/^[^ -~]+(?=g)/, "u")
+    .replace(/m\ufffd/, "m3")
     .replace("º", "")
     .normalize("NFKC")
     .toLowerCase()
@@ -16,7 +17,7 @@ const unitKey = (unit: string) =>
 
 export const knowsUnit = (quantity: Quantity, unit: string) => Object.hasOwn(QUANTITIES[quantity].units, unitKey(unit));
 
-export const isUnit = (text: string) => Object.keys(QUANTITIES).some((name) => knowsUnit(name as Quantity, text));
+export const isUnit = (text: string) => Object.values(QUANTITIES).some(({ units }) => Object.hasOwn(units, unitKey(text)));
 
 /** Rain in mm/h is a rate, whatever it is called. */
 export const inUnit = (reading: Reading, unit: string | undefined) =>
@@ -27,6 +28,8 @@ export const givenUnit = (name: string, { units }: ImportOptions) => units.get(f
 export const askForUnit = (name: string) => `--unit ${quoted(`${name}=UNIT`)}`;
 
 export function conversionOf(quantity: Quantity, name: string, unit: string | undefined) {
+  // Stations give wind in four units, which its values do not tell apart.
+  if (!unit && quantity === "windKph") throw new Refusal(`${quoted(name)} states no unit. Give it with ${askForUnit(name)}.`);
   if (unit && !knowsUnit(quantity, unit)) {
     throw new Refusal(
       `${quoted(name)} is in ${quoted(unit)}, which is no unit of ${quantity}. Convert it, ` +

@@ -1,5 +1,5 @@
 import { isOneOf } from "@allergy-diary/domain";
-import { bySpelling, fold, wordsOf } from "../names";
+import { bracketsIn, bySpelling, DATE_HEADINGS, fold, withoutBrackets, wordsOf } from "@allergy-diary/domain/spellings";
 import { type ImportOptions, ROLES } from "../options";
 import { isPollen } from "../quantities";
 import { isQualifier, type Reading, recognise } from "../readings";
@@ -8,12 +8,10 @@ import { inUnit, isUnit, knowsUnit } from "../units";
 export type Role = (typeof ROLES)[number];
 
 const ROLE_NAMES = bySpelling<Exclude<Role, "ignore">>({
-  date: "date datetime timestamp referencetimestamp validtime validdate currentweathertime datum fecha data дата",
-  year: "year yr yyyy yy jahr annee ano год",
-  month: "month mo mm mon monat mois mes месяц",
-  day: "day dy dd tag jour dia день",
+  ...DATE_HEADINGS,
+  date: `${DATE_HEADINGS.date} referencetimestamp validtime validdate`,
+  day: `${DATE_HEADINGS.day} tag`,
   doy: "doy dayofyear",
-  time: "time hour hr hh stunde uhrzeit zeit heure hora время",
   minute: "minute",
   zone: "timezone tz utcoffset utcoffsetseconds utcoffsethours",
   run: "run runtime rundate modelrun issued issuedat issuetime issuedate inittime forecastreferencetime",
@@ -34,9 +32,6 @@ export interface NamedReading extends Reading {
   unit: string | undefined;
 }
 
-const BRACKETS = /[([]([^)\]]*)[)\]]/g;
-const bracketsIn = (name: string) => [...name.matchAll(BRACKETS)].map(([, inside = ""]) => inside.trim());
-export const withoutBrackets = (name: string) => name.replace(BRACKETS, " ");
 /** As opposed to a remark, such as a taxon's name in another language. */
 const looksLikeUnit = (text: string) => /[/%°\d]|index|level|scale|risk|class|categor|log\b|\bper\b/i.test(text);
 
@@ -107,7 +102,7 @@ const NO_POLLEN = new RegExp(
   `^(${`id objectid fid index unnamed no nr row code week weekday season elevation altitude height
     unknown unidentified varia misc level risk category flag quality qc temp temperature t2m tavg dew dewpoint pressure wind
     gusts? direction sun sunshine clouds? radiation snow snowfall rain showers precip precipitation humidity uv visibility
-    weather aqi pm\\d* nox nh3 ammonia dust co2 o3 no2 so2`
+    weather aqi pm\\d* nox nh3 ammonia aerosol dust co2 o3 no2 so2`
     .split(/\s+/)
     .join("|")})$`,
 );

@@ -1,61 +1,53 @@
-import { fold } from "../names";
+import { fold, withoutBrackets } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "../options";
+import { distinguishKinds, refuseTwins } from "../overlaps";
 import { isMereRain } from "../readings";
-import { quoted, Refusal } from "../refusal";
-import { conversionOf, inUnit, knowsUnit } from "../units";
+import { listed, quoted, Refusal } from "../refusal";
+import { inUnit } from "../units";
 import { meaningOf, type NamedReading, type Role } from "./column-names";
-import type { Scorer } from "./table";
 
-/** A header needs a date, and then every known name counts. */
-export const headerScorer =
-  (options: ImportOptions): Scorer =>
-  (cells) => {
-    const meanings = cells.map((cell) => meaningOf(cell, options)).filter(Boolean);
-    const has = (...roles: Role[]) => roles.every((role) => meanings.includes(role));
-    const dated = has("date") || has("time") || has("day") || has("year", "doy");
-    const filled = has("taxon", "value") || meanings.some((meaning) => typeof meaning === "object");
-    return { points: dated ? meanings.length : 0, complete: dated && filled };
-  };
+export function isDated(header: string[], options: ImportOptions) {
+  const dating: unknown[] = ["date", "time", "day", "doy"];
+  return header.some((name) => dating.includes(meaningOf(name, options)));
+}
 
-export type WideReading = NamedReading & { column: number };
-
-const isInOurUnit = ({ quantity, name, unit }: NamedReading) =>
-  unit !== undefined && knowsUnit(quantity, unit) && conversionOf(quantity, name, unit).scale === 1;
-
-/** Leaves out what another column says better: rain beside precipitation, and °F beside the same in °C. */
-function withoutRepeats(wide: WideReading[]) {
-  const twinsOf = (reading: WideReading) => wide.filter((other) => other.id === reading.id && other !== reading);
-  const isConverted = (reading: WideReading) =>
-    reading.unit && !isInOurUnit(reading) && twinsOf(reading).some(isInOurUnit);
-  const kept = wide.filter((reading) => !isMereRain(reading, wide) && !isConverted(reading));
-  for (const reading of kept) {
-    const twin = twinsOf(reading).find((other) => kept.includes(other));
-    if (!twin) continue;
-    throw new Refusal(
-      `The columns ${quoted(reading.name)} and ${quoted(twin.name)} hold the same thing. ` +
-        "Remove one, or leave it out with --column NAME=ignore.",
-    );
-  }
-  return kept;
+/** A header has a date, and a reading or a long file's two columns. */
+export function isHeader(header: string[], options: ImportOptions) {
+  const meanings = header.map((name) => meaningOf(name, options));
+  const isLong = meanings.includes("taxon") && meanings.includes("value");
+  return isDated(header, options) && (isLong || meanings.some((meaning) => typeof meaning === "object"));
 }
 
 export function readHeader(header: string[], options: ImportOptions) {
+  const meanings = header.map((name) => meaningOf(name, options));
+  const all = [...header.keys()];
+  const nameOf = (column: number) => header[column] ?? "";
+  const isGiven = (name: string) => [name, withoutBrackets(name)].some((name) => options.meanings.has(fold(name)));
   const roles: Partial<Record<Role, number>> = {};
-  const named: WideReading[] = [];
-  const [unknown, unitColumns]: [number[], number[]] = [[], []];
-  header.forEach((name, column) => {
-    const meaning = meaningOf(name, options);
-    if (meaning === undefined) unknown.push(column);
-    else if (typeof meaning === "object") named.push({ ...meaning, ...inUnit(meaning, meaning.unit), column });
-    else if (meaning === "unit") unitColumns.push(column);
-    else if (roles[meaning] === undefined || options.meanings.has(fold(name))) roles[meaning] = column;
-  });
+  for (const role of new Set(meanings)) {
+    if (typeof role !== "string" || role === "ignore" || role === "unit") continue;
+    const found = all.filter((column) => meanings[column] === role);
+    const chosen = found.filter((column) => isGiven(nameOf(column)));
+    const [column = 0, other] = chosen.length > 0 ? chosen : found;
+    roles[role] = column;
+    if (other === undefined) continue;
+    const option = `--column ${quoted(`${nameOf(column)}=ignore`)}`;
+    throw new Refusal(`The columns ${listed(found.map(nameOf))} could each be the ${role}. Keep one, as with ${option}.`);
+  }
 
+  const named = meanings.flatMap((meaning, column): (NamedReading & { column: number })[] =>
+    typeof meaning === "object" ? [{ ...meaning, ...inUnit(meaning, meaning.unit), column }] : [],
+  );
   // In a long file, other readings would repeat on each of a day's rows.
-  const wide = roles.taxon !== undefined && roles.value !== undefined ? [] : withoutRepeats(named);
-  const unused = named.filter((reading) => !wide.includes(reading)).map(({ column }) => column);
-  const leftOut = header.filter((name, column) => name && (unknown.includes(column) || unused.includes(column)));
-  return { ...roles, wide, unitColumns, unknown, leftOut };
+  const long = roles.taxon !== undefined && roles.value !== undefined;
+  const wide = long ? [] : distinguishKinds(named.filter((reading) => !isMereRain(reading, named)));
+  refuseTwins(wide);
+  const unknown = all.filter((column) => meanings[column] === undefined && nameOf(column));
+  const garbled = unknown.map(nameOf).find((name) => withoutBrackets(name).includes("\ufffd"));
+  if (garbled && !options.ignoreUnknown) throw new Refusal(`The column ${quoted(garbled)} cannot be read.`);
+  const unused = named.filter(({ column }) => !wide.some((reading) => reading.column === column));
+  const leftOut = [...unknown.map(nameOf), ...unused.map(({ name }) => name)];
+  return { ...roles, long, wide, units: all.filter((column) => meanings[column] === "unit"), unknown, leftOut };
 }
 
 export type Columns = ReturnType<typeof readHeader>;

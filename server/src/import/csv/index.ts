@@ -1,97 +1,100 @@
-import { DayTable, finalLast, layoutOf, type ShortDays } from "../day-table";
+import { DayTable, finalLast, layoutOf, type SourceFile } from "../day-table";
 import { type ImportOptions, STATION_RADIUS_KM } from "../options";
+import { QUANTITIES } from "../quantities";
+import { cellsServed, stationAt } from "../reach";
 import { isMereRain } from "../readings";
-import { listed, Refusal } from "../refusal";
-import type { SourceFile } from "../source-file";
-import { MS_PER_DAY, runOf } from "../timeline";
-import { headerScorer, readHeader } from "./columns";
-import { describe } from "./notes";
-import { type Preamble, readPreamble } from "./preamble";
-import { cellsServed, stationAt } from "./reach";
+import { listed, quoted, Refusal } from "../refusal";
+import { runOf } from "../timeline";
+import { isDated, isHeader, readHeader } from "./columns";
+import { readOpenMeteo } from "./open-meteo";
 import { type ReadTable, readTable } from "./read-table";
-import { hasPositions } from "./row-places";
-import { groupByPlace, seriesOf } from "./series";
-import { findTables } from "./table";
+import { seriesOf } from "./series";
+import { findTable } from "./table";
 import { readText } from "./text";
 
-/** Open-Meteo's table of current conditions holds one moment, which says nothing of a day. */
-function isSnapshot({ rows: { written, offset, count }, clocked }: ReadTable, { places }: Preamble) {
-  const momentOf = (row: number) => (written[row] as number) - (offset[row] as number);
-  return (
-    [...places.values()].some(({ zone }) => zone !== undefined) &&
-    (clocked || (written[0] as number) % MS_PER_DAY !== 0) &&
-    written.subarray(0, count).every((_, row) => momentOf(row) === momentOf(0))
-  );
-}
-
-function noTable(otherHeaders: string[][], options: ImportOptions) {
-  if (otherHeaders.length === 0) {
-    return new Refusal(
-      'No header with a "date" column was found, between commas, semicolons, tabs or bars. ' +
-        "If the date column has another name, add --column NAME=date.",
+function readTables(text: string, options: ImportOptions) {
+  const openMeteo = readOpenMeteo(text);
+  const find = (test: typeof isHeader) => findTable(text, (header) => test(header, options));
+  const found = openMeteo?.tables ?? [find(isHeader) ?? find(isDated) ?? []].flat();
+  if (found.length === 0 && !openMeteo) {
+    throw new Refusal('No header with a "date" column was found. If it has another name, add --column NAME=date.');
+  }
+  const headed = found.map((table) => ({ table, columns: readHeader(table.header, options) }));
+  const leftOut = headed.flatMap(({ columns }) => columns.leftOut);
+  const known = headed.filter(({ columns }) => columns.long || columns.wide.length > 0);
+  if (known.length === 0) {
+    throw new Refusal(
+      `No column holds a known reading (unknown columns: ${listed(leftOut) || "none"}). Say what one holds, as in ` +
+        "--column NAME=grass; a long file needs --column NAME=taxon and --column NAME=value.",
     );
   }
-  const unknown = listed(otherHeaders.flatMap((header) => readHeader(header, options).leftOut)) || "none";
-  return new Refusal(
-    `No column holds a known reading (unknown columns: ${unknown}). Say what one holds, as in --column NAME=grass; ` +
-      "a long file needs --column NAME=taxon and --column NAME=value.",
-  );
+  const tables = known.map(({ table, columns }) => readTable(table, columns, openMeteo, options));
+  return { tables, leftOut, notes: [...(openMeteo?.notes ?? []), ...tables.flatMap(({ notes }) => notes)] };
 }
 
-async function readCsv(path: string, options: ImportOptions) {
-  const found = findTables(await readText(path), headerScorer(options));
-  if (!found.tables[0]) throw noTable(found.otherHeaders, options);
-  const preamble = readPreamble(found.preamble, found.tables[0].separator, options);
-  const all = found.tables.map((table) => readTable(table, preamble, options));
-  const tables = all.filter((table) => !isSnapshot(table, preamble));
-  const everyReading = tables.flatMap(({ rows }) => rows.readings);
-  const readings = everyReading.filter((reading) => !isMereRain(reading, everyReading));
-
-  const alsoLeftOut = [
-    ...everyReading.filter((reading) => !readings.includes(reading)).map(({ name }) => name),
-    ...found.otherHeaders.flatMap((header) => readHeader(header, options).leftOut),
-  ];
-  const snapshots = all.filter((table) => !tables.includes(table));
-  const notes = snapshots.map(({ line }) => `The table at line ${line} holds one moment, and was left out.`);
-  return { tables, readings, notes: [...notes, ...describe(tables, alsoLeftOut, options)] };
+function* describe(tables: ReadTable[], leftOut: string[], options: ImportOptions) {
+  const [empty, readings] = [tables.flatMap(({ empty }) => empty), tables.flatMap(({ readings }) => readings)];
+  if (leftOut.length > 0) yield `Columns left out: ${listed(leftOut)}.`;
+  if (empty.length > 0) yield `Empty columns, which change nothing: ${listed(empty)}.`;
+  for (const { name, unit = "", scale, offset, final, id } of readings) {
+    if (scale !== 1 || offset !== 0) yield `${quoted(name)} was converted from ${quoted(unit)}.`;
+    const parts = readings.filter((part) => final && !part.final && QUANTITIES[part.quantity].gives[0]?.field === id);
+    if (parts.length > 0) yield `${quoted(name)} was taken to include ${listed(parts.map(({ name }) => name))}.`;
+  }
+  for (const { factor, source } of tables.map(({ columns }) => columns)) {
+    if (factor !== undefined) yield "Counts were multiplied by the factor column.";
+    if (source === undefined && !options.source) yield "Loaded as forecast; for measurements add --source measured.";
+  }
 }
 
-export async function openCsv(path: string, options: ImportOptions): Promise<SourceFile> {
-  const { tables, readings, notes } = await readCsv(path, options);
-  const layout = layoutOf(readings);
-  const times = tables.map(({ rows }) => rows.written.subarray(0, rows.count));
-  const first = Math.min(...times.map((some) => some.reduce((least, time) => Math.min(least, time), Infinity)));
-  const last = Math.max(...times.map((some) => some.reduce((most, time) => Math.max(most, time), -Infinity)));
+function understand(text: string, options: ImportOptions): SourceFile {
+  const { tables, leftOut, ...read } = readTables(text, options);
+  const every = tables.flatMap(({ readings }) => readings);
+  const mereRain = every.filter((reading) => isMereRain(reading, every));
+  const layout = layoutOf(every.filter((reading) => !mereRain.includes(reading)));
+  const notes = new Set([...read.notes, ...describe(tables, [...leftOut, ...mereRain.map(({ name }) => name)], options)]);
+  const first = Math.min(...tables.map(({ first }) => first));
+  const last = Math.max(...tables.map(({ last }) => last));
+  const total = tables.reduce((sum, { rows }) => sum + rows.count, 0);
 
-  function* cellDaysOf({ rows, columns }: ReadTable, onProgress: (share: number) => void, shortDays: ShortDays) {
-    for (const { point, measured, members, run: stated, share } of groupByPlace(rows)) {
-      const series = seriesOf(rows, members, point).filter(({ reading }) => readings.includes(reading));
-      if (series.length === 0) continue;
-      const firstDay = Math.min(...series.map(({ timeline }) => timeline.days[0]?.day as number));
-      const lastDay = Math.max(...series.map(({ timeline }) => timeline.days.at(-1)?.day as number));
-      const table = new DayTable(layout, 1, firstDay, lastDay - firstDay + 1, shortDays);
-      series.sort((a, b) => finalLast(a.reading, b.reading));
-      for (const { reading, samples, timeline } of series) table.add(0, reading, samples, timeline);
+  function* rows(onProgress: (share: number) => void) {
+    let done = 0;
+    for (const table of tables) {
+      for (const members of table.rows.places()) {
+        onProgress((done += members.length) / total);
+        const series = seriesOf(members, table, options).filter(({ reading }) => !mereRain.includes(reading));
+        if (series.length === 0) continue;
+        const ends = series.flatMap(({ timeline: { days } }) => [days[0]?.day ?? NaN, days.at(-1)?.day ?? NaN]);
+        const days = new DayTable(layout, 1, Math.min(...ends), Math.max(...ends) - Math.min(...ends) + 1, notes);
+        series.sort((a, b) => finalLast(a.reading, b.reading));
+        for (const { reading, samples, timeline } of series) days.add(0, reading, samples, timeline);
 
-      // A forecast that lists its own points is a grid, and each point fills its own cell.
-      const isStation = measured || !hasPositions(columns);
-      const radius = options.radius ?? (isStation ? STATION_RADIUS_KM : 0);
-      const station = isStation || radius > 0 ? stationAt(point) : undefined;
-      const run = runOf(first, last, stated ?? options.run?.getTime());
-      for (const { cell, km } of cellsServed(point, radius)) {
-        yield* table.rows(0, cell, { measured, distanceKm: km, station, run });
+        const [place] = members;
+        // A forecast that lists its own points is a grid, and each point fills its own cell.
+        const isStation = place.measured || table.columns.lat === undefined || table.columns.lon === undefined;
+        const radius = options.radius ?? (isStation ? STATION_RADIUS_KM : 0);
+        if (radius > 0) notes.add(`A station serves the cells within ${radius} km.`);
+        const station = isStation || radius > 0 ? stationAt(place) : undefined;
+        const run = runOf(first, last, place.run || options.run?.getTime());
+        for (const { cell, km } of cellsServed(place, radius)) {
+          yield* days.rows(0, cell, { measured: place.measured, distanceKm: km, station, run });
+        }
       }
-      onProgress(share);
     }
   }
+  return { parts: layout.parts, notes, rows };
+}
 
-  return {
-    parts: layout.parts,
-    notes,
-    *rows(onProgress, shortDays) {
-      for (const [at, table] of tables.entries()) {
-        yield* cellDaysOf(table, (share) => onProgress((at + share) / tables.length), shortDays);
-      }
-    },
-  };
+export async function openCsv(path: string, options: ImportOptions) {
+  const text = await readText(path, options);
+  const ended = options.unended ? text.slice(0, text.lastIndexOf("\n") + 1) : text;
+  try {
+    const source = understand(ended, options);
+    const cut = `Left out: the last line, ${quoted(text.slice(ended.length))}, which has no line break and may be cut off.`;
+    if (ended.length < text.length) source.notes.add(cut);
+    return source;
+  } catch (error) {
+    if (!(error instanceof Refusal && text.includes("\ufffd"))) throw error;
+    throw new Refusal(`${error.message} The file is not UTF-8: name its encoding, as in --encoding windows-1252.`);
+  }
 }

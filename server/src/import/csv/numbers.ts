@@ -1,9 +1,8 @@
-import { quoted, Refusal } from "../refusal";
+import { isBlank } from "@allergy-diary/domain/spellings";
+import { BadRow, quoted, Refusal } from "../refusal";
 
 type Decimal = "point" | "comma";
 
-const MISSING =
-  /^(|-+|[–—.?*m]|n[./]?[ad]\.?|#n\/a|<na>|nan|null|none|missing|no ?data|not (collected|measured|available))$/i;
 const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 /** 1,234 and 1.234: a thousand in one country, and a little over one in the next. */
 const AMBIGUOUS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -17,6 +16,19 @@ const tidy = (text: string) =>
     .normalize("NFKC")
     .replace("−", "-")
     .replace(/(?<=\d)[ '’](?=\d{3}(\D|$))/g, "");
+
+export const RANGES = { lat: [-90, 90], lon: [-180, 360] } as const;
+
+/** A number that has no thousands, so that either mark is its decimal one. It may end in a compass point. */
+export function plainNumber(cell = "", name: string, [least, most]: readonly [number, number]) {
+  let value = cell ? Number(cell) : NaN;
+  if (Number.isNaN(value)) {
+    const [, number, point = ""] = /^([-+]?[\d.]+) ?°? ?([NSEW]?)$/i.exec(tidy(cell).replace(",", ".")) ?? [];
+    value = /[SW]/i.test(point) ? -Math.abs(Number(number)) : Number(number);
+  }
+  if (value >= least && value <= most) return value;
+  throw new BadRow(`${quoted(cell)} in column ${quoted(name)} is not a number from ${least} to ${most}.`);
+}
 
 /** Reads a file's numbers, after learning from all of them which mark is its decimal one. */
 export class NumberReader {
@@ -38,12 +50,12 @@ export class NumberReader {
 
   /** NaN for a cell that says "no value". */
   read(cell: string, column: string) {
-    if (MISSING.test(cell) || /^-9{2,3}[.,][09]{3}$/.test(cell)) return NaN;
+    if (isBlank(cell) || /^(m|none|-9{2,3}[.,][09]{3})$/i.test(cell)) return NaN;
     const text = PLAIN.test(cell) ? cell : tidy(cell);
     const decimal = AMBIGUOUS.test(text) ? this.decimalFor(text, column) : SHAPES.point.test(text) ? "point" : "comma";
     const plain = decimal === "point" ? text.replaceAll(",", "") : text.replaceAll(".", "").replace(",", ".");
     if (!SHAPES[decimal].test(text) || !PLAIN.test(plain)) {
-      throw new Refusal(`${quoted(cell)} in column ${quoted(column)} is not a number.`);
+      throw new BadRow(`${quoted(cell)} in column ${quoted(column)} is not a number.`);
     }
     return Number(plain);
   }

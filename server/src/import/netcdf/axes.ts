@@ -1,7 +1,7 @@
 import { CELLS_PER_DEGREE, COLUMNS, EQUATOR_ROW } from "../../store";
-import { TOLERANCE } from "../coordinates";
+import { TOLERANCE } from "../reach";
 import { quoted, Refusal } from "../refusal";
-import { MS_PER_DAY, MS_PER_HOUR } from "../timeline";
+import { MS_PER_DAY, MS_PER_HOUR, timeOfDay } from "../timeline";
 import { readWhole, textAttribute, type Variable } from "./variable";
 
 const NAMES = { latitude: ["lat"], longitude: ["lon"], time: ["valid_time"] };
@@ -63,22 +63,20 @@ function readRun(variables: Variable[], axis: Variable, times: number[]) {
 
 /** For each grid line, the cells (in tenths of a degree) that lie nearer to it than to any other. */
 function nearestCells(degrees: number[], kind: string, limit: number) {
-  const direction = Math.sign((degrees[1] ?? Infinity) - (degrees[0] as number));
-  if (
-    !degrees.every((value, at) => at === 0 || (value - (degrees[at - 1] as number)) * direction > 0) ||
-    !degrees.every((value) => Math.abs(value) <= limit)
-  ) {
+  const direction = Math.sign((degrees[1] ?? Infinity) - (degrees[0] ?? NaN));
+  const isSteady = (value: number, at: number) => at === 0 || (value - (degrees[at - 1] ?? NaN)) * direction > 0;
+  if (!degrees.every((value, at) => isSteady(value, at) && Math.abs(value) <= limit)) {
     throw new Refusal(`The ${kind}s must be degrees that rise or fall steadily.`);
   }
   const rising = direction > 0 ? degrees : degrees.toReversed();
   const margin = (edge = 0, inner = edge) => Math.max(Math.abs(edge - inner), 1 / CELLS_PER_DEGREE) / 2 + TOLERANCE;
-  const first = Math.ceil(((rising[0] as number) - margin(rising[0], rising[1])) * CELLS_PER_DEGREE);
-  const last = Math.floor(((rising.at(-1) as number) + margin(rising.at(-1), rising.at(-2))) * CELLS_PER_DEGREE);
+  const first = Math.ceil(((rising[0] ?? NaN) - margin(rising[0], rising[1])) * CELLS_PER_DEGREE);
+  const last = Math.floor(((rising.at(-1) ?? NaN) + margin(rising.at(-1), rising.at(-2))) * CELLS_PER_DEGREE);
 
   const cells = rising.map((): number[] => []);
   for (let tenths = first, line = 0; tenths <= Math.min(last, first + COLUMNS - 1); tenths++) {
     // A cell midway between two lines goes to the lower one, whose own position rounds up to that cell.
-    while (((rising[line] as number) + (rising[line + 1] ?? Infinity)) / 2 + TOLERANCE < tenths / CELLS_PER_DEGREE)
+    while (((rising[line] ?? NaN) + (rising[line + 1] ?? Infinity)) / 2 + TOLERANCE < tenths / CELLS_PER_DEGREE)
       line++;
     cells[line]?.push(tenths);
   }
@@ -86,20 +84,20 @@ function nearestCells(degrees: number[], kind: string, limit: number) {
 }
 
 export function readAxes(variables: Variable[]) {
-  const [time, latitude, longitude] = [
-    findAxis(variables, "time"),
-    findAxis(variables, "latitude"),
-    findAxis(variables, "longitude"),
-  ];
+  const time = findAxis(variables, "time");
+  const [latitude, longitude] = [findAxis(variables, "latitude"), findAxis(variables, "longitude")];
+  const turned = [latitude, longitude].find((axis) => /west|south/i.test(textAttribute(axis, "units")));
+  if (turned) throw new Refusal(`${quoted(turned.name)} must be in degrees north or east.`);
   const lats = readWhole(latitude);
   // A grid may run 359.95, 0.05 or 179.9, −180; unwrapped, it rises throughout.
   const lons: number[] = [];
   for (const lon of readWhole(longitude)) lons.push(lon + 360 * Math.round(((lons.at(-1) ?? lon) - lon) / 360));
   const times = readTimes(time);
   return {
-    dimensions: [time, latitude, longitude].map((axis) => axis.dimensions[0] as string),
+    dimensions: [time, latitude, longitude].map((axis) => axis.dimensions[0] ?? ""),
     times,
-    countsDays: /^day/i.test(textAttribute(time, "units")),
+    /** Time that is counted in days, and stamped at each one's start or noon, states dates. */
+    areDates: /^day/i.test(textAttribute(time, "units")) && [0, MS_PER_DAY / 2].some((start) => times.every((time) => timeOfDay(time) === start)),
     run: readRun(variables, time, times),
     lats,
     lons,

@@ -1,10 +1,11 @@
-import { impossible, isPlaceholder, QUANTITIES, type Quantity } from "../quantities";
-import { quoted, Refusal } from "../refusal";
+import type { ImportOptions } from "../options";
+import { impossible, isPlaceholder, QUANTITIES } from "../quantities";
+import { type Faults, quoted, Refusal } from "../refusal";
 import { toAmounts } from "../running-total";
+import { MS_PER_HOUR } from "../timeline";
 import type { Axes } from "./axes";
 import type { Converted, Input } from "./inputs";
-import { totalIn } from "./rain";
-import { numberAttribute, type Range, type Variable } from "./variable";
+import { numberAttribute, type Range, textAttribute, type Variable } from "./variable";
 
 const VALUES_PER_READ = 2_000_000;
 /** The usual fill values for floats, used where a file names none, are 1e20 and about 1e37. */
@@ -21,13 +22,8 @@ export function checkShape({ name, dimensions, shape }: Variable, axes: Axes) {
 }
 
 /** Hands `put` each value in our unit, NaN where it is missing, with its place in (time, row, column) order. */
-function readPart(
-  { variable, scale, offset }: Converted,
-  quantity: Quantity,
-  axes: Axes,
-  rows: Range,
-  put: (at: number, value: number) => void,
-) {
+function readPart(part: Converted, axes: Axes, rows: Range, put: (at: number, value: number) => void) {
+  const { variable, quantity, scale, offset } = part;
   const [fill, missing] = [numberAttribute(variable, "_FillValue"), numberAttribute(variable, "missing_value")];
   const factor = (numberAttribute(variable, "scale_factor") ?? 1) * scale;
   const addend = (numberAttribute(variable, "add_offset") ?? 0) * scale + offset;
@@ -53,7 +49,7 @@ function readPart(
     for (let step = 0; step < steps; step++) {
       for (let row = 0; row < rowCount; row++) {
         for (let column = 0; column < columnCount; column++) {
-          const value = stored[step * timeStride + row * rowStride + column * columnStride] as number;
+          const value = stored[step * timeStride + row * rowStride + column * columnStride] ?? NaN;
           put(at++, isMissing(value) ? NaN : value * factor + addend);
         }
       }
@@ -62,40 +58,35 @@ function readPart(
 }
 
 /** Reads an input's values for some rows of the grid into `band`, and returns a reader of each point's series. */
-export function readBand({ quantity, parts, combine }: Input, axes: Axes, rows: Range, band: Float32Array) {
-  const [first, second] = parts as [Converted, Converted?];
-  readPart(first, quantity, axes, rows, (at, value) => (band[at] = value));
-  if (second && combine)
-    readPart(second, quantity, axes, rows, (at, value) => (band[at] = combine(band[at] as number, value)));
+export function readBand(input: Input, axes: Axes, rows: Range, band: Float32Array, faults: Faults, options: ImportOptions) {
+  const { quantity, name, parts: [first, second], combine } = input;
+  readPart(first, axes, rows, (at, value) => (band[at] = value));
+  if (second && combine) readPart(second, axes, rows, (at, value) => (band[at] = combine(band[at] ?? NaN, value)));
 
-  const { variable } = first;
-  const points = (rows[1] - rows[0]) * axes.lons.length;
+  const { times, lats, lons } = axes;
+  const points = (rows[1] - rows[0]) * lons.length;
   const [least, most] = QUANTITIES[quantity].range;
   // Models and packing overshoot a little: pollen just under zero, or supersaturated air.
   const [floor, ceiling] = [least - 1, quantity === "humidityPct" ? 130 : most];
-  const samples = new Float32Array(axes.times.length);
+  const samples = new Float32Array(times.length);
+  const described = `${name} ${textAttribute(first.variable, "long_name")}`.trim();
+  const skipsHours = times.some((time, at) => time - (times[at - 1] ?? time) > MS_PER_HOUR);
+  if (options.accumulated === "no" && skipsHours && textAttribute(first.variable, "GRIB_stepType") === "accum") {
+    throw new Refusal(`${quoted(name)} holds single hours' rain, and the file skips hours. Download them all.`);
+  }
+  function describe(point: number, step: number, value: number) {
+    const place = [lats[rows[0] + Math.floor(point / lons.length)], lons[point % lons.length]];
+    const when = new Date(times[step] ?? 0).toISOString().slice(0, 16);
+    return `${quoted(name)} at ${place.map((degrees) => degrees?.toFixed(2)).join(", ")}, ${when} UTC: ${impossible(quantity, value)}.`;
+  }
 
-  function seriesAt(point: number) {
+  return (point: number) => {
     for (let step = 0; step < samples.length; step++) {
-      const value = band[step * points + point] as number;
-      if (value < floor || value > ceiling) {
-        const [lat, lon] = [
-          axes.lats[rows[0] + Math.floor(point / axes.lons.length)],
-          axes.lons[point % axes.lons.length],
-        ];
-        const when = new Date(axes.times[step] as number).toISOString().slice(0, 16);
-        throw new Refusal(
-          `${quoted(variable.name)} at ${lat?.toFixed(2)}, ${lon?.toFixed(2)}, ${when} UTC: ${impossible(quantity, value)}.`,
-        );
-      }
-      samples[step] = value < least ? least : value > most ? most : value;
+      const value = band[step * points + point] ?? NaN;
+      const isImpossible = value < floor || value > ceiling;
+      if (isImpossible) faults.add(describe.bind(null, point, step, value));
+      samples[step] = isImpossible ? NaN : value < least ? least : value > most ? most : value;
     }
-    return samples;
-  }
-
-  function* everySeries() {
-    for (let point = 0; point < points; point++) yield seriesAt(point);
-  }
-  const total = quantity === "precipMm" ? totalIn(variable, axes, everySeries) : undefined;
-  return total ? (point: number) => toAmounts(total, axes.times, seriesAt(point)) : seriesAt;
+    return quantity === "precipMm" ? toAmounts(described, times, samples, options) : samples;
+  };
 }

@@ -6,7 +6,7 @@ import type { NetcdfFile, Range, Variable } from "./variable";
 
 const HEADER_BYTES = 4_000_000;
 
-const ARRAYS = { byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array };
+const ARRAYS = new Map(Object.entries({ byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array }));
 
 function toMachineOrder(bytes: Buffer, width: number) {
   if (endianness() === "BE") return;
@@ -21,7 +21,7 @@ function readHeader(descriptor: number) {
     return new NetCDFReader(start.subarray(0, readSync(descriptor, start))).header;
   } catch (error) {
     closeSync(descriptor);
-    throw new Refusal(`The NetCDF header is damaged or cut short (${(error as Error).message}).`);
+    throw new Refusal(`The NetCDF header is damaged or cut short (${String(error)}).`);
   }
 }
 
@@ -32,7 +32,7 @@ export function openClassic(path: string): NetcdfFile {
   const fileSize = fstatSync(descriptor).size;
 
   function describe(entry: (typeof variables)[number]): Variable[] {
-    const Values = ARRAYS[entry.type as keyof typeof ARRAYS];
+    const Values = ARRAYS.get(entry.type);
     if (!Values) return [];
     const width = Values.BYTES_PER_ELEMENT;
     const shape = entry.dimensions.map((id) => dimensions[id]?.size || recordDimension.length);
@@ -48,7 +48,7 @@ export function openClassic(path: string): NetcdfFile {
       throw new Refusal(`The file is cut short: it has ${fileSize} bytes, and its header describes at least ${end}.`);
     }
 
-    function read(ranges: Range[]) {
+    const read = (ranges: Range[]) => {
       const values = new Values(ranges.reduce((count, [from, to]) => count * (to - from), 1));
       const bytes = Buffer.from(values.buffer);
       let filled = 0;
@@ -66,16 +66,10 @@ export function openClassic(path: string): NetcdfFile {
       return values;
     }
 
-    const attributes = entry.attributes as { name: string; value: unknown }[];
-    return [
-      {
-        name: entry.name,
-        dimensions: entry.dimensions.map((id) => dimensions[id]?.name ?? ""),
-        shape,
-        attributes: Object.fromEntries(attributes.map(({ name, value }) => [name, value])),
-        read,
-      },
-    ];
+    const listed: { name: string; value: unknown }[] = entry.attributes;
+    const attributes = Object.fromEntries(listed.map(({ name, value }) => [name, value]));
+    const names = entry.dimensions.map((id) => dimensions[id]?.name ?? "");
+    return [{ name: entry.name, dimensions: names, shape, attributes, read }];
   }
 
   return { variables: variables.flatMap(describe), close: () => closeSync(descriptor) };

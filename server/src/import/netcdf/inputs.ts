@@ -1,9 +1,9 @@
-import { fold } from "../names";
+import { fold } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "../options";
-import { checkSums } from "../partial-sums";
+import { checkSums, refuseTwins } from "../overlaps";
 import type { Quantity } from "../quantities";
 import { isMereRain, type Reading, readingOf, recognise } from "../readings";
-import { quoted, Refusal } from "../refusal";
+import { listed, Refusal } from "../refusal";
 import { conversionOf, givenUnit, inUnit, knowsUnit } from "../units";
 import { textAttribute, type Variable } from "./variable";
 
@@ -21,27 +21,22 @@ const CF_NAMES: [RegExp, Quantity][] = [
   [/^mass_concentration_of_carbon_monoxide_in_air$/, "co"],
 ];
 
-/** A variable, with the conversion from its unit to ours. */
-export interface Converted {
-  variable: Variable;
-  unit: string;
-  scale: number;
-  offset: number;
-}
-
 /** A reading that comes from one variable, or is worked out from two. */
 export interface Input extends Reading {
-  parts: Converted[];
+  name: string;
+  parts: [Converted, ...Converted[]];
   combine?: (first: number, second: number) => number;
 }
 
 const unitOf = (variable: Variable, options: ImportOptions) =>
   givenUnit(variable.name, options) ?? textAttribute(variable, "units");
 
-function converted(variable: Variable, quantity: Quantity, options: ImportOptions): Converted {
-  const unit = unitOf(variable, options);
-  return { variable, unit, ...conversionOf(quantity, variable.name, unit) };
+/** A variable, with the conversion from its unit to ours. */
+function converted(variable: Variable, quantity: Quantity, options: ImportOptions) {
+  const [name, unit] = [variable.name, unitOf(variable, options)];
+  return { variable, name, quantity, unit, unitGiven: false, ...conversionOf(quantity, name, unit) };
 }
+export type Converted = ReturnType<typeof converted>;
 
 function identify(variable: Variable, given: string | undefined) {
   if (given !== undefined) return recognise(variable.name, given);
@@ -71,14 +66,14 @@ function derivedInputs(variables: Variable[], direct: Input[], options: ImportOp
 
   const [east, north] = [find(/^(eastward|x)_wind$/, "u10"), find(/^(northward|y)_wind$/, "v10")];
   if (east && north && !directly("windKph")) {
-    const parts = [converted(east, "windKph", options), converted(north, "windKph", options)];
-    derived.push({ ...readingOf("windKph"), parts, combine: (u, v) => Math.sqrt(u * u + v * v) });
+    const parts: Input["parts"] = [converted(east, "windKph", options), converted(north, "windKph", options)];
+    derived.push({ ...readingOf("windKph"), name: east.name, parts, combine: (u, v) => Math.sqrt(u * u + v * v) });
   }
   const [temperature, dewPoint] = [directly("temperature"), find(/^dew_point_temperature$/, "d2m")];
   if (temperature && dewPoint && !directly("humidityPct")) {
-    const parts = [temperature, converted(dewPoint, "temperature", options)];
+    const parts: Input["parts"] = [temperature, converted(dewPoint, "temperature", options)];
     const combine = (air: number, dew: number) => (100 * vapourPressure(dew)) / vapourPressure(air);
-    derived.push({ ...readingOf("humidityPct"), parts, combine });
+    derived.push({ ...readingOf("humidityPct"), name: dewPoint.name, parts, combine });
   }
   return derived;
 }
@@ -86,32 +81,26 @@ function derivedInputs(variables: Variable[], direct: Input[], options: ImportOp
 export function findInputs(gridded: Variable[], options: ImportOptions) {
   const { meanings } = options;
   const variables = gridded.filter(({ name }) => meanings.get(fold(name)) !== "ignore");
-  let inputs: Input[] = [];
-  for (const variable of variables) {
-    const named = identify(variable, meanings.get(fold(variable.name)));
-    if (!named) continue;
-    const reading = inUnit(named, unitOf(variable, options));
-    const { id } = reading;
-    const twin = inputs.find((input) => input.id === id)?.parts[0]?.variable;
-    if (twin) {
-      throw new Refusal(
-        `${quoted(twin.name)} and ${quoted(variable.name)} hold the same thing. Leave one out with --column NAME=ignore.`,
-      );
-    }
-    inputs.push({ ...reading, parts: [converted(variable, reading.quantity, options)] });
-  }
-  inputs = inputs.filter((input, _, all) => !isMereRain(input, all));
+  const named = variables.flatMap((variable): Input[] => {
+    const found = identify(variable, meanings.get(fold(variable.name)));
+    const reading = found && inUnit(found, unitOf(variable, options));
+    return reading ? [{ ...reading, name: variable.name, parts: [converted(variable, reading.quantity, options)] }] : [];
+  });
+  refuseTwins(named);
+  const inputs = named.filter((input) => !isMereRain(input, named));
   inputs.push(...derivedInputs(variables, inputs, options));
 
   const used = new Set(inputs.flatMap(({ parts }) => parts.map(({ variable }) => variable)));
   const unknown = variables.filter((variable) => !used.has(variable));
-  const mayBePollen = (variable: Variable) =>
-    knowsUnit("tree", unitOf(variable, options)) ||
-    /pollen/i.test(variable.name + textAttribute(variable, "long_name"));
-  if (!options.ignoreUnknown)
-    checkSums(
-      inputs,
-      unknown.filter(mayBePollen).map(({ name }) => name),
+  const namesOf = (some: Variable[]) => some.map(({ name }) => name);
+  if (inputs.length === 0) {
+    throw new Refusal(
+      `No variable holds a known reading over time, latitude and longitude (unknown: ${listed(namesOf(unknown)) || "none"}). ` +
+        "Say what one holds, as in --column NAME=grass.",
     );
-  return { inputs, unknown: unknown.map(({ name }) => quoted(name)) };
+  }
+  const mayBePollen = (variable: Variable) =>
+    knowsUnit("tree", unitOf(variable, options)) || /pollen/i.test(variable.name + textAttribute(variable, "long_name"));
+  checkSums(inputs, namesOf(unknown.filter(mayBePollen)), options);
+  return { inputs, notes: new Set(unknown.length > 0 ? [`Variables left out: ${listed(namesOf(unknown))}.`] : []) };
 }

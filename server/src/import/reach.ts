@@ -1,7 +1,8 @@
 import { distanceKm, type Point } from "@allergy-diary/domain";
-import { cellAt, cellOf, CELLS_PER_DEGREE, centreOf, COLUMNS, EQUATOR_ROW } from "../../store";
-import { TOLERANCE } from "../coordinates";
+import { cellAt, cellOf, CELLS_PER_DEGREE, centreOf, COLUMNS, EQUATOR_ROW } from "../store";
 
+/** Coordinates are often 32-bit, so that 4.45 arrives as 4.4499998. */
+export const TOLERANCE = 1e-4;
 const KM_PER_CELL = 11.1;
 
 /** The cell that holds a station, and every cell whose centre lies within `radiusKm` of it. */
