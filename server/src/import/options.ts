@@ -8,8 +8,8 @@ import { quoted, Refusal } from "./refusal";
 
 /** What a CSV column can be, besides a reading. */
 export const ROLES = [
-  ...["date", "year", "month", "day", "doy", "time", "minute", "zone", "run"] as const,
-  ...["lat", "lon", "station", "source", "taxon", "value", "unit", "factor", "ignore"] as const,
+  ...(["date", "year", "month", "day", "doy", "time", "minute", "zone", "run"] as const),
+  ...(["lat", "lon", "station", "source", "taxon", "value", "unit", "factor", "ignore"] as const),
 ] as const;
 
 export const STATION_RADIUS_KM = 25;
@@ -34,10 +34,19 @@ const schema = z.object({
   written: moment.optional(),
   "date-order": z.enum(DATE_ORDERS).optional(),
   decimal: z.enum(["point", "comma"]).optional(),
-  year: z.string().regex(/^(19|20)\d\d$/, "write it as 2026").optional(),
+  year: z
+    .string()
+    .regex(/^(19|20)\d\d$/, "write it as 2026")
+    .optional(),
   zone: z.string().optional(),
   accumulated: z.enum(["run", "day", "no"]).optional(),
-  encoding: z.string().refine((label) => /^(utf|windows|iso-8859|koi8|mac|ibm)/.test(normalizeEncoding(label) ?? ""), "write it as windows-1252").optional(),
+  encoding: z
+    .string()
+    .refine(
+      (label) => /^(utf|windows|iso-8859|koi8|mac|ibm)/.test(normalizeEncoding(label) ?? ""),
+      "write it as windows-1252",
+    )
+    .optional(),
   /** From the inbox: the modification time at which it found the file at rest. */
   seen: numberFrom(-Infinity, Infinity).optional(),
   utc: z.boolean().default(false),
@@ -66,7 +75,10 @@ function splitArguments(args: string[]) {
   // parseArgs takes the value in `--lon -71.1` for another option.
   const joined = args.join("\0").replace(/(^|\0)(--lat|--lon)\0-/g, "$1$2=-");
   const kindOf = (name: string) =>
-    ({ type: /^(utc|daily|unended)$/.test(name) ? "boolean" : "string", multiple: /^(column|unit)$/.test(name) }) as const;
+    ({
+      type: /^(utc|daily|unended)$/.test(name) ? "boolean" : "string",
+      multiple: /^(column|unit)$/.test(name),
+    }) as const;
   const options = Object.fromEntries(Object.keys(schema.shape).map((name) => [name, kindOf(name)]));
   try {
     return parseArgs({ args: joined.split("\0").filter(Boolean), allowPositionals: true, options });

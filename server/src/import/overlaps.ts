@@ -38,6 +38,8 @@ export function refuseTwins(readings: readonly Named[]) {
   for (const { id, name } of readings) {
     const twins = readings.filter((other) => other.id === id).map(({ name }) => quoted(name));
     if (twins.length < 2) continue;
-    throw new Refusal(`${twins.join(" and ")} hold the same thing. Keep one, as with --column ${quoted(`${name}=ignore`)}.`);
+    throw new Refusal(
+      `${twins.join(" and ")} hold the same thing. Keep one, as with --column ${quoted(`${name}=ignore`)}.`,
+    );
   }
 }

@@ -44,7 +44,9 @@ export class UnitCheck {
     if (!place || reading.unit || !isTemperature(reading) || seen.count % Math.ceil(seen.count / 100) !== 0) return;
     const climate = climateAt({ lat: place.lat, lon: ((place.lon + 180) % 360) - 180 }, 0);
     const { tempMaxC: high, tempMinC: low } = typicalWeather(climate, utcDay(time));
-    seen.excess.push(value - (reading.quantity === "tempMinC" ? low : reading.quantity === "tempMaxC" ? high : (high + low) / 2));
+    seen.excess.push(
+      value - (reading.quantity === "tempMinC" ? low : reading.quantity === "tempMaxC" ? high : (high + low) / 2),
+    );
     seen.days.add(utcDay(time));
   }
 
@@ -57,7 +59,8 @@ export class UnitCheck {
       const isHot = excess.reduce((sum, one) => sum + one, 0) / excess.length > (days.size < 10 ? 22 : 15);
       if (isTemperature(reading) && (isHot || highest > WORLD_RECORD_C)) likely.set(reading, "F");
       // A stated unit is doubted only where no weather could give such values.
-      if ((!reading.unit || reading.quantity === "humidityPct") && highest > 0 && highest <= limit) likely.set(reading, unit);
+      if ((!reading.unit || reading.quantity === "humidityPct") && highest > 0 && highest <= limit)
+        likely.set(reading, unit);
     }
     const readings = [...this.seen.keys()];
     const hasFahrenheit = readings.some((reading) => reading.scale === 5 / 9 || likely.get(reading) === "F");

@@ -84,4 +84,3 @@ export function recognise(name: string, given?: string): Reading | undefined {
   const known = byName(name);
   return known?.quantity === quantity ? known : readingOf(quantity, `given ${fold(name)}`);
 }
-

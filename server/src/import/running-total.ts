@@ -12,7 +12,12 @@ const passesMidnight = (from: number, to: number) => Math.ceil(from / MS_PER_DAY
  * Turns running totals of rain into the rain from each time until the next, in place. ECMWF gives hourly amounts and
  * both kinds of total under one name, so the operator must say which these are.
  */
-export function toAmounts(name: string, times: readonly number[], samples: Float32Array, { accumulated }: ImportOptions) {
+export function toAmounts(
+  name: string,
+  times: readonly number[],
+  samples: Float32Array,
+  { accumulated }: ImportOptions,
+) {
   if (!accumulated && /accumulated|cumulative|_acc\b|^tp\b/i.test(name)) {
     throw new Refusal(
       `${quoted(name)} may be a running total. Add --accumulated run (since the forecast's start), ` +

@@ -35,7 +35,8 @@ const clocks = new Map<string, Intl.DateTimeFormat>();
 /** What a zone's clocks show at an instant, in milliseconds as if that were UTC. */
 export function clockIn(timeZone: string, instant: number) {
   // Swedish writes YYYY-MM-DD HH:mm.
-  const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
+  const clock =
+    clocks.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
   clocks.set(timeZone, clock);
   const [day = "", hour, minute] = clock.format(instant).split(/[ :]/);
   return dayNumber(day) * MS_PER_DAY + Number(hour) * MS_PER_HOUR + Number(minute) * MS_PER_MINUTE;

@@ -17,7 +17,8 @@ const unitKey = (unit: string) =>
 
 export const knowsUnit = (quantity: Quantity, unit: string) => Object.hasOwn(QUANTITIES[quantity].units, unitKey(unit));
 
-export const isUnit = (text: string) => Object.values(QUANTITIES).some(({ units }) => Object.hasOwn(units, unitKey(text)));
+export const isUnit = (text: string) =>
+  Object.values(QUANTITIES).some(({ units }) => Object.hasOwn(units, unitKey(text)));
 
 /** Rain in mm/h is a rate, whatever it is called. */
 export const inUnit = (reading: Reading, unit: string | undefined) =>
@@ -29,7 +30,8 @@ export const askForUnit = (name: string) => `--unit ${quoted(`${name}=UNIT`)}`;
 
 export function conversionOf(quantity: Quantity, name: string, unit: string | undefined) {
   // Stations give wind in four units, which its values do not tell apart.
-  if (!unit && quantity === "windKph") throw new Refusal(`${quoted(name)} states no unit. Give it with ${askForUnit(name)}.`);
+  if (!unit && quantity === "windKph")
+    throw new Refusal(`${quoted(name)} states no unit. Give it with ${askForUnit(name)}.`);
   if (unit && !knowsUnit(quantity, unit)) {
     throw new Refusal(
       `${quoted(name)} is in ${quoted(unit)}, which is no unit of ${quantity}. Convert it, ` +

@@ -45,6 +45,18 @@ test.each([
   [["timestamp-and-hour.csv"], AT, VIENNA, "03-13", { pollen: { tree: 6 } }],
   [["excel-1252.csv"], [], LUXEMBOURG, "05-13", { pollen: { grass: 6 }, tempMaxC: 21 }],
   [["utf16.csv"], [], LUXEMBOURG, "05-13", { pollen: { grass: 6 }, tempMaxC: 21 }],
+  [
+    ["whole-day.csv", "latest-hour.csv"],
+    [...AT, "--source=measured"],
+    VIENNA,
+    "05-13",
+    { precipMm: 11, pollen: { grass: 7.7 } },
+  ],
+  [["west-in-header.csv"], [], [42.4, -71.1], "05-13", { counts: { tree: 900 } }],
+  [["type-and-species.csv"], [...AT, "--column=type=ignore"], VIENNA, "05-13", { counts: { tree: 100 } }],
+  [["count-and-concentration.csv"], [...AT, "--column=count=ignore"], VIENNA, "05-13", { counts: { grass: 240 } }],
+  [["unit-in-title.csv"], AT, VIENNA, "05-13", { precipMm: 12 }],
+  [["wind-unstated.csv"], [...AT, "--unit=wind_speed=m/s"], VIENNA, "05-13", { windKph: 28.8 }],
 ])("%j with %j", async (names, args, place, date, expected) => {
   for (const name of names) await loadCase(name, ...args);
   expect(await day(...place, `2026-${date}`)).toMatchObject(expected);
@@ -56,6 +68,26 @@ test("unstated °F and a fraction are refused by name, and load once the units a
   );
   await loadCase("fahrenheit-unstated.csv", "--unit=tmax=F", "--unit=tmin=°F", "--unit=rh=fraction");
   expect(await day(42.4, -71.1, "2026-01-13")).toMatchObject({ tempMaxC: 14.4, tempMinC: 5, humidityPct: 65 });
+});
+
+test.each([
+  ["west-in-words.csv", [], /--lat and --lon/],
+  ["count-and-concentration.csv", AT, /"count", "concentration \(grains\/m3\)" could each be the value/],
+  ["type-and-species.csv", AT, /"type", "species" could each be the taxon/],
+  ["wind-unstated.csv", AT, /--unit "wind_speed=UNIT"/],
+  ["no-year.csv", AT, /--year/],
+])("%s is refused, naming what it lacks", async (name, args, cause) => {
+  await expect(loadCase(name, ...args)).rejects.toThrow(cause);
+});
+
+test.each([
+  ["missing-codes.csv", [], "03-01", { counts: { tree: 12 } }, 1],
+  ["one-impossible-day.csv", [], "01-14", { tempMaxC: 8 }, 2],
+  ["pecan-and-hickory.csv", [], "04-27", { counts: { tree: 85 } }, 1],
+  ["no-year.csv", ["--year", "2025"], "04-14", { counts: { tree: 300 } }, 2],
+])("%s with %j", async (name, args, date, expected, days) => {
+  expect((await loadCase(name, ...AT, ...args)).days).toBe(days);
+  expect(await day(...VIENNA, `2025-${date}`)).toMatchObject(expected);
 });
 
 test("a daily series with one day read twice keeps its four days", async () => {

@@ -90,7 +90,7 @@ describe("a missing value", () => {
   );
 
   test("may be 999.9, where real nines stay", async () => {
-    await load("rain,wind,rh,tmin,grass", "999.9,999.9,99.9,-9.9,999", ...AT);
+    await load("rain,windKph,rh,tmin,grass", "999.9,999.9,99.9,-9.9,999", ...AT);
     expect(await may()).toMatchObject({
       precipMm: null,
       windKph: null,

@@ -99,9 +99,52 @@ describe("hourly rows", () => {
     await loadText("time,grass,tree\n2026-05-13 01:00,0,2\n2026-05-13 02:00,0,4", ...AT);
     expect((await may()).counts).toMatchObject({ grass: 40, tree: 3 });
   });
+
+  test.each([
+    ["2026-05-13T00:00,1", 40],
+    ["2026-05-13T23:00,1", 40],
+    ["2026-05-13T00:00,1\n2026-05-13T23:00,1", 40],
+    ["2026-05-12T23:00,1\n2026-05-13T23:00,1", 40],
+    ["2026-05-13T08:00,1", 1, "--daily"],
+    ["2026-05-11T08:00,1\n2026-05-12T08:00,1\n2026-05-13T08:00,1", 1],
+    ["2026-05-12T00:00,1\n2026-05-13T00:00,1", 1],
+  ])("%j after a whole day leave %i", async (rows, count, ...args) => {
+    await loadText("date,grass\n2026-05-13,40", ...AT, "--source=measured");
+    await loadText(`time,grass\n${rows}`, ...AT, "--source=measured", ...args);
+    expect((await may()).counts.grass).toBe(count);
+  });
+});
+
+describe("an impossible row", () => {
+  const date = (at) => new Date(Date.UTC(2000, 0, 1 + at)).toISOString().slice(0, 10);
+  const file = (count, bad, every) =>
+    `date,tmax,tmin\n${lines(count, (at) => (at % every === 7 ? bad : `${date(at)},9,2`))}\n`;
+
+  test.each(["2000-01-08,0,4", "2000-01-08,400,4", "2000-01-08,x,4", "2000-02-31,9,2", "2000-01-08,9", "Total,90,20"])(
+    "such as %s is named and left out",
+    async (bad) => {
+      const { days, notes } = await loadText(file(100, bad, 100), ...AT, "--radius=0");
+      expect([days, notes[0]]).toEqual([99, expect.stringMatching(/^Left out: Line 9: /)]);
+    },
+  );
+
+  test("in every ten refuses the file", async () => {
+    await expect(loadText(file(100, "2000-01-08,0,4", 10), ...AT)).rejects.toThrow(/^Line 9: .* 10 of 100/);
+  });
+});
+
+test("another encoding is asked for, and then read", async () => {
+  const file = Buffer.from("Datum;Gräser;Birke\n13.05.2026;20;5\n", "latin1");
+  await expect(loadText(file, ...AT)).rejects.toThrow(/--encoding windows-1252/);
+  await loadText(file, ...AT, "--encoding=windows-1252");
+  expect((await may()).counts).toMatchObject({ grass: 20, tree: 5 });
 });
 
 test.each([
+  ["date,taxon,name,count\n2026-05-13,tree,a,50\n2026-05-13,tree,b,50", /^Line 3: line 2 gives "tree" another/],
+  ["date,timestamp,tree\n2026-05-13,2026-05-14,1", /"date", "timestamp" could each be the date/],
+  ["date,tree\n2026-05-13,1\n\ndate,grass\n2026-05-14,1", /^Line 4: a second table/],
+  ["date,tree,grass\n2026-05-11,1,2\n2026-05-12,1,2\n2026-05-13,1,2\n2026-05-14,1", /cut off/],
   ["date,tree\n2026-05-13,1\n2026-05-14,lots", /^Line 3: "lots" in column "tree" is not a number/],
   ['date,note,tree\n2026-05-13,"a\nb",1\n\n2026-02-30,,1', /^Line 5: "2026-02-30" is not a date/],
   ["date,tree\n2026-05-13,1\n2026-05-14,-4", /^Line 3: .*outside the possible range/],

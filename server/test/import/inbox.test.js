@@ -1,5 +1,16 @@
 import { spawnSync } from "node:child_process";
-import { appendFileSync, mkdirSync, readdirSync, readFileSync, renameSync, utimesSync, writeFileSync } from "node:fs";
+import {
+  appendFileSync,
+  closeSync,
+  openSync,
+  writeSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  utimesSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startInbox } from "../../src/import";
@@ -13,7 +24,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 50 
 
 function start(log, dataDir = scratch.folder) {
   mkdirSync(path("inbox/station"), { recursive: true });
-  const inbox = startInbox({ folder: path("inbox"), env: { DATA_DIR: dataDir }, log, interval: 100 });
+  const inbox = startInbox({ folder: path("inbox"), env: { DATA_DIR: dataDir }, log, interval: 50 });
   onTestFinished(inbox.stop);
   return inbox;
 }
@@ -32,6 +43,33 @@ test("two copies that share the inbox load a file once, and again when it has gr
   expect([await grass("2026-05-02"), await grass("2026-05-09")]).toEqual([30, undefined]);
   expect(log).toHaveBeenCalledTimes(2);
   expect(readdirSync(path("inbox/reports"))).toEqual([expect.stringMatching(/^a\.csv\.\w+\.loaded\.txt$/)]);
+});
+
+test.runIf(process.platform === "linux")("a file waits while it is open for writing", async () => {
+  const log = vi.fn();
+  const inbox = start(log);
+  const writer = openSync(path("inbox/a.csv"), "w");
+  writeSync(writer, FILE);
+  writeFileSync(path("inbox/b.csv"), FILE.replace("05-01", "05-09"));
+  await eventually(() => expect(log).toHaveBeenCalled());
+  expect([await grass(), await grass("2026-05-09")]).toEqual([undefined, 20]);
+  closeSync(writer);
+  await eventually(async () => expect(await grass()).toBe(20));
+  await inbox.stop();
+});
+
+test("a file that stays cut in the middle of a line loads without it, and says so", async () => {
+  const log = vi.fn();
+  const inbox = start(log);
+  writeFileSync(path("inbox/a.csv"), `${FILE}2026-05-02,50,10,3`);
+  await eventually(() => expect(log).toHaveBeenCalledWith(expect.stringContaining("may be cut off")));
+  await inbox.stop();
+  expect([await grass(), await grass("2026-05-02")]).toEqual([20, undefined]);
+});
+
+test("a file that has changed since it was found at rest is not stored", async () => {
+  await expect(scratch.loadText(FILE, "--seen=1000")).rejects.toThrow(/changed while/);
+  expect(await grass()).toBeUndefined();
 });
 
 test("a refused file gets a report, and loads once its folder has the options", async () => {

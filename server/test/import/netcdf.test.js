@@ -72,7 +72,7 @@ test("daily values keep their dates west of Greenwich, and a running total of ra
   await loadGrid({ t: tmax }, { lats: [40], lons: [260], times: [0, 1], timeAttributes });
   expect((await day(40, -100, "2026-05-02")).tempMaxC).toBe(21);
 
-  await loadGrid({ tp: variable("m", (hour) => hour / 1000) }, {}, "--column", "tp=precipMm");
+  await loadGrid({ tp: variable("m", (hour) => hour / 1000) }, {}, "--column", "tp=precipMm", "--accumulated=run");
   expect((await day(45.1, 0, "2026-05-02")).precipMm).toBe(24);
 });
 
@@ -81,26 +81,26 @@ describe("ECMWF's rain", () => {
   const hourly = (hour) => (hour >= 1 && hour <= 24 ? 1 : hour === 60 ? 6 : 0);
   const total = (from, to) => steps(from + 1, 1, to - from).reduce((sum, hour) => sum + hourly(hour), 0);
   const sinceMidnight = (hour) => (hour === 0 ? 7 : total(Math.floor((hour - 1) / 24) * 24, hour));
-  async function rainOf(times, millimetres, attributes) {
+  async function rainOf(times, millimetres, kind, attributes) {
     const tp = variable("m", (step) => millimetres(times[step]) / 1000, attributes);
     const grid = { lats: [5.6], lons: [-0.2], times, timeAttributes: { units: "hours since 2026-05-01" } };
-    await loadGrid({ tp }, grid, "--column", "tp=precipMm");
+    await loadGrid({ tp }, grid, "--column", "tp=precipMm", `--accumulated=${kind}`);
     return Promise.all([1, 2, 3].map(async (date) => (await day(5.6, -0.2, `2026-05-0${date}`))?.precipMm));
   }
 
   test.each([
-    ["ERA5-Land's daily running total", steps(0, 1, 73), sinceMidnight, [24, 0, 6]],
-    ["the same from 01 UTC", steps(1, 1, 72), sinceMidnight, [24, 0, 6]],
-    ["the same every six hours", steps(0, 6, 13), sinceMidnight, [24, 0, 6]],
-    ["the same at 00 UTC alone", steps(0, 24, 4), sinceMidnight, [24, 0, 6]],
-    ["a forecast's running total", steps(0, 3, 25), (hour) => total(0, hour), [24, 0, 6]],
-    ["ERA5's hourly amounts", steps(0, 1, 72), hourly, [23, 1, 6]],
-  ])("as %s gives each day's", async (_, times, millimetres, expected) => {
-    expect(await rainOf(times, millimetres)).toEqual(expected);
+    ["ERA5-Land's daily running total", steps(0, 1, 73), sinceMidnight, "day", [24, 0, 6]],
+    ["the same from 01 UTC", steps(1, 1, 72), sinceMidnight, "day", [24, 0, 6]],
+    ["the same every six hours", steps(0, 6, 13), sinceMidnight, "day", [24, 0, 6]],
+    ["the same at 00 UTC alone", steps(0, 24, 4), sinceMidnight, "day", [24, 0, 6]],
+    ["a forecast's running total", steps(0, 3, 25), (hour) => total(0, hour), "run", [24, 0, 6]],
+    ["ERA5's hourly amounts", steps(0, 1, 72), hourly, "no", [23, 1, 6]],
+  ])("as %s gives each day's", async (_, times, millimetres, kind, expected) => {
+    expect(await rainOf(times, millimetres, kind)).toEqual(expected);
   });
 
   test("of single hours is refused where hours are skipped", async () => {
-    await expect(rainOf(steps(0, 6, 13), hourly, { GRIB_stepType: "accum" })).rejects.toThrow(/skips hours/);
+    await expect(rainOf(steps(0, 6, 13), hourly, "no", { GRIB_stepType: "accum" })).rejects.toThrow(/skips hours/);
   });
 });
 
@@ -112,6 +112,15 @@ test("a stated run decides between files that cover the same hours", async () =>
   await loadGrid({ gpg_conc: pollen(() => 5) }, run("20260502", 0));
   await loadGrid({ gpg_conc: pollen(() => 200), bpg_conc: pollen(() => 9) }, run("20260501", 24));
   expect((await day(45.1, 0, "2026-05-02")).counts).toMatchObject({ grass: 5, tree: 9 });
+});
+
+test("one hour leaves a whole day alone, and one impossible value is named and left out", async () => {
+  const { notes } = await loadGrid({
+    gpg_conc: pollen((hour, lat, lon) => (hour === 30 && lat > 45.2 && lon < 0.1 ? -50 : 20)),
+  });
+  expect(notes).toContainEqual(expect.stringMatching(/^Left out: "gpg_conc" at 45.25, 0.05, 2026-05-02T06:00/));
+  for (const hour of [24, 44]) await loadGrid({ gpg_conc: pollen(() => 1) }, { times: [hour] });
+  expect((await day(45.2, 0.1, "2026-05-02")).counts.grass).toBe(20);
 });
 
 test("undeclared codes are missing, and a daily value stamped at local midnight has the place's date", async () => {

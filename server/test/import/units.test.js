@@ -20,15 +20,14 @@ test.each([
   ],
   ["in a row", `date,tmax,wind,rain,o3\n,°F,mph,in,ppm\n${VALUES}`],
   ["in a row with brackets", `date,tmax,wind,rain,o3\nyyyy-mm-dd,[deg F],[mph],(in),[ppm]\n${VALUES}`],
-  ["in columns", `date,tmax,wind,rain,o3,temp_unit,wind unit,rain_units,unit\n${VALUES},F,mph,in,ppm`],
-  ["above the table", `Units: imperial\nOzone in ppm\n\ndate,tmax,wind,rain,o3\n${VALUES}`],
   [
     "in a long file's column",
     "date,parameter,value,units\n2026-05-13,tmax,68,F\n2026-05-13,wind,10,mph\n2026-05-13,rain,1,in\n2026-05-13,o3,0.095,Parts per million",
   ],
   [
-    "beside the same in ours",
-    "date,tmax_f,tmax_c,wind_kph,wind_mph,precip_mm,o3_ppb\n2026-05-13,68,20,16.1,10,25.4,95",
+    "that the operator gives",
+    `Units: imperial\n\ndate,tmax,wind,rain,o3\n${VALUES}`,
+    ...["tmax=F", "wind=mph", "rain=in", "o3=ppm"].flatMap((pair) => ["--unit", pair]),
   ],
 ])("units %s are converted", async (_, file, ...args) => {
   await loadText(file, ...AT, ...args);
@@ -52,8 +51,11 @@ test.each([
   ["date,grass,unit\n2026-05-13,4,index", /no unit of grass/],
   ["date,grass\n,level 0-5\n2026-05-13,4", /no unit of grass/],
   ["date,taxon,value (index)\n2026-05-13,birch,4", /no unit of tree/],
-  ["Unit: risk level\ndate,grass\n2026-05-13,4", /unit is "risk level"/],
-  ["Ozone in ppb, CO in ppm\ndate,o3\n2026-05-13,4", /several units/],
+  ["Unit: risk level\ndate,grass\n2026-05-13,4", /above the table.*--unit "grass=UNIT"/],
+  ["Ozone in ppb, CO in ppm\ndate,o3\n2026-05-13,4", /above the table.*--unit "o3=UNIT"/],
+  ["Rainfall in inches\ndate,rain\n2026-05-13,4", /above the table.*--unit "rain=UNIT"/],
+  ["date,tmax,rain,temp_unit,rain_unit\n2026-05-13,48,1,F,in", /columns of units.*--unit "tmax=UNIT"/],
+  ["date,tmax_f,tmax_c\n2026-05-13,68,20", /"tmax_f" and "tmax_c" hold the same thing/],
   ["date,RR (tenths of mm)\n2026-05-13,4", /no unit of precipMm/, "--column=RR=rain"],
 ])("%j is refused for its unit", async (file, cause, ...args) => {
   await expect(loadText(file, ...AT, ...args)).rejects.toThrow(cause);

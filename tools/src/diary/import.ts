@@ -109,7 +109,8 @@ async function importFile(path: string, options: Options) {
   const now = new Date();
   const empty = { entries: [], tags: [], medicines: [], remedies: [] };
   const { lists, leftOut, shortened } = runThrough(importRows(table, reading, empty, localDay(now)));
-  for (const { row, text, fault } of leftOut) console.error(`Row ${row} (${listed([text])}) is left out: ${FAULTS[fault]}.`);
+  for (const { row, text, fault } of leftOut)
+    console.error(`Row ${row} (${listed([text])}) is left out: ${FAULTS[fault]}.`);
   for (const row of shortened) console.error(`Row ${row}: its note is cut to 280 characters.`);
   if (lists.entries.length === 0) throw new Error("No row has both a date and a severity.");
 

@@ -77,7 +77,11 @@ function* readRows({ headings, rows }: Table, reading: Reading, today: Day) {
 
 /** Each entry here stands for one row: that which it came from, or one of its minute, by preference of its severity. */
 function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
-  const keys: ((item: ReadRow | Entry) => string)[] = [({ id }) => id, (item) => minuteOf(item) + item.severity, minuteOf];
+  const keys: ((item: ReadRow | Entry) => string)[] = [
+    ({ id }) => id,
+    (item) => minuteOf(item) + item.severity,
+    minuteOf,
+  ];
   let [fresh, unmatched] = [rows, here];
   for (const keyOf of keys) {
     const held = new Map<string, Entry[]>();

@@ -36,14 +36,22 @@ function register<Item extends { id: string }>(known: [name: string, Item][], li
   return { idOf, used };
 }
 
-const ownTag = (label: string, key: string): Tag => ({ id: idFor("tag", key), label, isDefault: false, removed: false });
+const ownTag = (label: string, key: string): Tag => ({
+  id: idFor("tag", key),
+  label,
+  isDefault: false,
+  removed: false,
+});
 
 /** A name stands for the tag that is called so here. `names` are all that the file uses. */
 export function tagRegister(here: Lists["tags"], names: ReadonlySet<string>, wording: Wording) {
   const defaultName = (code: string) => wording.t(`common:defaultTag.${code}`);
-  const defaults = DEFAULT_TAGS.filter((code) => !here.some(({ id }) => id === code)).map(
-    (id): Tag => ({ id, label: defaultName(id), isDefault: true, removed: false }),
-  );
+  const defaults = DEFAULT_TAGS.filter((code) => !here.some(({ id }) => id === code)).map((id): Tag => ({
+    id,
+    label: defaultName(id),
+    isDefault: true,
+    removed: false,
+  }));
   // An export marks a default with "(2)" where the person has a tag of the same name.
   const namesakes = DEFAULT_TAGS.map(defaultName).filter((name) => names.has(`${name} (2)`));
   const tags = [...namesakes.map((name) => ownTag(name, labelKey(name))), ...defaults, ...here];

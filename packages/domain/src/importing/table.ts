@@ -32,7 +32,7 @@ const countOf = (cells: string[], test: (cell: string) => unknown) => cells.filt
 /** The rows that hold anything, a slice of the text at a time. */
 function* slicesOf(text: string, delimiter: string) {
   const newline = text.includes("\n") ? "\n" : "\r";
-  for (let [start, before] = [0, 0]; start < text.length; ) {
+  for (let [start, before] = [0, 0]; start < text.length;) {
     let [end, size, parsed] = [start, CHARACTERS_PER_STEP, Papa.parse<string[]>("", { delimiter })];
     // A slice that ends inside a quoted note is taken again, longer.
     do {

@@ -19,7 +19,7 @@ export function textOf(bytes: Uint8Array) {
   checkImportSize(bytes.length);
   const text = legacyHookDecode(bytes);
   const start = text.slice(0, 200).trimStart();
-  if (start.startsWith("PK\x03\x04") || start.includes("\x11\ufffd\x1a")) throw new ImportError("workbook");
+  if (start.startsWith("PK\x03\x04") || start.startsWith("\ufffd\ufffd\x11")) throw new ImportError("workbook");
   if (/^\{\s*"format"\s*:\s*"allergy-diary"/.test(start)) throw new ImportError("backup");
   if (/^(%PDF|\{\s*["\\]|\[\s*[[{]|<[?!a-z])/i.test(start) || text.includes("\0")) throw new ImportError("notTable");
   if (text.includes("\ufffd")) throw new ImportError("encoding");

@@ -50,7 +50,8 @@ function readDay(text: string, order: DateOrder) {
   }
   const all = wordsOf(text.replace(/\d+/g, " $& ")).filter((word) => !FILLER.test(word));
   // A weekday may stand first or last.
-  const words = all.length === 4 ? all.filter((word, at) => at !== (/^\D/.test(all[0] ?? "") ? 0 : 3) || /^\d/.test(word)) : all;
+  const words =
+    all.length === 4 ? all.filter((word, at) => at !== (/^\D/.test(all[0] ?? "") ? 0 : 3) || /^\d/.test(word)) : all;
   const [start = "", middle = ""] = words;
   if (words.length !== 3) return null;
   if (/^\d{4}$/.test(start)) return inOrder(words, "ymd");

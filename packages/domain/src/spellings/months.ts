@@ -19,6 +19,8 @@ const MONTHS = [
 /** From a number, a name in one of the app's languages, or its first three letters or more. NaN for anything else. */
 export function monthNumber(word: string) {
   if (/^\d+$/.test(word)) return Number(word);
-  const [month = NaN, other] = MONTHS.flatMap((names, at) => (names.some((name) => name.startsWith(word)) ? at + 1 : []));
+  const [month = NaN, other] = MONTHS.flatMap((names, at) =>
+    names.some((name) => name.startsWith(word)) ? at + 1 : [],
+  );
   return word.length >= 3 && !other ? month : NaN;
 }

@@ -30,6 +30,7 @@ const BRACKETS = /[([]([^)\]]*)[)\]]/g;
 export const bracketsIn = (name: string) => [...name.matchAll(BRACKETS)].map(([, inside = ""]) => inside.trim());
 export const withoutBrackets = (name: string) => name.replace(BRACKETS, " ");
 
-const NO_VALUE = /^(|-+|[–—.?*]|n[./]?[ad]\.?|#n\/a|<na>|nan|null|missing|no ?data|not (collected|measured|available))$/i;
+const NO_VALUE =
+  /^(|-+|[–—.?*]|n[./]?[ad]\.?|#n\/a|<na>|nan|null|missing|no ?data|not (collected|measured|available))$/i;
 /** Whether a cell says that there is no value. */
 export const isBlank = (cell: string) => NO_VALUE.test(cell);

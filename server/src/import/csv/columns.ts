@@ -32,7 +32,9 @@ export function readHeader(header: string[], options: ImportOptions) {
     roles[role] = column;
     if (other === undefined) continue;
     const option = `--column ${quoted(`${nameOf(column)}=ignore`)}`;
-    throw new Refusal(`The columns ${listed(found.map(nameOf))} could each be the ${role}. Keep one, as with ${option}.`);
+    throw new Refusal(
+      `The columns ${listed(found.map(nameOf))} could each be the ${role}. Keep one, as with ${option}.`,
+    );
   }
 
   const named = meanings.flatMap((meaning, column): (NamedReading & { column: number })[] =>

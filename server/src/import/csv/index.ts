@@ -52,7 +52,10 @@ function understand(text: string, options: ImportOptions): SourceFile {
   const every = tables.flatMap(({ readings }) => readings);
   const mereRain = every.filter((reading) => isMereRain(reading, every));
   const layout = layoutOf(every.filter((reading) => !mereRain.includes(reading)));
-  const notes = new Set([...read.notes, ...describe(tables, [...leftOut, ...mereRain.map(({ name }) => name)], options)]);
+  const notes = new Set([
+    ...read.notes,
+    ...describe(tables, [...leftOut, ...mereRain.map(({ name }) => name)], options),
+  ]);
   const first = Math.min(...tables.map(({ first }) => first));
   const last = Math.max(...tables.map(({ last }) => last));
   const total = tables.reduce((sum, { rows }) => sum + rows.count, 0);

@@ -34,7 +34,8 @@ export function readOpenMeteo(text: string) {
 
   const [places, faults, names] = [new Map<string, StatedPlace>(), new Faults(), list.header.map(fold)];
   list.eachRow((cells) => {
-    const read = (name: string, range: readonly [number, number]) => plainNumber(cells[names.indexOf(name)], name, range);
+    const read = (name: string, range: readonly [number, number]) =>
+      plainNumber(cells[names.indexOf(name)], name, range);
     places.set(cells[names.indexOf("locationid")] ?? "", {
       ...{ lat: read("latitude", RANGES.lat), lon: read("longitude", RANGES.lon) },
       zone: 1000 * read("utcoffsetseconds", [-50_400, 50_400]),

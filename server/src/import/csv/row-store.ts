@@ -40,7 +40,18 @@ export class RowStore {
     const key = (at: number) => this.keys[row * KEYS + at] ?? NaN;
     const values = this.values.subarray(row * this.width, (row + 1) * this.width);
     const [lat, lon, measured, run, written] = [key(0), key(1), key(2) === 1, key(3), key(4)];
-    return { lat, lon, measured, run, written, offset: key(5), bare: key(6) === 1, reading: key(7), line: key(8), values };
+    return {
+      lat,
+      lon,
+      measured,
+      run,
+      written,
+      offset: key(5),
+      bare: key(6) === 1,
+      reading: key(7),
+      line: key(8),
+      values,
+    };
   }
 
   /** The rows of each place, source and forecast run in turn, in file order. */

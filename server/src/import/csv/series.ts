@@ -31,7 +31,9 @@ function sample(rows: [Row, ...Row[]], { readings, columns }: ReadTable, options
       else {
         const earlier = rows.find((other) => instantOf(other) === instantOf(row) && other.reading === row.reading);
         const name = quoted(reading?.name ?? "");
-        throw new Refusal(`Line ${row.line}: line ${earlier?.line} gives ${name} another value for the same place and time.`);
+        throw new Refusal(
+          `Line ${row.line}: line ${earlier?.line} gives ${name} another value for the same place and time.`,
+        );
       }
     }
   }

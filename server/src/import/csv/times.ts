@@ -109,7 +109,9 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
       const cell = cells[columns.run ?? -1];
       if (cell && !stamps.has(cell) && !isDate(cell)) {
         const option = quoted(`${header[columns.run ?? -1]}=ignore`);
-        throw new Refusal(`${quoted(cell)} is not the date of a forecast's run. To leave it out, add --column ${option}.`);
+        throw new Refusal(
+          `${quoted(cell)} is not the date of a forecast's run. To leave it out, add --column ${option}.`,
+        );
       }
       return cell ? writtenOf(stampOf(cell)) - (stampOf(cell).offset ?? 0) * MS_PER_MINUTE : NaN;
     },

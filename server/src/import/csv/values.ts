@@ -13,8 +13,7 @@ import type { Table } from "./table";
 export type ConvertedReading = NamedReading & ReturnType<typeof conversionOf> & { unitGiven: boolean };
 
 /** Units that no sentence holds by chance. After a number, as in "a 5 inch gauge", one measures something else. */
-const UNIT_IN_PROSE =
-  /(?<!\d[ -]?)(?:°\s?F\b|\b(?:fahrenheit|kelvin|inch(?:es)?|cm|pp[bm]|mg\/m[3³]))/giu;
+const UNIT_IN_PROSE = /(?<!\d[ -]?)(?:°\s?F\b|\b(?:fahrenheit|kelvin|inch(?:es)?|cm|pp[bm]|mg\/m[3³]))/giu;
 const UNITS_LINE = /^\W*units?[ \t]*[:=,;\t](?!\W*(metric|si)\b)/im;
 
 /** Finds each value's unit: the operator's, then its row's, then its column's. None is taken from prose. */

@@ -76,8 +76,7 @@ function nearestCells(degrees: number[], kind: string, limit: number) {
   const cells = rising.map((): number[] => []);
   for (let tenths = first, line = 0; tenths <= Math.min(last, first + COLUMNS - 1); tenths++) {
     // A cell midway between two lines goes to the lower one, whose own position rounds up to that cell.
-    while (((rising[line] ?? NaN) + (rising[line + 1] ?? Infinity)) / 2 + TOLERANCE < tenths / CELLS_PER_DEGREE)
-      line++;
+    while (((rising[line] ?? NaN) + (rising[line + 1] ?? Infinity)) / 2 + TOLERANCE < tenths / CELLS_PER_DEGREE) line++;
     cells[line]?.push(tenths);
   }
   return direction > 0 ? cells : cells.reverse();
@@ -97,7 +96,9 @@ export function readAxes(variables: Variable[]) {
     dimensions: [time, latitude, longitude].map((axis) => axis.dimensions[0] ?? ""),
     times,
     /** Time that is counted in days, and stamped at each one's start or noon, states dates. */
-    areDates: /^day/i.test(textAttribute(time, "units")) && [0, MS_PER_DAY / 2].some((start) => times.every((time) => timeOfDay(time) === start)),
+    areDates:
+      /^day/i.test(textAttribute(time, "units")) &&
+      [0, MS_PER_DAY / 2].some((start) => times.every((time) => timeOfDay(time) === start)),
     run: readRun(variables, time, times),
     lats,
     lons,

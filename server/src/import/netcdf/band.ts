@@ -58,8 +58,20 @@ function readPart(part: Converted, axes: Axes, rows: Range, put: (at: number, va
 }
 
 /** Reads an input's values for some rows of the grid into `band`, and returns a reader of each point's series. */
-export function readBand(input: Input, axes: Axes, rows: Range, band: Float32Array, faults: Faults, options: ImportOptions) {
-  const { quantity, name, parts: [first, second], combine } = input;
+export function readBand(
+  input: Input,
+  axes: Axes,
+  rows: Range,
+  band: Float32Array,
+  faults: Faults,
+  options: ImportOptions,
+) {
+  const {
+    quantity,
+    name,
+    parts: [first, second],
+    combine,
+  } = input;
   readPart(first, axes, rows, (at, value) => (band[at] = value));
   if (second && combine) readPart(second, axes, rows, (at, value) => (band[at] = combine(band[at] ?? NaN, value)));
 
@@ -77,7 +89,7 @@ export function readBand(input: Input, axes: Axes, rows: Range, band: Float32Arr
   function describe(point: number, step: number, value: number) {
     const place = [lats[rows[0] + Math.floor(point / lons.length)], lons[point % lons.length]];
     const when = new Date(times[step] ?? 0).toISOString().slice(0, 16);
-    return `${quoted(name)} at ${place.map((degrees) => degrees?.toFixed(2)).join(", ")}, ${when} UTC: ${impossible(quantity, value)}.`;
+    return `${quoted(name)} at ${place.map((degrees = 0) => (degrees % 360).toFixed(2)).join(", ")}, ${when} UTC: ${impossible(quantity, value)}.`;
   }
 
   return (point: number) => {

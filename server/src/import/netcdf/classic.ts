@@ -6,7 +6,9 @@ import type { NetcdfFile, Range, Variable } from "./variable";
 
 const HEADER_BYTES = 4_000_000;
 
-const ARRAYS = new Map(Object.entries({ byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array }));
+const ARRAYS = new Map(
+  Object.entries({ byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array }),
+);
 
 function toMachineOrder(bytes: Buffer, width: number) {
   if (endianness() === "BE") return;
@@ -64,7 +66,7 @@ export function openClassic(path: string): NetcdfFile {
       copy(0, entry.offset);
       toMachineOrder(bytes, width);
       return values;
-    }
+    };
 
     const listed: { name: string; value: unknown }[] = entry.attributes;
     const attributes = Object.fromEntries(listed.map(({ name, value }) => [name, value]));

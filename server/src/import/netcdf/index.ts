@@ -44,7 +44,9 @@ export function readNetcdf(variables: Variable[], options: ImportOptions): Sourc
   const cellDays = rowCells.flat().length * columnCells.flat().length * new Set(times.map(utcDay)).size;
   if (cellDays > MAX_CELL_DAYS) {
     const [size, limit] = [cellDays, MAX_CELL_DAYS].map((count) => Math.ceil(count / 1e6));
-    throw new Refusal(`The file would fill ${size} million cell-days, and the limit is ${limit}. Split it by area or time.`);
+    throw new Refusal(
+      `The file would fill ${size} million cell-days, and the limit is ${limit}. Split it by area or time.`,
+    );
   }
 
   const [first = 0, last = 0] = [times[0], times.at(-1)];
@@ -87,7 +89,8 @@ export function readNetcdf(variables: Variable[], options: ImportOptions): Sourc
         report(0.5 + (row + 1 - top) / (rows[1] - top) / 2);
       }
     }
-    for (const note of checked.flatMap(({ faults }) => faults.settle(lats.length * lons.length * times.length))) notes.add(note);
+    for (const note of checked.flatMap(({ faults }) => faults.settle(lats.length * lons.length * times.length)))
+      notes.add(note);
     unitCheck.settle();
   }
   return { parts: layout.parts, notes, rows };

@@ -84,7 +84,9 @@ export function findInputs(gridded: Variable[], options: ImportOptions) {
   const named = variables.flatMap((variable): Input[] => {
     const found = identify(variable, meanings.get(fold(variable.name)));
     const reading = found && inUnit(found, unitOf(variable, options));
-    return reading ? [{ ...reading, name: variable.name, parts: [converted(variable, reading.quantity, options)] }] : [];
+    return reading
+      ? [{ ...reading, name: variable.name, parts: [converted(variable, reading.quantity, options)] }]
+      : [];
   });
   refuseTwins(named);
   const inputs = named.filter((input) => !isMereRain(input, named));
@@ -100,7 +102,8 @@ export function findInputs(gridded: Variable[], options: ImportOptions) {
     );
   }
   const mayBePollen = (variable: Variable) =>
-    knowsUnit("tree", unitOf(variable, options)) || /pollen/i.test(variable.name + textAttribute(variable, "long_name"));
+    knowsUnit("tree", unitOf(variable, options)) ||
+    /pollen/i.test(variable.name + textAttribute(variable, "long_name"));
   checkSums(inputs, namesOf(unknown.filter(mayBePollen)), options);
   return { inputs, notes: new Set(unknown.length > 0 ? [`Variables left out: ${listed(namesOf(unknown))}.`] : []) };
 }
