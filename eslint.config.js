@@ -81,6 +81,10 @@ export default tseslint.config(
     rules: { ...imports(nodeApis, phoneApis, backend), "no-restricted-syntax": "off" },
   },
   { files: ["apps/mobile/src/**/*.{ts,tsx}"], rules: imports(...appImports) },
+  {
+    files: ["apps/mobile/src/components/ui/**/*.{ts,tsx}"],
+    rules: imports(...appImports, ban(["~/hooks/*"], "Hooks import the primitives, not the reverse.")),
+  },
   { files: ["apps/mobile/src/jobs/**/*.{ts,tsx}"], rules: imports(...appImports, screens) },
   {
     files: ["apps/mobile/src/{lib,session,stores,styles}/**/*.{ts,tsx}"],
