@@ -22,6 +22,8 @@ const longitude = z.number().min(-180).max(180);
 const reading = z.number().nullable().default(null);
 const index = z.number().min(0).max(10).nullable().default(null);
 const source = z.enum(SOURCES).nullable().default(null);
+/** The ids that a record has in other diaries, where a restore matched it by name. */
+const sameAs = z.array(id).optional();
 const textUpTo = (limit: number) =>
   z.string().refine((text) => characterCount(text) <= limit, `Too long: at most ${limit} characters`);
 
@@ -95,6 +97,7 @@ export const tagSchema = z.object({
   removed: z.boolean().default(false),
   /** Absent until the tag is first changed. */
   updatedAt: timestamp.optional(),
+  sameAs,
 });
 export type Tag = z.infer<typeof tagSchema>;
 
@@ -115,6 +118,7 @@ export const medicineSchema = z.object({
   /** A removed medicine is no longer offered, but past entries keep it. */
   removed: z.boolean().default(false),
   updatedAt: timestamp.optional(),
+  sameAs,
 });
 export type Medicine = z.infer<typeof medicineSchema>;
 
@@ -125,6 +129,7 @@ export const remedySchema = z.object({
   /** Its last day, or null while it goes on. */
   until: day.nullable().default(null),
   updatedAt: timestamp.optional(),
+  sameAs,
 });
 export type Remedy = z.infer<typeof remedySchema>;
 

@@ -1,11 +1,11 @@
 import { type BackupFile, makeBackup } from "@allergy-diary/data/backup";
-import { BackupError } from "@allergy-diary/domain/backup";
-import { getRandomValues } from "expo-crypto";
+import { BackupError, newKey, partOf } from "@allergy-diary/domain/backup";
 import { useState } from "react";
 import { keepFile, shareFile } from "~/lib/files";
 import { type Delivery, ShareError, type TextFile } from "~/lib/outgoing-file";
+import { randomBytes } from "~/lib/random-bytes";
 import { useDatabase } from "./use-database";
-import { useKeyProgress } from "./use-key-progress";
+import { useProgress } from "./use-progress";
 
 const ROUTES = {
   save: keepFile,
@@ -20,15 +20,13 @@ interface Steps {
   failure?: ShareError["reason"] | "tooLarge" | "cancelled";
 }
 
-const randomBytes = (count: number) => getRandomValues(new Uint8Array(count));
-
 const causeOf = (error: unknown) =>
   error instanceof ShareError ? error.reason : error instanceof BackupError ? "tooLarge" : "write";
 
 /** Prepare, hand over, confirm. A backup counts only when the system or the person says that it was kept. */
 export function useBackupSteps(onMade: () => void) {
   const db = useDatabase();
-  const { share, onProgress, isShown } = useKeyProgress();
+  const { share, onProgress, isShown } = useProgress();
   const [steps, setSteps] = useState<Steps>({});
   const fail = (error: unknown) => setSteps({ failure: causeOf(error) });
 
@@ -40,7 +38,9 @@ export function useBackupSteps(onMade: () => void) {
 
   async function make(route: BackupRoute, passphrase: string | null) {
     setSteps({ isPreparing: true });
-    const file = await makeBackup(db, new Date(), passphrase === null ? null : { passphrase, randomBytes, onProgress });
+    const key = passphrase && (await newKey({ passphrase, randomBytes, onProgress: partOf(onProgress, 0, 0.5) }));
+    const sealing = key ? { key, randomBytes } : null;
+    const file = await makeBackup(db, new Date(), sealing, partOf(onProgress, sealing ? 0.5 : 0, 1));
     if (!isShown()) return;
     // Not busy from here on: iOS never answers when an activity is chosen and then cancelled.
     setSteps({});

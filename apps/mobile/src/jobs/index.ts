@@ -4,6 +4,7 @@ import type { Session } from "~/stores/session-store";
 import { analysisJob } from "./analysis";
 import { briefJob } from "./briefs";
 import { conditionsJob } from "./conditions";
+import { lockedCopyJob } from "./locked-copy";
 import { notificationsJob } from "./notifications";
 import { createRunner, type Runner } from "./runner";
 import { sharedFilesJob } from "./shared-files";
@@ -15,6 +16,7 @@ export const JOBS = [
   briefJob("morning"),
   briefJob("weekly"),
   notificationsJob,
+  lockedCopyJob,
   sharedFilesJob,
 ];
 

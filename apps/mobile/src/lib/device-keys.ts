@@ -1,6 +1,6 @@
 import { OpenError } from "@allergy-diary/data";
-import { getRandomValues } from "expo-crypto";
 import * as SecureStore from "expo-secure-store";
+import { randomBytes } from "./random-bytes";
 
 export interface DeviceKeys {
   /** 256 bits, in hex. */
@@ -8,6 +8,9 @@ export interface DeviceKeys {
   /** 192 bits, in 32 characters, the most that MMKV takes. */
   cache: string;
 }
+
+/** Readable by a background task, and never restored to another device. */
+export const ON_THIS_DEVICE = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 const ITEM = "diary-keys";
 const RETRY_DELAYS_MS = [100, 300, 900];
@@ -17,12 +20,9 @@ const COPIES = 2;
 
 /** On Android each service has a Keystore key of its own, which can break for good. The spare ones then take over. */
 const SLOTS = [undefined, "diary-keys-2", "diary-keys-3", "diary-keys-4"].map((keychainService) => ({
-  // Readable by a background task, and never restored to another device.
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  ...ON_THIS_DEVICE,
   ...(keychainService && { keychainService }),
 }));
-
-const randomBytes = (count: number) => getRandomValues(new Uint8Array(count));
 
 const newDatabaseKey = () => Array.from(randomBytes(32), (byte) => byte.toString(16).padStart(2, "0")).join("");
 

@@ -1,23 +1,19 @@
 import type { Delivery, OutgoingFile, TextFile } from "./outgoing-file";
 
-const downloads = new Set<string>();
+const downloads = new Map<string, number>();
 
-let sharedAt: number | null = null;
-
-/** Null while no file is waiting to be cleared. */
-export const lastSharedAt = () => sharedAt;
-
-export function clearSharedFiles() {
-  downloads.forEach((url) => URL.revokeObjectURL(url));
-  downloads.clear();
-  sharedAt = null;
+export function clearSharedFiles(isDue: (sharedAt: number) => boolean = () => true) {
+  for (const [url, sharedAt] of downloads) {
+    if (!isDue(sharedAt)) continue;
+    URL.revokeObjectURL(url);
+    downloads.delete(url);
+  }
 }
 
 /** A browser downloads the file. */
 export async function shareFile({ name, mimeType, content }: OutgoingFile) {
   const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
-  downloads.add(href);
-  sharedAt = Date.now();
+  downloads.set(href, Date.now());
   Object.assign(document.createElement("a"), { href, download: name }).click();
 }
 

@@ -2,8 +2,7 @@ import fs from "node:fs";
 import { join } from "node:path";
 import { phone, phoneState } from "../support/phone";
 
-// `picksFolder` is false when the person closes the folder picker.
-phoneState(() => ({ diskIsFull: false, picksFolder: true }));
+phoneState(() => ({ diskIsFull: false }));
 
 class Item {
   constructor(...parts) {
@@ -24,20 +23,10 @@ export class Directory extends Item {
   create() {
     fs.mkdirSync(this.path, { recursive: true });
   }
-  /** As Android's providers do, it numbers a name that is taken. */
-  createFile(name) {
-    let file = new File(this, name);
-    for (let copy = 1; file.exists; copy++) file = new File(this, name.replace(/(\.\w+)?$/, ` (${copy})$1`));
-    fs.writeFileSync(file.path, "");
-    return file;
-  }
-  /** The folder is the person's own, outside the app. */
-  static async pickDirectoryAsync() {
-    if (!phone.picksFolder)
-      throw Object.assign(new Error("The file picker was cancelled by the user"), { code: "ERR_PICKER_CANCELLED" });
-    const folder = new Directory(phone.folder, "picked-folder");
-    folder.create();
-    return folder;
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((item) => new (item.isFile() ? File : Directory)(this, item.name));
   }
 }
 
@@ -45,8 +34,19 @@ export class File extends Item {
   get size() {
     return fs.statSync(this.path).size;
   }
+  get lastModified() {
+    return this.exists ? fs.statSync(this.path).mtimeMs : null;
+  }
+  /** It deletes what is in the way, and then moves. */
+  moveSync(destination, { overwrite = false } = {}) {
+    if (destination.exists && !overwrite) throw new Error("Destination already exists");
+    if (destination.exists) destination.delete();
+    fs.renameSync(this.path, destination.path);
+    this.path = destination.path;
+  }
   write(content) {
     fs.writeFileSync(this.path, phone.diskIsFull ? "" : content);
+    fs.utimesSync(this.path, Date.now() / 1000, Date.now() / 1000);
     if (phone.diskIsFull) throw new Error("No space left on device");
   }
   async bytes() {

@@ -1,36 +1,43 @@
 import { appState } from "../app-state";
 import type { Database, Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
+import { readMark } from "./holdings";
 
 const ENTRIES_BEFORE_REMINDER = 30;
 
-/** Entries are numbered as they are added, so a number marks a point in the diary's growth without counting rows. */
-export const backupMarks = appState("backup", {
-  lastAt: null as string | null,
-  backedUpThrough: 0,
-  dismissedThrough: 0,
-});
+const marks = appState("backup", { lastAt: null as string | null, dismissedThrough: 0 });
 
-export async function readEntryMark(sql: Sql) {
-  const [row] = await sql.all<{ mark: number | null }>("SELECT max(rowid) AS mark FROM entries");
-  return row?.mark ?? 0;
+/** A file that was made at `lastAt` holds every change up to `mark`. */
+export async function noteBackup(sql: Sql, lastAt: string, mark: number) {
+  await sql.write("app_state", "DELETE FROM unsaved WHERE number <= ?", [mark]);
+  await marks.write(sql, { ...(await marks.read(sql)), lastAt });
 }
 
+/** Of backup files alone. The locked copy goes with Delete all, so it is no comfort there. */
 export async function readBackupStatus(sql: Sql) {
-  const { lastAt, backedUpThrough, dismissedThrough } = await backupMarks.read(sql);
-  const [row] = await sql.all<{ unsaved: number; unseen: number }>(
-    "SELECT count(*) AS unsaved, total(rowid > ?) AS unseen FROM entries WHERE rowid > ?",
-    [dismissedThrough, backedUpThrough],
+  const { lastAt, dismissedThrough } = await marks.read(sql);
+  const [row] = await sql.all<{ entries: number; unseen: number; changes: number }>(
+    `SELECT count(*) AS entries, total(number > ?) AS unseen, EXISTS (SELECT 1 FROM unsaved) AS changes
+     FROM unsaved WHERE source = 'entries' AND id IN (SELECT id FROM entries)`,
+    [dismissedThrough],
   );
-  return { lastAt, entriesSince: row?.unsaved ?? 0, isReminderDue: (row?.unseen ?? 0) >= ENTRIES_BEFORE_REMINDER };
+  return {
+    lastAt,
+    /** Those logged or edited since. */
+    entriesSince: row?.entries ?? 0,
+    hasChanged: Boolean(row?.changes),
+    isReminderDue: (row?.unseen ?? 0) >= ENTRIES_BEFORE_REMINDER,
+  };
 }
 
 export const backupStatusQuery = (db: Database) =>
-  localQuery(["entries", "app_state"], ["backupStatus"], () => readBackupStatus(db));
+  localQuery(["profile", "entries", "tags", "medicines", "remedies", "places", "app_state"], ["backupStatus"], () =>
+    readBackupStatus(db),
+  );
 
 /** The reminder comes back after as many entries again. */
 export function dismissBackupReminder(db: Database) {
   return db.transaction(async (sql) => {
-    await backupMarks.write(sql, { ...(await backupMarks.read(sql)), dismissedThrough: await readEntryMark(sql) });
+    await marks.write(sql, { ...(await marks.read(sql)), dismissedThrough: await readMark(sql) });
   });
 }

@@ -1,2 +1,5 @@
 export { backupStatusQuery, dismissBackupReminder, readBackupStatus } from "./backup-status";
-export * from "./transfer";
+export { readHoldings } from "./holdings";
+export * from "./locked-copy";
+export * from "./make";
+export * from "./restore";

@@ -49,6 +49,17 @@ async function toVersion2(driver: SqlDriver) {
   );
 }
 
+const notesUnsaved = (table: string) =>
+  ["insert", "update", "delete"]
+    .map((event) => {
+      const id = table !== "entries" ? "''" : event === "delete" ? "old.id" : "new.id";
+      return `CREATE TRIGGER ${table}_unsaved_${event} AFTER ${event} ON ${table} BEGIN
+        DELETE FROM unsaved WHERE source = '${table}' AND id = ${id};
+        INSERT INTO unsaved (source, id) VALUES ('${table}', ${id});
+      END;`;
+    })
+    .join("\n");
+
 async function toVersion3(driver: SqlDriver) {
   for (const { record } of await driver.all<{ record: string }>("SELECT record FROM medicines", [])) {
     const upgraded = JSON.stringify(upgradeMedicine(JSON.parse(record) as object));
@@ -59,6 +70,29 @@ async function toVersion3(driver: SqlDriver) {
     UPDATE profile SET record = json_set(record, '$.leftOutTags', json(value -> '$.leftOutTags'))
     FROM app_state WHERE key = 'reportChoices';
     UPDATE app_state SET value = json_remove(value, '$.leftOutTags') WHERE key = 'reportChoices';
+  `);
+  await driver.exec(`
+    -- What has changed since the last backup file: each entry, and each other table. A number is never used twice.
+    CREATE TABLE unsaved (
+      number INTEGER PRIMARY KEY AUTOINCREMENT,
+      source TEXT NOT NULL,
+      id TEXT NOT NULL,
+      UNIQUE (source, id)
+    );
+    INSERT INTO unsaved (source, id)
+    SELECT 'entries', id FROM entries LEFT JOIN app_state ON key = 'backup'
+    WHERE entries.rowid > coalesce(value ->> '$.backedUpThrough', 0)
+      OR julianday(record ->> '$.updatedAt') > julianday(value ->> '$.lastAt');
+    UPDATE app_state SET value = json_object('lastAt', value ->> '$.lastAt', 'dismissedThrough', 0) WHERE key = 'backup';
+    ${["profile", "entries", "tags", "medicines", "remedies", "places"].map(notesUnsaved).join("\n")}
+    CREATE TRIGGER places_deleted AFTER DELETE ON places
+    BEGIN INSERT INTO deletions VALUES ('places', old.provider_id); END;
+    CREATE TRIGGER places_returned AFTER INSERT ON places
+    BEGIN DELETE FROM deletions WHERE source = 'places' AND id = new.provider_id; END;
+    CREATE TRIGGER remedies_deleted_elsewhere AFTER DELETE ON remedies
+    BEGIN INSERT OR IGNORE INTO deletions SELECT 'remedies', value FROM json_each(old.record, '$.sameAs'); END;
+    CREATE TRIGGER remedies_returned_elsewhere AFTER INSERT ON remedies
+    BEGIN DELETE FROM deletions WHERE source = 'remedies' AND id IN (SELECT value FROM json_each(new.record, '$.sameAs')); END;
   `);
 }
 

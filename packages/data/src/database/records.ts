@@ -1,4 +1,12 @@
-import { LIST_SCHEMAS, profileSchema } from "@allergy-diary/domain";
+import {
+  KEY_FIELDS,
+  keyValues,
+  LIST_SCHEMAS,
+  type ListName,
+  profileSchema,
+  type RecordOf,
+} from "@allergy-diary/domain";
+import type { Deletable } from "@allergy-diary/domain/backup";
 import type { z } from "zod";
 import type { Sql, SqlValue } from "./connection";
 
@@ -48,8 +56,15 @@ export async function putRecords<Name extends keyof Records>(sql: Sql, table: Na
   return sql.write(table, statement, [JSON.stringify(valid)]);
 }
 
-/** The ids of the entries or remedies that were deleted here, which a restore does not bring back unasked. */
-export async function readDeletedIds(sql: Sql, table: "entries" | "remedies") {
+export function deleteRecords<Name extends ListName>(sql: Sql, table: Name, records: readonly RecordOf<Name>[]) {
+  const columns = KEY_FIELDS[table].map((field) => field.replace(/[A-Z]/g, "_$&").toLowerCase());
+  const keys = `SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`;
+  const listed = JSON.stringify(records.map((record) => keyValues(table, record)));
+  return sql.write(table, `DELETE FROM ${table} WHERE (${columns.join()}) IN (${keys})`, [listed]);
+}
+
+/** The keys of the records that were deleted here, which a restore does not bring back unasked. */
+export async function readDeletedIds(sql: Sql, table: Deletable) {
   const rows = await sql.all<{ id: string }>("SELECT id FROM deletions WHERE source = ?", [table]);
   return new Set(rows.map(({ id }) => id));
 }

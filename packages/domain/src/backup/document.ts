@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { believableDays, type Day, dayOf } from "../calendar";
-import { LIST_SCHEMAS } from "../record-kinds";
+import { LIST_SCHEMAS, type ListName, type Lists, mapLists } from "../record-kinds";
 import { entrySchema, medicineSchema, type Profile, profileSchema } from "../records";
 import { IMPACTS, isOneOf, MEDICINE_KINDS, RATINGS, type Symptom, SYMPTOMS } from "../vocabulary";
 
@@ -31,39 +31,43 @@ export const FILE_RECORDS = {
   }),
 };
 
+/** The other lists are optional in a file. */
+export const isRequired = (name: ListName) => name === "tags" || name === "entries";
+
+const listSchemas = mapLists((name) => {
+  const list = z.array(FILE_RECORDS[name]);
+  return isRequired(name) ? list : list.default([]);
+}) as { [Name in ListName]: z.ZodType<Lists[Name]> };
+
 export const backupSchema = z.object({
   format: z.literal(BACKUP_HEADER.format),
   version: z.literal(BACKUP_HEADER.version),
   exportedAt: z.iso.datetime({ offset: true }),
   profile: profileSchema,
-  tags: z.array(FILE_RECORDS.tags),
-  medicines: z.array(FILE_RECORDS.medicines).default([]),
-  remedies: z.array(FILE_RECORDS.remedies).default([]),
-  entries: z.array(FILE_RECORDS.entries),
-  conditions: z.array(FILE_RECORDS.conditions).default([]),
-  places: z.array(FILE_RECORDS.places).default([]),
-  briefs: z.array(FILE_RECORDS.briefs).default([]),
+  ...listSchemas,
 });
 export type Backup = z.infer<typeof backupSchema>;
+
+/** The records that a backup covers. The profile is null before onboarding. */
+export interface Holdings extends Lists {
+  profile: Profile | null;
+}
+
+export const NO_LISTS: Lists = mapLists(() => []);
 
 /** A backup, or what is left of a damaged one. */
 export type Restorable = Omit<Backup, "profile"> & { profile: Profile | null };
 
-/** What a file holds, to show before it is restored. */
-export function summariseBackup(backup: Restorable, today: Day) {
-  const { exportedAt, entries, tags, medicines, remedies, conditions, places } = backup;
-  const days = entries.map(({ loggedAt }) => dayOf(loggedAt)).sort();
+/** What a person would know a file by. */
+export function summariseBackup({ exportedAt, entries, profile }: Restorable, today: Day) {
   const { from, to } = believableDays(today);
-  const believable = days.filter((day) => day >= from && day <= to);
-  const [first, last] = [believable[0], believable.at(-1)];
-  return {
-    madeOn: dayOf(exportedAt),
-    entries: entries.length,
-    span: first && last ? { first, last } : null,
-    ownTags: tags.filter(({ isDefault, removed }) => !isDefault && !removed).length,
-    medicines: medicines.filter(({ removed }) => !removed).length,
-    remedies: remedies.length,
-    conditionDays: new Set(conditions.map(({ date }) => date)).size,
-    places: places.length,
-  };
+  let span: { first: Day; last: Day } | null = null;
+  for (const { loggedAt } of entries) {
+    const day = dayOf(loggedAt);
+    if (day < from || day > to) continue;
+    span ??= { first: day, last: day };
+    if (day < span.first) span.first = day;
+    if (day > span.last) span.last = day;
+  }
+  return { madeOn: dayOf(exportedAt), entries: entries.length, span, home: profile?.homeName ?? null };
 }

@@ -1,11 +1,24 @@
 export { BackupError, type BackupFailure, type DamagedRecord, DamagedRecordsError } from "./backup-error";
+export {
+  changedSettings,
+  type Changes,
+  changesNothing,
+  isEmpty,
+  isSame,
+  type ListChanges,
+  visibleChanges,
+} from "./changes";
 export * from "./document";
 export * from "./file";
+export { isBackupFile } from "./json";
 export {
+  keyFor,
   type Locking,
+  type LockKey,
   MIN_PASSPHRASE_LENGTH,
-  type OnProgress,
+  newKey,
   type PassphraseProblem,
   passphraseProblem,
 } from "./lock";
-export * from "./merge";
+export * from "./plan";
+export { type OnProgress, partOf, RECORDS_AT_A_TIME, slicesOf } from "./progress";

@@ -1,10 +1,12 @@
-import { xchacha20poly1305 } from "@noble/ciphers/chacha.js";
 import { equalBytes } from "@noble/ciphers/utils.js";
 import { scryptAsync } from "@noble/hashes/scrypt.js";
 import { base64 } from "@scure/base";
 import { z } from "zod";
+import type { Steps } from "../analysis/steps";
 import { characterCount } from "../text";
 import { BackupError } from "./backup-error";
+import { decodeBase64, decrypt, encrypt } from "./cipher";
+import type { OnProgress } from "./progress";
 
 export const MIN_PASSPHRASE_LENGTH = 10;
 
@@ -27,13 +29,15 @@ export const lockSchema = z.object({
 });
 export type Lock = z.infer<typeof lockSchema>;
 
-/** Called with the share of the work that is done, from 0 to 1. Throwing from it stops the work. */
-export type OnProgress = (share: number) => void;
+/** What a passphrase and a salt come to. With it a file is locked or opened without waiting for scrypt. */
+export type LockKey = Pick<Lock, "N" | "salt" | "check"> & { secret: string };
+
+/** A cryptographic source. */
+export type RandomBytes = (count: number) => Uint8Array;
 
 export interface Locking {
   passphrase: string;
-  /** A cryptographic source. */
-  randomBytes: (count: number) => Uint8Array;
+  randomBytes: RandomBytes;
   onProgress?: OnProgress;
   cost?: number;
 }
@@ -48,38 +52,29 @@ export function passphraseProblem(passphrase: string, repeated: string): Passphr
   return tidy(passphrase) === tidy(repeated) ? null : "mismatch";
 }
 
-async function deriveKey(passphrase: string, salt: Uint8Array, N: number, onProgress?: OnProgress) {
-  const bytes = await scryptAsync(tidy(passphrase), salt, { N, r: 8, p: 1, dkLen: 48, asyncTick: 50, onProgress });
-  return { key: bytes.subarray(0, 32), check: bytes.subarray(32) };
+async function deriveKey(passphrase: string, salt: string, N: number, onProgress?: OnProgress): Promise<LockKey> {
+  const options = { N, r: 8, p: 1, dkLen: 48, asyncTick: 50, onProgress };
+  const bytes = await scryptAsync(tidy(passphrase), decodeBase64(salt), options);
+  return { N, salt, secret: base64.encode(bytes.subarray(0, 32)), check: base64.encode(bytes.subarray(32)) };
 }
 
-export async function lock(plain: Uint8Array, { passphrase, randomBytes, onProgress, cost }: Locking): Promise<Lock> {
-  const [N, salt, nonce] = [cost ?? DEFAULT_COST, randomBytes(16), randomBytes(24)];
-  const { key, check } = await deriveKey(passphrase, salt, N, onProgress);
-  return {
-    kdf: "scrypt",
-    N,
-    r: 8,
-    p: 1,
-    salt: base64.encode(salt),
-    check: base64.encode(check),
-    cipher: "xchacha20-poly1305",
-    nonce: base64.encode(nonce),
-    data: base64.encode(xchacha20poly1305(key, nonce).encrypt(plain)),
-  };
+export const newKey = ({ passphrase, randomBytes, onProgress, cost = DEFAULT_COST }: Locking) =>
+  deriveKey(passphrase, base64.encode(randomBytes(16)), cost, onProgress);
+
+/** The key of a locked file, or of a stored key. It rejects if the passphrase is wrong. */
+export async function keyFor(lock: Omit<LockKey, "secret">, passphrase: string, onProgress?: OnProgress) {
+  const key = await deriveKey(passphrase, lock.salt, lock.N, onProgress);
+  if (!equalBytes(decodeBase64(key.check), decodeBase64(lock.check))) throw new BackupError("wrongPassphrase");
+  return key;
 }
 
-function orDamaged<Result>(work: () => Result) {
-  try {
-    return work();
-  } catch {
-    throw new BackupError("damaged", "its locked part has been altered");
-  }
+/** Each file gets a nonce of its own, since one key locks many. */
+export function* lock(plain: Uint8Array, key: LockKey, randomBytes: RandomBytes, onProgress?: OnProgress): Steps<Lock> {
+  const { N, salt, check, secret } = key;
+  const nonce = randomBytes(24);
+  const data = yield* encrypt(base64.decode(secret), nonce, plain, onProgress);
+  return { kdf: "scrypt", N, r: 8, p: 1, salt, check, cipher: "xchacha20-poly1305", nonce: base64.encode(nonce), data };
 }
 
-export async function unlock(locked: Lock, passphrase: string, onProgress?: OnProgress): Promise<Uint8Array> {
-  const decode = (text: string) => orDamaged(() => base64.decode(text));
-  const { key, check } = await deriveKey(passphrase, decode(locked.salt), locked.N, onProgress);
-  if (!equalBytes(check, decode(locked.check))) throw new BackupError("wrongPassphrase");
-  return orDamaged(() => xchacha20poly1305(key, decode(locked.nonce)).decrypt(decode(locked.data)));
-}
+export const unlock = ({ nonce, data }: Lock, { secret }: LockKey, onProgress?: OnProgress) =>
+  decrypt(base64.decode(secret), decodeBase64(nonce), data, onProgress);

@@ -1,9 +1,12 @@
 import { z } from "zod";
+import type { Steps } from "../analysis/steps";
 import { dayOf } from "../calendar";
+import { LIST_NAMES, type Lists, mapLists } from "../record-kinds";
 import { profileSchema } from "../records";
 import { BackupError, type DamagedRecord, DamagedRecordsError, describeDamage } from "./backup-error";
-import { type Backup, BACKUP_HEADER, backupSchema, FILE_RECORDS } from "./document";
-import { upgradeFileEntry, upgradeFileMedicine } from "./upgrade";
+import { type Backup, BACKUP_HEADER, backupSchema, FILE_RECORDS, isRequired } from "./document";
+import { countUpTo, eachInSteps, type OnProgress } from "./progress";
+import { upgradeRecord } from "./upgrade";
 
 /** Past either the file is wrecked, and reading on would only take time. */
 const MAX_DAMAGED = 1000;
@@ -16,13 +19,7 @@ const outlineSchema = z.object({
   version: z.literal([1, 2, 3]),
   exportedAt: backupSchema.shape.exportedAt,
   profile: z.unknown().optional(),
-  tags: list,
-  medicines: list.default([]),
-  remedies: list.default([]),
-  entries: list,
-  conditions: list.default([]),
-  places: list.default([]),
-  briefs: list.default([]),
+  ...mapLists((name): z.ZodType<unknown[]> => (isRequired(name) ? list : list.default([]))),
 });
 
 export function validate<Shape>(schema: z.ZodType<Shape>, document: unknown) {
@@ -51,43 +48,35 @@ function whatIsLegible(record: unknown) {
 }
 
 /** Checks one record at a time, so that a bad one costs neither the others nor much memory. */
-export function readDocument(document: unknown): Backup {
+export function* readDocument(document: unknown, onProgress?: OnProgress): Steps<Backup> {
   const outline = validate(outlineSchema, document);
   const damaged: DamagedRecord[] = [];
   let complaints = 0;
 
-  function read<Schema extends z.ZodObject>(
-    kind: DamagedRecord["kind"],
-    schema: Schema,
-    records: unknown[],
-    upgrade = (record: unknown) => record,
-  ) {
-    const fields = Object.keys(schema.shape);
-    return records.flatMap((record, index) => {
-      const oversized = fields.find((field) => sizeOf(fieldsOf(record)[field]) > MAX_FIELD_SIZE);
-      const result = oversized ? undefined : schema.safeParse(upgrade(record));
-      if (result?.success) return [result.data];
-      const field = oversized ?? result?.error.issues[0]?.path[0]?.toString() ?? null;
-      const damage = { kind, position: index + 1, field, ...whatIsLegible(record) };
-      complaints += result?.error.issues.length ?? 0;
-      if (damaged.push(damage) > MAX_DAMAGED || complaints > MAX_COMPLAINTS)
-        throw new BackupError("damaged", describeDamage([damaged[0] ?? damage, damage]));
-      return [];
-    });
+  function read<Schema extends z.ZodObject>(kind: DamagedRecord["kind"], schema: Schema, record: unknown, index = 0) {
+    const oversized = Object.keys(schema.shape).find((field) => sizeOf(fieldsOf(record)[field]) > MAX_FIELD_SIZE);
+    const result = oversized
+      ? undefined
+      : schema.safeParse(kind === "profile" ? record : upgradeRecord(kind, record, outline));
+    if (result?.success) return [result.data];
+    const field = oversized ?? result?.error.issues[0]?.path[0]?.toString() ?? null;
+    const damage = { kind, position: index + 1, field, ...whatIsLegible(record) };
+    complaints += result?.error.issues.length ?? 0;
+    if (damaged.push(damage) > MAX_DAMAGED || complaints > MAX_COMPLAINTS)
+      throw new BackupError("damaged", describeDamage([damaged[0] ?? damage, damage]));
+    return [];
   }
 
-  const [profile = null] = read("profile", profileSchema, [outline.profile]);
-  const rest = {
-    ...BACKUP_HEADER,
-    exportedAt: outline.exportedAt,
-    tags: read("tag", FILE_RECORDS.tags, outline.tags),
-    medicines: read("medicine", FILE_RECORDS.medicines, outline.medicines, upgradeFileMedicine),
-    remedies: read("remedy", FILE_RECORDS.remedies, outline.remedies),
-    entries: read("entry", FILE_RECORDS.entries, outline.entries, outline.version === 1 ? upgradeFileEntry : undefined),
-    conditions: read("conditions", FILE_RECORDS.conditions, outline.conditions),
-    places: read("place", FILE_RECORDS.places, outline.places),
-    briefs: read("brief", FILE_RECORDS.briefs, outline.briefs),
-  };
+  const [profile = null] = read("profile", profileSchema, outline.profile);
+  const lists = mapLists((): unknown[] => []);
+  const count = countUpTo(outline, onProgress);
+  for (const name of LIST_NAMES)
+    yield* eachInSteps(
+      outline[name],
+      (record, index) => lists[name].push(...read(name, FILE_RECORDS[name], record, index)),
+      count,
+    );
+  const rest = { ...BACKUP_HEADER, exportedAt: outline.exportedAt, ...(lists as Lists) };
   const [first, ...others] = damaged;
   if (first) throw new DamagedRecordsError([first, ...others], { ...rest, profile });
   return { ...rest, profile: validate(profileSchema, profile) };

@@ -29,6 +29,7 @@ const profile = record({
   notifyBrief: fc.boolean(),
   notifyInsights: fc.boolean(),
   diaryInBriefs: fc.boolean(),
+  restUntil: orNull(day(4000)),
   disclaimerAcceptedAt: timestamp,
 });
 
@@ -71,6 +72,7 @@ const entry = (tagIds, medicineIds) =>
         medication: orNull(fc.boolean()),
         medicines: fc.subarray(medicineIds),
         impact: orNull(fc.subarray([...IMPACTS])),
+        ill: orNull(fc.boolean()),
         note: text(280),
         createdAt: timestamp,
         updatedAt: timestamp,
@@ -120,7 +122,13 @@ const brief = record({
 export const anyBackup = fc.tuple(tags, medicines).chain(([ownTags, ownMedicines]) =>
   record({
     exportedAt: timestamp,
-    profile,
+    profile: fc
+      .tuple(profile, fc.subarray(idsOf(ownTags)), fc.subarray(idsOf(ownTags)))
+      .map(([fields, leftOutTags, tested]) => ({
+        ...fields,
+        leftOutTags,
+        pastTagTests: tested.map((tagId) => ({ tagId, since: "2016-03-01", until: "2016-04-01" })),
+      })),
     remedies,
     entries: fc.uniqueArray(entry(idsOf(ownTags), idsOf(ownMedicines)), { selector: (item) => item.id }),
     conditions: fc.uniqueArray(conditions, { selector: ({ date, lat }) => date + lat }),

@@ -20,10 +20,10 @@ test("damaged records are named, and the rest is on offer", () => {
     entries: [entry({ id: "bad", severity: 9 }), ...diary.entries, null, entry({ loggedAt: "soon" })],
   });
   expect(records).toEqual([
-    { kind: "tag", position: 2, field: "id", label: "Hay" },
-    { kind: "entry", position: 1, field: "severity", day: "2026-06-19" },
-    { kind: "entry", position: 4, field: null },
-    { kind: "entry", position: 5, field: "loggedAt" },
+    { kind: "tags", position: 2, field: "id", label: "Hay" },
+    { kind: "entries", position: 1, field: "severity", day: "2026-06-19" },
+    { kind: "entries", position: 4, field: null },
+    { kind: "entries", position: 5, field: "loggedAt" },
   ]);
   expect(rest).toEqual(diary);
   expect(message).toBe('The backup is damaged: tag 2 has no valid "id", and other records are damaged too');

@@ -7,21 +7,19 @@ import { useToday } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
 import { Fact } from "./fact";
 
-const COUNTS = ["entries", "ownTags", "medicines", "remedies", "conditionDays", "places"] as const;
-
+/** Enough to know a backup by. */
 export function BackupContents({ backup }: { backup: Restorable }) {
   const { t } = useTranslation("backup");
   const { day, number } = useFormats();
   const today = useToday();
-  const { madeOn, span, ...counts } = useMemo(() => summariseBackup(backup, today), [backup, today]);
+  const { madeOn, span, entries, home } = useMemo(() => summariseBackup(backup, today), [backup, today]);
   return (
     <Section label={t("restore.holds")}>
       <Card>
         <Fact label={t("restore.madeOn")} value={day(madeOn)} />
+        <Fact label={t("kinds.entries")} value={number(entries)} />
         {span && <Fact label={t("restore.span")} value={`${day(span.first)} – ${day(span.last)}`} />}
-        {COUNTS.filter((name) => name === "entries" || counts[name] > 0).map((name) => (
-          <Fact key={name} label={t(`restore.${name}`)} value={number(counts[name])} />
-        ))}
+        {home && <Fact label={t("restore.home")} value={home} />}
       </Card>
     </Section>
   );

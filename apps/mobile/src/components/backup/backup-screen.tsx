@@ -1,8 +1,7 @@
-import { MIN_PASSPHRASE_LENGTH, passphraseProblem } from "@allergy-diary/domain/backup";
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { FieldError } from "~/components/ui/field";
@@ -14,7 +13,7 @@ import { showToast } from "~/components/ui/toast";
 import { useLastBackupText } from "~/hooks/use-backup-status";
 import { type BackupRoute, useBackupSteps } from "~/hooks/use-backup-steps";
 import { goBack } from "~/lib/navigation";
-import { PassphraseField } from "./passphrase-field";
+import { NewPassphraseFields, useNewPassphrase } from "./new-passphrase";
 import { WorkProgress } from "./work-progress";
 
 function SavedQuestion({ name, onAnswer }: { name: string; onAnswer: (isSaved: boolean) => void }) {
@@ -44,25 +43,20 @@ export function BackupScreen() {
     goBack();
   });
   const [isLocked, setLocked] = useState(true);
-  const [passphrase, setPassphrase] = useState("");
-  const [repeated, setRepeated] = useState("");
-  const [wasSubmitted, setSubmitted] = useState(false);
-  const problem = isLocked ? passphraseProblem(passphrase, repeated) : null;
-  const shownProblem = wasSubmitted ? problem : null;
+  const form = useNewPassphrase();
 
   function submit(route: BackupRoute) {
-    setSubmitted(true);
-    if (problem || isPreparing) return;
-    Keyboard.dismiss();
-    void start(route, isLocked ? passphrase : null);
+    if (isPreparing) return;
+    if (isLocked) form.submit((passphrase) => void start(route, passphrase));
+    else void start(route, null);
   }
 
   const footer = (
     <>
       <FieldError message={failure && t(`notMade.${failure}`)} />
-      {isPreparing && isLocked && <WorkProgress label={t("locking")} share={share} />}
+      {isPreparing && <WorkProgress label={t(isLocked ? "locking" : "writing")} share={share} />}
       <Button label={t("create")} icon={Download} busy={isPreparing} onPress={() => submit("save")} />
-      {/* Android's folder picker offers neither mail nor most cloud drives. */}
+      {/* Android's dialog for saving offers neither mail nor messengers. */}
       {Platform.OS === "android" && (
         <Button look="quiet" label={t("send")} disabled={isPreparing} onPress={() => submit("send")} />
       )}
@@ -85,30 +79,7 @@ export function BackupScreen() {
             disabled={isPreparing}
             onChange={setLocked}
           />
-          {isLocked && (
-            <>
-              <PassphraseField
-                label={t("passphrase.label")}
-                autoComplete="new-password"
-                editable={!isPreparing}
-                value={passphrase}
-                onChangeText={setPassphrase}
-                error={shownProblem === "tooShort" && t("passphrase.tooShort", { length: MIN_PASSPHRASE_LENGTH })}
-              />
-              <PassphraseField
-                label={t("passphrase.repeat")}
-                autoComplete="new-password"
-                editable={!isPreparing}
-                value={repeated}
-                onChangeText={setRepeated}
-                onSubmitEditing={() => submit("save")}
-                error={shownProblem === "mismatch" && t("passphrase.mismatch")}
-              />
-              <Text variant="detail" tone="faint">
-                {t("passphrase.hint")}
-              </Text>
-            </>
-          )}
+          {isLocked && <NewPassphraseFields form={form} editable={!isPreparing} onSubmit={() => submit("save")} />}
         </Card>
       </Screen>
       {unconfirmed && <SavedQuestion name={unconfirmed.name} onAnswer={answer} />}

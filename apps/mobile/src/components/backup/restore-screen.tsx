@@ -1,22 +1,22 @@
-import { previewRestore, restoreBackup } from "@allergy-diary/data/backup";
-import { router } from "expo-router";
-import { useState } from "react";
-import { useDatabase } from "~/hooks/use-database";
-import { useProfileIfAny } from "~/hooks/use-profile";
+import { isTable } from "@allergy-diary/domain/importing";
+import { handOverFile } from "~/lib/handed-file";
 import { goBack } from "~/lib/navigation";
 import { RestoreFlow } from "./restore-flow";
+import { RestorePreview } from "./restore-preview";
+import { useCopyStatus } from "./use-copy-status";
+
+function divertTable(bytes: Uint8Array) {
+  if (!isTable(bytes)) return false;
+  handOverFile("/import", bytes);
+  return true;
+}
 
 export function RestoreScreen() {
-  const db = useDatabase();
-  // As it was on arrival: restoring during onboarding creates the profile.
-  const [effect] = useState(useProfileIfAny() ? ("merge" as const) : ("fresh" as const));
+  const status = useCopyStatus();
+  if (!status) return null;
   return (
-    <RestoreFlow
-      effect={effect}
-      preview={effect === "merge" ? (backup) => previewRestore(db, backup) : undefined}
-      apply={(backup, choices) => restoreBackup(db, backup, choices)}
-      onBack={goBack}
-      onDone={() => router.dismissTo("/")}
-    />
+    <RestoreFlow startsWithCopy={status.isFound} divert={divertTable} onBack={goBack}>
+      {(opened, chooseAnother) => <RestorePreview {...opened} onChooseAnother={chooseAnother} />}
+    </RestoreFlow>
   );
 }

@@ -4,18 +4,26 @@ import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { Text } from "~/components/ui/text";
 
-const AT_FIRST = 4;
+const AT_FIRST = { lines: 3, inline: 12 };
 const MORE = 50;
 
-/** A line for each item, the first few at once and the others on request. */
-export function ShortList<Item>({ items, nameOf }: { items: Item[]; nameOf: (item: Item) => string }) {
+interface ShortListProps<Item> {
+  items: Item[];
+  nameOf: (item: Item) => string;
+  /** Short names run on, with commas. */
+  inline?: boolean;
+}
+
+/** Names each item, the first few at once and the others on request. */
+export function ShortList<Item>({ items, nameOf, inline }: ShortListProps<Item>) {
   const { t } = useTranslation("backup");
-  const [shown, setShown] = useState(AT_FIRST);
+  const [shown, setShown] = useState(AT_FIRST[inline ? "inline" : "lines"]);
+  const names = items.slice(0, shown).map((item) => nameOf(item));
   return (
     <View className="items-start gap-1">
-      {items.slice(0, shown).map((item, index) => (
-        <Text key={index} variant="detail" tone="soft" className="max-w-full">
-          {nameOf(item)}
+      {(inline ? [names.join(", ")] : names).map((line, index) => (
+        <Text key={index} variant="detail" className="max-w-full">
+          {line}
         </Text>
       ))}
       {items.length > shown && (

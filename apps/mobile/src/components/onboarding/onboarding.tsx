@@ -1,7 +1,7 @@
 import { localTimestamp, roundPoint, toggleSensitivity } from "@allergy-diary/domain";
 import { useEffect, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RestoreLink } from "~/components/backup/restore-link";
+import { FoundCopyNotice, RestoreLinks } from "~/components/backup/restore-links";
 import { HomePlacePicker } from "~/components/places/home-place-picker";
 import { usePlaceName } from "~/components/places/use-place-name";
 import { PrivacyPromises } from "~/components/privacy/privacy-promises";
@@ -47,9 +47,10 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
     welcome: {
       content: (
         <>
+          <FoundCopyNotice />
           <Disclaimer />
           <LanguageChoice onChange={(chosen) => answer({ language: chosen })} />
-          <RestoreLink />
+          <RestoreLinks />
         </>
       ),
       footer: <Button label={t("welcome.accept")} onPress={accept} />,

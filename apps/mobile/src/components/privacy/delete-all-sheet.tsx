@@ -5,7 +5,9 @@ import { Button } from "~/components/ui/button";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useBackupStatus, useLastBackupText } from "~/hooks/use-backup-status";
+import { hasCopy } from "~/lib/copy-storage";
 import { goBack } from "~/lib/navigation";
+import { eraseEverything } from "~/session/erase";
 import { eraseWithNotice } from "./erase-with-notice";
 
 function backUpFirst() {
@@ -24,15 +26,17 @@ export function DeleteAllSheet() {
       footer={
         <>
           <Button look="secondary" label={t("erase.backUpFirst")} onPress={backUpFirst} />
-          <Button look="danger" label={t("erase.confirm")} onPress={eraseWithNotice} />
+          <Button look="danger" label={t("erase.confirm")} onPress={() => eraseWithNotice(eraseEverything)} />
         </>
       }
     >
       <Text>{t("erase.body")}</Text>
+      {hasCopy() && <Text>{t("erase.copy")}</Text>}
       {status && (
         <View>
           <Text variant="strong">{lastBackup}</Text>
           {status.entriesSince > 0 && <Text>{t("backup:reminder.text", { count: status.entriesSince })}</Text>}
+          {status.entriesSince === 0 && status.lastAt && status.hasChanged && <Text>{t("erase.changedSince")}</Text>}
         </View>
       )}
       <Text tone="soft">{t("erase.elsewhere")}</Text>

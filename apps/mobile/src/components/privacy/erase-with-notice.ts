@@ -1,15 +1,14 @@
 import { dismissToasts, showToast } from "~/components/ui/toast";
-import { eraseEverything } from "~/session/erase";
 import { i18n } from "~/lib/i18n";
 
 /** The screen that asked is gone before the work ends, so a failure is told in a toast. */
-export function eraseWithNotice() {
+export function eraseWithNotice(erase: () => Promise<void>) {
   // An Undo on offer holds a deleted entry.
   dismissToasts();
-  eraseEverything().catch(() =>
+  erase().catch(() =>
     showToast(i18n.t("privacy:erase.failed"), {
       tone: "danger",
-      actions: [{ label: i18n.t("actions.tryAgain"), onPress: eraseWithNotice }],
+      actions: [{ label: i18n.t("actions.tryAgain"), onPress: () => eraseWithNotice(erase) }],
     }),
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "~/components/ui/card";
 import { Divider } from "~/components/ui/row";
+import { CAN_KEEP_COPY } from "~/lib/copy-storage";
 import { BriefsSwitch } from "./briefs-switch";
 import { EncryptionStatement, Statement } from "./statement";
 
@@ -21,7 +22,7 @@ export function PrivacyPromises({ diaryInBriefs, onDiaryInBriefsChange }: Privac
       <Card flush>
         <EncryptionStatement />
         <Divider />
-        <Statement icon={Archive} title={t("newPhone")} body={t("why")} />
+        <Statement icon={Archive} title={t("newPhone")} body={t(CAN_KEEP_COPY ? "copy.later" : "why")} />
       </Card>
     </View>
   );

@@ -1,14 +1,14 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RestoreFlow } from "~/components/backup/restore-flow";
+import { RecoveryRestore } from "~/components/backup/recovery-restore";
 import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { Sheet } from "~/components/ui/sheet";
 import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { replaceUnreadableDiary } from "~/session/erase";
-import { openSession } from "~/session/session";
+import { hasCopy } from "~/lib/copy-storage";
+import { eraseUnreadableDiary } from "~/session/erase";
 import { eraseWithNotice } from "./erase-with-notice";
 
 interface RecoveryScreenProps {
@@ -23,11 +23,10 @@ export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps
   const { t } = useTranslation(["privacy", "backup", "common"]);
   const [choice, setChoice] = useState<"restore" | "startAgain" | null>(null);
   const cancel = () => setChoice(null);
+  const [isCopyHere] = useState(hasCopy);
+  const isMove = isCopyHere && !retryButton;
 
-  if (choice === "restore")
-    return (
-      <RestoreFlow effect="replace" apply={replaceUnreadableDiary} onBack={cancel} onDone={() => void openSession()} />
-    );
+  if (choice === "restore") return <RecoveryRestore startsWithCopy={isCopyHere} onBack={cancel} />;
   return (
     <>
       <Screen
@@ -38,14 +37,18 @@ export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps
             {retryButton}
             <Button
               look={retryButton ? "secondary" : "primary"}
-              label={t("backup:restore.title")}
+              label={t(isCopyHere ? "backup:found.restore" : "backup:restore.title")}
               onPress={() => setChoice("restore")}
             />
             <Button look="secondary" label={t("recovery.startAgain")} onPress={() => setChoice("startAgain")} />
           </>
         }
       >
-        <EmptyView icon={KeyRound} title={title} body={body} />
+        <EmptyView
+          icon={KeyRound}
+          title={isMove ? t("backup:found.title") : title}
+          body={isMove ? t("backup:found.body") : body}
+        />
       </Screen>
       {choice === "startAgain" && (
         <Sheet
@@ -53,12 +56,17 @@ export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps
           onClose={cancel}
           footer={
             <>
-              <Button look="danger" label={t("recovery.confirm")} onPress={eraseWithNotice} />
+              <Button
+                look="danger"
+                label={t("recovery.confirm")}
+                onPress={() => eraseWithNotice(eraseUnreadableDiary)}
+              />
               <Button look="secondary" label={t("common:actions.cancel")} onPress={cancel} />
             </>
           }
         >
           <Text>{t("recovery.warning")}</Text>
+          {isCopyHere && <Text tone="soft">{t("recovery.copyStays")}</Text>}
         </Sheet>
       )}
     </>

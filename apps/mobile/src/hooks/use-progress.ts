@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
-const STEPS = 50;
+const STEPS = 25;
 
-/** Follows the slow turning of a passphrase into a key, and stops it when the screen is left. */
-export function useKeyProgress() {
+/** Follows slow work, and stops it when the screen is left. */
+export function useProgress() {
   const [share, setShare] = useState(0);
   const isShown = useRef(true);
   const lastStep = useRef(0);
@@ -12,11 +12,11 @@ export function useKeyProgress() {
     return () => void (isShown.current = false);
   }, []);
 
-  function onProgress(done: number) {
+  const onProgress = useCallback((done: number) => {
     if (!isShown.current) throw new Error("The screen was left");
     const step = Math.floor(done * STEPS);
     if (step !== lastStep.current) setShare(step / STEPS);
     lastStep.current = step;
-  }
+  }, []);
   return { share, onProgress, isShown: () => isShown.current };
 }

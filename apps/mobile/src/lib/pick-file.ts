@@ -4,7 +4,7 @@ import { File } from "expo-file-system";
 import { Platform } from "react-native";
 
 /** The chosen file's bytes, or null if the picker was closed. */
-export async function pickBackupFile(): Promise<Uint8Array | null> {
+export async function pickFile(): Promise<Uint8Array | null> {
   // Any type, because messengers and drives relabel JSON files.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets?.[0]) return null;

@@ -1,7 +1,7 @@
 import { checkBackupSize } from "@allergy-diary/domain/backup";
 import { getDocumentAsync } from "expo-document-picker";
 
-export async function pickBackupFile(): Promise<Uint8Array | null> {
+export async function pickFile(): Promise<Uint8Array | null> {
   const { assets } = await getDocumentAsync({ base64: false });
   if (!assets?.[0]?.file) return null;
   const { file, uri } = assets[0];
