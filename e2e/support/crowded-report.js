@@ -26,14 +26,14 @@ const QUESTION =
   "Щекочет в носу каждое утро, хотя я принимаю всё, что вы назначили весной. Можно ли начать иммунотерапию этой осенью, и нужно ли отдавать кошку родителям на дачу?";
 
 function crowdedDiary(days, medicineCount, remedyCount) {
-  const diary = simulateDiary({ days: days + 364, entries: Math.min(900, days + 364), today: TODAY, habits: "real" });
+  const diary = simulateDiary({ days: days + 365, entries: Math.min(900, days + 365), today: TODAY, habits: "real" });
   const sources = ["estimate", "forecast", "measured", null];
   const tags = diary.tags.map((tag, n) => ({ ...tag, label: `Großmutters Wellensittich Nr ${n}` }));
   const medicines = Array.from({ length: medicineCount }, (_, n) => ({
     id: `medicine-${n}`,
     name: `${MEDICINE_NAMES[n % MEDICINE_NAMES.length]}${n}`,
     kind: MEDICINE_KINDS[n % MEDICINE_KINDS.length],
-    courses: n % 2 === 0 ? [{ from: null, until: null }] : [],
+    courses: n % 2 === 0 ? [{ from: addDays(TODAY, -Math.ceil(days / 2)), until: null }] : [],
   }));
   const full = (n) => ({
     note: NOTES[n % NOTES.length],
@@ -42,11 +42,12 @@ function crowdedDiary(days, medicineCount, remedyCount) {
     medication: true,
     medicines: medicines.map(({ id }) => id),
     impact: IMPACTS,
+    ill: n % 15 === 0,
     tagAnswers: { [tags[1].id]: false },
   });
   return {
     ...diary,
-    profile: { ...diary.profile, sensitivities: SENSITIVITIES },
+    profile: { ...diary.profile, sensitivities: SENSITIVITIES, leftOutTags: ["tag-4"] },
     tags: [...tags, ...DEFAULT_TAGS.map((id) => ({ id, label: id, isDefault: true }))],
     medicines,
     remedies: Array.from({ length: remedyCount }, (_, n) => ({
@@ -72,7 +73,7 @@ function crowdedDiary(days, medicineCount, remedyCount) {
 /** As much as every part of a report can hold: all sensitivities and sources, long names and notes, many findings. */
 export function crowdedReport(days, { medicines = 8, remedies = 2 } = {}) {
   const diary = crowdedDiary(days, medicines, remedies);
-  const report = reportOf(diary, { days, today: TODAY, wholeDiaryFindings: true, leftOutTags: ["tag-4"] }, true);
+  const report = reportOf(diary, { days, today: TODAY, wholeDiary: true }, true);
   const figures = { effect: 1.5, meanWith: 3, meanWithout: 1.5, daysWith: 1234, daysWithout: 2345, mask: null };
   const hints = CONDITION_FACTORS.slice(4).map((factor) => ({
     ...figures,

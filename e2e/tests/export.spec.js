@@ -49,6 +49,7 @@ test("the preview follows the options, and markup in a note stays text", async (
   await app.tap("Русский", "radio");
   await expect(preview.locator("h1")).toHaveText("Отчёт о симптомах аллергии");
 
+  await app.tap("With entries", "radio");
   await app.tap("See all");
   await expect(preview.locator(".page")).toHaveCount(2);
   await expect(preview.getByText(note)).toHaveCount(0);
@@ -69,12 +70,13 @@ test("the preview follows the question and a tag left out, and page one alone is
   await app.tap("Add a question");
   await page.keyboard.type("Could it be the <b>dog?");
   await expect(preview).toContainText("Could it be the <b>dog?");
+  await app.tap("With entries", "radio");
   await app.tap("See all");
   await expect(preview).toContainText("Entries (");
   await expect(preview).not.toContainText("Cat");
 
   await app.tap("Options");
-  await app.tap("Page one only", "switch");
+  await app.tap("One page", "radio");
   await app.tap("See all");
   await expect(preview.locator(".page")).toHaveCount(1);
 });

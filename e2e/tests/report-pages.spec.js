@@ -1,6 +1,7 @@
 import { dayOf, LANGUAGES } from "@allergy-diary/domain";
 import { renderPages, reportOf } from "@allergy-diary/domain/report";
 import { simulateDiary } from "@allergy-diary/tools/simulation";
+import { twoSeasons } from "@allergy-diary/tools/two-seasons";
 import { expect, test } from "@playwright/test";
 import { require as requireTypeScript } from "tsx/cjs/api";
 import { crowdedReport } from "../support/crowded-report.js";
@@ -57,6 +58,9 @@ async function expectCleanPages(page, html) {
   }
 }
 
+const medicineNames = ({ treatments: { regular, asNeeded } }) =>
+  [...regular, ...asNeeded].flatMap(({ medicine }) => medicine?.name ?? []);
+
 test.use({ viewport: { width: 900, height: 1100 }, isMobile: false });
 
 for (const language of ["en", "de", "ru"])
@@ -67,6 +71,33 @@ for (const language of ["en", "de", "ru"])
       await expectCleanPages(page, htmlOf(report, language));
     });
 
+test("two seasons print cleanly in every language", async ({ page }) => {
+  const diary = twoSeasons();
+  const report = reportOf(diary, { days: "year", today: dayOf(diary.exportedAt), wholeDiary: true }, false);
+  for (const language of LANGUAGES) await expectCleanPages(page, htmlOf({ ...report, pages: "summary" }, language));
+});
+
+test("two pairs of seasons, with every row, leave a crowded page one whole", async ({ page }) => {
+  const report = crowdedReport(390);
+  const [pair] = report.comparisons;
+  const [known] = report.conditions.values();
+  const everyDay = report.days.map(({ day }) => day).concat(pair.earlier.days.map(({ day }) => day));
+  const conditions = new Map(
+    everyDay.map((day) => [day, { ...known, date: day, source: { pollen: "measured", weather: "measured" } }]),
+  );
+  for (const language of ["de", "ru"])
+    await expectCleanPages(
+      page,
+      htmlOf({ ...report, conditions, comparisons: [pair, pair], pages: "summary" }, language),
+    );
+});
+
+test("a phone whose own font is wider keeps its pages", async ({ page }) => {
+  const report = crowdedReport(150);
+  const html = htmlOf({ ...report, entries: report.entries.slice(-60) }, "de");
+  await expectCleanPages(page, html.replace("Helvetica,", 'Verdana, "DejaVu Sans", Helvetica,'));
+});
+
 for (const language of LANGUAGES)
   test(`a crowded report prints cleanly in ${language}, with eight medicines on page one`, async ({ page }) => {
     for (const days of [10, 14, 150, 390, 3652])
@@ -75,9 +106,9 @@ for (const language of LANGUAGES)
         // The widest dates and times, and a few entries: the lists' pages are all alike.
         const locale = language === "en" ? "en-US" : `${language}-u-hc-h12`;
         await expectCleanPages(page, htmlOf({ ...report, entries: report.entries.slice(-60) }, language, locale, "us"));
-        const lanes = await page.locator(".page").first().locator("svg .name").allTextContents();
-        expect(report.medicines).toHaveLength(8);
-        for (const { medicine } of report.medicines) expect(lanes.join()).toContain(medicine.name);
+        const first = await page.locator(".page").first().textContent();
+        expect(new Set(medicineNames(report)).size).toBe(8);
+        for (const name of medicineNames(report)) expect(first).toContain(name);
       });
   });
 
@@ -87,12 +118,11 @@ test("thirty medicines and twelve remedies run on to the next pages, and page on
   const report = crowdedReport(60, { medicines: 30, remedies: 12 });
   await expectCleanPages(page, htmlOf(report, "ru"));
   const summary = (await page.locator(".page").allTextContents()).join().split("Записи (")[0];
-  for (const name of [
-    ...report.medicines.map(({ medicine }) => medicine.name),
-    ...report.remedies.map(({ label }) => label),
-  ])
-    expect(summary).toContain(name);
+  const names = [...medicineNames(report), ...report.treatments.regular.map(({ name }) => name)];
+  expect(new Set(names).size).toBe(42);
+  for (const name of names) expect(summary).toContain(name);
+  expect(await page.locator(".page").first().textContent()).toMatch(/Ингалятор от приступа: .*Курсов гормонов: /);
 
-  await expectCleanPages(page, htmlOf({ ...report, pageOneOnly: true }, "ru"));
+  await expectCleanPages(page, htmlOf({ ...report, pages: "first" }, "ru"));
   await expect(page.locator(".page")).toHaveCount(1);
 });

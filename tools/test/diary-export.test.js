@@ -48,11 +48,21 @@ test.each([
   expect([rows[0], rows.at(-1)].map((row) => row.slice(0, 10))).toEqual([first, last]);
 });
 
+test("keeps to the dates unless the whole diary is asked for, and leaves out the tags that the person did", () => {
+  const entries = [...diary.entries.slice(0, -1), { ...diary.entries.at(-1), note: "Stroked a cat" }];
+  const backup = { ...diary, entries, profile: { ...diary.profile, leftOutTags: ["tag-0"] } };
+  const args = ["--format", "text", "--from", "2026-06-01"];
+  const { stdout, stderr } = exportDiary(args, backup);
+  expect(stdout).not.toMatch(/2025|Cat/);
+  expect(stderr).toContain('The tag "Cat" is left out, but a note');
+  expect(exportDiary([...args, "--whole-diary"], backup).stdout).toMatch(/Jun 2025 → .*Jun 2026/);
+});
+
 test("says that it left out an entry made under a wrong clock", () => {
   const entries = [...diary.entries, { ...diary.entries[1], id: "late", loggedAt: "2027-07-01T08:00:00+02:00" }];
   const { stdout, stderr, status } = exportDiary(["--format", "csv"], { ...diary, entries });
   expect([status, stdout.includes("2027-07-01")]).toEqual([0, false]);
-  expect(stderr).toContain("their date cannot be right: 1.");
+  expect(stderr).toContain("their date looks wrong: 1.");
 });
 
 test.each([

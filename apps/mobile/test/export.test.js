@@ -2,6 +2,7 @@ import { eachDay } from "@allergy-diary/domain";
 import { renderReport, reportOf } from "@allergy-diary/domain/report";
 import { reportWording } from "@allergy-diary/locales/report";
 import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
+import { twoSeasons } from "@allergy-diary/tools/two-seasons";
 import { fireEvent, waitFor } from "@testing-library/react-native";
 import { basename } from "node:path";
 import { Platform } from "react-native";
@@ -37,11 +38,12 @@ test("two taps share History's period as a PDF, without notes, just as it was pr
   const file = await share("Share PDF");
   expect(file).toMatchObject({ name: "allergy-report_2026-04-03_2026-07-01.pdf", mimeType: "application/pdf" });
   expect(file.text).toContain("2 of 90");
-  expect(file.text).not.toContain("zebrafinch");
+  expect(file.text).not.toMatch(/zebrafinch|Entries \(/);
   expect(phone.printed).toMatchObject([{ width: 595, height: 842, textZoom: 100 }]);
 
   await tap("See all");
-  const { props } = screen.UNSAFE_getByProps({ incognito: true });
+  await find("button", "Options");
+  const { props } = await waitFor(() => screen.UNSAFE_getByProps({ incognito: true }));
   expect(props).toMatchObject({ source: { html: file.text }, javaScriptEnabled: false });
 });
 
@@ -58,9 +60,20 @@ test("a CSV in another language holds notes once they are chosen", async () => {
   expect(text).toMatch(/^\ufeffDatum;Uhrzeit;.*\r\n2026-04-10;.*\r\n2026-06-29;.*zebrafinch.*\r\n$/);
 });
 
+test("a CSV in English on a German phone has semicolons", async () => {
+  phone.locale = { languageCode: "de", regionCode: "DE", decimalSeparator: ",", measurementSystem: "metric" };
+  await openApp("/export", { diary: { entries, profile: sampleProfile({ language: "de" }) } });
+  await tap("CSV", "radio");
+  await tap(/, Deutsch$/);
+  await tap("English", "radio");
+  await screen.findByText("Date");
+  expect((await share("CSV teilen")).text).toMatch(/^\ufeffDate;Time;/);
+});
+
 describe("with a private tag on September's bad days", () => {
   const diary = {
     tags: [{ id: "private", label: "Therapy", isDefault: false }],
+    remedies: [{ id: "r", label: "Group therapy", from: "2025-09-10", until: "2025-09-20" }],
     entries: eachDay("2025-09-01", "2025-09-30")
       .map((day, n) => sampleEntry(`${day}T09:00:00+02:00`, n % 3 ? 1 : 5, { triggerTags: n % 3 ? [] : ["private"] }))
       .concat(eachDay("2026-06-02", "2026-07-01").map((day, n) => sampleEntry(`${day}T09:00:00+02:00`, n % 2))),
@@ -70,7 +83,7 @@ describe("with a private tag on September's bad days", () => {
     await openApp("/export?period=30", { diary });
     expect((await share("Share PDF")).text).not.toContain("Therapy");
 
-    await tap("Findings from the whole diary", "switch");
+    await tap(/^Use the whole diary/, "switch");
     expect((await share("Share PDF")).text).toMatch(/Whole diary, .*Therapy \(untested tag\)/s);
 
     await tap("Tags: 1 of 1");
@@ -83,13 +96,14 @@ describe("with a private tag on September's bad days", () => {
     await quit();
     launch("/export?period=all");
     await tap("CSV", "radio");
+    await screen.findByText("“Therapy” is left out, but still named in: “Group therapy”.");
     expect((await share("Share CSV")).text).not.toContain("Therapy");
   });
 });
 
 test("a question is shared as it was typed a moment ago, on page one alone, and is still there next time", async () => {
   await openApp("/export", { diary: { entries } });
-  await tap("Page one only", "switch");
+  await tap("One page", "radio");
   await screen.findByText("Preview · 1 page");
   expect(screen.queryByRole("switch", { name: "Include notes" })).toBeNull();
   await tap("Add a question");
@@ -101,21 +115,36 @@ test("a question is shared as it was typed a moment ago, on page one alone, and 
   expect(await screen.findByLabelText("My question")).toHaveDisplayValue("Is it the cat?");
 });
 
-test("a period's report holds the year before, and the remedy's verdict that Insights gives", async () => {
-  const diary = simulateDiary({ days: 420, habits: "real" });
-  await openApp("/export?period=30", { diary });
+test("it opens on the last 12 months with season against season; a season can be chosen, and dates keep to themselves", async () => {
+  const lived = twoSeasons();
+  const diary = { ...lived, entries: lived.entries.filter(({ loggedAt }) => loggedAt < "2026-07-01") };
+  await openApp("/export", { diary });
   await tap("Text", "radio");
-  const report = reportOf(diary, { days: 30, today: "2026-07-01" }, false);
-  const { text } = await share("Share text");
-  expect(text).toMatch(/A year before \(3 Jun – 2 Jul 2025\).*Mattress covers \(since/s);
+  const report = reportOf(diary, { days: "year", today: "2026-07-01", wholeDiary: true }, false);
+  const { name, text } = await share("Share text");
+  expect(name).toBe("allergy-report_2025-07-02_2026-07-01.txt");
+  expect(text).toMatch(
+    /Season against season: .*2025 → .*2026.*Grass pollen tablet \(Immunotherapy, since 3 Nov 2025/s,
+  );
   expect(text).toBe(renderReport(report, "text", reportWording("en"), false));
+
+  await tap("Season 2025", "radio");
+  const [{ from, to }] = report.analysis.seasons;
+  expect((await share("Share text")).name).toBe(`allergy-report_${from}_${to}.txt`);
+
+  await quit();
+  launch("/export?from=2026-06-01&to=2026-06-30");
+  await tap("Text", "radio");
+  const june = await share("Share text");
+  expect(june.name).toBe("allergy-report_2026-06-01_2026-06-30.txt");
+  expect(june.text).not.toMatch(/2025|Verdicts/);
 });
 
 test("an entry made under a wrong clock leaves 7 days at seven, and the whole diary says that it is left out", async () => {
   await openApp("/export?period=7", { diary: { entries: [...entries, sampleEntry("2027-07-01T09:00:00+02:00", 4)] } });
   expect((await share("Share PDF")).text).toContain("Days logged: 1 of 7");
   await tap("All", "radio");
-  await screen.findByText(/^Entries left out because their date cannot be right: 1\./);
+  await screen.findByText(/^Entries left out because their date looks wrong: 1\./);
   expect((await share("Share PDF")).name).toBe("allergy-report_2026-04-10_2026-07-01.pdf");
 });
 
@@ -126,6 +155,7 @@ test("a phone in the United States gets its dates, clock, units and paper, and a
   const conditions = simulated.conditions.map((day, n) => ({ ...day, tempMaxC: n % 2 ? 30 : 20 }));
   const hot = simulated.entries.map((entry, n) => ({ ...entry, severity: n % 2 ? 4 : 1 }));
   await openApp("/export?period=all", { diary: { ...simulated, conditions, entries: hot } });
+  await tap("With entries", "radio");
   const { text } = await share("Share PDF");
   expect(text).toMatch(/Jun 1 – Jul 1, 2026.*Heat \(&gt;\s77\s°F\).*8:10\sAM/s);
   expect(phone.printed).toMatchObject([{ width: 612, height: 792 }]);
@@ -145,7 +175,7 @@ test("the text that is shown is the text that is copied and shared, with Russian
 });
 
 test("two dates set the period, and dates the wrong way round are named", async () => {
-  await openApp("/export", { diary: { entries } });
+  await openApp("/export?period=30", { diary: { entries } });
   await tap("Choose dates", "radio");
   await pickDay("To", "2026-04-30");
   await screen.findByText("The first date is after the last.");

@@ -1,10 +1,12 @@
 import { dayOf, isOneOf, isTimestamp, LANGUAGES } from "@allergy-diary/domain";
+import { runThrough } from "@allergy-diary/domain/analysis";
 import {
   countMisdated,
-  recentPeriod,
+  mentionsOf,
   renderReport,
   REPORT_FORMATS,
   reportOf,
+  wholePeriod,
   writesDecimalComma,
 } from "@allergy-diary/domain/report";
 import { reportWording } from "@allergy-diary/locales/report";
@@ -32,6 +34,7 @@ export async function run(args: string[]) {
       "no-notes": { type: "boolean" },
       from: { type: "string" },
       to: { type: "string" },
+      "whole-diary": { type: "boolean" },
     },
   });
   const format = choice("format", REPORT_FORMATS, values.format);
@@ -43,18 +46,20 @@ export async function run(args: string[]) {
   const diary = await readBackupFile(path);
   const language = choice("language", LANGUAGES, values.language ?? diary.profile.language);
   const today = dayOf(diary.exportedAt);
-  const whole = recentPeriod(diary.entries, today, null);
+  const whole = wholePeriod(diary.entries, today);
   const days = from || to ? { from: from ?? whole.from, to: to ?? whole.to } : "all";
-  const report = reportOf(diary, { days, today }, !values["no-notes"]);
+  const report = reportOf(diary, { days, today, wholeDiary: values["whole-diary"] }, !values["no-notes"]);
   if (!report)
     throw new Error(`${path} has no entries${days === "all" ? "" : " on those days"}, so there is nothing to export.`);
-  const misdated = countMisdated(diary.entries, today);
-  if (misdated > 0) console.error(`Entries left out because their date cannot be right: ${misdated}.`);
+  const misdated = from ? 0 : countMisdated(diary.entries, today);
+  if (misdated > 0) console.error(`Entries left out because their date looks wrong: ${misdated}.`);
 
   // A reader that stops early, such as `head`, is no error.
   process.stdout.on("error", (error: NodeJS.ErrnoException) => {
     if (error.code !== "EPIPE") throw error;
   });
   const wording = reportWording(language, undefined, diary.profile.units ?? "metric");
+  for (const { tag } of runThrough(mentionsOf(report, format, [wording, reportWording(diary.profile.language)])))
+    console.error(`The tag "${tag}" is left out, but a note or a treatment still names it.`);
   process.stdout.write(renderReport(report, format, wording, writesDecimalComma(language)));
 }

@@ -1,9 +1,19 @@
 import Papa from "papaparse";
+import type { Steps } from "../analysis";
 import type { Conditions, Tag } from "../records";
 import { CORE_SYMPTOMS, EXTRA_SYMPTOMS, IMPACTS, type Language, POLLEN_TYPES, type Symptom } from "../vocabulary";
-import type { Report, ReportEntry } from "./model";
+import { asList, asText, entryHeadings } from "./csv-cells";
+import type { ReportEntry } from "./entries";
+import { chunksOf } from "./lists";
+import type { Report } from "./model";
 import { isWithin } from "./period";
-import { labelled, tagNamer, type Wording } from "./wording";
+import { mapWithProgress, type OnProgress } from "./progress";
+import { tagNamer, type Wording } from "./wording";
+
+export interface CsvStyle {
+  wording: Wording;
+  decimalComma: boolean;
+}
 
 type Cell = string | number | null | undefined;
 type Column = [heading: string, cell: (entry: ReportEntry, conditions: Conditions | undefined) => Cell];
@@ -11,35 +21,29 @@ type Column = [heading: string, cell: (entry: ReportEntry, conditions: Condition
 const BYTE_ORDER_MARK = "\ufeff";
 const WEATHER = ["tempMaxC", "tempMinC", "humidityPct", "precipMm", "windKph"] as const;
 
-// Papa's own guard cannot tell a note from "-3,5", and misses a formula that runs over several lines.
-const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
-// A spreadsheet would turn a medicine called "1-2" into a date, and "007" into 7.
-const LIKE_A_VALUE =
-  /^'*\s*(?:[$€£(.,]*\d[\d\s.,:/%$€£)e+-]*|true|false|wahr|falsch|vrai|faux|verdad[a-z]+ro|falso|истина|ложь)\s*$/i;
-const asText = (text: string) => (FORMULA_START.test(text) || LIKE_A_VALUE.test(text) ? `'${text}` : text);
-const asList = (names: readonly string[]) => asText(names.join(" | "));
-
 /** Programs read these by position, so a new column goes at the end. */
-function columnsOf({ withNotes, days, remedies, includedTags }: Report, wording: Wording): Column[] {
+function columnsOf({ withNotes, days, treatments, includedTags }: Report, wording: Wording): Column[] {
   const { t } = wording;
+  const heading = entryHeadings(wording);
   const source = (group: keyof Conditions["source"]): Column => [
     t(`csv.source.${group}`),
     (_, day) => day?.source[group] && t(`common:source.${day.source[group]}`),
   ];
-  const symptom = (code: Symptom): Column => [`${t(`common:symptom.${code}`)} (0-3)`, (entry) => entry.symptoms[code]];
+  const symptom = (code: Symptom): Column => [heading.symptom(code), (entry) => entry.symptoms[code]];
   const answer = (yes: boolean | null) => (yes === null ? null : t(yes ? "yes" : "no"));
   const nameOfTag = tagNamer(wording, includedTags);
   const tags = (list: readonly Tag[]) => asList(list.map(nameOfTag));
-  const note: Column = [t("entries.note"), (entry) => asText(entry.note)];
+  const note: Column = [heading.note, (entry) => asText(entry.note)];
+  const remedies = treatments.regular.filter(({ medicine }) => !medicine);
   const csmsOn = new Map(days.map(({ day, csms }) => [day, csms && Math.round(csms * 100) / 100]));
   return [
-    [t("entries.date"), (entry) => entry.day],
-    [t("entries.time"), (entry) => entry.time],
-    [t("csv.offset"), (entry) => `UTC${entry.offset}`],
-    [`${t("severity")} (0-5)`, (entry) => entry.severity],
+    [heading.date, (entry) => entry.day],
+    [heading.time, (entry) => entry.time],
+    [heading.offset, (entry) => `UTC${entry.offset}`],
+    [heading.severity, (entry) => entry.severity],
     ...CORE_SYMPTOMS.map(symptom),
-    [t("entries.tags"), (entry) => tags(entry.tags)],
-    [t("medication"), (entry) => answer(entry.medication)],
+    [heading.tags, (entry) => tags(entry.tags)],
+    [heading.medication, (entry) => answer(entry.medication)],
     ...(withNotes ? [note] : []),
     ...POLLEN_TYPES.map((type): Column => [`${t(`level.${type}`)} (0-10)`, (_, day) => day?.pollen[type]]),
     source("pollen"),
@@ -49,44 +53,52 @@ function columnsOf({ withNotes, days, remedies, includedTags }: Report, wording:
     [t("csv.aqi"), (_, day) => day?.aqi],
     source("air"),
     ...EXTRA_SYMPTOMS.map(symptom),
-    [t("csv.medicines"), (entry) => asList(entry.medicines.map(({ name }) => name))],
-    [t("csv.kinds"), (entry) => asList(entry.medicines.map(({ kind }) => t(`common:medicineKind.${kind}`)))],
-    ...IMPACTS.map((area): Column => [
-      labelled(wording, t("affected"), t(`common:impact.${area}`)),
-      ({ impact }) => answer(impact && impact.includes(area)),
-    ]),
-    [t("answered.yes"), (entry) => tags(entry.answered.yes)],
-    [t("answered.no"), (entry) => tags(entry.answered.no)],
+    [heading.medicines, (entry) => asList(entry.medicines.map(({ name }) => name))],
+    [heading.kinds, (entry) => asList(entry.medicines.map(({ kind }) => t(`common:medicineKind.${kind}`)))],
+    ...IMPACTS.map((area): Column => [heading.impact(area), ({ impact }) => answer(impact && impact.includes(area))]),
+    [heading.answeredYes, (entry) => tags(entry.answered.yes)],
+    [heading.answeredNo, (entry) => tags(entry.answered.no)],
     [
-      t("remedies.title"),
-      ({ day }) => asList(remedies.filter(({ span }) => isWithin(span, day)).map(({ label }) => label)),
+      heading.remedies,
+      ({ day }) =>
+        asList(remedies.filter(({ spans }) => spans.some((span) => isWithin(span, day))).map(({ name }) => name)),
     ],
     [t("csv.csms"), ({ day }) => csmsOn.get(day)],
-    [t("csv.ill"), (entry) => answer(entry.ill)],
+    [heading.ill, (entry) => answer(entry.ill)],
   ];
 }
 
-/** The heading row, then one row for each entry. */
-export function csvRows(report: Report, wording: Wording, decimalComma: boolean): string[][] {
-  const columns = columnsOf(report, wording);
+const ROWS_PER_STEP = 50;
+
+/** Hands `collect` the heading row, and then the entries' rows, a few at a time. */
+function* inRows<Part>(report: Report, style: CsvStyle, collect: (rows: string[][]) => Part, onProgress?: OnProgress) {
+  const columns = columnsOf(report, style.wording);
   const write = (cell: Cell) =>
-    typeof cell === "number" && decimalComma ? String(cell).replace(".", ",") : String(cell ?? "");
-  const rows = report.entries.map((entry) => {
+    typeof cell === "number" && style.decimalComma ? String(cell).replace(".", ",") : String(cell ?? "");
+  function rowOf(entry: ReportEntry) {
     const conditions = report.conditions.get(entry.day);
     return columns.map(([, cell]) => write(cell(entry, conditions)));
-  });
-  return [columns.map(([heading]) => heading), ...rows];
+  }
+  const chunks = chunksOf(report.entries, ROWS_PER_STEP);
+  const parts = yield* mapWithProgress(chunks, (entries) => collect(entries.map(rowOf)), onProgress);
+  return [collect([columns.map(([heading]) => heading)]), ...parts];
+}
+
+/** The heading row, then one row for each entry. */
+export function* csvRows(report: Report, style: CsvStyle, onProgress?: OnProgress): Steps<string[][]> {
+  return (yield* inRows(report, style, (rows) => rows, onProgress)).flat();
 }
 
 /** Of the six languages, only English writes decimal points. */
 export const writesDecimalComma = (language: Language) => language !== "en";
 
 /** Spreadsheets that read decimal commas expect semicolons between the cells. */
-export function renderCsv(report: Report, wording: Wording, decimalComma: boolean) {
-  const table = Papa.unparse(csvRows(report, wording, decimalComma), {
-    delimiter: decimalComma ? ";" : ",",
+export function* renderCsv(report: Report, style: CsvStyle, onProgress?: OnProgress): Steps<string> {
+  const options = {
+    delimiter: style.decimalComma ? ";" : ",",
     // An import dialog may split on any of these at once.
     quotes: (cell: string) => /[;\t]|,(?!\d+$)/.test(cell),
-  });
-  return `${BYTE_ORDER_MARK}${table}\r\n`;
+  };
+  const parts = yield* inRows(report, style, (rows) => Papa.unparse(rows, options), onProgress);
+  return `${BYTE_ORDER_MARK}${parts.join("\r\n")}\r\n`;
 }

@@ -1,4 +1,5 @@
-import { dayOf } from "../calendar";
+import { type Day, dayOf } from "../calendar";
+import { isAsNeeded, isInCourse, tookAsNeeded } from "../courses";
 import { type DiaryDay, summariseDays } from "../diary-days";
 import type { Entry, Medicine } from "../records";
 import type { MedicineKind, Symptom } from "../vocabulary";
@@ -6,6 +7,10 @@ import type { MedicineKind, Symptom } from "../vocabulary";
 export interface ReportDay extends DiaryDay {
   /** An entry says that medicine was taken, but not which. */
   hasUnnamedMedicine: boolean;
+  /** The named medicines. */
+  taken: Medicine[];
+  /** Whether one was taken as needed. Null where the day does not say. */
+  asNeeded: boolean | null;
   /** EAACI's combined symptom and medication score, 0–6. Null unless the day holds all that it is made from. */
   csms: number | null;
 }
@@ -14,7 +19,7 @@ const CSMS_SYMPTOMS: Symptom[] = ["itchyNose", "sneezing", "runnyNose", "congest
 /** The score has no step for the other kinds. */
 const CSMS_STEPS: Partial<Record<MedicineKind, number>> = { antihistamine: 1, nasalSteroid: 2, oralSteroid: 3 };
 
-function csmsOf({ symptoms, medication, medicineIds }: DiaryDay, stepOf: Map<string, number>) {
+function csmsOf({ symptoms, medication }: DiaryDay, taken: readonly Medicine[]) {
   if (medication === null) return null;
   let sum = 0;
   for (const symptom of CSMS_SYMPTOMS) {
@@ -22,17 +27,53 @@ function csmsOf({ symptoms, medication, medicineIds }: DiaryDay, stepOf: Map<str
     if (rating === undefined) return null;
     sum += rating;
   }
-  return sum / CSMS_SYMPTOMS.length + Math.max(0, ...medicineIds.map((id) => stepOf.get(id) ?? 0));
+  return sum / CSMS_SYMPTOMS.length + Math.max(0, ...taken.map(({ kind }) => CSMS_STEPS[kind] ?? 0));
+}
+
+function asNeededOn(logged: DiaryDay, hasUnnamedMedicine: boolean, medicines: readonly Medicine[]) {
+  const { day, medication, medicineIds } = logged;
+  if (medication === null) return null;
+  const took = tookAsNeeded(logged, medicines);
+  if (!hasUnnamedMedicine || (took && medicineIds.length > 0)) return took;
+  // A medicine without a name may have been the regular one.
+  const isRegular = (one: Medicine) => (one.courses.length > 0 ? isInCourse(one, day) : !isAsNeeded(one, day));
+  return medicines.some(isRegular) ? null : true;
 }
 
 /** The logged days, oldest first. */
 export function reportDays(entries: readonly Entry[], medicines: readonly Medicine[]): ReportDay[] {
-  const stepOf = new Map(medicines.map(({ id, kind }) => [id, CSMS_STEPS[kind] ?? 0]));
+  const byId = new Map(medicines.map((medicine) => [medicine.id, medicine]));
   const isUnnamed = ({ medication, medicines: ids }: Entry) =>
-    ids.length === 0 ? medication : ids.some((id) => !stepOf.has(id));
+    ids.length === 0 ? medication : ids.some((id) => !byId.has(id));
   const unnamed = new Set(entries.filter(isUnnamed).map(({ loggedAt }) => dayOf(loggedAt)));
   return summariseDays(entries).map((day) => {
     const hasUnnamedMedicine = unnamed.has(day.day);
-    return Object.assign(day, { hasUnnamedMedicine, csms: hasUnnamedMedicine ? null : csmsOf(day, stepOf) });
+    const taken = day.medicineIds.flatMap((id) => byId.get(id) ?? []);
+    const asNeeded = asNeededOn(day, hasUnnamedMedicine, medicines);
+    return Object.assign(day, {
+      hasUnnamedMedicine,
+      taken,
+      asNeeded,
+      csms: hasUnnamedMedicine ? null : csmsOf(day, taken),
+    });
   });
 }
+
+/** A day's yes or no, or null where it does not say. */
+export type Answer = (day: ReportDay) => boolean | null;
+
+export const had =
+  (symptom: Symptom): Answer =>
+  ({ symptoms }) =>
+    symptoms[symptom] === undefined ? null : symptoms[symptom] > 0;
+
+/** A day that names its medicines, or says none, says of every medicine whether it was taken. */
+export const took =
+  (isMeant: (medicine: Medicine, day: Day) => boolean): Answer =>
+  ({ day, taken, medication, hasUnnamedMedicine }) =>
+    taken.some((medicine) => isMeant(medicine, day)) || (medication === null || hasUnnamedMedicine ? null : false);
+
+export const tookKind = (kind: MedicineKind) => took((medicine) => medicine.kind === kind);
+
+/** They are taken for an attack, so they stand with wheeze. */
+export const RESCUE_KINDS = ["reliever", "oralSteroid"] as const;

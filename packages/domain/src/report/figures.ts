@@ -1,11 +1,15 @@
+import { BAD_SEVERITY } from "../analysis";
 import type { Day } from "../calendar";
-import { type DiaryDay, isSymptomDay } from "../diary-days";
+import { isSymptomDay } from "../diary-days";
 import { type Impact, IMPACTS, SEVERITIES, type Severity, type Symptom, SYMPTOMS } from "../vocabulary";
-import type { ReportDay } from "./days";
+import { type Answer, had, type ReportDay, RESCUE_KINDS, tookKind } from "./days";
+import { meanOf, recordOf } from "./lists";
 
-/** The days with a yes, among those that say yes or no. */
-export interface Tally {
+/** People tick what they have and leave the rest blank, so a yes is counted against all the days logged. */
+export interface Count {
   days: number;
+  /** The days that say yes or no. With fewer than `of`, `days` is a minimum. */
+  said: number;
   of: number;
 }
 
@@ -16,100 +20,67 @@ export interface Mean {
 }
 
 export const FEWEST_DAYS_FOR_MEAN = 3;
-/** From this severity on, a day with medicine counts as a bad day in spite of it. */
-const BAD_SEVERITY = 3;
 
-export interface SymptomFigures extends Tally {
-  /** Over all the days on which it was rated, 0 included. */
-  mean: Mean;
-  lastDay: Day | null;
-}
-
-/** What a stretch of logged days adds up to. Each figure counts only the days that recorded what it is about. */
+/** What some logged days add up to. */
 export interface Figures {
   daysLogged: number;
+  colds: Mean;
+  /** A cold that brings wheeze is what a doctor most wants to hear of, so `wheeze` and `rescue` count colds too. */
+  wheeze: Count & { lastDay: Day | null };
+  rescue: Record<(typeof RESCUE_KINDS)[number], Count>;
   meanSeverity: Mean;
-  worstSeverity: Severity;
+  worstSeverity: Severity | null;
   daysAtSeverity: Record<Severity, number>;
-  symptomDays: Tally;
-  symptoms: Record<Symptom, SymptomFigures>;
-  affected: Tally;
-  impact: Record<Impact, Tally>;
-  medication: Tally;
-  daysWithUnnamedMedicine: number;
-  badDespiteMedicine: Tally;
+  symptomDays: Count;
+  badDays: Count;
+  /** The mean is over the days on which it was there. */
+  symptoms: Record<Symptom, Count & { mean: Mean }>;
+  affected: Count;
+  impact: Record<Impact, Count>;
+  asNeeded: Count;
   csms: Mean;
 }
 
-export const meanOf = (values: readonly number[]) =>
-  values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
-
-export const recordOf = <Key extends PropertyKey, Value>(keys: readonly Key[], valueOf: (key: Key) => Value) =>
-  Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-/** A day's yes or no, or null where it does not say. */
-export type Answer = (day: DiaryDay) => boolean | null;
-
-export const had =
-  (symptom: Symptom): Answer =>
-  ({ symptoms }) =>
-    symptoms[symptom] === undefined ? null : symptoms[symptom] > 0;
-export const wasAffected: Answer = ({ impact }) => impact && impact.length > 0;
-export const tookMedicine: Answer = ({ medication }) => medication;
-
-function tally(days: readonly DiaryDay[], answerOf: Answer): Tally {
-  const counts = { days: 0, of: 0 };
+export function countOf(days: readonly ReportDay[], answerOf: Answer): Count {
+  const count = { days: 0, said: 0, of: days.length };
   for (const day of days) {
     const answer = answerOf(day);
-    if (answer !== null) counts.of += 1;
-    if (answer) counts.days += 1;
+    if (answer !== null) count.said += 1;
+    if (answer) count.days += 1;
   }
-  return counts;
+  return count;
 }
 
 function mean(days: readonly ReportDay[], valueOf: (day: ReportDay) => number | null | undefined): Mean {
-  let [sum, of] = [0, 0];
-  for (const day of days) {
-    const value = valueOf(day);
-    if (typeof value !== "number") continue;
-    sum += value;
-    of += 1;
-  }
-  return { value: of < FEWEST_DAYS_FOR_MEAN ? null : sum / of, of };
+  const values = days.map(valueOf).filter((value) => typeof value === "number");
+  return { value: values.length < FEWEST_DAYS_FOR_MEAN ? null : meanOf(values), of: values.length };
 }
 
-const symptomFigures = (days: readonly ReportDay[], symptom: Symptom): SymptomFigures => ({
-  ...tally(days, had(symptom)),
-  mean: mean(days, ({ symptoms }) => symptoms[symptom]),
-  lastDay: days.filter(had(symptom)).at(-1)?.day ?? null,
-});
+export const withoutColds = (days: readonly ReportDay[]) => days.filter(({ ill }) => !ill);
 
-/** `days` holds at least one day, oldest first. */
-export function figuresOf(days: readonly ReportDay[]): Figures {
+export const isBad = ({ severity }: ReportDay) => severity >= BAD_SEVERITY;
+
+/** `logged` is oldest first. */
+export function figuresOf(logged: readonly ReportDay[]): Figures {
+  const days = withoutColds(logged);
   const daysAtSeverity = recordOf(SEVERITIES, (level) => days.filter(({ severity }) => severity === level).length);
   return {
-    daysLogged: days.length,
+    daysLogged: logged.length,
+    colds: mean(logged, ({ ill, severity }) => (ill ? severity : null)),
+    wheeze: { ...countOf(logged, had("wheeze")), lastDay: logged.filter(had("wheeze")).at(-1)?.day ?? null },
+    rescue: recordOf(RESCUE_KINDS, (kind) => countOf(logged, tookKind(kind))),
     meanSeverity: mean(days, ({ severity }) => severity),
-    worstSeverity: SEVERITIES.filter((level) => daysAtSeverity[level] > 0).at(-1) ?? 0,
+    worstSeverity: SEVERITIES.filter((level) => daysAtSeverity[level] > 0).at(-1) ?? null,
     daysAtSeverity,
-    symptomDays: tally(days, isSymptomDay),
-    symptoms: recordOf(SYMPTOMS, (symptom) => symptomFigures(days, symptom)),
-    affected: tally(days, wasAffected),
-    impact: recordOf(IMPACTS, (area) => tally(days, ({ impact }) => impact && impact.includes(area))),
-    medication: tally(days, tookMedicine),
-    daysWithUnnamedMedicine: days.filter(({ hasUnnamedMedicine }) => hasUnnamedMedicine).length,
-    badDespiteMedicine: tally(days, ({ medication, severity }) => (medication ? severity >= BAD_SEVERITY : null)),
+    symptomDays: countOf(days, isSymptomDay),
+    badDays: countOf(days, isBad),
+    symptoms: recordOf(SYMPTOMS, (code) => ({
+      ...countOf(days, had(code)),
+      mean: mean(days, ({ symptoms }) => symptoms[code] || null),
+    })),
+    affected: countOf(days, ({ impact }) => impact && impact.length > 0),
+    impact: recordOf(IMPACTS, (area) => countOf(days, ({ impact }) => impact && impact.includes(area))),
+    asNeeded: countOf(days, ({ asNeeded }) => asNeeded),
     csms: mean(days, ({ csms }) => csms),
   };
 }

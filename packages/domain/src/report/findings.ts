@@ -1,6 +1,6 @@
 import { analysisWords, EVIDENCE, type Finding, isBacked, parseFactor } from "../analysis";
 import type { Report } from "./model";
-import { countOfDays, sentences, type Wording } from "./wording";
+import { countOfDays, ownWords, sentences, type Wording } from "./wording";
 
 export const isBetter = ({ effect }: Finding) => effect < 0;
 
@@ -13,7 +13,8 @@ export function rankedFindings({ analysis: { findings, maskedFindings, betterDay
 /** With its threshold and a star where it rests on estimates, or with whether the tag was tested. */
 export function nameOfFinding(wording: Wording, finding: Finding) {
   const name = analysisWords(wording).title(finding);
-  if (finding.kind === "tag") return wording.t(finding.tested ? "findings.testedTag" : "findings.tag", { name });
+  if (finding.kind === "tag")
+    return wording.t(finding.tested ? "findings.testedTag" : "findings.tag", { name: ownWords(name) });
   const { family, sign, limit } = parseFactor(finding.factor);
   const threshold =
     family === "temp" || family === "wind" || family === "rain"
@@ -32,18 +33,20 @@ export function basisOf({ analysis: { span }, ofWholeDiary }: Report, wording: W
 }
 
 /** Why nothing lines up with worse days; empty when something does. */
-export function whyNoFindings({ analysis: { coverage, findings, maskedFindings } }: Report, { t }: Wording) {
+export function whyNoFindings({ analysis }: Report, { t }: Wording) {
+  const { coverage, findings, maskedFindings } = analysis;
   if (findings.length + maskedFindings.length > 0) return "";
-  if (!coverage) return t("findings.locked");
+  if (!coverage) return t(analysis.daysNeeded > 0 ? "findings.tooShort" : "findings.tooFew");
   if (coverage.allDaysAlike) return t("findings.allDaysAlike");
   return coverage.compared === 0 ? t("findings.notCompared") : t("findings.none", { factors: coverage.compared });
 }
 
-export const caveatsOf = ({ leftOutTags }: Report, { t }: Wording, findings: readonly Finding[]) =>
+export const caveatsOf = ({ leavesOutTags }: Report, { t }: Wording, findings: readonly Finding[]) =>
   sentences([
     findings.length > 0 && t("findings.method"),
-    !findings.every(isBacked) && t("findings.hints", { hint: t("insights:evidence.hint") }),
+    findings.some((finding) => finding.kind !== "tag" && !isBacked(finding)) &&
+      t("findings.hints", { hint: t("insights:evidence.hint") }),
     findings.some(({ kind, tested }) => kind === "tag" && !tested) && t("findings.tagBias"),
     findings.some(({ estimated }) => estimated) && t("findings.estimated"),
-    leftOutTags.length > 0 && t("tagsLeftOut"),
+    leavesOutTags && t("tagsLeftOut"),
   ]);

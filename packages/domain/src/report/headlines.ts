@@ -1,83 +1,151 @@
-import type { Tally } from "./figures";
-import type { Report, Stretch } from "./model";
-import { sentences, type Wording } from "./wording";
+import { IMPACTS, SYMPTOMS } from "../vocabulary";
+import { amount, daysInShort, daysInWords, ofLoggedDays, stressed } from "./counts";
+import { RESCUE_KINDS } from "./days";
+import type { Count } from "./figures";
+import type { Report } from "./model";
+import { lengthOf } from "./period";
+import { countOfDays, labelled, sentences, type Wording } from "./wording";
 
-/** One of the lines that the page and the text open with. */
+/** One of the lines that sum the period up, on the page and in the text. */
 export interface Headline {
   label: string;
   /** Its figures stand between pairs of `STRESS`. It never holds a person's own words. */
   answer: string;
-  /** The days that the answer rests on. */
-  basis: string;
+  /** Small print under it. */
+  basis?: string;
+  tone?: "alert" | "minor";
 }
 
-export const STRESS = "**";
+/** Null where the diary has nothing to say. */
+type Line = (report: Report, wording: Wording) => Headline | null;
 
-/** A minimum is rounded down, so that it stays one. */
-export function daysPerWeekOf({ pattern: { daysPerWeek } }: Stretch, { number }: Wording) {
-  if (!daysPerWeek) return null;
-  const { value, isMinimum } = daysPerWeek;
-  return { isMinimum, days: number(isMinimum ? Math.floor(value * 10 + 1e-9) / 10 : value, 1) };
-}
+const LATEST_COURSES = 3;
 
-function howOften(report: Report, wording: Wording): Headline {
+/** Against all the period's days: people log the bad ones, so the logged days alone would make every week a bad one. */
+const howOften: Line = ({ period, figures: { symptomDays }, pattern: { longestRun, mayBeLonger } }, wording) => {
   const { t } = wording;
-  const { known, wholeWeeks, longestRun } = report.pattern;
-  const perWeek = daysPerWeekOf(report, wording);
-  const { days, of } = report.figures.symptomDays;
-  const answer = perWeek
-    ? [
-        t(perWeek.isMinimum ? "often.atLeast" : "often.perWeek", { days: perWeek.days }),
-        longestRun ? t("often.run", { count: longestRun.weeks }) : t("often.noRun"),
-      ]
-    : [t("often.days", { days, count: of }), t("often.tooFew")];
-  const basis = [
-    wholeWeeks > 0 && t("often.weeks", { weeks: known.weeks, total: wholeWeeks }),
-    perWeek?.isMinimum && t("often.gaps", { days: known.daysLogged, total: 7 * known.weeks }),
-    perWeek && longestRun && t("often.runSpan", { span: wording.span(longestRun) }),
+  const length = lengthOf(period);
+  const count = { ...symptomDays, of: length };
+  if (count.days === 0 && count.said < length)
+    return count.said > 0 ? { label: t("often.label"), answer: t("often.none", { days: count.said }) } : null;
+
+  const isLeast = count.said < length;
+  const exact = (7 * count.days) / length;
+  // A minimum is rounded down, so that it stays one.
+  const perWeek = isLeast ? Math.floor(exact * 10 + 1e-9) / 10 : exact;
+  const days = `${daysInWords(wording, count)} ${t("ofDays", { count: length })}`;
+  const answer = [
+    length < 7 || (isLeast && perWeek === 0)
+      ? t("often.days", { days })
+      : t("often.perWeek", { days, perWeek: stressed(amount(wording, wording.number(perWeek, 1), isLeast)) }),
+    !longestRun && !mayBeLonger && length >= 7 && count.days > 0 && t("often.noRun"),
   ];
-  return { label: t("often.label"), answer: sentences(answer), basis: sentences(basis) };
-}
-
-const yesNoUnknown = ({ days, of }: Tally, daysLogged: number) => ({
-  yes: days,
-  no: of - days,
-  unknown: daysLogged - of,
-});
-
-function howMuch({ figures }: Report, { t }: Wording): Headline {
-  const { affected, impact, daysLogged } = figures;
-  const label = t("much.label");
-  if (affected.of === 0) return { label, answer: t("much.notRecorded"), basis: "" };
-  const days = { sleep: impact.sleep.days, work: impact.work.days, activities: impact.activities.days };
-  return {
-    label,
-    answer: t("much.days", { ...days, count: affected.of }),
-    basis: t("much.basis", yesNoUnknown(affected, daysLogged)),
+  const run = longestRun && {
+    weeks: stressed(amount(wording, longestRun.weeks, mayBeLonger)),
+    span: wording.span(longestRun),
   };
-}
+  return { label: t("often.label"), answer: sentences([...answer, run && t("often.run", run)]) };
+};
 
-function despiteWhat({ figures }: Report, { t }: Wording): Headline {
-  const { medication, badDespiteMedicine: bad, daysWithUnnamedMedicine: unnamed, daysLogged } = figures;
-  const label = t("despite.label");
-  if (medication.of === 0) return { label, answer: t("despite.notRecorded"), basis: "" };
-  return {
-    label,
-    answer: bad.of > 0 ? t("despite.days", { days: bad.days, count: bad.of }) : t("despite.noneTaken"),
-    basis: sentences([
-      t("despite.basis", yesNoUnknown(medication, daysLogged)),
-      unnamed > 0 && t("despite.unnamed", { days: unnamed }),
-    ]),
-  };
-}
+const howBad: Line = ({ figures, comparisons }, wording) => {
+  const { t, number } = wording;
+  const { meanSeverity, worstSeverity: worst, badDays, csms } = figures;
+  if (worst === null) return null;
+  const isCompared = comparisons.some(
+    ({ later }) => later.days.length === badDays.of && later.figures.meanSeverity.value === meanSeverity.value,
+  );
+  const answer = [
+    !isCompared && meanSeverity.value !== null && t("bad.mean", { mean: stressed(number(meanSeverity.value, 1)) }),
+    !isCompared && t("bad.days", { days: ofLoggedDays(wording, badDays) }),
+    t("bad.worst", { worst: stressed(String(worst)) }),
+    csms.value !== null &&
+      t("bad.csms", { mean: stressed(number(csms.value, 1)), days: countOfDays(wording, csms.of) }),
+  ];
+  return { label: t("bad.label"), answer: sentences(answer) };
+};
+
+/** "Sleep: at least 27 of 107 logged days. Activities: at least 14." */
+const listed = (wording: Wording, items: readonly { name: string; count: Count }[]) =>
+  items.map(
+    ({ name, count }, index) => `${labelled(wording, name, (index ? daysInWords : ofLoggedDays)(wording, count))}.`,
+  );
+
+const dailyLife: Line = ({ figures: { affected, impact } }, wording) => {
+  const { t } = wording;
+  if (affected.said === 0) return null;
+  const areas = IMPACTS.map((area) => ({ name: t(`common:impact.${area}`), count: impact[area] }));
+  const suffered = areas.filter(({ count }) => count.days > 0);
+  const answer = affected.days > 0 ? sentences(listed(wording, suffered)) : t("noneSaid", { days: affected.said });
+  return { label: t("affected"), answer };
+};
+
+const onTreatment: Line = ({ treatments: { badDespite: count } }, wording) => {
+  if (count.days === 0) return null;
+  const { t } = wording;
+  const days = `${daysInWords(wording, count)} ${t("ofLoggedDue", { count: count.of })}`;
+  return { label: t("despite.label"), answer: t("despite.days", { days }) };
+};
+
+/** Wheeze can mean asthma, so it and what is taken for it are never left to be found in a table. */
+const wheezeAndRescue: Line = ({ figures: { wheeze, rescue, colds }, treatments: { steroidCourses } }, wording) => {
+  const { t } = wording;
+  const [first, ...others] = [
+    { name: t("common:symptom.wheeze"), count: wheeze },
+    ...RESCUE_KINDS.map((kind) => ({ name: t(`common:medicineKind.${kind}`), count: rescue[kind] })),
+  ].filter(({ count }) => count.days > 0);
+  const spans = steroidCourses.slice(-LATEST_COURSES).map(wording.span);
+  const courses =
+    spans.length > 0 &&
+    t("rescue.courses", {
+      total: stressed(String(steroidCourses.length)),
+      spans: [...(steroidCourses.length > spans.length ? ["…"] : []), ...spans].join("; "),
+    });
+  if (!first) return courses ? { label: t("common:medicineKind.oralSteroid"), answer: courses, tone: "alert" } : null;
+
+  const answer = [
+    t("rescue.days", { days: ofLoggedDays(wording, first.count) }),
+    ...others.map(({ name, count }) => `${labelled(wording, name, daysInWords(wording, count))}.`),
+    courses,
+  ];
+  const basis = [
+    wheeze.lastDay && t("rescue.last", { day: wording.day(wheeze.lastDay) }),
+    colds.of > 0 && t("rescue.colds"),
+  ];
+  return { label: first.name, answer: sentences(answer), basis: sentences(basis), tone: "alert" };
+};
+
+const coldDays: Line = ({ figures: { colds } }, wording) => {
+  if (colds.of === 0) return null;
+  const { t } = wording;
+  const mean = colds.value !== null && t("bad.mean", { mean: wording.number(colds.value, 1) });
+  const days = stressed(countOfDays(wording, colds.of));
+  return { label: t("csv.ill"), answer: sentences([t("colds", { days }), mean]), tone: "minor" };
+};
+
+const symptoms: Line = ({ figures }, wording) => {
+  const { t } = wording;
+  // Wheeze that was there has a line of its own.
+  const rated = SYMPTOMS.filter((code) => code !== "wheeze" || figures.wheeze.days === 0)
+    .map((code) => ({ ...figures.symptoms[code], name: t(`common:symptom.${code}`) }))
+    .filter(({ said }) => said > 0)
+    .sort((a, b) => b.days - a.days);
+  if (rated.length === 0) return null;
+  const present = rated
+    .filter(({ days }) => days > 0)
+    .map(({ name, mean, ...count }) =>
+      sentences([name, stressed(daysInShort(count)), mean.value !== null && `(${wording.number(mean.value, 1)})`]),
+    );
+  const absent = rated.flatMap(({ name, days, said }) => (days === 0 ? `${name} (${countOfDays(wording, said)})` : []));
+  const basis = [
+    present.length > 0 && t("symptoms.key", { of: t("ofLogged", { count: figures.badDays.of }) }),
+    absent.length > 0 && t("symptoms.absent", { names: absent.join(", ") }),
+  ];
+  const [answer, ...small] = [present.join(" · "), sentences(basis)].filter(Boolean);
+  return { label: t("symptoms.title"), answer: answer ?? "", basis: small.join(""), tone: "minor" };
+};
 
 /** What ARIA's classes rest on. The doctor makes the classification. */
 export const headlinesOf = (report: Report, wording: Wording) =>
-  [howOften, howMuch, despiteWhat].map((line) => line(report, wording));
-
-/** Wheeze can mean asthma, so it is never left to be found in a table. Null where none was recorded. */
-export function wheezeLine({ figures }: Report, { t, day }: Wording): Headline | null {
-  const { days, of, lastDay } = figures.symptoms.wheeze;
-  if (!lastDay) return null;
-  return { label: t("common:symptom.wheeze"), answer: t("wheeze", { days, count: of, last: day(lastDay) }), basis: "" };
-}
+  [howOften, howBad, dailyLife, onTreatment, wheezeAndRescue, symptoms, coldDays].flatMap(
+    (line) => line(report, wording) ?? [],
+  );

@@ -1,8 +1,11 @@
-export { type Analysed, analyseScope, daysNeeded, type Scope, tagsInScope } from "./analysed";
+export { type Analysed, analyseScope } from "./analysed";
 export { csvRows, writesDecimalComma } from "./csv";
-export { renderReport, REPORT_FORMATS, type ReportFormat } from "./formats";
-export { renderPages } from "./html/document";
+export { renderInSteps, renderReport, REPORT_FORMATS, type ReportFormat } from "./formats";
+export { pagesInSteps, renderPages } from "./html/document";
 export { PAGE_WIDTH } from "./html/styles";
+export { type Mention, mentionsOf } from "./mentions";
 export { buildReport, type Report, reportOf } from "./model";
-export { countMisdated, type Period, recentPeriod } from "./period";
+export { countMisdated, wholePeriod } from "./period";
+export type { OnProgress } from "./progress";
+export { daysToRead, type Scope, usesWholeDiary } from "./scope";
 export { fileNameOf, type Wording } from "./wording";

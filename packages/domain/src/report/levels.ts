@@ -1,12 +1,15 @@
 import type { Conditions } from "../records";
 import { levelOf } from "../scores";
-import { type Sensitivity, type Source, SOURCES } from "../vocabulary";
-import { meanOf } from "./figures";
-import { lengthOf, type Period } from "./period";
+import type { DaySpan } from "../severity-series";
+import { SENSITIVITIES, type Sensitivity, type Source, SOURCES } from "../vocabulary";
+import { meanOf } from "./lists";
+import { lengthOf } from "./period";
 
 export interface Level {
   value: number;
   source: Source | null;
+  /** Those that have a value. */
+  days: number;
 }
 
 /** Dust mite risk is worked out from the weather, so it has the weather's source. */
@@ -17,11 +20,11 @@ export function meanLevel(days: readonly Conditions[], type: Sensitivity): Level
   const known = days.filter((day) => levelOf(day, type) !== null);
   const value = meanOf(known.map((day) => levelOf(day, type) ?? 0));
   const source = SOURCES.find((weakest) => known.some((day) => sourceOf(day, type) === weakest)) ?? null;
-  return value === null ? null : { value, source };
+  return value === null ? null : { value, source, days: known.length };
 }
 
 /** The period's days by where their levels came from. */
-export function countSources(conditions: Iterable<Conditions>, types: readonly Sensitivity[], period: Period) {
+export function countSources(conditions: Iterable<Conditions>, types: readonly Sensitivity[], period: DaySpan) {
   const counts = { measured: 0, forecast: 0, estimate: 0, none: lengthOf(period) };
   for (const day of conditions) {
     const known = types.find((type) => levelOf(day, type) !== null);
@@ -32,3 +35,9 @@ export function countSources(conditions: Iterable<Conditions>, types: readonly S
   }
   return counts;
 }
+
+/** The allergens that have something to show. An estimate of one that the person does not have says nothing. */
+export const shownLevels = (days: readonly Conditions[], stated: readonly Sensitivity[]) =>
+  SENSITIVITIES.filter((type) =>
+    days.some((day) => levelOf(day, type) !== null && (stated.includes(type) || sourceOf(day, type) !== "estimate")),
+  );

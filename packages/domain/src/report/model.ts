@@ -1,127 +1,121 @@
-import { runThrough } from "../analysis";
-import { clockTimeOf, type Day, dayOf, offsetOf } from "../calendar";
+import { runThrough, type Steps } from "../analysis";
+import { type Day, dayOf, monthStart } from "../calendar";
 import { compareEntries } from "../diary-days";
 import type { Diary } from "../record-kinds";
-import type { Conditions, Entry, Medicine, Tag } from "../records";
+import type { Conditions, Tag } from "../records";
+import type { DaySpan } from "../severity-series";
 import { POLLEN_TYPES, SENSITIVITIES, type Sensitivity, type Source } from "../vocabulary";
 import { conditionsByDay } from "../whereabouts";
-import { type Analysed, analyseScope, type Scope } from "./analysed";
+import { type Analysed, analyseScope } from "./analysed";
+import { comparedYears, type LikeSides, likeSides, yearBefore } from "./comparison";
 import { type ReportDay, reportDays } from "./days";
-import { type Figures, figuresOf, groupBy } from "./figures";
-import { countSources } from "./levels";
-import { comparedYears, diaryWithin, entriesWithin, isWithin, type Period } from "./period";
+import { entryReader, type ReportEntry, tickedTags } from "./entries";
+import { type Figures, figuresOf, withoutColds } from "./figures";
+import { countSources, shownLevels } from "./levels";
+import { groupBy } from "./lists";
+import { entriesWithin, isWithin, lengthOf, YEAR } from "./period";
+import { mapWithProgress, type OnProgress } from "./progress";
+import type { Scope } from "./scope";
+import { type Treatments, treatmentsOf } from "./treatments";
 import { type WeeklyPattern, weeklyPattern } from "./weeks";
 
-export interface ReportEntry extends Pick<Entry, "severity" | "symptoms" | "medication" | "impact" | "ill"> {
-  day: Day;
-  time: string;
-  offset: string;
-  medicines: Medicine[];
-  tags: Tag[];
-  /** The tags that the app asked about, by their answer. */
-  answered: Record<"yes" | "no", Tag[]>;
-  /** Empty when notes are left out, so that no format can show one. */
-  note: string;
-}
-
-/** Some logged days, and what they add up to. */
-export interface Stretch {
-  period: Period;
-  days: ReportDay[];
-  figures: Figures;
-  pattern: WeeklyPattern;
-}
-
 /** Everything that the three formats show. */
-export interface Report extends Stretch, Analysed {
+export interface Report extends Pick<Analysed, "period" | "today" | "analysis" | "ofWholeDiary"> {
   sensitivities: Sensitivity[];
   withNotes: boolean;
   /** The person's own question for the doctor. */
   question?: string;
-  pageOneOnly?: boolean;
+  /** How far the PDF goes; by default, to the end of the entries. */
+  pages?: "first" | "summary" | "entries";
   entries: ReportEntry[];
+  days: ReportDay[];
+  /** The same dates a year earlier, for a period of up to a year. */
+  daysBefore: ReportDay[];
+  figures: Figures;
+  pattern: WeeklyPattern;
+  /** Each of the latest seasons beside the one before it or, without any, the period beside the year before. */
+  comparisons: LikeSides[];
+  comparesSeasons: boolean;
+  treatments: Treatments;
+  /** Those of the period, and of the days that it is compared with. */
   conditions: Map<Day, Conditions>;
-  /** Null unless both have an entry. */
-  years: Record<"later" | "earlier", Stretch> | null;
+  levels: Sensitivity[];
+  sources: Record<"pollen" | "dustMite", Record<Source | "none", number>>;
   /** All the diary's, but for those left out. */
   includedTags: Tag[];
-  /** Those that were ticked or taken, most often first. */
+  leftOutTags: Tag[];
+  /** The report would otherwise have named one of them. */
+  leavesOutTags: boolean;
+  /** Those that were ticked, most often first. */
   tags: { tag: Tag; days: number }[];
-  medicines: { medicine: Medicine; days: number }[];
-  sources: Record<"pollen" | "dustMite", Record<Source | "none", number>>;
 }
 
-function stretchOf(days: ReportDay[], period: Period): Stretch {
-  return { period, days, figures: figuresOf(days), pattern: weeklyPattern(days, period) };
+function comparisonsOf(days: readonly ReportDay[], { seasons, period }: Analysed) {
+  const ofSeasons = seasons.flatMap((periods) => likeSides(days, periods) ?? []);
+  if (ofSeasons.length > 0) return { comparisons: ofSeasons, comparesSeasons: true };
+  const ofYears = likeSides(days, comparedYears(period));
+  return { comparisons: ofYears ? [ofYears] : [], comparesSeasons: false };
 }
 
-function yearsOf({ entries, medicines }: Diary, whole: Stretch): Report["years"] {
-  const periods = comparedYears(whole.period);
-  const earlier = reportDays(entriesWithin(entries, periods.earlier), medicines);
-  const later = whole.days.filter(({ day }) => isWithin(periods.later, day));
-  if (earlier.length === 0 || later.length === 0) return null;
-  return { later: stretchOf(later, periods.later), earlier: stretchOf(earlier, periods.earlier) };
-}
+/** Null when the period has no entry. It works a month at a time, so that no step grows with the diary. */
+export function* buildReport(analysed: Analysed, withNotes: boolean, onProgress?: OnProgress): Steps<Report | null> {
+  const { diary, period, today, analysis, ofWholeDiary } = analysed;
+  const isLeftOut = ({ id }: Tag) => diary.profile.leftOutTags.includes(id);
+  const includedTags = diary.tags.filter((tag) => !isLeftOut(tag));
+  const readEntry = entryReader(includedTags, diary.medicines, withNotes);
+  const before = yearBefore(period);
+  const wanted: DaySpan[] = [period, before, ...analysed.seasons.flatMap(({ earlier, later }) => [earlier, later])];
+  const isWanted = (day: Day) => wanted.some((span) => isWithin(span, day));
 
-/** Looks records up by id, each once, and passes over an id that has none. */
-function finderOf<Item extends { id: string }>(items: readonly Item[]) {
-  const byId = new Map(items.map((item) => [item.id, item]));
-  return (ids: readonly string[]) =>
-    ids.length === 0 ? [] : ids.flatMap((id, index) => (ids.indexOf(id) === index && byId.get(id)) || []);
-}
+  const entries = diary.entries.filter(({ loggedAt }) => isWanted(dayOf(loggedAt)));
+  const byMonth = [...groupBy(entries, ({ loggedAt }) => monthStart(loggedAt))].sort(([a], [b]) => (a < b ? -1 : 1));
+  const months = yield* mapWithProgress(
+    byMonth,
+    ([, inMonth]) => ({
+      days: reportDays(inMonth.sort(compareEntries), diary.medicines),
+      entries: entriesWithin(inMonth, period).map(readEntry),
+    }),
+    onProgress,
+  );
+  const allDays = months.flatMap((month) => month.days);
+  const days = allDays.filter(({ day }) => isWithin(period, day));
+  if (days.length === 0) return null;
 
-const mostUsedFirst = <Item>(uses: readonly Item[]) =>
-  [...groupBy(uses, (item) => item)].map(([item, { length }]) => [item, length] as const).sort((a, b) => b[1] - a[1]);
-
-/** Null when the period has no entry. Beside the period's entries, `diary` holds those of the year before, if any. */
-export function buildReport(diary: Diary, analysed: Analysed, withNotes: boolean): Report | null {
-  const { period, leftOutTags } = analysed;
-  const { entries, conditions: stored } = diaryWithin(diary, period);
-  if (entries.length === 0) return null;
-
-  const whole = stretchOf(reportDays(entries.sort(compareEntries), diary.medicines), period);
-  const conditions = conditionsByDay(diary.profile, whole.days, stored);
-  const includedTags = diary.tags.filter(({ id }) => !leftOutTags.includes(id));
-  const tagsOf = finderOf(includedTags);
-  const medicinesOf = finderOf(diary.medicines);
-  function answered({ tagAnswers }: Entry) {
-    const asked = tagsOf(Object.keys(tagAnswers));
-    return { yes: asked.filter(({ id }) => tagAnswers[id]), no: asked.filter(({ id }) => !tagAnswers[id]) };
-  }
-
+  const stored = diary.conditions.filter(({ date }) => isWanted(date));
+  const conditions = conditionsByDay(diary.profile, allDays, stored);
+  const ofPeriod = [...conditions.values()].filter(({ date }) => isWithin(period, date));
+  const sensitivities = SENSITIVITIES.filter((type) => diary.profile.sensitivities.includes(type));
+  yield;
+  const figures = figuresOf(days);
+  const treatments = yield* treatmentsOf(days, analysed);
+  yield;
   return {
-    ...whole,
-    ...analysed,
-    sensitivities: SENSITIVITIES.filter((type) => diary.profile.sensitivities.includes(type)),
+    period,
+    today,
+    analysis,
+    ofWholeDiary,
+    sensitivities,
     withNotes,
-    entries: entries.map((entry) => ({
-      day: dayOf(entry.loggedAt),
-      time: clockTimeOf(entry.loggedAt),
-      offset: offsetOf(entry.loggedAt),
-      severity: entry.severity,
-      symptoms: entry.symptoms,
-      medication: entry.medicines.length > 0 || entry.medication,
-      medicines: medicinesOf(entry.medicines),
-      impact: entry.impact,
-      ill: entry.ill,
-      tags: tagsOf(entry.triggerTags),
-      answered: answered(entry),
-      note: withNotes ? entry.note : "",
-    })),
+    days,
+    figures,
+    treatments,
     conditions,
-    includedTags,
-    years: yearsOf(diary, whole),
-    tags: mostUsedFirst(whole.days.flatMap(({ tagIds }) => tagsOf(tagIds))).map(([tag, days]) => ({ tag, days })),
-    medicines: mostUsedFirst(whole.days.flatMap(({ medicineIds }) => medicinesOf(medicineIds))).map(
-      ([medicine, days]) => ({ medicine, days }),
-    ),
+    ...comparisonsOf(allDays, analysed),
+    entries: months.flatMap((month) => month.entries),
+    daysBefore: lengthOf(period) > YEAR + 1 ? [] : allDays.filter(({ day }) => isWithin(before, day)),
+    pattern: weeklyPattern(withoutColds(days), period),
+    levels: shownLevels(ofPeriod, sensitivities),
     sources: {
-      pollen: countSources(conditions.values(), POLLEN_TYPES, period),
-      dustMite: countSources(conditions.values(), ["dustMite"], period),
+      pollen: countSources(ofPeriod, POLLEN_TYPES, period),
+      dustMite: countSources(ofPeriod, ["dustMite"], period),
     },
+    includedTags,
+    leftOutTags: diary.tags.filter(isLeftOut),
+    leavesOutTags: analysed.tagsInScope.some(isLeftOut),
+    tags: tickedTags(days, includedTags),
   };
 }
 
 /** The report in one go, for a caller that has the whole diary and no screen to keep moving. */
 export const reportOf = (diary: Diary, scope: Scope, withNotes: boolean) =>
-  buildReport(diary, runThrough(analyseScope(diary, scope)), withNotes);
+  runThrough(buildReport(runThrough(analyseScope(diary, scope)), withNotes));

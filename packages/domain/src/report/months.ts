@@ -1,17 +1,17 @@
-import { addDays, type Day, monthStart } from "../calendar";
+import { monthStart } from "../calendar";
 import { SENSITIVITIES } from "../vocabulary";
-import { figuresOf, groupBy, recordOf } from "./figures";
+import { figuresOf } from "./figures";
 import { meanLevel } from "./levels";
+import { groupBy, recordOf } from "./lists";
 import type { Report } from "./model";
-import { overlap } from "./period";
+import { isWithin, monthOf, overlap } from "./period";
 
 /** For each month that has an entry, a function that adds it up. A preview of page one only counts them. */
 export function monthsOf({ days, conditions, period }: Report) {
-  const conditionsIn = groupBy(conditions.values(), ({ date }) => monthStart(date));
-  const monthFrom = (from: Day) => overlap(period, { from, to: addDays(monthStart(addDays(from, 31)), -1) });
+  const conditionsIn = groupBy(conditions.values(), ({ date }) => isWithin(period, date) && monthStart(date));
   return [...groupBy(days, ({ day }) => monthStart(day))].map(([from, logged]) => () => ({
     ...figuresOf(logged),
-    span: monthFrom(from),
+    span: overlap(period, monthOf(from)),
     levels: recordOf(SENSITIVITIES, (type) => meanLevel(conditionsIn.get(from) ?? [], type)),
   }));
 }

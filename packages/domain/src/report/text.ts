@@ -1,32 +1,17 @@
 import { analysisWords, type Finding } from "../analysis";
-import { tidyLabel } from "../tags";
-import { SEVERITIES } from "../vocabulary";
-import {
-  comparesLastYear,
-  factRows,
-  inWords,
-  meanFact,
-  scalesSentence,
-  sourcesSentence,
-  statedSensitivities,
-  symptomsOf,
-  tagCounts,
-  tallyFact,
-} from "./facts";
+import { comparisonTable } from "./comparison-words";
+import { STRESS } from "./counts";
+import { notedEntries, scalesSentence, sourcesSentence, tagCounts } from "./facts";
 import { basisOf, caveatsOf, isBetter, nameOfFinding, rankedFindings, whyNoFindings } from "./findings";
-import { headlinesOf, STRESS, wheezeLine } from "./headlines";
-import type { Report, Stretch } from "./model";
-import {
-  medicineVerdicts,
-  remedyVerdicts,
-  sensitivityVerdicts,
-  testVerdicts,
-  type Verdict,
-  verdictLine,
-} from "./verdicts";
-import { countOfDays, labelled, sentences, type Wording } from "./wording";
+import { headlinesOf } from "./headlines";
+import { chunksOf } from "./lists";
+import type { Report } from "./model";
+import { lengthOf } from "./period";
+import { asNeededDays, asNeededNames, treatmentLines, verdictCaveat } from "./treatment-words";
+import { sensitivityVerdicts, testVerdicts, type Verdict, verdictLine } from "./verdicts";
+import { countOfDays, labelled, ownWords, sentences, type Wording } from "./wording";
 
-const LATEST_NOTES = 3;
+export const LATEST_NOTES = 3;
 
 type Paragraph = (string | false | null | undefined)[];
 
@@ -34,38 +19,32 @@ const bullet = (line: string) => `• ${line}`;
 
 const list = (title: string, lines: readonly string[]) => (lines.length > 0 ? [title, ...lines.map(bullet)] : []);
 
-/** The period's figures, then those of each other stretch that the page sets beside them. */
-function figureParagraphs(report: Report, wording: Wording): Paragraph[] {
-  const { t } = wording;
-  const lines = (stretch: Stretch) =>
-    factRows(report, wording, [stretch]).flatMap(({ label, facts }) =>
-      facts.map((fact) => labelled(wording, label, inWords(fact))),
-    );
-  const atEachSeverity = SEVERITIES.map(
-    (level) => `${t(`common:severity.${level}`)} (${level}): ${report.figures.daysAtSeverity[level]}`,
-  );
-  const beside = (name: string, stretch: Stretch) =>
-    list(`${t(name)} (${wording.span(stretch.period)})`, lines(stretch));
-  const { years } = report;
-  return [
-    [...lines(report), labelled(wording, t("atEachSeverity"), atEachSeverity.join(", "))],
-    years && comparesLastYear(report) ? beside("lastYear", years.later) : [],
-    years ? beside("yearBefore", years.earlier) : [],
-  ];
+function comparisonLines(report: Report, wording: Wording): Paragraph {
+  const table = comparisonTable(report, wording);
+  if (!table) return [];
+  const changes = (texts: readonly string[]) =>
+    chunksOf(texts, 2)
+      .map((pair) => pair.join(" → "))
+      .join(" / ");
+  const rows = table.rows.map(({ label, cells }) => labelled(wording, label, changes(cells.map(({ text }) => text))));
+  return [...list(labelled(wording, table.title, changes(table.heads)), rows), `${table.days}. ${table.basis}`];
 }
 
-function symptomLines(report: Report, wording: Wording) {
+function treatmentParagraphs(report: Report, wording: Wording): Paragraph[] {
   const { t } = wording;
-  const lines = symptomsOf(report).flatMap((code) => {
-    const rated = report.figures.symptoms[code];
-    if (rated.of === 0) return [];
-    const { value } = meanFact(wording, rated.mean);
-    const days = inWords(tallyFact(wording, rated));
-    return labelled(wording, t(`common:symptom.${code}`), value ? t("symptoms.line", { days, mean: value }) : days);
+  const lines = treatmentLines(report, wording);
+  const regular = lines.map(({ name, kind, when, account, verdict }) => {
+    const [named, said] = [
+      `${name} (${[kind, when].filter(Boolean).join(", ")})`,
+      sentences([verdict && `${verdict}.`, account]),
+    ];
+    return said ? labelled(wording, named, said) : named;
   });
-  return lines.length > 0
-    ? list(`${t("symptoms.title")} (${t("symptoms.days")})`, lines)
-    : [labelled(wording, t("symptoms.title"), t("notRecorded"))];
+  const [days, names] = [asNeededDays(report, wording), asNeededNames(report, wording)];
+  return [
+    [...list(t("treatments.title"), regular), verdictCaveat(wording, lines)],
+    [days && labelled(wording, t("asNeeded"), days), ...names.map(bullet)],
+  ];
 }
 
 function findingLines(report: Report, wording: Wording) {
@@ -77,7 +56,7 @@ function findingLines(report: Report, wording: Wording) {
       ...words.figures(finding),
       daysWith: countOfDays(wording, finding.daysWith),
       daysWithout: countOfDays(wording, finding.daysWithout),
-      evidence: t(`insights:evidence.${finding.evidence}`),
+      evidence: words.findingVerdict(finding),
     });
     return sentences([labelled(wording, nameOfFinding(wording, finding), value), words.mask(finding)]);
   }
@@ -90,51 +69,44 @@ function findingLines(report: Report, wording: Wording) {
   ];
 }
 
-function noteLines({ entries }: Report, wording: Wording) {
-  const noted = entries.filter(({ note }) => note.trim());
-  const latest = noted.slice(-LATEST_NOTES);
+function noteLines(report: Report, wording: Wording) {
+  const [noted, latest] = [notedEntries(report), notedEntries(report, LATEST_NOTES)];
   return list(
     `${wording.t("latestNotes")} (${latest.length} ${wording.t("outOf", { total: noted.length })})`,
-    latest.map(({ day, note }) => labelled(wording, wording.day(day), note)),
+    latest.map(({ day, note }) => labelled(wording, wording.day(day), ownWords(note))),
   );
 }
 
 /** Page one in words, with all that the page has no room for. */
 export function renderText(report: Report, wording: Wording) {
   const { t } = wording;
+  const { period, figures } = report;
   const verdicts = (title: string, all: readonly Verdict[]) =>
     list(
       t(title),
       all.map((verdict) => verdictLine(wording, verdict)),
     );
-  const headlines = [...headlinesOf(report, wording), wheezeLine(report, wording)].map(
-    (line) => line && labelled(wording, line.label, sentences([line.answer.replaceAll(STRESS, ""), line.basis])),
+  const headlines = headlinesOf(report, wording).map(({ label, answer, basis }) =>
+    labelled(wording, label, [answer.replaceAll(STRESS, ""), basis && `(${basis})`].join(" ")),
   );
-  const [tags, tests] = [tagCounts(report, wording), testVerdicts(report, wording)];
+  const [question, tags] = [ownWords(report.question ?? ""), tagCounts(report, wording)];
+  const logged = labelled(wording, t("daysLogged"), `${figures.daysLogged} ${t("outOf", { total: lengthOf(period) })}`);
 
   const paragraphs: Paragraph[] = [
-    [
-      t("title"),
-      wording.span(report.period),
-      labelled(wording, t("sensitivities"), statedSensitivities(report, wording)),
-    ],
-    [report.question?.trim() && labelled(wording, t("question"), report.question)],
-    headlines,
-    ...figureParagraphs(report, wording),
-    symptomLines(report, wording),
-    verdicts("medicines", medicineVerdicts(report, wording)),
-    [
-      ...verdicts("remedies.title", remedyVerdicts(report, wording)),
-      report.remedies.length > 0 && t("remedies.caveat"),
-    ],
+    [t("title"), wording.span(period), logged],
+    [question && labelled(wording, t("question"), question)],
+    comparisonLines(report, wording),
+    [report.comparisons.length > 0 && `${t("thisPeriod")} (${wording.span(period)})`, ...headlines],
+    ...treatmentParagraphs(report, wording),
     findingLines(report, wording),
-    verdicts("sensitivities", sensitivityVerdicts(report, wording)),
-    verdicts("tests.title", tests),
-    tags.length > 0 ? [labelled(wording, t("tags"), tags.join(", ")), tests.length === 0 && t("tests.none")] : [],
+    verdicts("stated", sensitivityVerdicts(report, wording)),
+    verdicts("tests.title", testVerdicts(report, wording)),
+    [tags.length > 0 && labelled(wording, t("ticked"), tags.join(", "))],
     noteLines(report, wording),
     [sourcesSentence(report, wording), scalesSentence(report, wording), t("disclaimer")],
   ];
-  // A line break in a note or a name must not pass for a line of the report.
-  const written = paragraphs.map((lines) => lines.flatMap((text) => (text ? tidyLabel(text) : [])).join("\n"));
+  // A line break in a name must not pass for a line of the report.
+  const onOneLine = (text: string) => text.replace(/\s+/g, " ").trim();
+  const written = paragraphs.map((lines) => lines.flatMap((text) => (text ? onOneLine(text) : [])).join("\n"));
   return `${written.filter(Boolean).join("\n\n")}\n`;
 }

@@ -1,48 +1,27 @@
-import { type Day, dayFromNumber, dayNumber } from "../calendar";
+import { dayFromNumber, dayNumber } from "../calendar";
 import { type DiaryDay, isSymptomDay } from "../diary-days";
-import { groupBy, meanOf } from "./figures";
-import { lengthOf, overlap, type Period } from "./period";
+import type { DaySpan } from "../severity-series";
+import { groupBy, runsOf } from "./lists";
+import { lengthOf, overlap } from "./period";
 
 /** Doctors ask whether symptoms come on four or more days a week, and for how many weeks running. */
 const FREQUENT_DAYS = 4;
-/** One week does not stand for several. */
-const FEWEST_WEEKS = 2;
 
 /** Seven days, counted back from the period's end, so that only the first week can be cut short. */
-export interface Week extends Period {
-  daysLogged: number;
+export interface Week extends DaySpan {
+  daysKnown: number;
   symptomDays: number;
-  /** Null for a week that is cut short, or whose unlogged days could tip it either way. */
-  isFrequent: boolean | null;
 }
 
 export interface WeeklyPattern {
   weeks: Week[];
-  wholeWeeks: number;
-  /** The weeks that are known to be frequent or not, on which the figures below rest. */
-  known: { weeks: number; daysLogged: number };
-  /** Null where those weeks are too few. It is a minimum where they have unlogged days. */
-  daysPerWeek: { value: number; isMinimum: boolean } | null;
-  /** Of frequent weeks; the latest among equals. */
-  longestRun: (Period & { weeks: number }) | null;
+  /** Of whole weeks that are known to be frequent; the latest among equals. */
+  longestRun: (DaySpan & { weeks: number }) | null;
+  /** The days that are not known could have made a longer one. */
+  mayBeLonger: boolean;
 }
 
-function longestRunOf(weeks: readonly Week[]) {
-  let longest: WeeklyPattern["longestRun"] = null;
-  let run: { from: Day; weeks: number } | null = null;
-  for (const week of weeks) {
-    if (!week.isFrequent) {
-      run = null;
-      continue;
-    }
-    run ??= { from: week.from, weeks: 0 };
-    run.weeks += 1;
-    if (!longest || run.weeks >= longest.weeks) longest = { ...run, to: week.to };
-  }
-  return longest;
-}
-
-function weeksOf(days: readonly DiaryDay[], period: Period) {
+function weeksOf(days: readonly DiaryDay[], period: DaySpan) {
   const last = dayNumber(period.to);
   const count = Math.ceil(lengthOf(period) / 7);
   const logged = groupBy(days, ({ day }) => Math.floor((last - dayNumber(day)) / 7));
@@ -50,29 +29,25 @@ function weeksOf(days: readonly DiaryDay[], period: Period) {
     const back = count - 1 - index;
     const span = overlap(period, { from: dayFromNumber(last - 7 * back - 6), to: dayFromNumber(last - 7 * back) });
     const inWeek = logged.get(back) ?? [];
-    const symptomDays = inWeek.filter(isSymptomDay).length;
-    const isKnown = lengthOf(span) === 7 && Math.max(symptomDays, inWeek.length - symptomDays) >= FREQUENT_DAYS;
-    return {
-      ...span,
-      daysLogged: inWeek.length,
-      symptomDays,
-      isFrequent: isKnown ? symptomDays >= FREQUENT_DAYS : null,
-    };
+    return { ...span, daysKnown: inWeek.length, symptomDays: inWeek.filter(isSymptomDay).length };
   });
 }
 
-export function weeklyPattern(days: readonly DiaryDay[], period: Period): WeeklyPattern {
+const longestRunOf = (weeks: readonly Week[], holds: (week: Week) => boolean) =>
+  runsOf(weeks, (before, week) => holds(before) === holds(week))
+    .filter((run) => run.every(holds))
+    .reduce((longest, run) => (run.length >= longest.length ? run : longest), []);
+
+/** `days` are those that tell about the allergy, so no colds. */
+export function weeklyPattern(days: readonly DiaryDay[], period: DaySpan): WeeklyPattern {
   const weeks = weeksOf(days, period);
-  const wholeWeeks = Math.floor(lengthOf(period) / 7);
-  const known = weeks.filter(({ isFrequent }) => isFrequent !== null);
-  const daysLogged = known.reduce((sum, week) => sum + week.daysLogged, 0);
-  const value =
-    known.length < Math.min(FEWEST_WEEKS, wholeWeeks) ? null : meanOf(known.map((week) => week.symptomDays));
+  const whole = weeks.slice(lengthOf(period) % 7 === 0 ? 0 : 1);
+  const known = longestRunOf(whole, ({ symptomDays }) => symptomDays >= FREQUENT_DAYS);
+  const possible = longestRunOf(whole, ({ symptomDays, daysKnown }) => symptomDays + 7 - daysKnown >= FREQUENT_DAYS);
+  const [first, last] = [known[0], known.at(-1)];
   return {
     weeks,
-    wholeWeeks,
-    known: { weeks: known.length, daysLogged },
-    daysPerWeek: value === null ? null : { value, isMinimum: daysLogged < 7 * known.length },
-    longestRun: longestRunOf(weeks),
+    longestRun: first && last ? { from: first.from, to: last.to, weeks: known.length } : null,
+    mayBeLonger: possible.length > known.length,
   };
 }

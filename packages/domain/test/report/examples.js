@@ -18,6 +18,8 @@ export const logged = (from, to, fields) => eachDay(from, to).map((day) => entry
 
 export const medicine = (id, kind, name = id) => ({ id, name, kind, courses: [] });
 
+export const daily = (id, kind, from, until = null) => ({ ...medicine(id, kind), courses: [{ from, until }] });
+
 export const conditions = (date, fields = {}) =>
   conditionsSchema.parse({
     date,
@@ -60,9 +62,9 @@ export const profile = profileSchema.parse({
 
 /** `analysis` replaces parts of the one that is worked out. */
 export function reportOf({ days = "all", today = TODAY, withNotes = true, analysis, ...given }) {
-  const { wholeDiaryFindings, leftOutTags, ...records } = given;
-  const diary = { profile, tags: [], medicines: [], remedies: [], conditions: [], ...records };
-  const report = reportOfDiary(diary, { days, today, wholeDiaryFindings, leftOutTags }, withNotes);
+  const { wholeDiary, leftOutTags = [], profile: own = profile, ...records } = given;
+  const diary = { profile: { ...own, leftOutTags }, tags: [], medicines: [], remedies: [], conditions: [], ...records };
+  const report = reportOfDiary(diary, { days, today, wholeDiary }, withNotes);
   return report && { ...report, analysis: { ...report.analysis, ...analysis } };
 }
 

@@ -1,7 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { reportWording } from "../../../locales/src/report";
 import { addDays, eachDay, LANGUAGES, SYMPTOMS } from "../../src";
+import { runThrough } from "../../src/analysis";
 import { fileNameOf, renderReport, REPORT_FORMATS } from "../../src/report";
+import { entriesSection } from "../../src/report/html/entries-section";
+import { CONTENT_HEIGHT, HEADING_HEIGHT } from "../../src/report/html/styles";
 import { conditions, entry, finding, medicine, pagesOf, reportOf, TODAY, wordsOf, write } from "./examples";
 
 describe.each(REPORT_FORMATS)("%s", (format) => {
@@ -67,8 +70,8 @@ describe("the page", () => {
         );
       const elements = (html) => html.match(/<\/?[!\w]+/g);
       expect(elements(page(text))).toEqual(elements(page("plain")));
-      // The question, two lanes, a finding, a ticked tag, a remedy's verdict, and the entry's medicine, tag and note.
-      expect(wordsOf(page(text)).split(text)).toHaveLength(10);
+      // The question, the remedy, the medicine, a finding, a ticked tag, and the entry's medicine, tag and note.
+      expect(wordsOf(page(text).replace(/<svg role.*?<\/svg>/gs, "")).split(text)).toHaveLength(9);
     },
   );
 
@@ -86,8 +89,38 @@ describe("the page", () => {
     expect(first).toContain("More on the next pages: findings (2).");
     expect(second).toMatch(/I \(untested tag\).*J \(untested tag\)/);
 
-    const alone = pagesOf(write({ ...report, pageOneOnly: true }, "html")).map(wordsOf);
+    const alone = pagesOf(write({ ...report, pages: "first" }, "html")).map(wordsOf);
     expect(alone).toEqual([expect.stringMatching(/No room on this page for more: findings \(2\).*Page 1 of 1/)]);
+  });
+
+  test("ends before the entries unless they are wanted", () => {
+    const report = reportOf({ entries: [entry("2026-04-02"), entry(TODAY)] });
+    const words = (pages) => wordsOf(write({ ...report, pages }, "html"));
+    expect(words("entries")).toContain("Entries (2)");
+    expect(words("summary")).toContain("Month by month");
+    expect(words("summary")).not.toContain("Entries (2)");
+  });
+
+  test("gives an entry that is longer than a page several rows, and loses none of its words", () => {
+    const medicines = Array.from({ length: 40 }, (_, n) => medicine(`m${n}`, "other", `${"W".repeat(37)} ${n}.`));
+    const entries = [entry(TODAY, { medicines: medicines.map(({ id }) => id), note: "🤧".repeat(280) })];
+    const report = reportOf({ entries, medicines });
+    const { rows, frame, frameHeight } = runThrough(entriesSection(report, reportWording("en")));
+    for (const { height } of rows) expect(height).toBeLessThan(CONTENT_HEIGHT - frameHeight - HEADING_HEIGHT);
+    const { html } = frame(rows.map((row) => row.draw()));
+    for (const words of [entries[0].note, ...medicines.map(({ name }) => name)]) expect(html).toContain(words);
+  });
+
+  test("draws no lane for what was not recorded, or for an estimate of an allergen that was not stated", () => {
+    const lanes = (pollen) => {
+      const days = [conditions(TODAY, { pollen: { grass: 5, tree: 5 }, source: { pollen } })];
+      return wordsOf(
+        write(reportOf({ entries: [entry(TODAY)], conditions: days }), "html").match(/<svg role.*?<\/svg>/s)[0],
+      );
+    };
+    expect(lanes("estimate")).toContain("Grass pollen");
+    expect(lanes("estimate")).not.toMatch(/Tree|Dust mite|Wheeze|medicine|not recorded/);
+    expect(lanes("measured")).toContain("Tree pollen");
   });
 
   test("writes dates, times and thresholds as the phone does, while the CSV stays metric", () => {

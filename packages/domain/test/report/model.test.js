@@ -1,20 +1,19 @@
 import { describe, expect, test } from "vitest";
-import { daysNeeded } from "../../src/report";
+import { countMisdated, daysToRead } from "../../src/report";
 import { monthsOf } from "../../src/report/months";
-import { chosenPeriod, recentPeriod } from "../../src/report/period";
+import { chosenPeriod, wholePeriod } from "../../src/report/period";
 import { conditions, entry, logged, medicine, reportOf, TODAY } from "./examples";
 
 describe("the period", () => {
   const entries = [entry("2026-06-23"), entry("2026-06-24"), entry("2026-01-05")];
 
   test("7 days is today and the six before", () => {
-    const period = recentPeriod(entries, TODAY, 7);
-    expect(period).toEqual({ from: "2026-06-24", to: TODAY });
+    expect(reportOf({ entries, days: 7 }).period).toEqual({ from: "2026-06-24", to: TODAY });
     expect(reportOf({ entries, days: 7 }).entries.map(({ day }) => day)).toEqual(["2026-06-24"]);
   });
 
   test("the whole diary starts with its first entry", () => {
-    expect(recentPeriod(entries, TODAY, null)).toEqual({ from: "2026-01-05", to: TODAY });
+    expect(wholePeriod(entries, TODAY)).toEqual({ from: "2026-01-05", to: TODAY });
   });
 
   test("two dates stand, except for the future and the years before the diary", () => {
@@ -39,6 +38,28 @@ describe("the period", () => {
     });
   });
 
+  test("leaves a stray entry of 1999 out of the whole diary, but not out of chosen dates or a diary that old", () => {
+    const kept = logged("2026-04-13", TODAY);
+    const stray = [entry("1999-06-26"), ...kept];
+    expect(reportOf({ entries: stray })).toMatchObject({
+      period: { from: "2026-04-13" },
+      analysis: { span: { from: "2026-04-13" } },
+    });
+    expect(countMisdated(stray, TODAY)).toBe(1);
+    expect(reportOf({ entries: stray, days: { from: "1999-01-01", to: TODAY } }).entries).toHaveLength(80);
+    for (const old of [logged("1999-06-26", "1999-07-10"), [entry("2024-06-26")]])
+      expect(countMisdated([...old, ...kept], TODAY)).toBe(0);
+  });
+
+  test("of 12 months starts no earlier than the diary does", () => {
+    const from = (first) => reportOf({ entries: [entry(first), entry(TODAY)], days: "year" }).period.from;
+    expect([from("2026-05-01"), from("2025-09-01"), from("2025-07-01")]).toEqual([
+      "2026-01-01",
+      "2025-09-01",
+      "2025-07-01",
+    ]);
+  });
+
   test("gives no report when it holds no entry", () => {
     expect(reportOf({ entries, days: { from: "2026-02-01", to: "2026-02-28" } })).toBeNull();
     expect(reportOf({ entries: [] })).toBeNull();
@@ -54,7 +75,7 @@ describe("the period", () => {
 });
 
 describe("the figures", () => {
-  const { figures, medicines } = reportOf({
+  const { figures, treatments } = reportOf({
     entries: [
       entry("2026-06-01", { severity: 2, symptoms: { sneezing: 1, wheeze: 2 }, medicines: ["a"], impact: ["sleep"] }),
       entry("2026-06-01T20:00:00+02:00", { severity: 5, medicines: ["a"], impact: ["work"] }),
@@ -74,21 +95,16 @@ describe("the figures", () => {
     expect(figures.daysAtSeverity).toEqual({ 0: 2, 1: 0, 2: 0, 3: 1, 4: 0, 5: 1 });
   });
 
-  test("count a symptom among the days on which it was rated, with no mean from fewer than three", () => {
-    expect(figures.symptoms.sneezing).toMatchObject({ days: 2, of: 3, mean: { value: 1 } });
-    expect(figures.symptoms.wheeze).toEqual({ days: 1, of: 2, mean: { value: null, of: 2 }, lastDay: "2026-06-01" });
-    expect(figures.symptoms.cough).toMatchObject({ days: 0, of: 0, lastDay: null });
-  });
-
-  test("count medicine and impact among the days that say, which a day with only a note does not", () => {
+  test("count a yes against all the logged days, and know how many of them say", () => {
+    expect(figures.symptoms.sneezing).toEqual({ days: 2, said: 3, of: 4, mean: { value: null, of: 2 } });
+    expect(figures.wheeze).toEqual({ days: 1, said: 2, of: 4, lastDay: "2026-06-01" });
+    expect(figures.symptoms.cough).toMatchObject({ days: 0, said: 0, of: 4 });
     expect(figures).toMatchObject({
-      medication: { days: 2, of: 3 },
-      badDespiteMedicine: { days: 1, of: 2 },
-      daysWithUnnamedMedicine: 1,
-      affected: { days: 1, of: 2 },
-      impact: { sleep: { days: 1, of: 2 }, work: { days: 1, of: 2 }, activities: { days: 0, of: 2 } },
+      asNeeded: { days: 2, said: 3, of: 4 },
+      affected: { days: 1, said: 2, of: 4 },
+      impact: { sleep: { days: 1, said: 2 }, work: { days: 1, said: 2 }, activities: { days: 0, said: 2 } },
     });
-    expect(medicines).toMatchObject([{ medicine: { id: "a" }, days: 1 }]);
+    expect(treatments.asNeeded).toMatchObject([{ medicine: { id: "a" }, count: { days: 1, said: 2, of: 4 } }]);
   });
 });
 
@@ -116,8 +132,8 @@ describe("CSMS", () => {
   });
 });
 
-describe("the weeks", () => {
-  test("count once four days settle whether they are frequent, and any other week ends a run", () => {
+describe("the longest run", () => {
+  test("is of whole weeks with four symptom days, counted back from the last day", () => {
     const entries = [
       ...logged("2026-05-03", "2026-05-09"),
       ...logged("2026-05-13", "2026-05-15"),
@@ -128,60 +144,59 @@ describe("the weeks", () => {
     ];
     const { pattern } = reportOf({ entries });
     expect(pattern.weeks.map(({ symptomDays }) => symptomDays)).toEqual([3, 4, 3, 4, 7, 4, 3, 7, 7]);
-    expect(pattern.weeks.map(({ isFrequent }) => isFrequent)).toEqual([
-      null,
-      true,
-      false,
-      true,
-      true,
-      true,
-      null,
-      true,
-      true,
-    ]);
     expect(pattern).toMatchObject({
-      wholeWeeks: 8,
-      known: { weeks: 7, daysLogged: 40 },
-      daysPerWeek: { value: 36 / 7, isMinimum: true },
       longestRun: { weeks: 3, from: "2026-05-20", to: "2026-06-09" },
+      mayBeLonger: true,
     });
   });
 
-  test("end on the last day, so that seven days are one week and a week cut short does not lower the mean", () => {
-    for (const days of [7, 30])
-      expect(reportOf({ entries: logged("2026-05-01", TODAY), days }).pattern.daysPerWeek).toEqual({
-        value: 7,
-        isMinimum: false,
-      });
-  });
-
-  test("give no mean for several from one", () => {
-    expect(reportOf({ entries: logged("2026-06-24", TODAY), days: 90 }).pattern.daysPerWeek).toBeNull();
+  test("is exact where no blank day could lengthen it", () => {
+    expect(reportOf({ entries: logged("2026-05-01", TODAY), days: 30 }).pattern).toMatchObject({
+      longestRun: { weeks: 4 },
+      mayBeLonger: false,
+    });
   });
 });
 
 describe("the year before", () => {
-  const entries = [...logged("2024-01-01", "2025-07-01", { severity: 4 }), ...logged("2025-07-02", TODAY)];
+  const entries = [...logged("2024-01-01", "2025-06-30", { severity: 4 }), ...logged("2025-07-01", TODAY)];
+  const means = ({ comparisons }) =>
+    comparisons.flatMap(({ earlier, later }) => [earlier, later].map(({ figures }) => figures.meanSeverity));
 
-  test("is the same weeks, 52 weeks earlier, and only those are read for it", () => {
-    const { years } = reportOf({ entries, days: 30 });
-    expect(years.earlier).toMatchObject({
-      period: { from: "2025-06-02", to: "2025-07-01" },
-      figures: { meanSeverity: { value: 4, of: 30 } },
-    });
-    expect(daysNeeded({ days: 30, today: TODAY }).yearBefore).toEqual({ from: "2025-06-02", to: "2025-07-02" });
+  test("is the same dates a year earlier, and only those are read for it", () => {
+    const report = reportOf({ entries, days: 30, wholeDiary: true });
+    expect(report.comparisons[0].earlier.period).toEqual({ from: "2025-06-01", to: "2025-06-30" });
+    expect(means(report)).toEqual([
+      { value: 4, of: 30 },
+      { value: 2, of: 30 },
+    ]);
+    expect(daysToRead({ days: 30, today: TODAY, wholeDiary: true }, report.analysis).from).toBe("2025-06-01");
+    expect(daysToRead({ days: 30, today: TODAY }, null).from).toBe("2026-06-01");
   });
 
-  test("stands beside the last 52 weeks of a longer period", () => {
-    const { later, earlier } = reportOf({ entries }).years;
-    expect([later.figures.meanSeverity, earlier.figures.meanSeverity]).toEqual([
-      { value: 2, of: 364 },
-      { value: 4, of: 364 },
+  test("stands beside the last 12 months of a longer period", () => {
+    expect(means(reportOf({ entries }))).toEqual([
+      { value: 4, of: 365 },
+      { value: 2, of: 365 },
     ]);
   });
 
-  test("is absent without an entry in those weeks", () => {
-    expect(reportOf({ entries: logged("2025-07-02", TODAY), days: 30 }).years).toBeNull();
+  test("takes only the dates that both years logged without a cold", () => {
+    const sparse = [
+      ...logged("2025-06-01", "2025-06-20", { severity: 4 }),
+      ...logged("2026-06-01", "2026-06-04", { severity: 5, ill: true }),
+      ...logged("2026-06-05", "2026-06-20"),
+      ...logged("2026-06-21", TODAY, { severity: 0 }),
+    ];
+    expect(means(reportOf({ entries: sparse, days: 30, wholeDiary: true }))).toEqual([
+      { value: 4, of: 16 },
+      { value: 2, of: 16 },
+    ]);
+  });
+
+  test("is absent without the whole diary, and with too few like days", () => {
+    expect(reportOf({ entries, days: 30 }).comparisons).toEqual([]);
+    expect(reportOf({ entries: logged("2025-06-20", TODAY), days: 30, wholeDiary: true }).comparisons).toEqual([]);
   });
 });
 

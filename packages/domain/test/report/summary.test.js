@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
+import { reportWording } from "../../../locales/src/report";
 import { addDays, eachDay, SYMPTOMS } from "../../src";
-import { REPORT_FORMATS } from "../../src/report";
-import { conditions, entry, finding, logged, medicine, profile, read, reportOf, TODAY, write } from "./examples";
+import { runThrough } from "../../src/analysis";
+import { mentionsOf, REPORT_FORMATS } from "../../src/report";
+import { conditions, daily, entry, finding, logged, medicine, profile, read, reportOf, TODAY, write } from "./examples";
 
 const tags = [
   { id: "private", label: "Therapy" },
@@ -27,7 +29,7 @@ const fromOctober = { from: "2026-10-01", to: "2027-01-31" };
 describe.each(["html", "text"])("the summary as %s", (format) => {
   const wordsFor = (diary, language) => read(reportOf(diary), format, language).replaceAll(":", "");
 
-  test("opens with how often, how much and despite what, each with its days", () => {
+  test("says how often, how bad and what suffered, each against its days", () => {
     const entries = [
       ...logged("2026-06-03", "2026-06-12", { severity: 4, medicines: ["m"], impact: ["sleep", "work"] }),
       ...logged("2026-06-13", "2026-06-16", { severity: 2, medication: true, impact: ["sleep"] }),
@@ -36,47 +38,105 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     ];
     const words = wordsFor({ entries, medicines: [medicine("m", "antihistamine", "Cetirizine")] });
     expect(words).toContain(
-      "How often Symptoms on 5.3 days a week. Longest run of 4+ days a week 2 weeks. " +
-        "Weeks logged well enough to count 4 of 4. Run 3 Jun – 16 Jun 2026. " +
-        "How much Sleep suffered on 14 of 21 days recorded, work or school on 10, activities on 0. " +
-        "Days with any of these 14; with none 7; logged without saying 7. " +
-        "Despite what Severity 3 or more on 10 of 14 days with medicine. " +
-        "Days with medicine 14; without 7; logged without saying 7. With an unnamed medicine 4.",
+      "How often Symptoms on 21 of 28 days, or 5.3 a week. Weeks running with 4 or more 2 (3 Jun – 16 Jun 2026). " +
+        "How bad Mean severity 2.0. Severity 3 or more on 10 of 28 logged days. Worst 4 of 5. " +
+        "Daily life affected Sleep at least 14 of 28 logged days. Work or school at least 10. ",
     );
-    expect(words).toMatch(/Cetirizine \(?Antihistamine\)? 10/);
+    expect(words).toMatch(/As-needed medicine On at least 14 of 28 logged days\W+Cetirizine \(Antihistamine\) ≥ 10/);
   });
 
-  test("gives no days a week for three taps in 90 days, and reads the rest as not recorded", () => {
-    const words = wordsFor({ entries: logged("2026-06-01", "2026-06-03"), days: 90 });
-    expect(words).toContain("Symptoms on 3 of 3 days logged. Too few to give days a week.");
-    expect(words).toContain("Weeks logged well enough to count 0 of 12.");
-    expect(words).not.toContain("Longest run");
-    for (const label of ["Days affected", "Medication days", "Wheeze days", "Symptoms"])
-      expect(words).toContain(`${label} not recorded`);
+  test.each([
+    [24, "at least 24 of 90 days, or at least 1.8 a week"],
+    [12, "at least 12 of 90 days, or at least 0.9 a week"],
+  ])("counts %i symptom days against all 90, and rounds the minimum down", (count, often) => {
+    expect(wordsFor({ entries: logged(addDays(TODAY, 1 - count), TODAY), days: 90 })).toContain(often);
   });
 
-  test("rounds a minimum down", () => {
-    const entries = logged("2026-06-10", TODAY).filter((_, n) => n !== 5);
-    expect(wordsFor({ entries })).toMatch(/at least 6\.6 days a week.*Days logged in them 20 of 21/);
+  test("has no line for what was not recorded", () => {
+    const words = wordsFor({ entries: logged("2026-06-01", "2026-06-03", { note: "took two cetirizine" }), days: 90 });
+    expect(words).not.toMatch(/Daily life|medicine|Wheeze|Treatments|Cold or flu|Weeks running|No week|not recorded/);
   });
 
-  test("says nothing of wheeze for someone who rated only other symptoms, or of medicine for a note", () => {
-    const entries = logged("2026-05-28", TODAY, { symptoms: { sneezing: 2 }, note: "took two cetirizine" });
-    expect(wordsFor({ entries })).toMatch(/Whether medicine was taken was not recorded.*Wheeze days not recorded/);
+  test("counts what is only ever ticked against the days logged, and tells absent from not rated", () => {
+    const entries = [
+      ...logged("2026-05-01", "2026-05-04", { symptoms: { wheeze: 1, sneezing: 2, cough: 0 }, impact: ["sleep"] }),
+      ...logged("2026-05-05", TODAY),
+    ];
+    const words = wordsFor({ entries });
+    expect(words).toMatch(
+      /Sleep at least 4 of 61 logged days\. Wheeze On at least 4 of 61 logged days.*Sneezing ≥ 4 \(2\.0\)/,
+    );
+    expect(words).toContain("Absent whenever rated Cough (4 days).");
+    expect(words).not.toMatch(/4 of 4|Skin itch/);
   });
 
-  test("names CSMS only for days that hold all of it, with their number", () => {
+  test("counts a bad day despite medicine only for a daily one in its course", () => {
+    const day = (date, id) => [
+      entry(`${date}T08:00:00+02:00`, { severity: 4, medication: false }),
+      entry(`${date}T22:00:00+02:00`, { medicines: [id] }),
+    ];
+    const medicines = [medicine("tablet", "antihistamine"), daily("spray", "nasalSteroid", "2026-06-20")];
+    const before = [...day("2026-06-10", "spray"), ...day("2026-06-21", "tablet"), entry("2026-06-22")];
+    expect(wordsFor({ entries: before, medicines })).not.toContain("On daily medicine");
+    expect(wordsFor({ entries: [...before, ...day("2026-06-23", "spray")], medicines })).toContain(
+      "Taken, and still severity 3 or more, on 1 of 3 logged days in its course.",
+    );
+  });
+
+  test("gives a daily medicine its start, the days that say and its longest known break, apart from as-needed days", () => {
+    const entries = [
+      ...logged("2026-06-01", "2026-06-02", { medicines: ["Spray"] }),
+      ...logged("2026-06-11", "2026-06-20", { medicines: ["Spray"] }),
+      ...logged("2026-06-21", "2026-06-23", { medication: false }),
+      entry("2026-06-24", { medication: true }),
+      ...logged("2026-06-25", "2026-06-26", { medicines: ["Tablet"] }),
+    ];
+    const medicines = [daily("Spray", "nasalSteroid", "2026-06-11"), medicine("Tablet", "antihistamine")];
+    const words = wordsFor({ entries, medicines });
+    expect(words).toMatch(/Spray\W+Steroid nasal spray\W+since 11 Jun 2026/);
+    expect(words).toContain("Taken on 10 of the 15 days that say (20 were due). Longest known break 3 days.");
+    expect(words).toMatch(/Not clear|Too early to say/);
+    expect(words).toContain("As-needed medicine On at least 4 of 18 logged days.");
+  });
+
+  test("counts colds apart, except for wheeze and what is taken for it", () => {
+    const entries = [
+      ...logged("2026-06-01", "2026-06-20", { severity: 1 }),
+      ...logged("2026-06-21", "2026-06-25", { severity: 5, ill: true, symptoms: { wheeze: 2 }, medicines: ["r", "s"] }),
+    ];
+    const words = wordsFor({ entries, medicines: [medicine("r", "reliever"), medicine("s", "oralSteroid")] });
+    expect(words).toContain("Mean severity 1.0. Severity 3 or more on 0 of 20 logged days. Worst 1 of 5.");
+    expect(words).toContain(
+      "Wheeze On at least 5 of 25 logged days. Reliever inhaler at least 5. Steroid tablets at least 5. " +
+        "Steroid courses 1 (21 Jun – 25 Jun 2026).",
+    );
+    expect(words).toContain("Cold or flu 5 days, left out of the other figures and the findings. Mean severity 5.0.");
+    expect(words).toContain("(Reliever inhaler) +5 with a cold");
+  });
+
+  test("names CSMS only for three days that hold all of it, with their number", () => {
     const symptoms = Object.fromEntries(SYMPTOMS.map((code) => [code, 2]));
     const partial = logged("2026-06-01", "2026-06-20", { symptoms });
     const complete = (from) => [...partial, ...logged(from, TODAY, { symptoms, medication: false })];
-    expect(wordsFor({ entries: partial })).not.toContain("CSMS");
-    expect(wordsFor({ entries: complete("2026-06-29") })).toContain("Mean CSMS (0–6) too few (2 days)");
-    expect(wordsFor({ entries: complete("2026-06-26") })).toContain("Mean CSMS (0–6) 2.0 (5 days)");
+    expect(wordsFor({ entries: complete("2026-06-29") })).not.toContain("CSMS");
+    expect(wordsFor({ entries: complete("2026-06-26") })).toContain("Mean CSMS 2.0 of 6 (5 days)");
   });
 
-  test("sets the same weeks of the year before beside these", () => {
-    const entries = [...logged("2025-06-10", "2025-06-21", { severity: 4 }), ...logged("2026-06-01", TODAY)];
-    expect(wordsFor({ entries, days: 30 })).toMatch(/A year before.*4\.0 \(12 days\)/);
+  test("opens with the same dates of the year before beside these", () => {
+    const entries = [...logged("2025-06-07", "2025-06-21", { severity: 4 }), ...logged("2026-06-01", TODAY)];
+    expect(wordsFor({ entries, days: 30, wholeDiary: true })).toMatch(
+      /7 Jun – 21 Jun 2025\W+7 Jun – 21 Jun 2026\W+Mean severity \(0–5\) 4\.0\W+2\.0\W+Days at severity 3 or more 15\W+0.*How often/,
+    );
+  });
+
+  test("keeps a right-to-left name apart from its count", () => {
+    const words = wordsFor({
+      entries: [entry(TODAY, { triggerTags: ["t"], medicines: ["m"] })],
+      tags: [{ id: "t", label: "חתול" }],
+      medicines: [medicine("m", "other", "دواء 10")],
+    });
+    expect(words).toContain("\u2068חתול\u2069 (1)");
+    expect(words).toContain("\u2068دواء 10\u2069 (Other) 1");
   });
 
   test("gives a finding's figures so that they add up, with its days and grade", () => {
@@ -98,7 +158,10 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const days = eachDay(addDays(TODAY, -59), TODAY);
     const entries = days.map((day, n) => entry(day, { severity: 1 + (n % 2) }));
     const grass = days.map((day, n) => conditions(day, { pollen: { grass: n % 4 < 2 ? 8 : 1 } }));
-    expect(wordsFor({ entries, days: 7 })).toContain("Too little to compare");
+    expect(wordsFor({ entries, days: 7 })).toContain("Too short to compare");
+    expect(wordsFor({ entries, days: 14 })).toContain("findings need 15 days");
+    expect(wordsFor({ entries, days: 15 })).not.toContain("findings need");
+    expect(wordsFor({ entries: [entries[0], entries[59]] })).toContain("Too few entries to compare");
     expect(wordsFor({ entries })).toMatch(/Nothing could be compared.*Grass No data.*Dust mite No data/);
     expect(wordsFor({ entries, conditions: grass })).toMatch(
       /No factor that could be compared \(1\).*Grass No sign.*Dust mite No data/,
@@ -107,17 +170,17 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
 
   test("takes findings from the period, or from the whole diary when that is chosen, and says which", () => {
     expect(wordsFor({ ...autumn, days: fromOctober })).toMatch(/This period, 123 days logged.*Cat \(tested tag\)/);
-    expect(wordsFor({ ...autumn, days: fromOctober, wholeDiaryFindings: true })).toMatch(
+    expect(wordsFor({ ...autumn, days: fromOctober, wholeDiary: true })).toMatch(
       /Whole diary, 1 Sept 2026 – 31 Jan 2027, 153 days.*Therapy \(untested tag\)/,
     );
   });
 
-  test("gives a test's result with its answers, or says that no tag was tested", () => {
-    expect(wordsFor(autumn)).toMatch(/Tags tested daily\W+Cat Backed\. Days answered 31 yes, 92 no\./);
-    expect(wordsFor({ ...autumn, days: { from: "2026-09-01", to: "2026-09-30" } })).toContain("None was tested.");
+  test("gives a test's result with its answers, and says nothing of tests once the tested tag is left out", () => {
+    expect(wordsFor(autumn)).toMatch(/Tags tested daily\W+Cat \w+\. Days answered 31 yes, 92 no\./);
+    expect(wordsFor({ ...autumn, leftOutTags: ["cat"] })).not.toMatch(/\btested/);
   });
 
-  test("judges a remedy by the whole diary, and names none that was not in use during the period", () => {
+  test("judges a remedy only with the whole diary, and names none that was not in use during the period", () => {
     const remedies = [
       { id: "a", label: "Covers", from: "2026-04-01", until: null },
       { id: "b", label: "Acupuncture", from: "2026-02-01", until: "2026-02-20" },
@@ -126,11 +189,13 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
       ...logged("2026-01-01", "2026-03-31", { severity: 4 }),
       ...logged("2026-04-01", TODAY, { severity: 1 }),
     ];
-    const words = wordsFor({ entries, remedies, days: 30 });
-    expect(words).toMatch(
-      /Covers \(since 1 Apr 2026\) [\w ]+\. Mean severity 4\.0 \(90 days\) before, 1\.0 \(91 days\) with it/,
-    );
+    const words = wordsFor({ entries, remedies, days: 30, wholeDiary: true });
+    expect(words).toMatch(/Covers\W+Remedy\W+since 1 Apr 2026.*Mean severity 4\.0 before, 1\.0 with it/);
+    expect(words).toMatch(/Helped|Not clear/);
     expect(words).not.toMatch(/Too early|Acupuncture/);
+    const alone = wordsFor({ entries, remedies, days: 30 });
+    expect(alone).toMatch(/Covers\W+Remedy\W+throughout/);
+    expect(alone).not.toMatch(/Helped|Not clear|Verdicts|Apr/);
   });
 
   test("holds the person's question on one line", () => {
@@ -167,6 +232,34 @@ describe.each(REPORT_FORMATS)("a private tag in %s", (format) => {
   });
 });
 
+describe("a tag that is left out", () => {
+  const mentions = (format, label, { question, note = "", remedy = "Covers", withNotes = true }) => {
+    const entries = [entry("2026-06-20", { note }), ...logged("2026-06-28", TODAY, { note: "fine" })];
+    const remedies = [{ id: "r", label: remedy, from: TODAY, until: null }];
+    const report = reportOf({ entries, remedies, tags: [{ id: "t", label }], leftOutTags: ["t"], withNotes });
+    return runThrough(mentionsOf({ ...report, question }, format, [reportWording("en")]));
+  };
+
+  test("is pointed out where a note, a remedy or the question names it", () => {
+    expect(
+      mentions("html", "Therapy", { note: "After THERAPY", remedy: "Group therapy", question: "therapy?" }),
+    ).toEqual([{ tag: "Therapy", notes: ["2026-06-20"], treatments: ["Group therapy"], inQuestion: true }]);
+    for (const [label, note] of [
+      ["Cat", "two cats"],
+      ["Katze", "Hauskatzen"],
+      ["Кошка", "у кошки"],
+    ])
+      expect(mentions("csv", label, { note }), label).toHaveLength(1);
+  });
+
+  test("is not pointed out in another word, or in words that the file does not hold", () => {
+    expect(mentions("html", "Cat", { note: "no medication" })).toEqual([]);
+    expect(mentions("html", "Cat", { note: "cat", withNotes: false })).toEqual([]);
+    expect(mentions("text", "Cat", { note: "cat" })).toEqual([]);
+    expect(mentions("csv", "Cat", { question: "cat" })).toEqual([]);
+  });
+});
+
 describe("the text", () => {
   test("holds every finding", () => {
     const findings = Array.from({ length: 12 }, (_, n) => finding(`Tag ${n}`));
@@ -179,7 +272,7 @@ describe("the text", () => {
       entries: [entry(TODAY)],
       analysis: { findings: [finding("Cat", { evidence: "hint" }), finding("Hay", { evidence: "strong" })] },
     });
-    expect(write(report, "text", "de")).toMatch(/Keine \(0\).*\. Hinweis\./s);
+    expect(write(report, "text", "de")).toMatch(/\(22 Tage\)\. Gut belegt\..*0\sKeine/s);
     expect(write(report, "text", "es")).toContain("(22 días). Sólido.");
   });
 });

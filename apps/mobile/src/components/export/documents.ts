@@ -1,11 +1,15 @@
 // Reached only through `loadDocuments`, so that the app starts without the report's code.
 import type { Language, UnitSystem } from "@allergy-diary/domain";
+import type { Steps } from "@allergy-diary/domain/analysis";
 import {
   csvRows,
   fileNameOf,
+  type Mention,
+  mentionsOf,
+  type OnProgress,
   PAGE_WIDTH,
-  renderPages,
-  renderReport,
+  pagesInSteps,
+  renderInSteps,
   type Report,
   type ReportFormat,
   writesDecimalComma,
@@ -16,7 +20,7 @@ import { shareFile } from "~/lib/files";
 import { localeOf } from "~/lib/i18n";
 import { sharePdf } from "~/lib/print";
 
-export { analyseScope, buildReport, countMisdated, daysNeeded, tagsInScope } from "@allergy-diary/domain/report";
+export { analyseScope, buildReport, countMisdated, daysToRead, usesWholeDiary } from "@allergy-diary/domain/report";
 
 export type Preview =
   | { format: "html"; html: string; width: number; pages: number }
@@ -25,8 +29,11 @@ export type Preview =
 
 export interface ExportDocument {
   /** The first page or rows, or all of it. */
-  preview(question: string, whole: boolean): Preview;
-  share(question: string): Promise<void>;
+  preview(question: string, whole: boolean, onProgress: OnProgress): Steps<Preview>;
+  mentions(question: string): Steps<Mention[]>;
+  write(question: string, onProgress: OnProgress): Steps<string>;
+  /** Hands what `write` gave to the share sheet. */
+  share(content: string): Promise<void>;
 }
 
 const FIRST_ROWS = 6;
@@ -45,24 +52,38 @@ interface Style {
 
 export function documentOf(report: Report, { format, language, appLanguage, units }: Style): ExportDocument {
   const wording = reportWording(language, localeOf(language), units);
-  // A report in another language is for someone whose spreadsheet is set to that language.
+  // Commas open as one column in a spreadsheet that reads decimal commas: the phone's own, or a reader's in their language.
   const decimalComma =
-    language === appLanguage ? getLocales()[0]?.decimalSeparator === "," : writesDecimalComma(language);
+    getLocales()[0]?.decimalSeparator === "," || (language !== appLanguage && writesDecimalComma(language));
+  const style = { wording, decimalComma };
   const name = fileNameOf(wording, report.period);
-  const render = (question: string) => renderReport({ ...report, question }, format, wording, decimalComma);
 
   return {
-    preview(question, whole) {
-      if (format === "text") return { format, text: render(question) };
+    *preview(question, whole, onProgress) {
+      const asked = { ...report, question };
+      if (format === "text") return { format, text: yield* renderInSteps(asked, format, style) };
       if (format === "html")
-        return { format, width: PAGE_WIDTH, ...renderPages({ ...report, question }, wording, whole ? Infinity : 1) };
+        return {
+          format,
+          width: PAGE_WIDTH,
+          ...(yield* pagesInSteps(asked, wording, whole ? Infinity : 1, onProgress)),
+        };
       const entries = whole ? report.entries : report.entries.slice(0, FIRST_ROWS);
-      return { format, rows: csvRows({ ...report, entries }, wording, decimalComma), entries: report.entries.length };
+      return {
+        format,
+        rows: yield* csvRows({ ...report, entries }, style, onProgress),
+        entries: report.entries.length,
+      };
     },
-    async share(question) {
-      if (format === "html") return sharePdf(name, render(question));
+    *mentions(question) {
+      if (report.leftOutTags.length === 0) return [];
+      return yield* mentionsOf({ ...report, question }, format, [reportWording(appLanguage), wording]);
+    },
+    write: (question, onProgress) => renderInSteps({ ...report, question }, format, style, onProgress),
+    async share(content) {
+      if (format === "html") return sharePdf(name, content);
       const { extension, ...type } = FILE_TYPES[format];
-      return shareFile({ name: `${name}.${extension}`, ...type, content: render(question) });
+      return shareFile({ name: `${name}.${extension}`, ...type, content });
     },
   };
 }

@@ -4,12 +4,12 @@ import Tags from "lucide-react-native/icons/tags";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Chip, ChipRow } from "~/components/ui/chip";
+import { Chip, ChipChoice, ChipRow } from "~/components/ui/chip";
 import { Field } from "~/components/ui/field";
 import { SwitchRow } from "~/components/ui/row";
 import { Text } from "~/components/ui/text";
 import { useTags } from "~/hooks/use-tags";
-import { canHoldNotes, type ChoicesProps, hasSummary } from "./choices";
+import { canHoldNotes, type ChoicesProps, EXTENTS, hasSummary, usesWholeDiary } from "./choices";
 
 /** Two lines of page one. */
 const QUESTION_LENGTH = 160;
@@ -31,6 +31,7 @@ function TagChoices({ choices: { leftOutTags }, onChange, tags }: ChoicesProps &
               key={tag.id}
               label={byId.get(tag.id)?.name ?? tag.label}
               selected={isIncluded}
+              writes
               onPress={() => onChange({ leftOutTags: isIncluded ? [...others, tag.id] : others })}
             />
           );
@@ -47,15 +48,35 @@ export function ExportContents({ choices, onChange, tags }: ChoicesProps & { tag
   const [asks, setAsks] = useState(choices.question !== "");
   const [showsTags, setShowsTags] = useState(false);
   const included = tags.filter(({ id }) => !choices.leftOutTags.includes(id)).length;
-  const toggle = (choice: "withNotes" | "pageOneOnly" | "wholeDiaryFindings") => (
-    <SwitchRow bare title={t(choice)} value={choices[choice]} onChange={(value) => onChange({ [choice]: value })} />
-  );
   const [offersQuestion, offersTags] = [hasSummary(choices) && !asks, tags.length > 0];
   return (
     <View className="gap-1">
-      {choices.format === "html" && toggle("pageOneOnly")}
-      {canHoldNotes(choices) && toggle("withNotes")}
-      {hasSummary(choices) && choices.period !== "all" && toggle("wholeDiaryFindings")}
+      {choices.format === "html" && (
+        <ChipChoice
+          label={t("extent.label")}
+          options={EXTENTS}
+          value={choices.pages}
+          nameOf={(extent) => t(`extent.${extent}`)}
+          onChange={(pages) => onChange({ pages })}
+        />
+      )}
+      {canHoldNotes(choices) && (
+        <SwitchRow
+          bare
+          title={t("withNotes")}
+          value={choices.withNotes}
+          onChange={(withNotes) => onChange({ withNotes })}
+        />
+      )}
+      {hasSummary(choices) && choices.period !== "all" && (
+        <SwitchRow
+          bare
+          title={t("wholeDiary.title")}
+          detail={t("wholeDiary.detail")}
+          value={usesWholeDiary(choices)}
+          onChange={(wholeDiary) => onChange({ wholeDiary })}
+        />
+      )}
       {(offersQuestion || offersTags) && (
         <View className="flex-row flex-wrap gap-x-1.5">
           {offersTags && (

@@ -9,7 +9,8 @@ import { FieldError } from "~/components/ui/field";
 import { MomentPicker } from "~/components/ui/moment-picker";
 import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
-import { type ChoicesProps, hasReversedDates, PERIODS } from "./choices";
+import { type ChoicesProps, hasReversedDates } from "./choices";
+import { PeriodChoice } from "./period-choice";
 
 const FORMATS = ["html", "text", "csv"] as const;
 
@@ -38,19 +39,13 @@ function Dates({ choices, onChange }: ChoicesProps) {
 }
 
 export function ExportOptions({ choices, onChange }: ChoicesProps) {
-  const { t } = useTranslation(["sharing", "common"]);
+  const { t } = useTranslation("sharing");
   const [showsLanguages, setShowsLanguages] = useState(false);
   const languageName = LANGUAGE_NAMES[choices.language];
   return (
     <>
       <Section label={t("period")}>
-        <ChipChoice
-          label={t("period")}
-          options={PERIODS}
-          value={choices.period}
-          nameOf={(period) => (typeof period === "number" ? t("common:days", { count: period }) : t(period))}
-          onChange={(period) => onChange({ period })}
-        />
+        <PeriodChoice choices={choices} onChange={onChange} />
         {choices.period === "dates" && <Dates choices={choices} onChange={onChange} />}
       </Section>
       <Section label={t("format")}>

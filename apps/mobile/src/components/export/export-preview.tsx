@@ -1,7 +1,8 @@
+import type { OnProgress } from "@allergy-diary/domain/report";
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Maximize2 from "lucide-react-native/icons/maximize-2";
-import { useMemo } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/ui/button";
@@ -11,6 +12,8 @@ import { showToast } from "~/components/ui/toast";
 import { CsvTable } from "./csv-table";
 import type { ExportDocument, Preview } from "./documents";
 import { PageView } from "./page-view";
+import { Preparing } from "./preparing";
+import { useSteps } from "./use-steps";
 
 const PAGE_SHAPE = { aspectRatio: 8.25 / 11 };
 
@@ -49,7 +52,7 @@ export function ShortPreview({ preview, onSeeAll }: { preview: Preview; onSeeAll
         preview.format === "text" ? (
           <CopyButton text={preview.text} />
         ) : (
-          <Button look="quiet" icon={Maximize2} label={t("seeAll")} onPress={onSeeAll} />
+          <Button look="quiet" writes={false} icon={Maximize2} label={t("seeAll")} onPress={onSeeAll} />
         )
       }
     >
@@ -68,6 +71,10 @@ export function ShortPreview({ preview, onSeeAll }: { preview: Preview; onSeeAll
 
 /** Every page or row, filling the sheet. */
 export function WholePreview({ document, question }: { document: ExportDocument; question: string }) {
-  const preview = useMemo(() => document.preview(question, true), [document, question]);
-  return <PreviewBody preview={preview} scrolls />;
+  const job = useCallback(
+    (onProgress: OnProgress) => document.preview(question, true, onProgress),
+    [document, question],
+  );
+  const { read, progress } = useSteps(job);
+  return read.data ? <PreviewBody preview={read.data} scrolls /> : <Preparing reads={[read]} progress={progress} />;
 }

@@ -1,16 +1,19 @@
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ClockNotice } from "~/components/shell/clock-notice";
 import { IconButton } from "~/components/ui/button";
 import { Sheet } from "~/components/ui/sheet";
-import { EmptyView, PendingView } from "~/components/ui/states";
+import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { useAfterPause } from "~/hooks/use-after-pause";
+import { useClockDoubt } from "~/hooks/use-clock-doubt";
 import { type ExportChoices, hasReversedDates } from "./choices";
 import { ExportContents } from "./export-contents";
 import { ExportOptions } from "./export-options";
 import { ShortPreview, WholePreview } from "./export-preview";
+import { Mentions } from "./mentions";
+import { Preparing } from "./preparing";
 import { ShareButton } from "./share-button";
 import { useExportChoices } from "./use-export-choices";
 import { useExportDocument } from "./use-export-document";
@@ -25,15 +28,32 @@ function NothingToExport({ choices, onChooseAll }: { choices: ExportChoices; onC
   return <EmptyView icon={CalendarOff} title={t("empty.title")} {...wayOut} />;
 }
 
+function Misdated({ entries }: { entries: number }) {
+  const { t } = useTranslation("sharing");
+  const doubt = useClockDoubt();
+  if (doubt !== null) return doubt && <ClockNotice {...doubt} />;
+  return (
+    <Text variant="detail" tone="soft">
+      {t("misdated", { entries })}
+    </Text>
+  );
+}
+
 export function ExportSheet() {
   const { t } = useTranslation("sharing");
   const { choices, change, keptRead } = useExportChoices();
   const [showsAll, setShowsAll] = useState(false);
 
-  const { document, tags, misdated, reads } = useExportDocument(choices, keptRead.isSuccess);
-  const question = useAfterPause(choices.question);
-  const preview = useMemo(() => document?.preview(question, false), [document, question]);
-  const footer = <ShareButton choices={choices} document={document} />;
+  const { document, preview, mentions, tags, misdated, reads, progress } = useExportDocument(
+    choices,
+    keptRead.isSuccess,
+  );
+  const footer = (
+    <>
+      <Mentions mentions={mentions} />
+      <ShareButton choices={choices} document={preview && document} />
+    </>
+  );
 
   if (showsAll && document) {
     const back = <IconButton icon={Minimize2} label={t("options")} onPress={() => setShowsAll(false)} />;
@@ -47,12 +67,8 @@ export function ExportSheet() {
     <Sheet full title={t("title")} footer={footer}>
       <ExportOptions choices={choices} onChange={change} />
       {keptRead.isSuccess && <ExportContents choices={choices} onChange={change} tags={tags} />}
-      {misdated > 0 && (
-        <Text variant="detail" tone="soft">
-          {t("misdated", { entries: misdated })}
-        </Text>
-      )}
-      {document === undefined && <PendingView reads={[keptRead, ...reads]} />}
+      {misdated > 0 && <Misdated entries={misdated} />}
+      {document !== null && !preview && <Preparing reads={[keptRead, ...reads]} progress={progress} />}
       {document === null && <NothingToExport choices={choices} onChooseAll={() => change({ period: "all" })} />}
       {preview && <ShortPreview preview={preview} onSeeAll={() => setShowsAll(true)} />}
     </Sheet>

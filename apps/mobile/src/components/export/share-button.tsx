@@ -1,13 +1,15 @@
+import { runInSlices } from "@allergy-diary/data/insights";
 import { useMutation } from "@tanstack/react-query";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
+import { ProgressLine } from "~/components/ui/progress-line";
 import { showToast } from "~/components/ui/toast";
+import { useDatabase } from "~/hooks/use-database";
 import { ShareError } from "~/lib/outgoing-file";
 import type { ExportChoices } from "./choices";
 import type { ExportDocument } from "./documents";
-
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+import { useProgress } from "./use-steps";
 
 /** `document` is absent while there is nothing to share. */
 export function ShareButton({
@@ -18,20 +20,25 @@ export function ShareButton({
   document?: ExportDocument | null;
 }) {
   const { t } = useTranslation("sharing");
+  const db = useDatabase();
+  const { progress, startProgress } = useProgress();
   const { mutate, isPending } = useMutation({
-    // A long report takes a moment to write, so the button first shows that it is busy.
-    mutationFn: (previewed: ExportDocument) => afterPaint().then(() => previewed.share(question)),
+    mutationFn: async (previewed: ExportDocument) =>
+      previewed.share(await runInSlices(db, previewed.write(question, startProgress()))),
     onError: (error) =>
       showToast(t(`failed.${error instanceof ShareError ? error.reason : "write"}`), { tone: "danger" }),
     gcTime: 0,
   });
   return (
-    <Button
-      icon={Share}
-      label={t(`share.${format}`)}
-      disabled={!document}
-      busy={isPending}
-      onPress={() => document && mutate(document)}
-    />
+    <>
+      {isPending && progress !== null && <ProgressLine share={progress} label={t("preparing")} />}
+      <Button
+        icon={Share}
+        label={t(`share.${format}`)}
+        disabled={!document}
+        busy={isPending}
+        onPress={() => document && mutate(document)}
+      />
+    </>
   );
 }

@@ -8,7 +8,7 @@ import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage } from "~/hooks/use-formats";
 import { useProfile, useProfileSetter } from "~/hooks/use-profile";
-import { defaultChoices, type ExportChoices } from "./choices";
+import { defaultChoices, type ExportChoices, type ExportParams } from "./choices";
 
 /**
  * The question and the tags left out are stored as they change; the other choices start afresh each time. Nothing may
@@ -17,8 +17,8 @@ import { defaultChoices, type ExportChoices } from "./choices";
 export function useExportChoices() {
   const { t } = useTranslation();
   const db = useDatabase();
-  const { period } = useLocalSearchParams<{ period?: string }>();
-  const [defaults] = useState(defaultChoices(period, useToday(), useLanguage()));
+  const params = useLocalSearchParams<ExportParams>();
+  const [defaults] = useState(defaultChoices(params, useToday(), useLanguage()));
   const keptRead = useQuery(keptReportChoices.query(db));
   const [changes, setChanges] = useState<Partial<ExportChoices>>({});
   const { leftOutTags } = useProfile();

@@ -1,66 +1,93 @@
-import { localRead, type Sql } from "@allergy-diary/data";
-import { runInSlices } from "@allergy-diary/data/insights";
-import { reportedDiaryQuery, reportQuery } from "@allergy-diary/data/report";
-import type { Scope } from "@allergy-diary/domain/report";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { localRead, readDiary } from "@allergy-diary/data";
+import { analysisQuery, runInSlices } from "@allergy-diary/data/insights";
+import { reportQuery } from "@allergy-diary/data/report";
+import type { OnProgress, Scope } from "@allergy-diary/domain/report";
+import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useAfterPause } from "~/hooks/use-after-pause";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage, useUnits } from "~/hooks/use-formats";
-import { noteTouch } from "~/lib/touches";
-import { type ExportChoices, hasSummary } from "./choices";
+import { canHoldNotes, type ExportChoices, usesWholeDiary } from "./choices";
 import { loadDocuments } from "./load-documents";
+import { seasonNear } from "./seasons";
+import { aheadOfJobs, useSteps } from "./use-steps";
 
 const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadDocuments };
 
-/** The tap is not answered until the preview shows, so the job that reads and analyses the same diary waits. */
-const aheadOfJobs = (db: Sql): Sql => ({
-  write: db.write,
-  all(statement, params) {
-    noteTouch();
-    return db.all(statement, params);
-  },
-});
+/** Reads as much of the diary as the choices need, and analyses it unless Insights already has. */
+function useAnalysed(choices: ExportChoices, ready: boolean) {
+  const [db, client, today] = [useDatabase(), useQueryClient(), useToday()];
+  const { leftOutTags } = choices;
+  const period = choices.period === "dates" ? { dates: choices.dates } : choices.period;
+  const wholeDiary = usesWholeDiary(choices);
+  const ofInsights = () => client.fetchQuery(analysisQuery(db, today));
 
-function useScope(choices: ExportChoices): Scope {
-  const today = useToday();
-  const days = choices.period === "dates" ? choices.dates : choices.period;
-  const wholeDiaryFindings = choices.wholeDiaryFindings && hasSummary(choices);
-  return useMemo(() => ({ days, today, wholeDiaryFindings }), [days, today, wholeDiaryFindings]);
+  async function chosenDays(): Promise<Scope["days"]> {
+    if (typeof period !== "object") return period;
+    if ("dates" in period) return period.dates;
+    const season = seasonNear((await ofInsights()).seasons, period.season);
+    return season ? { from: season.from, to: season.ongoing ? today : season.to } : "year";
+  }
+
+  return useQuery({
+    ...reportQuery(aheadOfJobs(db), ["analysed", period, wholeDiary, today, leftOutTags], async (sql) => {
+      const code = await loadDocuments();
+      const scope = { days: await chosenDays(), today, wholeDiary };
+      const analysis = code.usesWholeDiary(scope) && leftOutTags.length === 0 ? await ofInsights() : null;
+      const stored = await readDiary(sql, code.daysToRead(scope, analysis));
+      if (!stored) throw new Error("There is no diary to report on");
+      // A tag is left out from the tap on, whether or not that could be stored.
+      const diary = { ...stored, profile: { ...stored.profile, leftOutTags } };
+      const analysed = await runInSlices(sql, code.analyseScope(diary, scope, analysis));
+      return { analysed, misdated: scope.days === "all" ? code.countMisdated(diary.entries, today) : 0 };
+    }),
+    enabled: ready,
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** `document` is undefined until it is `ready` and `reads` have answered, and null when the period has no entry. */
 export function useExportDocument(choices: ExportChoices, ready: boolean) {
-  const { withNotes, leftOutTags, format, language, pageOneOnly } = choices;
-  const [db, client, units, appLanguage] = [aheadOfJobs(useDatabase()), useQueryClient(), useUnits(), useLanguage()];
-  const scope = useScope(choices);
+  const { format, language, pages } = choices;
+  const [units, appLanguage, question] = [useUnits(), useLanguage(), useAfterPause(choices.question)];
+  const withNotes = choices.withNotes && canHoldNotes(choices);
   const codeRead = useQuery(codeQuery);
   const code = codeRead.data;
+  const analysedRead = useAnalysed(choices, ready && Boolean(code));
+  const current = analysedRead.isPlaceholderData ? undefined : analysedRead.data;
 
-  const diaryQuery = reportedDiaryQuery(db, code?.daysNeeded(scope) ?? null, scope.today);
-  // Observed here, so that leaving out a tag does not read the diary again.
-  const stored = useQuery({ ...diaryQuery, enabled: Boolean(code) }).data;
-  const analysedRead = useQuery({
-    ...reportQuery(db, ["analysed", scope, leftOutTags], async (sql) => {
-      const [{ analyseScope }, { diary, ofInsights }] = [await loadDocuments(), await client.fetchQuery(diaryQuery)];
-      return { diary, analysed: await runInSlices(sql, analyseScope(diary, { ...scope, leftOutTags }, ofInsights)) };
-    }),
-    enabled: ready && Boolean(code),
-  });
-  const { data } = analysedRead;
-
-  const tags = useMemo(() => (code && stored ? code.tagsInScope(stored.diary, scope) : []), [code, stored, scope]);
-  const misdated = useMemo(
-    () => (code && stored && scope.days === "all" ? code.countMisdated(stored.diary.entries, scope.today) : 0),
-    [code, stored, scope],
+  const built = useSteps(
+    useMemo(
+      () => code && current && ((onProgress: OnProgress) => code.buildReport(current.analysed, withNotes, onProgress)),
+      [code, current, withNotes],
+    ),
   );
-  const report = useMemo(
-    () => data && code?.buildReport(data.diary, data.analysed, withNotes),
-    [code, data, withNotes],
-  );
+  const report = built.read.data;
   const document = useMemo(
-    () => report && code?.documentOf({ ...report, pageOneOnly }, { format, language, appLanguage, units }),
-    [code, report, pageOneOnly, format, language, appLanguage, units],
+    () => report && code?.documentOf({ ...report, pages }, { format, language, appLanguage, units }),
+    [code, report, pages, format, language, appLanguage, units],
   );
-  return { document, tags, misdated, reads: code ? [analysedRead] : [codeRead] };
+  const drawn = useSteps(
+    useMemo(
+      () =>
+        document &&
+        function* (onProgress: OnProgress) {
+          const preview = yield* document.preview(question, false, onProgress);
+          return { document, preview, mentions: yield* document.mentions(question) };
+        },
+      [document, question],
+    ),
+  );
+  // While a question is typed, the page from before the last letters stays. After any other change, nothing does.
+  const shown = drawn.latest?.document === document ? drawn.latest : undefined;
+  return {
+    document,
+    preview: shown?.preview,
+    mentions: shown?.mentions ?? [],
+    tags: analysedRead.data?.analysed.tagsInScope ?? [],
+    misdated: current?.misdated ?? 0,
+    reads: code ? [analysedRead, built.read, drawn.read] : [codeRead],
+    progress: built.progress ?? drawn.progress,
+  };
 }

@@ -1,6 +1,7 @@
 import { type Day, dayNumber } from "../../calendar";
-import { groupBy } from "../figures";
-import { isWithin, lengthOf, type Period } from "../period";
+import type { DaySpan } from "../../severity-series";
+import { groupBy } from "../lists";
+import { isWithin, lengthOf } from "../period";
 import type { TimeAxis } from "./time-axis";
 
 /** A stretch of the axis, a day or a week, with what was recorded in it. */
@@ -15,7 +16,7 @@ export function slotsOf<Item>(
   items: readonly Item[],
   dayOf: (item: Item) => Day,
   axis: TimeAxis,
-  weeks?: readonly Period[],
+  weeks?: readonly DaySpan[],
 ): Slot<Item>[] {
   const shown = items.filter((item) => isWithin(axis.period, dayOf(item)));
   const [firstWeek] = weeks ?? [];

@@ -1,16 +1,15 @@
-import { addDays } from "../../calendar";
-import { levelOf } from "../../scores";
-import { SENSITIVITIES } from "../../vocabulary";
-import { had, tookMedicine, wasAffected } from "../figures";
+import { yearsOn } from "../../analysis/tally";
+import type { DaySpan } from "../../severity-series";
+import { had, RESCUE_KINDS, tookKind } from "../days";
 import type { Report } from "../model";
-import { lengthOf, overlap, type Period, YEAR_OF_WEEKS } from "../period";
+import { lengthOf, overlap } from "../period";
 import type { Wording } from "../wording";
 import { slotsOf } from "./chart-slots";
 import type { Lane } from "./lane";
 import { levelLane } from "./level-lane";
-import { answerLane, medicineLane, remedyLane } from "./mark-lanes";
+import { answerLane, treatmentLane } from "./mark-lanes";
 import { markup } from "./markup";
-import { severityLane, weekLane, yearBeforeLane } from "./severity-lanes";
+import { severityLane, yearBeforeLane } from "./severity-lanes";
 import { CONTENT_WIDTH, LABEL_WIDTH } from "./styles";
 import { ticksOf, type TimeAxis, timeAxis } from "./time-axis";
 
@@ -18,33 +17,35 @@ const TOTALS_WIDTH = 28;
 const AXIS_HEIGHT = 13;
 
 /** Past this, a day is thinner than a printer's line: page one then shows weeks, and each year gets a daily chart. */
-export const isDrawnByWeek = (period: Period) => lengthOf(period) > 400;
+export const isDrawnByWeek = (period: DaySpan) => lengthOf(period) > 400;
 
-export const axisOf = (period: Period) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - TOTALS_WIDTH);
+export const axisOf = (period: DaySpan) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - TOTALS_WIDTH);
 
-/** Every lane that a chart on `axis` can have. Only one over the report's own period gives totals. */
+/** Every lane that has something to show on `axis`. Only a chart over the report's own period gives totals. */
 export function lanesOf(report: Report, wording: Wording, axis: TimeAxis) {
   const { t } = wording;
-  const totals = axis.period === report.period ? report.figures : undefined;
+  const totals = axis.period === report.period ? report.figures.daysAtSeverity : undefined;
   const weeks = isDrawnByWeek(axis.period) ? report.pattern.weeks : undefined;
   const days = slotsOf(report.days, ({ day }) => day, axis, weeks);
   const conditions = slotsOf([...report.conditions.values()], ({ date }) => date, axis, weeks);
-  const earlier = lengthOf(report.period) <= YEAR_OF_WEEKS && report.years?.earlier.days;
-  const daysBefore = earlier && slotsOf(earlier, ({ day }) => addDays(day, YEAR_OF_WEEKS), axis);
+  const withTwins = report.daysBefore.filter(({ day }) => !day.endsWith("-02-29"));
+  const daysBefore = slotsOf(withTwins, ({ day }) => yearsOn(day, 1), axis);
+  const levels = (stated: boolean) =>
+    report.levels
+      .filter((type) => report.sensitivities.includes(type) === stated)
+      .flatMap((type) => levelLane(type, stated, conditions, axis, wording).map((lane) => ({ ...lane, type })));
   return {
-    severity: severityLane(days, axis, wording, totals?.daysAtSeverity),
-    yearBefore: daysBefore ? [yearBeforeLane(daysBefore, axis, wording)] : [],
-    weeks: weekLane(report.pattern.weeks, axis, wording),
-    affected: answerLane(t("affected"), wasAffected, days, axis, wording, totals?.affected.days),
-    wheeze: answerLane(t("common:symptom.wheeze"), had("wheeze"), days, axis, wording, totals?.symptoms.wheeze.days),
-    medication: answerLane(t("medication"), tookMedicine, days, axis, wording, totals?.medication.days),
-    medicines: report.medicines.map((taken) => medicineLane(taken, days, axis, wording)),
-    remedies: report.remedies.map((remedy) => remedyLane(remedy, axis, wording)),
-    levels: SENSITIVITIES.flatMap((type) => {
-      const isStated = report.sensitivities.includes(type);
-      const isShown = isStated || conditions.some(({ items }) => items.some((day) => levelOf(day, type) !== null));
-      return isShown ? { ...levelLane(type, isStated, conditions, axis, wording), isStated } : [];
-    }),
+    severity: severityLane(days, axis, wording, totals),
+    yearBefore: daysBefore.length > 0 ? [yearBeforeLane(daysBefore, axis, wording)] : [],
+    marks: [
+      ...answerLane(t("csv.ill"), ({ ill }) => ill, days, axis),
+      ...answerLane(t("common:symptom.wheeze"), had("wheeze"), days, axis),
+      ...RESCUE_KINDS.flatMap((kind) => answerLane(t(`common:medicineKind.${kind}`), tookKind(kind), days, axis)),
+    ],
+    asNeeded: answerLane(t("asNeeded"), ({ asNeeded }) => asNeeded, days, axis),
+    treatments: report.treatments.regular.map((treatment) => treatmentLane(treatment, days, axis)),
+    statedLevels: levels(true),
+    otherLevels: levels(false),
   };
 }
 

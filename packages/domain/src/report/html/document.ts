@@ -1,26 +1,41 @@
+import { runThrough, type Steps } from "../../analysis";
 import type { Report } from "../model";
+import { mapWithProgress, type OnProgress } from "../progress";
 import { fileNameOf, type Wording } from "../wording";
 import { entriesSection } from "./entries-section";
-import { furtherFindings, furtherLines } from "./further-sections";
+import { furtherChart, furtherFindings, furtherLines, furtherTreatments } from "./further-sections";
 import { markup } from "./markup";
 import { monthsSection } from "./months-section";
-import { paginate } from "./pagination";
+import { paginate, type Section } from "./pagination";
 import { PAGE_WIDTH, STYLES } from "./styles";
 import { summaryPage } from "./summary-page";
 import { yearsSection } from "./years-section";
 
+const SUMMARY_SECTIONS = [furtherTreatments, furtherLines, furtherChart, furtherFindings, yearsSection, monthsSection];
+
 /** The first `limit` pages, and how many there are. They need no script, font or network, and their policy forbids all. */
-export function renderPages(report: Report, wording: Wording, limit = Infinity) {
+export function* pagesInSteps(
+  report: Report,
+  wording: Wording,
+  limit = Infinity,
+  onProgress?: OnProgress,
+): Steps<{ html: string; pages: number }> {
   const { t } = wording;
-  const { shown, draw: drawSummary } = summaryPage(report, wording);
-  const later = report.pageOneOnly ? [] : [furtherFindings, furtherLines, yearsSection, monthsSection, entriesSection];
-  const pages = [[drawSummary], ...paginate(later.map((build) => build(report, wording, shown)))];
+  const { pages: extent = "entries" } = report;
+  const { shown, draw: drawSummary } = yield* summaryPage(report, wording);
+  yield;
+  const sections: Section[] = extent === "first" ? [] : SUMMARY_SECTIONS.map((build) => build(report, wording, shown));
+  if (extent === "entries") sections.push(yield* entriesSection(report, wording, (share) => onProgress?.(share / 3)));
+  const pages = [[drawSummary], ...paginate(sections)];
+  yield;
   const origin = t("origin", { day: wording.day(report.today), app: t("common:appName") });
   const runningTitle = `${t("title")}, ${wording.span(report.period)}`;
-  const sheets = pages.slice(0, limit).map(
+  const sheets = yield* mapWithProgress(
+    pages.slice(0, limit),
     (parts, index) => markup`<div class="page"><div class="content">${parts.map((draw) => draw())}</div>
 <footer class="spread"><span>${index === 0 ? origin : runningTitle}</span><span>${t("page", { page: index + 1, pages: pages.length })}</span></footer></div>
 `,
+    (share) => onProgress?.((1 + 2 * share) / 3),
   );
   const { html } = markup`<!doctype html>
 <html lang="${wording.language}">
@@ -38,3 +53,5 @@ ${sheets}</body>
 `;
   return { html, pages: pages.length };
 }
+
+export const renderPages = (report: Report, wording: Wording) => runThrough(pagesInSteps(report, wording));

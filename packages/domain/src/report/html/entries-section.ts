@@ -1,19 +1,24 @@
-import { tidyLabel } from "../../tags";
+import type { Steps } from "../../analysis";
 import type { Tag } from "../../records";
 import { IMPACTS, RATINGS, type Symptom } from "../../vocabulary";
+import type { ReportEntry } from "../entries";
 import { symptomsOf } from "../facts";
-import type { Report, ReportEntry } from "../model";
-import { sentences, tagNamer, type Wording } from "../wording";
+import { chunksOf } from "../lists";
+import type { Report } from "../model";
+import { mapWithProgress, type OnProgress } from "../progress";
+import { ownWords, sentences, tagNamer, type Wording } from "../wording";
 import { lineCount } from "./line-count";
-import { markup } from "./markup";
-import type { Row, Section } from "./pagination";
-import { meter, table } from "./parts";
+import { type Content, markup } from "./markup";
+import type { Section } from "./pagination";
+import { meter, type Row, table } from "./parts";
 import { BODY, CONTENT_WIDTH, ROW_HEIGHT, UPRIGHT_HEAD_HEIGHT } from "./styles";
 
 const LEADING_WIDTHS = [120, 60, 46];
 const RATING_WIDTH = 17;
 const ANSWER_WIDTH = 24;
 const WORDS_PADDING = 8;
+/** A row is never split between pages, so an entry with more lines than this takes several, of so many names each. */
+const [MOST_LINES, NAMES_PER_ROW] = [30, 8];
 
 const EMPTY = markup`<td class="rating"></td>`;
 
@@ -31,23 +36,24 @@ function detailCellsOf(shown: readonly Symptom[], { t }: Wording) {
   ];
 }
 
-/** The entry's medicines and tags, and the tags that it said no to. */
-function namesOf({ medicines, tags, answered }: ReportEntry, nameOf: (tag: Tag) => string, { t }: Wording) {
-  if (medicines.length + tags.length + answered.no.length === 0) return "";
+/** A cold and the entry's medicines, then its tags and those that it said no to. */
+function namesOf({ ill, medicines, tags, answered }: ReportEntry, nameOf: (tag: Tag) => string, { t }: Wording) {
   const denied = answered.no.map((tag) => `${nameOf(tag)} (${t("no")})`);
-  const lists = [medicines.map(({ name }) => name), [...tags.map(nameOf), ...denied]];
-  return lists
-    .map((names) => names.join(", "))
-    .filter(Boolean)
-    .join(" · ");
+  const lists = [
+    ill ? [t("csv.ill")] : [],
+    medicines.map(({ name }) => ownWords(name)),
+    [...tags.map(nameOf), ...denied],
+  ];
+  return lists.filter(({ length }) => length > 0);
 }
 
-export function entriesSection(report: Report, wording: Wording): Section {
+export function* entriesSection(report: Report, wording: Wording, onProgress?: OnProgress): Steps<Section> {
   const { t } = wording;
   const { entries, withNotes } = report;
   const symptoms = symptomsOf(report);
   const detailCells = detailCellsOf(symptoms, wording);
-  const nameOfTag = tagNamer(wording, report.includedTags);
+  const namer = tagNamer(wording, report.includedTags);
+  const nameOfTag = (tag: Tag) => ownWords(namer(tag));
   const answers = [...IMPACTS.map((area) => t(`common:impact.${area}`)), t("medication")];
   const widths = [...LEADING_WIDTHS, ...symptoms.map(() => RATING_WIDTH), ...answers.map(() => ANSWER_WIDTH), 0];
   const ems = widths.reduce((left, width) => left - width, CONTENT_WIDTH - WORDS_PADDING) / BODY.size;
@@ -55,22 +61,26 @@ export function entriesSection(report: Report, wording: Wording): Section {
   // A long diary repeats the same few names thousands of times.
   const measured = new Map<string, number>();
   function linesOf(text: string) {
-    const lines = measured.get(text) ?? lineCount(tidyLabel(text), ems);
+    const lines = measured.get(text) ?? lineCount(text, ems);
     measured.set(text, lines);
     return lines;
   }
 
-  function entryRow(entry: ReportEntry): Row {
-    const names = namesOf(entry, nameOfTag, wording);
-    const words = () => [
-      names && markup`<p>${tidyLabel(names)}</p>`,
-      entry.note && markup`<p><i>${tidyLabel(entry.note)}</i></p>`,
-    ];
-    return {
-      height: ROW_HEIGHT + Math.max(0, linesOf(names) + linesOf(entry.note) - 1) * BODY.line,
-      draw: () =>
-        markup`<tr><td>${wording.day(entry.day, "full")}</td><td>${wording.time(entry.time)}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 30)}</td>${detailCells(entry)}<td class="wraps">${words()}</td></tr>`,
-    };
+  const row = (lead: () => Content, names: string, note: string): Row => ({
+    height: ROW_HEIGHT + Math.max(0, linesOf(names) + linesOf(note) - 1) * BODY.line,
+    draw: () =>
+      markup`<tr>${lead()}<td class="wraps">${names && markup`<p>${names}</p>`}${note && markup`<p><i>${note}</i></p>`}</td></tr>`,
+  });
+  const blank = () => markup`<td colspan="${widths.length - 1}"></td>`;
+
+  function entryRows(entry: ReportEntry) {
+    const lists = namesOf(entry, nameOfTag, wording);
+    const [names, note] = [lists.map((list) => list.join(", ")).join(" · "), entry.note && ownWords(entry.note)];
+    const figures = () =>
+      markup`<td>${wording.day(entry.day, "full")}</td><td>${wording.time(entry.time)}</td><td><b>${entry.severity}</b> ${meter(entry.severity / 5, 30)}</td>${detailCells(entry)}`;
+    if (linesOf(names) + linesOf(note) <= MOST_LINES) return [row(figures, names, note)];
+    const parts = lists.flatMap((list) => chunksOf(list, NAMES_PER_ROW));
+    return [row(figures, "", note), ...parts.map((part) => row(blank, part.join(", "), ""))];
   }
 
   const upright = (label: string) => markup`<th class="upright"><span>${label}</span></th>`;
@@ -82,7 +92,7 @@ export function entriesSection(report: Report, wording: Wording): Section {
   return {
     title: `${t("entries.title")} (${entries.length})`,
     aside: sentences([t("entries.key"), !withNotes && t("entries.noNotes")]),
-    rows: entries.map(entryRow),
+    rows: (yield* mapWithProgress(entries, entryRows, onProgress)).flat(),
     frame: (rows) => table(widths, head, rows),
     frameHeight: UPRIGHT_HEAD_HEIGHT,
   };

@@ -1,15 +1,17 @@
 import { basisOf, caveatsOf, rankedFindings } from "../findings";
 import type { Report } from "../model";
-import { medicineVerdicts, remedyVerdicts, testVerdicts, type Verdict } from "../verdicts";
+import { asNeededNames, treatmentLines, verdictCaveat } from "../treatment-words";
+import { testVerdicts } from "../verdicts";
 import type { Wording } from "../wording";
-import { figureColumns } from "./figure-columns";
+import { periodChart } from "./chart-section";
 import { findingRows, findingsTable } from "./findings-table";
 import { markup } from "./markup";
 import type { Section } from "./pagination";
-import { remark } from "./parts";
-import type { Shown } from "./shown";
+import { remark, type Row } from "./parts";
+import { MOST, type Shown } from "./shown";
 import { FINDING_HEIGHT } from "./styles";
-import { labelledRows, verdictRow } from "./verdict-lines";
+import { treatmentRow, treatmentsTable } from "./treatments-section";
+import { labelledRows, plainRow, verdictRow } from "./verdict-lines";
 
 export function furtherFindings(report: Report, wording: Wording, shown: Shown): Section {
   const further = rankedFindings(report).slice(shown.findings);
@@ -23,21 +25,49 @@ export function furtherFindings(report: Report, wording: Wording, shown: Shown):
   };
 }
 
-/** The tests, medicines, remedies and figures that page one had no room for. */
-export function furtherLines(report: Report, wording: Wording, shown: Shown): Section {
-  const { t } = wording;
-  const lines = (label: string, verdicts: Verdict[]) =>
-    verdicts.flatMap((verdict, index) => labelledRows(index === 0 ? t(label) : "", [verdictRow(wording, verdict)]));
-  const remedies = remedyVerdicts(report, wording).slice(shown.remedies);
+const CHART_HEIGHT = 440;
+
+export function furtherChart(report: Report, wording: Wording, shown: Shown): Section {
+  const chart = shown.chart ? null : periodChart(report, wording);
   return {
-    title: t("more.title"),
+    title: chart?.title ?? "",
+    aside: chart?.aside ?? "",
+    rows: chart ? [{ height: CHART_HEIGHT, draw: chart.layOut(MOST, CHART_HEIGHT).draw }] : [],
+    frame: (rows) => markup`${rows}`,
+    frameHeight: 0,
+  };
+}
+
+export function furtherTreatments(report: Report, wording: Wording, shown: Shown): Section {
+  const lines = treatmentLines(report, wording).slice(shown.treatments);
+  const caveat = remark(verdictCaveat(wording, lines));
+  return {
+    title: wording.t("treatments.title"),
+    aside: wording.t("more.title"),
+    rows: lines.map(treatmentRow),
+    frame: (rows) => markup`${treatmentsTable(rows)}${caveat.draw()}`,
+    frameHeight: caveat.height,
+  };
+}
+
+/** The medicines taken as needed, and the tests, that page one had no room for. */
+export function furtherLines(report: Report, wording: Wording, shown: Shown): Section {
+  const lines = (label: string, rows: Row[]) =>
+    rows.flatMap((row, index) => labelledRows(index === 0 ? wording.t(label) : "", [row]));
+  const names = asNeededNames(report, wording).slice(shown.asNeeded);
+  const tests = testVerdicts(report, wording).slice(shown.tests);
+  return {
+    title: wording.t("more.title"),
     aside: "",
     rows: [
-      ...lines("tests.title", testVerdicts(report, wording).slice(shown.tests)),
-      ...lines("medicines", medicineVerdicts(report, wording).slice(shown.medicines)),
-      ...lines("remedies.title", remedies),
-      ...(remedies.length > 0 ? [remark(t("remedies.caveat"))] : []),
-      ...(shown.columns ? [] : [figureColumns(report, wording)]),
+      ...lines(
+        "asNeeded",
+        names.map((name) => plainRow(name)),
+      ),
+      ...lines(
+        "tests.title",
+        tests.map((test) => verdictRow(wording, test)),
+      ),
     ],
     frame: (rows) => markup`${rows}`,
     frameHeight: 0,

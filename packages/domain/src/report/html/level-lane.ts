@@ -3,7 +3,7 @@ import type { Sensitivity, Source } from "../../vocabulary";
 import { meanLevel } from "../levels";
 import type { Wording } from "../wording";
 import { bar, line, type Slot } from "./chart-slots";
-import { emptyLane, guide, label, type Lane, path } from "./lane";
+import { guide, label, type Lane, path } from "./lane";
 import { markup } from "./markup";
 import type { TimeAxis } from "./time-axis";
 
@@ -18,13 +18,12 @@ export function levelLane(
   slots: Slot<Conditions>[],
   axis: TimeAxis,
   { t, number }: Wording,
-): Lane {
+): Lane[] {
   const name = t(`level.${type}`);
   const levels = slots.flatMap((slot) => {
     const level = meanLevel(slot.items, type);
     return level ? { slot, value: level.value, source: level.source ?? "forecast" } : [];
   });
-  if (levels.length === 0) return emptyLane(name, t("source.none"), axis, isStated);
 
   function draw(height: number) {
     const numbered = axis.dayWidth >= NUMBERED_WIDTH && height >= 22;
@@ -46,5 +45,5 @@ export function levelLane(
         ),
     ];
   }
-  return { heights: [13, 34], draw };
+  return levels.length > 0 ? [{ heights: [13, 30], draw }] : [];
 }

@@ -1,4 +1,5 @@
 const WIDTHS: [characters: RegExp, ems: number][] = [
+  [/[\u2068\u2069]/, 0],
   [/[ijl.,:;!'’|·í\u00a0]/, 0.28],
   [/[frtI()/-]/, 0.35],
   [/[cksvxyzгзстух]/, 0.51],
@@ -35,4 +36,12 @@ export function lineCount(text: string, ems: number) {
     used += SPACE;
   }
   return lines;
+}
+
+/** As much of `text` as fits on one line `ems` wide. */
+export function clipped(text: string, ems: number) {
+  const characters = [...text];
+  if (lineCount(text, ems) <= 1) return text;
+  while (characters.length > 0 && lineCount(`${characters.join("")}…`, ems) > 1) characters.pop();
+  return `${characters.join("").trimEnd()}…`;
 }

@@ -1,14 +1,19 @@
-import type { DiaryDay } from "../../diary-days";
-import type { Answer } from "../figures";
-import type { Report } from "../model";
-import type { Wording } from "../wording";
+import type { Answer, ReportDay } from "../days";
+import { lengthOf } from "../period";
+import type { Treatment } from "../treatments";
+import { ownWords } from "../wording";
 import { bar, disc, type Slot, THIN } from "./chart-slots";
-import { emptyLane, label, type Lane, MARK_HEIGHTS, nameAndKind, NAMED_HEIGHTS, path, total } from "./lane";
+import { label, type Lane, MARK_HEIGHTS, path } from "./lane";
+import { clipped } from "./line-count";
 import { markup } from "./markup";
+import { LABEL_WIDTH } from "./styles";
 import type { TimeAxis } from "./time-axis";
 
+/** Lanes are named in type of 10 px. */
+const fitted = (name: string) => clipped(name, LABEL_WIDTH / 10);
+
 /** A dot for a yes. Where days are too thin for dots, a bar that grows with its week's days. */
-function yesMarks(slots: Slot<DiaryDay>[], axis: TimeAxis, answerOf: Answer, middle: number) {
+function yesMarks(slots: Slot<ReportDay>[], axis: TimeAxis, answerOf: Answer, middle: number) {
   const marks = slots.map((slot) => {
     const share = slot.items.filter(answerOf).length / Math.round(slot.width / axis.dayWidth);
     if (share === 0) return "";
@@ -17,59 +22,30 @@ function yesMarks(slots: Slot<DiaryDay>[], axis: TimeAxis, answerOf: Answer, mid
   return path("ink", marks.join(""));
 }
 
-/** Marks each yes and each no. A day that does not say stays blank, like one without an entry. */
-export function answerLane(
-  name: string,
-  answerOf: Answer,
-  slots: Slot<DiaryDay>[],
-  axis: TimeAxis,
-  { t }: Wording,
-  days?: number,
-): Lane {
-  const saying = slots.filter(({ items }) => items.some((day) => answerOf(day) !== null));
-  if (saying.length === 0) return emptyLane(name, t("notRecorded"), axis);
-  const noes = saying.filter(({ items }) => !items.some(answerOf));
-  return {
-    heights: MARK_HEIGHTS,
-    draw: (height) => [
-      label(name, height),
-      path("no", noes.map((slot) => bar(slot, 0.5 - height / 2, 1)).join("")),
-      yesMarks(saying, axis, answerOf, -height / 2),
-      days !== undefined && total(axis, -height / 2, days),
-    ],
-  };
+/** A lane for something that happened on some of the days; none if it never did. */
+export function answerLane(name: string, answerOf: Answer, slots: Slot<ReportDay>[], axis: TimeAxis): Lane[] {
+  if (!slots.some(({ items }) => items.some(answerOf))) return [];
+  return [
+    {
+      heights: MARK_HEIGHTS,
+      draw: (height) => [label(fitted(name), height), yesMarks(slots, axis, answerOf, -height / 2)],
+    },
+  ];
 }
 
-export const medicineLane = (
-  { medicine, days }: Report["medicines"][number],
-  slots: Slot<DiaryDay>[],
+/** A band over the treatment's days, and on it those on which it was taken. The table above has its whole name. */
+export const treatmentLane = (
+  { name, medicine, spans }: Treatment,
+  slots: Slot<ReportDay>[],
   axis: TimeAxis,
-  { t }: Wording,
 ): Lane => ({
-  heights: NAMED_HEIGHTS,
-  draw: (height) => [
-    nameAndKind(
-      medicine.name,
-      t(`common:medicineKind.${medicine.kind}`),
-      height,
-      medicine.courses.length > 0 ? t("daily") : "",
-    ),
-    yesMarks(slots, axis, ({ medicineIds }) => medicineIds.includes(medicine.id), -4.2),
-    total(axis, -5, days),
-  ],
+  heights: MARK_HEIGHTS,
+  draw(height) {
+    const bands = spans.map(
+      (span) =>
+        markup`<rect class="pale" x="${axis.x(span.from)}" y="${-height / 2 - 4}" width="${lengthOf(span) * axis.dayWidth}" height="8"/>`,
+    );
+    const taken = medicine && yesMarks(slots, axis, (day) => day.taken.includes(medicine), -height / 2);
+    return [label(fitted(ownWords(name)), height), bands, taken];
+  },
 });
-
-/** A band over the remedy's days, with a post where it began or ended within the period. */
-export function remedyLane(remedy: Report["remedies"][number], axis: TimeAxis, { t }: Wording): Lane {
-  const [start, end] = [axis.x(remedy.span.from), axis.x(remedy.span.to) + axis.dayWidth];
-  const post = (x: number) => markup`<rect class="ink" x="${x}" y="-8" width="1.5" height="7"/>`;
-  return {
-    heights: NAMED_HEIGHTS,
-    draw: (height) => [
-      nameAndKind(remedy.label, t("remedies.one"), height),
-      markup`<rect class="measured" x="${start}" y="-6" width="${end - start}" height="3"/>`,
-      remedy.from === remedy.span.from && post(start),
-      remedy.until === remedy.span.to && post(end - 1.5),
-    ],
-  };
-}

@@ -1,6 +1,7 @@
 import { bandOf } from "../../scores";
-import { BANDS, SENSITIVITIES } from "../../vocabulary";
-import type { Tally } from "../figures";
+import { BANDS } from "../../vocabulary";
+import { daysInShort } from "../counts";
+import type { Count, Figures } from "../figures";
 import type { Level } from "../levels";
 import type { Report } from "../model";
 import { type Month, monthsOf } from "../months";
@@ -12,8 +13,17 @@ import { meter, table } from "./parts";
 import { ROW_HEIGHT } from "./styles";
 
 const HEAD_HEIGHT = 38;
-const COUNTS = ["worstSeverity", "symptomDays", "affectedDays", "medicationDays", "wheezeDays"];
-const WIDTHS = [74, 52, 0, ...COUNTS.map(() => 55), ...SENSITIVITIES.map((type) => (type === "mould" ? 53 : 46))];
+const COUNT_WIDTH = 55;
+
+type Column = [heading: string, countOf: (figures: Figures) => Count];
+
+const COUNTS: Column[] = [
+  ["symptomDays", ({ symptomDays }) => symptomDays],
+  ["affectedDays", ({ affected }) => affected],
+  ["asNeededDays", ({ asNeeded }) => asNeeded],
+  ["wheezeDays", ({ wheeze }) => wheeze],
+  ["csv.ill", ({ colds }) => ({ days: colds.of, said: colds.of, of: colds.of })],
+];
 
 function levelCell({ number }: Wording, level: Level | null) {
   if (!level) return markup`<td class="rating">–</td>`;
@@ -21,24 +31,29 @@ function levelCell({ number }: Wording, level: Level | null) {
   return markup`<td class="rating shade${shade}">${level.source === "estimate" && "≈"}${number(level.value, 1)}</td>`;
 }
 
-const tallyCell = ({ days, of }: Tally) =>
-  markup`<td class="centre">${of === 0 ? "–" : markup`${days}<span class="quiet">/${of}</span>`}</td>`;
-
-function monthRow(wording: Wording, month: Month) {
+function monthRow({ levels }: Report, wording: Wording, columns: readonly Column[], month: Month) {
   const mean = month.meanSeverity.value;
   const cells = [
-    tallyCell({ days: month.daysLogged, of: lengthOf(month.span) }),
+    markup`<td class="centre">${month.daysLogged}<span class="quiet">/${lengthOf(month.span)}</span></td>`,
     markup`<td>${mean === null ? "–" : markup`<b>${wording.number(mean, 1)}</b> ${meter(mean / 5, 34)}`}</td>`,
-    markup`<td class="centre">${month.worstSeverity}</td>`,
-    [month.symptomDays, month.affected, month.medication, month.symptoms.wheeze].map(tallyCell),
-    SENSITIVITIES.map((type) => levelCell(wording, month.levels[type])),
+    columns.map(([, countOf]) => markup`<td class="centre">${daysInShort(countOf(month))}</td>`),
+    levels.map((type) => levelCell(wording, month.levels[type])),
   ];
   return markup`<tr><th>${wording.day(month.span.from, "monthYear")}</th>${cells}</tr>`;
 }
 
 export function monthsSection(report: Report, wording: Wording): Section {
   const { t } = wording;
-  const labels = ["daysLogged", "meanSeverity", ...COUNTS, ...SENSITIVITIES.map((type) => `months.${type}`)];
+  const columns = COUNTS.filter(([, countOf]) => countOf(report.figures).days > 0);
+  const counts = columns.map(([heading]) => heading);
+  const labels = ["daysLogged", "meanSeverity", ...counts, ...report.levels.map((type) => `months.${type}`)];
+  const widths = [
+    74,
+    52,
+    0,
+    ...counts.map(() => COUNT_WIDTH),
+    ...report.levels.map((type) => (type === "mould" ? 53 : 46)),
+  ];
   const head = [
     markup`<th style="height:${HEAD_HEIGHT}px">${t("months.month")}</th>`,
     labels.map((key) => markup`<th class="stacked">${t(key)}</th>`),
@@ -47,8 +62,8 @@ export function monthsSection(report: Report, wording: Wording): Section {
   return {
     title: t("months.title"),
     aside: t("months.key"),
-    rows: listed.map((addUp) => ({ height: ROW_HEIGHT, draw: () => monthRow(wording, addUp()) })),
-    frame: (rows) => table(WIDTHS, head, rows),
+    rows: listed.map((addUp) => ({ height: ROW_HEIGHT, draw: () => monthRow(report, wording, columns, addUp()) })),
+    frame: (rows) => table(widths, head, rows),
     frameHeight: HEAD_HEIGHT,
   };
 }

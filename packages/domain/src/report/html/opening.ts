@@ -1,12 +1,12 @@
-import { tidyLabel } from "../../tags";
-import { type Headline, headlinesOf, STRESS, wheezeLine } from "../headlines";
+import { STRESS } from "../counts";
+import { type Headline, headlinesOf } from "../headlines";
 import type { Report } from "../model";
 import { lengthOf } from "../period";
-import { labelled, type Wording } from "../wording";
+import { labelled, ownWords, type Wording } from "../wording";
+import { comparisonSection } from "./comparison-section";
 import { type Content, markup } from "./markup";
-import type { Row } from "./pagination";
-import { BESIDE_LABEL, drawAll, heightOf, textHeight } from "./parts";
-import { FINE, LEAD, MASTHEAD_HEIGHT } from "./styles";
+import { BESIDE_LABEL, drawAll, heightOf, type Row, textHeight, titled } from "./parts";
+import { BODY, FINE, LABEL_WIDTH, LEAD, MASTHEAD_HEIGHT } from "./styles";
 
 /** An answer's padding and rule. */
 const ANSWER_EDGES = 5;
@@ -23,37 +23,34 @@ function masthead({ period, figures }: Report, wording: Wording): Row {
   };
 }
 
-const answer = (label: string, content: Content, style = "") =>
-  markup`<div class="line answer lead ${style}"><p><span>${label}</span></p><div>${content}</div></div>`;
+function answerRow(label: string, height: number, content: Content, tone?: Headline["tone"]): Row {
+  const labelHeight = textHeight(label, tone === "minor" ? BODY : LEAD, LABEL_WIDTH - (tone === "alert" ? 22 : 12));
+  return {
+    height: ANSWER_EDGES + Math.max(height, labelHeight),
+    draw: () =>
+      markup`<div class="line answer ${tone !== "minor" && "lead"} ${tone}"><p><span>${label}</span></p><div>${content}</div></div>`,
+  };
+}
 
-function headlineRow({ label, answer: text, basis }: Headline, style = ""): Row {
-  const parts = text.split(STRESS);
+function headlineRow({ label, answer, basis = "", tone }: Headline): Row {
+  const parts = answer.split(STRESS);
   const stressed = parts.map((part, index) => (index % 2 ? markup`<b>${part}</b>` : part));
-  return {
-    height: ANSWER_EDGES + textHeight(parts.join(""), LEAD, BESIDE_LABEL) + textHeight(basis, FINE, BESIDE_LABEL),
-    draw: () => answer(label, markup`<p>${stressed}</p>${basis && markup`<p class="fine quiet">${basis}</p>`}`, style),
-  };
+  const height = textHeight(parts.join(""), tone === "minor" ? BODY : LEAD, BESIDE_LABEL);
+  const content = markup`<p>${stressed}</p>${basis && markup`<p class="fine quiet">${basis}</p>`}`;
+  return answerRow(label, height + textHeight(basis, FINE, BESIDE_LABEL), content, tone);
 }
 
-function questionRow(question: string, { t }: Wording): Row {
-  return {
-    height: ANSWER_EDGES + textHeight(question, LEAD, BESIDE_LABEL),
-    draw: () => answer(t("question"), markup`<p><i>${question}</i></p>`),
-  };
-}
-
-/** The title, the three lines, any wheeze, and the person's question. */
-export function opening(report: Report, wording: Wording): Row {
-  const wheeze = wheezeLine(report, wording);
-  const question = tidyLabel(report.question ?? "");
-  const title = masthead(report, wording);
-  const lines = [
-    ...headlinesOf(report, wording).map((line) => headlineRow(line)),
-    ...(wheeze ? [headlineRow(wheeze, "alert")] : []),
-    ...(question ? [questionRow(question, wording)] : []),
-  ];
-  return {
-    height: title.height + 4 + heightOf(lines),
-    draw: () => markup`${title.draw()}<div class="opening after">${drawAll(lines)}</div>`,
-  };
+/** The title, the years side by side, the period's headlines, and the person's question. */
+export function opening(report: Report, wording: Wording): Row[] {
+  const { t } = wording;
+  const question = ownWords(report.question ?? "");
+  const compared = comparisonSection(report, wording);
+  const lines = headlinesOf(report, wording).map(headlineRow);
+  if (question)
+    lines.push(answerRow(t("question"), textHeight(question, LEAD, BESIDE_LABEL), markup`<p><i>${question}</i></p>`));
+  const summary =
+    compared.length > 0
+      ? titled(t("thisPeriod"), wording.span(report.period), lines)
+      : [{ height: 4 + heightOf(lines), draw: () => markup`<div class="opening">${drawAll(lines)}</div>` }];
+  return [masthead(report, wording), ...compared, ...summary];
 }

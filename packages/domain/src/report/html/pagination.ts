@@ -1,13 +1,6 @@
 import { type Markup, markup } from "./markup";
-import { drawAll, heading, heightOf } from "./parts";
+import { drawAll, heading, heightOf, type Row } from "./parts";
 import { CONTENT_HEIGHT, HEADING_HEIGHT, SECTION_GAP } from "./styles";
-
-export interface Row {
-  /** In pixels; never less than the row needs. */
-  height: number;
-  /** Called only for the pages that are wanted. */
-  draw: () => Markup;
-}
 
 /** A list that may run over several pages. */
 export interface Section {

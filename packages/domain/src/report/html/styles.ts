@@ -20,17 +20,25 @@ export const HEADING_HEIGHT = 20;
 export const SECTION_GAP = 10;
 export const ROW_HEIGHT = 17;
 export const FINDING_HEIGHT = 15;
+/** The padding and rule of a row whose cells wrap. */
+export const TABLE_ROW_EDGES = 3;
 export const UPRIGHT_HEAD_HEIGHT = 104;
 export const MASTHEAD_HEIGHT = 46;
 export const BLANKS_WIDTH = 230;
 /** The column of names beside page one's sentences. It ends where the chart's axis begins. */
 export const LABEL_WIDTH = 128;
+/** Of a figure before its bar. */
+export const VALUE_WIDTH = 44;
+
+/** In ems, of Helvetica and Arial. Any other font is scaled to it, so that its lines break no earlier than planned. */
+const DIGIT_WIDTH = 0.556;
 
 export const STYLES = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { width: ${PAGE_WIDTH}px; margin: 0 auto; color: #000; font: ${BODY.size}px/${BODY.line}px Helvetica, Roboto, Arial, sans-serif; overflow-wrap: break-word }
+body, table { font-size-adjust: ch-width ${DIGIT_WIDTH}; text-rendering: geometricPrecision }
 .page { padding: ${TOP_MARGIN}px ${SIDE_MARGIN}px 0; background: #fff }
 .page + .page { page-break-before: always }
 .content { min-height: ${CONTENT_HEIGHT}px; display: flex; flex-direction: column }
@@ -58,17 +66,12 @@ section:first-child { margin-top: 0 }
 header { height: ${MASTHEAD_HEIGHT}px; display: flex; justify-content: space-between; gap: 12px; white-space: nowrap }
 header .blanks { flex: 0 0 ${BLANKS_WIDTH}px }
 header .blanks p { height: 21px; padding-top: 9px; border-bottom: 1px solid #777 }
-.line { display: flex; align-items: baseline }
+.line { display: flex; align-items: flex-start }
 .line > :first-child { flex: 0 0 ${LABEL_WIDTH}px; padding-right: 6px; font-weight: 700 }
 .line > :last-child { flex: 1; min-width: 0 }
 .answer { padding: 2px 0; border-bottom: 1px solid #ddd }
-.opening { border-top: 1px solid #000 }
+header + .opening { margin-top: 3px; border-top: 1px solid #000 }
 .alert > :first-child span { padding: 0 5px; background: #000; color: #fff }
-.columns { display: flex; gap: 21px; margin-top: ${SECTION_GAP}px }
-.columns section { margin: 0; flex: 1 1 0; min-width: 0 }
-.columns section:first-child { flex: 0 0 400px }
-.columns td, .columns th { height: ${BODY.line}px; border: 0 }
-.captions { display: flex; font-size: ${FINE.size}px; color: #555 }
 .findings td, .findings th { height: ${FINDING_HEIGHT}px }
 .findings .joined td { border: 0 }
 .findings td.fine { height: auto; white-space: normal }
@@ -80,7 +83,8 @@ th, td { height: ${ROW_HEIGHT}px; padding: 0 3px; text-align: left; font-weight:
 th:first-child, td:first-child { padding-left: 0 }
 tr { page-break-inside: avoid }
 thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom: 2px; border-color: #999 }
-.right { text-align: right }
+.lines th, .lines td { height: auto; padding-top: 1px; padding-bottom: 1px; white-space: normal; vertical-align: top }
+.lines .value { display: inline-block; min-width: ${VALUE_WIDTH}px; font-size: ${LEAD.size}px; line-height: ${BODY.line}px; vertical-align: top }
 .centre, .rating { text-align: center; padding: 0 }
 .rating { border-left: 1px solid #eee }
 .wraps { white-space: normal; overflow: hidden; padding: 2px 0 1px 8px }
@@ -88,7 +92,7 @@ thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom
 .upright span { position: absolute; left: 50%; bottom: -2px; line-height: 12px; transform: rotate(-90deg); transform-origin: 0 50% }
 .stacked { white-space: normal; overflow-wrap: normal; line-height: 11px; font-size: 9px; text-align: center; padding: 0 1px 2px }
 .bar { display: inline-block; height: 7px; background: #333 }
-.bar.absent { background: #ccc }
+.bar.before { background: #aaa }
 .dot { display: inline-block; width: 7px; height: 7px; margin-right: 2px; border: 1px solid #000; border-radius: 50% }
 .dot.on { background: #000 }
 .shade1 { background: #eee }
@@ -98,19 +102,12 @@ thead th { font-size: 9.5px; color: #555; vertical-align: bottom; padding-bottom
 svg { display: block; font-size: 10px; overflow: visible }
 svg .tick { font-size: 9px; fill: #555 }
 svg .figure { font-size: 8.5px; text-anchor: middle }
-svg .name { font-size: 9.5px; font-weight: 700; white-space: pre }
-svg .name .tick { font-weight: 400 }
-svg .kind { font-size: 8.5px; fill: #555 }
 svg .end { text-anchor: end }
-svg .reversed { fill: #fff }
 .legend { display: flex; flex-wrap: wrap; gap: 0 8px; margin-top: 2px }
 .legend svg { display: inline-block; margin-right: 3px }
 .ink { fill: #222 }
-.no { fill: #777 }
 .outside { fill: #f0f0f0 }
 .pale { fill: #ccc }
-.dark { fill: #555 }
-.faint { fill: #e6e6e6 }
 .zero { fill: #fff; stroke: #111; stroke-width: 0.7 }
 .measured { fill: #777 }
 .forecast { fill: #bbb }

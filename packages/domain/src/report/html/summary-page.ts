@@ -1,26 +1,24 @@
-import { isBacked } from "../../analysis";
+import { isBacked, type Steps } from "../../analysis";
 import { scalesSentence, sourcesSentence } from "../facts";
 import { basisOf, caveatsOf, isBetter, rankedFindings, whyNoFindings } from "../findings";
 import type { Report } from "../model";
-import { remedyVerdicts, testVerdicts } from "../verdicts";
+import { testVerdicts } from "../verdicts";
 import { sentences, type Wording } from "../wording";
-import { axisOf, chart, isDrawnByWeek, growthIn, lanesOf } from "./chart";
-import { legend } from "./chart-legend";
-import { figureColumns, keyFigures } from "./figure-columns";
+import { periodChart } from "./chart-section";
 import { findingRows, findingsTable } from "./findings-table";
 import { markup } from "./markup";
 import { opening } from "./opening";
-import type { Row } from "./pagination";
-import { drawAll, heading, heightOf, remark, textHeight } from "./parts";
+import { drawAll, heading, heightOf, remark, type Row, textHeight, titled } from "./parts";
 import { fitPage, type Shown } from "./shown";
 import { BODY, CONTENT_HEIGHT, FINDING_HEIGHT, FINE, HEADING_HEIGHT, SECTION_GAP } from "./styles";
-import { labelledRows, plainRow, sensitivityRows, tagRows, verdictRow } from "./verdict-lines";
+import { treatmentsSection } from "./treatments-section";
+import { labelledRows, sensitivityRows, tagRows, verdictRow } from "./verdict-lines";
 
 function smallPrint(report: Report, wording: Wording): Row {
   const { t } = wording;
-  const sources = `${sourcesSentence(report, wording)} ${t("sources.place")}`;
+  const sources = sourcesSentence(report, wording);
   const [scales, disclaimer] = [scalesSentence(report, wording), t("disclaimer")];
-  const [first, second] = [`${t("scales.title")}.`, `${t("sources.title")}.`];
+  const [first, second] = [`${t("scales.title")}.`, sources && `${t("sources.title")}.`];
   return {
     height: 6 + textHeight(sentences([first, scales, second, sources]), FINE) + textHeight(disclaimer, FINE),
     draw: () =>
@@ -34,22 +32,21 @@ function overleaf(report: Report, wording: Wording, shown: Shown) {
   const counts = {
     findings: rankedFindings(report).length,
     tests: testVerdicts(report, wording).length,
-    medicines: report.medicines.length,
-    remedies: report.remedies.length,
+    treatments: report.treatments.regular.length,
+    asNeeded: report.treatments.asNeeded.length,
   };
   const more = (Object.keys(counts) as (keyof typeof counts)[])
     .filter((list) => counts[list] > shown[list])
     .map((list) => t(`more.${list}`, { more: counts[list] - shown[list] }));
-  if (!shown.columns) more.push(t("more.figures"));
-  return more.length > 0 && t(report.pageOneOnly ? "more.leftOut" : "more.overleaf", { lists: more.join(", ") });
+  if (!shown.chart) more.push(t("more.chart"));
+  return more.length > 0 && t(report.pages === "first" ? "more.leftOut" : "more.overleaf", { lists: more.join(", ") });
 }
 
-function analysisSection(report: Report, wording: Wording, shown: Shown): Row {
+function analysisSection(report: Report, wording: Wording, shown: Shown): Row[] {
   const { t } = wording;
   const findings = rankedFindings(report).slice(0, shown.findings);
   const rows = findingRows(wording, findings);
   const noFindings = whyNoFindings(report, wording);
-  const remedies = remedyVerdicts(report, wording).slice(0, shown.remedies);
   const tests = testVerdicts(report, wording).slice(0, shown.tests);
   const more = overleaf(report, wording, shown);
   const parts: Row[] = [
@@ -58,59 +55,31 @@ function analysisSection(report: Report, wording: Wording, shown: Shown): Row {
       ? [{ height: FINDING_HEIGHT + heightOf(rows), draw: () => findingsTable(wording, drawAll(rows)) }]
       : []),
     remark(caveatsOf(report, wording, findings)),
-    ...labelledRows(t("stated"), sensitivityRows(report, wording, !shown.reasons)),
+    ...labelledRows(t("stated"), sensitivityRows(report, wording)),
     ...labelledRows(
       t("tests.title"),
       tests.map((test) => verdictRow(wording, test)),
     ),
     ...labelledRows(t("ticked"), shown.tags ? tagRows(report, wording) : []),
-    ...labelledRows(t("remedies.title"), [
-      ...remedies.map((remedy) => verdictRow(wording, remedy)),
-      ...(remedies.length > 0 ? [plainRow(t("remedies.caveat"), "fine quiet")] : []),
-    ]),
     ...(more ? [remark(more, "strong")] : []),
   ];
-  return {
-    height: SECTION_GAP + HEADING_HEIGHT + heightOf(parts),
-    draw: () => markup`<section>${heading(t("findings.title"), basisOf(report, wording))}${drawAll(parts)}</section>`,
-  };
+  return titled(t("findings.title"), basisOf(report, wording), parts);
 }
 
 /** Page one, which stands alone and never spills over. */
-export function summaryPage(report: Report, wording: Wording) {
-  const { t } = wording;
-  const axis = axisOf(report.period);
-  const all = lanesOf(report, wording, axis);
-  const [top, key] = [opening(report, wording), legend(report, wording, report.period)];
-  const [columns, bottom] = [figureColumns(report, wording), smallPrint(report, wording)];
-  const left = CONTENT_HEIGHT - SECTION_GAP - HEADING_HEIGHT - heightOf([top, key, bottom]);
+export function* summaryPage(report: Report, wording: Wording): Steps<{ shown: Shown; draw: Row["draw"] }> {
+  const chart = periodChart(report, wording);
+  yield;
+  const [top, bottom] = [opening(report, wording), smallPrint(report, wording)];
 
   function layOut(shown: Shown) {
-    const lanes = [
-      all.severity,
-      all.weeks,
-      ...(shown.extraLanes ? [...all.yearBefore, all.affected] : []),
-      all.wheeze,
-      all.medication,
-      ...all.medicines.slice(0, shown.medicines),
-      ...all.remedies.slice(0, shown.remedies),
-      ...all.levels.filter(({ isStated }) => isStated || shown.unstatedLevels),
-    ];
-    const below = [
-      ...(shown.columns ? [columns] : keyFigures(report, wording)),
-      analysisSection(report, wording, shown),
-    ];
-    const room = left - heightOf(below);
-    return { shown, lanes, below, room, growth: growthIn(room, lanes) };
+    const above = [...top, ...treatmentsSection(report, wording, shown)];
+    const below = [...analysisSection(report, wording, shown), bottom];
+    const room = CONTENT_HEIGHT - heightOf([...above, ...below]);
+    const drawn = shown.chart && chart.layOut(shown, room - SECTION_GAP - HEADING_HEIGHT);
+    const draw = () =>
+      markup`${drawAll(above)}${drawn && markup`<section>${heading(chart.title, chart.aside)}${drawn.draw()}</section>`}${drawAll(below)}`;
+    return { shown, draw, growth: drawn ? drawn.growth : Math.min(0, room) };
   }
-  const { shown, lanes, below, room } = fitPage(
-    layOut,
-    rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length,
-  );
-
-  const title = t(isDrawnByWeek(report.period) ? "chart.weekly" : "chart.daily");
-  const draw = () => markup`${top.draw()}
-<section>${heading(title, t("chart.totals"))}${chart(report, wording, { axis, lanes, title, room })}${key.draw()}</section>
-${drawAll([...below, bottom])}`;
-  return { shown, draw };
+  return fitPage(layOut, rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length);
 }

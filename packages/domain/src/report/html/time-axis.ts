@@ -1,5 +1,6 @@
 import { addDays, type Day, dayNumber, eachDay, monthStart } from "../../calendar";
-import { lengthOf, type Period } from "../period";
+import type { DaySpan } from "../../severity-series";
+import { lengthOf } from "../period";
 import type { Wording } from "../wording";
 
 export interface Tick {
@@ -10,7 +11,7 @@ export interface Tick {
 }
 
 /** Where each day of a period starts, between two x positions. */
-export function timeAxis(period: Period, left: number, right: number) {
+export function timeAxis(period: DaySpan, left: number, right: number) {
   const first = dayNumber(period.from);
   const dayWidth = (right - left) / lengthOf(period);
   return { period, left, right, dayWidth, x: (day: Day) => left + (dayNumber(day) - first) * dayWidth };
@@ -21,7 +22,7 @@ export type TimeAxis = ReturnType<typeof timeAxis>;
 /** Room for the widest label of each kind in any language. */
 const ROOM = { date: 50, month: 32 };
 
-function steps(first: Day, { from, to }: Period, next: (day: Day) => Day) {
+function steps(first: Day, { from, to }: DaySpan, next: (day: Day) => Day) {
   const days: Day[] = [];
   for (let day = first; dayNumber(day) <= dayNumber(to); day = next(day)) if (day >= from) days.push(day);
   return days;

@@ -1,10 +1,9 @@
 import { tagCounts } from "../facts";
 import type { Report } from "../model";
-import { sensitivityVerdicts, testVerdicts, type Verdict, verdictLine } from "../verdicts";
-import { countOfDays, labelled, sentences, type Wording } from "../wording";
+import { sensitivityVerdicts, type Verdict, verdictLine } from "../verdicts";
+import { countOfDays, labelled, type Wording } from "../wording";
 import { markup } from "./markup";
-import type { Row } from "./pagination";
-import { BESIDE_LABEL, drawAll, heightOf, textHeight } from "./parts";
+import { BESIDE_LABEL, drawAll, heightOf, type Row, textHeight } from "./parts";
 import { BODY, LABEL_WIDTH } from "./styles";
 
 const stated = (wording: Wording, { name, verdict }: Verdict) =>
@@ -32,11 +31,10 @@ export function labelledRows(label: string, rows: readonly Row[]): Row[] {
   ];
 }
 
-/** One line for each or, with `brief`, all in one paragraph, with their days in place of their reasons. */
-export function sensitivityRows(report: Report, wording: Wording, brief: boolean): Row[] {
+/** All in one paragraph, each with the days that it rests on. */
+export function sensitivityRows(report: Report, wording: Wording): Row[] {
   const verdicts = sensitivityVerdicts(report, wording);
-  if (verdicts.length === 0) return [plainRow(wording.t("noneStated"), "quiet")];
-  if (!brief) return verdicts.map((verdict) => verdictRow(wording, verdict));
+  if (verdicts.length === 0) return [];
   const days = verdicts.map(({ days }) => (days > 0 ? ` (${countOfDays(wording, days)})` : ""));
   const text = verdicts.map((verdict, index) => verdictLine(wording, { ...verdict, basis: "" }) + days[index]);
   const parts = verdicts.map((verdict, index) => [index > 0 && " · ", stated(wording, verdict), days[index]]);
@@ -46,9 +44,7 @@ export function sensitivityRows(report: Report, wording: Wording, brief: boolean
 /** As many tags as fit on one line. The entries show them all. */
 export function tagRows(report: Report, wording: Wording): Row[] {
   const tags = tagCounts(report, wording);
-  const untested = testVerdicts(report, wording).length === 0 && wording.t("tests.none");
-  const line = (count: number) =>
-    plainRow(sentences([tags.slice(0, count).join(", ") + (count < tags.length ? ", …" : "."), untested]));
+  const line = (count: number) => plainRow(tags.slice(0, count).join(", ") + (count < tags.length ? ", …" : ""));
   let count = Math.min(1, tags.length);
   while (count < tags.length && line(count + 1).height === BODY.line) count += 1;
   return count > 0 ? [line(count)] : [];

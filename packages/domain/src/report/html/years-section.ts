@@ -12,15 +12,16 @@ const wholeYear = (year: string) => ({ from: `${year}-01-01`, to: `${year}-12-31
 
 function yearChart(report: Report, wording: Wording, year: string) {
   const axis = axisOf(wholeYear(year));
-  const { severity, affected, wheeze, medication, levels } = lanesOf(report, wording, axis);
-  const lanes = [severity, affected, wheeze, medication, ...levels];
+  const { severity, marks, asNeeded, statedLevels } = lanesOf(report, wording, axis);
+  const lanes = [severity, ...marks, ...asNeeded, ...statedLevels];
   return markup`<h3 style="line-height:${LABEL_HEIGHT}px">${year}</h3>${chart(report, wording, { axis, lanes, title: year, room: CHART_HEIGHT })}`;
 }
 
 /** Each from January to December, so that the seasons line up down the page. */
 export function yearsSection(report: Report, wording: Wording): Section {
   const years = isDrawnByWeek(report.period) ? new Set(report.days.map(({ day }) => day.slice(0, 4))) : [];
-  const key = legend(report, wording, wholeYear(report.period.to.slice(0, 4)));
+  const levels = report.levels.filter((type) => report.sensitivities.includes(type));
+  const key = legend(report, wording, wholeYear(report.period.to.slice(0, 4)), levels);
   return {
     title: wording.t("years"),
     aside: "",

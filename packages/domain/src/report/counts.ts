@@ -1,0 +1,24 @@
+import type { Count } from "./figures";
+import type { Wording } from "./wording";
+
+export const STRESS = "**";
+
+export const stressed = (text: string) => `${STRESS}${text}${STRESS}`;
+
+export const isMinimum = ({ said, of }: Count) => said < of;
+
+export const amount = ({ t }: Wording, value: string | number, isLeast: boolean) =>
+  isLeast ? t("atLeast", { value }) : String(value);
+
+/** "at least 31", in a sentence. */
+export const daysInWords = (wording: Wording, count: Count) => stressed(amount(wording, count.days, isMinimum(count)));
+
+/** "at least 31 of 107 logged days". */
+export const ofLoggedDays = (wording: Wording, count: Count) =>
+  `${daysInWords(wording, count)} ${wording.t("ofLogged", { count: count.of })}`;
+
+/** "≥ 31", in a table or a list. "At least none" says nothing, so it is a dash. */
+export function daysInShort(count: Count) {
+  if (!isMinimum(count)) return String(count.days);
+  return count.days > 0 ? `≥\u00a0${count.days}` : "–";
+}
