@@ -13,8 +13,8 @@ test("check 9: Compare shows twelve months of two places side by side", async ({
     const bars = await app.control("img", name).getByTestId("month-bar").all();
     return Promise.all(bars.map((bar) => bar.boundingBox()));
   };
-  const [lisbonInJune, sydneyInJune] = await barsOf("June: Lisbon 7.0, High; Sydney 0.0, Low");
-  const [, sydneyInDecember] = await barsOf("December: Lisbon 0.0, Low; Sydney 7.0, High");
+  const [lisbonInJune, sydneyInJune] = await barsOf("June: Lisbon ≈7.0, High; Sydney ≈0.0, Low");
+  const [, sydneyInDecember] = await barsOf("December: Lisbon ≈0.0, Low; Sydney ≈7.0, High");
   expect(sydneyInJune.y).toBe(lisbonInJune.y);
   expect(sydneyInJune.x).toBeGreaterThan(lisbonInJune.x + lisbonInJune.width);
   expect(lisbonInJune.width).toBeGreaterThan(10 * sydneyInJune.width);
