@@ -152,7 +152,15 @@ test("the refresh button renews a place's season too", async ({ app, page }) => 
   await app.open("/places", withPlaces("sydney"));
   await app.tap(/^Sydney/);
   await page.getByText("Easiest: April–September").waitFor();
-  const measured = (_, at) => ({ month: at + 1, tree: 0, grass: at, weed: 0, mould: 0, dustMite: null, source: "measured" });
+  const measured = (_, at) => ({
+    month: at + 1,
+    tree: 0,
+    grass: at,
+    weed: 0,
+    mould: 0,
+    dustMite: null,
+    source: "measured",
+  });
   await page.route("**/season", (route) => route.fulfill({ json: Array.from({ length: 12 }, measured) }));
   await app.tap("Update the forecast");
   await expect(page.getByText("Easiest: January", { exact: true })).toBeVisible();

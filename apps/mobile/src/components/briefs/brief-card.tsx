@@ -11,7 +11,7 @@ import PenLine from "lucide-react-native/icons/pen-line";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "~/components/ui/badge";
+import { FactLine } from "~/components/forecast/fact-line";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
 import { Icon } from "~/components/ui/icon";
@@ -44,8 +44,10 @@ interface WrittenProps extends Pick<BriefCardProps, "footnote"> {
   isCurrent: boolean;
 }
 
-function Written({ brief: { text, writer }, isCurrent, footnote }: WrittenProps) {
+function Written({ brief: { kind, text, writer }, isCurrent, footnote }: WrittenProps) {
   const { t } = useTranslation(["briefs", "common"]);
+  // Insights has the disclaimer right below its brief.
+  const smallPrint = [writer && t(`writer.${writer}`), kind === "morning" && t("common:disclaimer.short")].flatMap((line) => line || []);
   return (
     <View className="gap-2">
       <Text tone={isCurrent ? "chalk" : "faint"}>{text}</Text>
@@ -54,10 +56,7 @@ function Written({ brief: { text, writer }, isCurrent, footnote }: WrittenProps)
           {footnote}
         </Text>
       ) : null}
-      {writer && <Badge label={t(`writer.${writer}`)} />}
-      <Text variant="caption" tone="faint">
-        {t("common:disclaimer.short")}
-      </Text>
+      <FactLine facts={smallPrint} variant="caption" tone="faint" />
     </View>
   );
 }

@@ -23,11 +23,10 @@ import { type Cell, cellUnder, type Layer, LAYERS, sourceIn, valueIn } from "./l
 import { Legend } from "./legend";
 import { MapButtons } from "./map-buttons";
 import { MapUnavailable } from "./map-unavailable";
-import { loadBasemap } from "./load-basemap";
+import { useBasemap } from "./use-basemap";
 import { useCamera } from "./use-camera";
 import type { Whereabouts } from "./use-whereabouts";
 
-const BASEMAP = { queryKey: ["basemap"], queryFn: loadBasemap, staleTime: Infinity, structuralSharing: false };
 const NO_CELLS: Cell[] = [];
 /** Further from any town than this, a place is named by its coordinates. */
 const NEAR_KM = 100;
@@ -43,8 +42,8 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
   const [opened, setOpened] = useState<Point | null>(null);
   const control = useCamera(start);
   const { camera, live } = control;
-  const basemap = useQuery(BASEMAP);
   const cells = useQuery(cellsQuery(api, drawnBox(camera, screen), useNow()));
+  const basemap = useBasemap(!cells.isPending);
   const error = cells.error ?? basemap.error;
 
   if (!isOnline || error) {
@@ -98,17 +97,15 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
             screen={screen}
             onTap={(at) => open(pointAt(live.get(), at))}
           >
-            {basemap.data && (
-              // A new drawing brings its own transform, so the two can never be a frame apart.
-              <Drawing
-                key={keyOf(camera)}
-                {...{ camera, live, screen, layer }}
-                outlined={opened ? selected : centreCell}
-                basemap={basemap.data}
-                cells={shown}
-                marks={whereabouts.marks}
-              />
-            )}
+            {/* A new drawing brings its own transform, so the two can never be a frame apart. */}
+            <Drawing
+              key={keyOf(camera)}
+              {...{ camera, live, screen, layer }}
+              outlined={opened ? selected : centreCell}
+              basemap={basemap.data}
+              cells={shown}
+              marks={whereabouts.marks}
+            />
           </GestureSurface>
           <MapButtons control={control} screen={screen} locate={whereabouts.locate} />
         </View>

@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { useTextScale } from "~/lib/text-scale";
 import { palette } from "~/styles/tokens";
 import { type Camera, drawnSize, type Size } from "./camera";
-import { bandPaths, cellPath } from "./cell-paths";
+import { bandPaths, cellOutliner } from "./cell-paths";
 import { type Mark, placeLabels } from "./labels";
 import type { Cell, Layer } from "./layers";
 import { MapLabel } from "./map-label";
@@ -20,7 +20,8 @@ export interface DrawingProps {
   /** The camera under the person's fingers. */
   live: SharedValue<Camera>;
   screen: Size;
-  basemap: Basemap;
+  /** The cells do not wait for it. */
+  basemap: Basemap | undefined;
   cells: readonly Cell[];
   layer: Layer;
   marks: Mark[];
@@ -33,12 +34,12 @@ export function Drawing({ camera, live, screen, basemap, cells, layer, marks, ou
   const textScale = Math.min(useTextScale(), 2);
   const bands = useMemo(() => bandPaths(camera, cells, layer), [camera, cells, layer]);
   const [coasts, borders] = useMemo(
-    () => [basemap.outlinePath("coasts", camera, screen), basemap.outlinePath("borders", camera, screen)],
+    () => (["coasts", "borders"] as const).map((kind) => basemap?.outlinePath(kind, camera, screen) ?? ""),
     [basemap, camera, screen],
   );
   const labels = useMemo(
     () =>
-      placeLabels(camera, screen, marks, basemap.allTowns(), textScale)
+      placeLabels(camera, screen, marks, basemap?.allTowns() ?? [], textScale)
         .map((label, at) => <MapLabel key={at} {...label} />)
         .reverse(),
     [basemap, camera, screen, marks, textScale],
@@ -64,7 +65,14 @@ export function Drawing({ camera, live, screen, basemap, cells, layer, marks, ou
           ))}
           <Path d={borders} fill="none" stroke={palette.chalk} strokeOpacity={0.65} strokeLinejoin="round" />
           <Path d={coasts} fill="none" stroke={palette.chalk} strokeOpacity={0.9} strokeLinejoin="round" />
-          {outlined && <Path d={cellPath(camera, outlined)} fill="none" stroke={palette.chalk} strokeWidth={2} />}
+          {outlined && (
+            <Path
+              d={cellOutliner(camera, outlined.size)(outlined)}
+              fill="none"
+              stroke={palette.chalk}
+              strokeWidth={2}
+            />
+          )}
         </Svg>
         <View className="absolute left-1/2 top-1/2">{labels}</View>
       </View>

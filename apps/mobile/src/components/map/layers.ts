@@ -16,8 +16,8 @@ export const rangesOf = (layer: Layer) => (layer === "aqi" ? AQI_RANGES : INDEX_
 /** The pollen layer shows a cell's highest index. */
 export function valueIn(layer: Layer, cell: Cell) {
   if (layer !== "pollen") return layer === "aqi" ? cell.aqi : cell.dustMiteRisk;
-  const known = POLLEN_TYPES.flatMap((type) => cell.pollen[type] ?? []);
-  return known.length > 0 ? Math.max(...known) : null;
+  const highest = POLLEN_TYPES.reduce((most, type) => Math.max(most, cell.pollen[type] ?? -1), -1);
+  return highest < 0 ? null : highest;
 }
 
 export const bandIn = (layer: Layer, value: number) => (layer === "aqi" ? aqiBand(value) : bandOf(value));
