@@ -19,7 +19,9 @@ export async function cellsIn({ atlas, store, now }: Sources, box: Box, asked?: 
   const cells: Api["Cell"][] = [];
   for (const [at, centre] of centres.entries()) {
     if (at % CELLS_AT_A_TIME === 0) await giveWay();
-    const [loaded, climate] = [loadedCells[at], climateOf(atlas, centre)];
+    const loaded = loadedCells[at];
+    const isWhole = loaded?.source.pollen && loaded.source.weather;
+    const climate = isWhole ? null : climateOf(atlas, centre);
     if (!climate && !loaded) continue;
     const { lat, lon } = centre;
     const readings = readingsOf(day, climate, loaded, loaded?.humidityBefore ?? [null, null]);

@@ -37,6 +37,7 @@ export class Block {
   }
 
   toCell(): LoadedCell {
-    return { ...toLoadedDay([...this.peaks, ...this.worst.row.slice(PEAKS)]), humidityBefore: this.worst.before };
+    const { row, before } = this.worst;
+    return Object.assign(toLoadedDay(this.peaks.concat(row.slice(PEAKS))), { humidityBefore: before });
   }
 }

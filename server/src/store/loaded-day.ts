@@ -45,6 +45,7 @@ export const airOf = (row: Row) => ({
 
 export function toLoadedDay(row: Row): LoadedDay {
   const counts = { tree: valueOf(row[0]), grass: valueOf(row[1]), weed: valueOf(row[2]), mould: valueOf(row[3]) };
+  const { tempMaxC, tempMinC, humidityPct } = airOf(row);
   return {
     pollen: {
       tree: indexOf("tree", counts.tree),
@@ -54,7 +55,9 @@ export function toLoadedDay(row: Row): LoadedDay {
     },
     counts,
     aqi: valueOf(row[4]),
-    ...airOf(row),
+    tempMaxC,
+    tempMinC,
+    humidityPct,
     precipMm: valueOf(row[8]),
     windKph: valueOf(row[9]),
     source: {
