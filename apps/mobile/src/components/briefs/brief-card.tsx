@@ -47,7 +47,9 @@ interface WrittenProps extends Pick<BriefCardProps, "footnote"> {
 function Written({ brief: { kind, text, writer }, isCurrent, footnote }: WrittenProps) {
   const { t } = useTranslation(["briefs", "common"]);
   // Insights has the disclaimer right below its brief.
-  const smallPrint = [writer && t(`writer.${writer}`), kind === "morning" && t("common:disclaimer.short")].flatMap((line) => line || []);
+  const smallPrint = [writer && t(`writer.${writer}`), kind === "morning" && t("common:disclaimer.short")].flatMap(
+    (line) => line || [],
+  );
   return (
     <View className="gap-2">
       <Text tone={isCurrent ? "chalk" : "faint"}>{text}</Text>
