@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { version } from "../../package.json";
 import de from "../../packages/locales/src/de/privacy.json";
 import en from "../../packages/locales/src/en/privacy.json";
 import es from "../../packages/locales/src/es/privacy.json";
@@ -9,6 +10,9 @@ import ru from "../../packages/locales/src/ru/privacy.json";
 const APP_ID = "app.allergydiary.forecast";
 const SCHEME = "allergy-diary";
 const BACKGROUND = "#0a0a0a";
+
+/** 1.2.0 is build 10200, so the number rises with each release. */
+const build = version.split(".").reduce((number, part) => number * 100 + Number(part), 0);
 
 const locales = Object.fromEntries(
   Object.entries({ en, es, pt, fr, de, ru }).map(([language, { permission }]) => [
@@ -21,7 +25,7 @@ const config: ExpoConfig = {
   name: "Allergy Diary",
   slug: "allergy-diary",
   scheme: SCHEME,
-  version: "1.1.0",
+  version,
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND,
@@ -30,6 +34,9 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(build),
+    // SQLCipher, MMKV and locked backups bring standard ciphers of their own, beyond the system's.
+    config: { usesNonExemptEncryption: true },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSLocationDefaultAccuracyReduced: true,
@@ -40,6 +47,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: build,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BACKGROUND },
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },

@@ -17,6 +17,7 @@ const environment = z.object({
   CORS_ORIGINS: z.string().optional(),
   MODEL_PATH: z.string().optional(),
   MODEL_THREADS: z.coerce.number().int().min(1).optional(),
+  PUBLISHER: z.string().optional(),
   LOG_REQUESTS: z.stringbool().default(false),
 });
 
@@ -44,6 +45,8 @@ export function readSettings(variables: Record<string, string | undefined> = pro
     corsOrigins: values.CORS_ORIGINS?.split(",").map((origin) => origin.trim()),
     modelPath: values.MODEL_PATH,
     modelThreads: values.MODEL_THREADS,
+    /** Who answers for the privacy policy, and how to reach them. */
+    publisher: values.PUBLISHER,
     logRequests: values.LOG_REQUESTS,
   };
 }

@@ -12,11 +12,13 @@ const swift = (link: string) => `  public override func application(
 
 const kotlin = (link: string) => `  private fun adoptShortcut(launch: android.content.Intent) {
     if (launch.action != "expo.modules.quickactions.SHORTCUT") return
-    setIntent(launch.setAction(android.content.Intent.ACTION_VIEW).setData(android.net.Uri.parse("${link}")))
+    launch.setAction(android.content.Intent.ACTION_VIEW).setData(android.net.Uri.parse("${link}"))
   }
 
   override fun onNewIntent(intent: android.content.Intent) {
     adoptShortcut(intent)
+    // React Native drops a link that comes before it is ready, and then asks the activity for its intent.
+    setIntent(intent)
     super.onNewIntent(intent)
   }
 `;

@@ -23,7 +23,7 @@ describe("the runner", () => {
     const execute = ({ name }, causes) =>
       new Promise((finish, fail) => started.push({ name, causes: [...causes], finish, fail }));
     const settle = async (position, how = "finish") => act(async () => started[position][how]());
-    return { ...createRunner(jobs, execute), started, settle, names: () => started.map(({ name }) => name) };
+    return { ...createRunner(jobs, execute, () => undefined), started, settle, names: () => started.map(({ name }) => name) };
   }
 
   test("holds up only a job's followers, and merges what comes meanwhile into one more run", async () => {

@@ -1,5 +1,6 @@
 import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
+import { addPrivacyPolicy } from "../policy";
 import type { Settings } from "../settings";
 import { addFallback, createBaseApp } from "./base-app";
 import { cacheHook } from "./caching";
@@ -42,6 +43,7 @@ export async function createPublicApp(services: Services, { settings, webRoot, l
     config: { rateLimit: rateLimitOf(operation, settings) },
     onSend: cacheHook(operation),
   }));
+  addPrivacyPolicy(app, settings);
   await addFallback(app, webRoot);
   return app;
 }

@@ -1,12 +1,9 @@
-import { appState } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { CAN_LOCK, checkOwner } from "~/lib/owner-check";
-import { useLockStore } from "~/stores/lock-store";
+import { appLockSetting, useLockStore } from "~/stores/lock-store";
 import { useDatabase } from "./use-database";
-
-export const appLockSetting = appState("appLock", false);
 
 /** Undefined until it has been read. A setting that cannot be read counts as on. */
 export function useIsLockOn() {

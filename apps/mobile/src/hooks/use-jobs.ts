@@ -1,10 +1,8 @@
-import { router } from "expo-router";
 import { createContext, use, useEffect } from "react";
 import { useStore } from "zustand";
 import { runnerOf } from "~/jobs";
 import type { JobName } from "~/jobs/job";
 import { watchJobs } from "~/jobs/watch";
-import { onNotificationTap } from "~/lib/notifications";
 import type { Session } from "~/stores/session-store";
 
 export const SessionContext = createContext<Session | null>(null);
@@ -17,16 +15,10 @@ function useSession() {
 
 export const useRunner = () => runnerOf(useSession());
 
-function openScreen(href: string) {
-  if (href === "/") router.dismissTo(href);
-  else router.navigate(href);
-}
-
-/** Runs the jobs, and opens the screens that their notifications name, for as long as the diary is on screen. */
+/** Runs the jobs for as long as the diary is on screen. */
 export function useJobs() {
   const session = useSession();
   useEffect(() => watchJobs(session), [session]);
-  useEffect(() => onNotificationTap(openScreen), []);
 }
 
 export const useHasFailed = (job: JobName) => useStore(useRunner().failures, (failures) => failures[job] ?? false);

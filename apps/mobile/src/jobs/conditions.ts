@@ -1,3 +1,4 @@
+import { mendAfterFastClock } from "@allergy-diary/data/clock";
 import { fetchPast, noteFix, readWhereabouts } from "@allergy-diary/data/conditions";
 import { forecastQuery } from "@allergy-diary/data/forecast";
 import { homeOf, localDay } from "@allergy-diary/domain";
@@ -21,7 +22,9 @@ async function renewForecast({ db, queryClient, profile, causes }: Run) {
   const query = forecastQuery(api, point);
   // A request that the card made offline would not resume before the app is opened.
   await queryClient.cancelQueries({ queryKey: query.queryKey, fetchStatus: "paused" });
-  await queryClient.fetchQuery({ ...query, networkMode: "always", ...(causes.has("asked") && { staleTime: 0 }) });
+  const options = { ...query, networkMode: "always", ...(causes.has("asked") && { staleTime: 0 }) } as const;
+  const [first] = await queryClient.fetchQuery(options);
+  if (first) await mendAfterFastClock(db, first.date, localDay(new Date()));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { readProfile } from "@allergy-diary/data";
 import { onlineManager } from "@tanstack/react-query";
-import type { Session } from "~/stores/session-store";
+import { noteFailure } from "~/lib/failure-log";
+import { type Session, useSessionStore } from "~/stores/session-store";
 import { analysisJob } from "./analysis";
 import { briefJob } from "./briefs";
 import { conditionsJob } from "./conditions";
@@ -30,7 +31,9 @@ const createRunnerFor = (session: Session) =>
     // The system starts the background task only when there is a network.
     const isOnline = () => causes.has("background") || onlineManager.isOnline();
     if (profile) await job.run({ ...session, profile, causes, isOnline });
-  });
+  },
+  // Closing the diary fails whatever is under way, which is no fault.
+  (name, error) => useSessionStore.getState().session === session && noteFailure(name, error));
 
 /** The screens and the background task share one runner, which ends with its session. */
 export function runnerOf(session: Session) {

@@ -13,6 +13,7 @@ export interface Situation {
   /** To the minute. */
   now: Date;
   isOnline: boolean;
+  isLockOn: boolean;
   /** Counts writes to the entries. */
   saves: number;
   /** Counts bursts of writes to the diary, each once it is over. */

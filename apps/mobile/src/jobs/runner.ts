@@ -14,7 +14,11 @@ interface Lane {
 const isBusy = (lane: Lane | undefined) => lane !== undefined && (lane.isRunning || lane.waiting.size > 0);
 
 /** Starts jobs in their order. A job never overlaps itself, and one that hangs holds up only those that follow it. */
-export function createRunner(jobs: readonly Job[], execute: (job: Job, causes: Set<Cause>) => Promise<void>) {
+export function createRunner(
+  jobs: readonly Job[],
+  execute: (job: Job, causes: Set<Cause>) => Promise<void>,
+  onFailure: (name: JobName, error: unknown) => void,
+) {
   const lanes = jobs.map((job): Lane => ({ job, waiting: new Set(), isRunning: false, isUrgent: false, onIdle: [] }));
   const laneOf = (name: JobName | undefined) => lanes.find(({ job }) => job.name === name);
   /** Whether each job's last run failed. */
@@ -25,7 +29,10 @@ export function createRunner(jobs: readonly Job[], execute: (job: Job, causes: S
     Object.assign(lane, { waiting: new Set(), isRunning: true, isUrgent: false });
     const hasFailed = await execute(job, causes).then(
       () => false,
-      () => true,
+      (error: unknown) => {
+        onFailure(job.name, error);
+        return true;
+      },
     );
     lane.isRunning = false;
     failures.setState({ [job.name]: hasFailed });

@@ -4,6 +4,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { shallow } from "zustand/shallow";
 import { requestBackgroundRuns } from "~/lib/background-task";
 import { useClockStore } from "~/stores/clock-store";
+import { appLockSetting } from "~/stores/lock-store";
 import type { Session } from "~/stores/session-store";
 import { useShownBriefsStore } from "~/stores/shown-briefs-store";
 import { JOB_NAMES, JOBS, runnerOf } from ".";
@@ -30,6 +31,7 @@ export function watchJobs(session: Session) {
       profile,
       now: useClockStore.getState().now,
       isOnline: onlineManager.isOnline(),
+      isLockOn: queryClient.getQueryData(appLockSetting.query(db).queryKey) ?? false,
       forecastAt: lastForecastAt(queryClient),
       showings,
     };

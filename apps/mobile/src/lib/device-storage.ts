@@ -3,6 +3,7 @@ import { File } from "expo-file-system";
 import { defaultDatabaseDirectory } from "expo-sqlite";
 import { createMMKV } from "react-native-mmkv";
 import { deleteKeys, loadKeys, newCacheKey } from "./device-keys";
+import { clearFailures } from "./failure-log";
 import { CACHE_ID, DATABASE_NAME, openSqlite } from "./sqlite-driver";
 
 export const IS_ENCRYPTED: boolean = true;
@@ -42,6 +43,7 @@ export async function openDeviceStorage() {
 export async function eraseDeviceStorage() {
   // `deleteMMKV` would free an instance that the library calls at every return to the foreground.
   openCache(newCacheKey()).clearAll();
+  clearFailures();
   for (const file of ["-journal", "-wal", "-shm", ""].map((suffix) => databaseFile(suffix)))
     if (file.exists) file.delete();
   await deleteKeys();

@@ -1,6 +1,7 @@
-import { OpenError } from "@allergy-diary/data";
+import { newId, OpenError } from "@allergy-diary/data";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { createMMKV } from "react-native-mmkv";
+import { clearFailures } from "./failure-log";
 import { CACHE_ID, DATABASE_NAME, openSqlite } from "./sqlite-driver";
 
 export const IS_ENCRYPTED = false;
@@ -24,6 +25,21 @@ function claimForThisTab() {
   });
 }
 
+const POOL = "expo-sqlite";
+const POOL_SIZE = 6;
+
+/**
+ * expo-sqlite makes its pool of files only where there is none. A reload in the middle of that leaves too few for the
+ * journal, for good. It takes an empty file as a free one.
+ */
+async function completePool() {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL, { create: true });
+  const names = [];
+  for await (const name of pool.keys()) names.push(name);
+  for (let count = names.length; count > 0 && count < POOL_SIZE; count++)
+    await pool.getFileHandle(newId(), { create: true });
+}
+
 const FILES_ARE_HELD = /Access ?Handle|Invalid VFS state/;
 const RELOADS = "reloads-for-files";
 const RELOAD_DELAYS_MS = [200, 800, 2000];
@@ -36,6 +52,7 @@ async function openOrReload() {
   const reloads = Number(sessionStorage.getItem(RELOADS));
   sessionStorage.removeItem(RELOADS);
   try {
+    await completePool();
     return await openSqlite();
   } catch (cause) {
     if (!FILES_ARE_HELD.test(String(cause))) throw cause;
@@ -56,5 +73,6 @@ export async function openDeviceStorage() {
 
 export async function eraseDeviceStorage() {
   createMMKV({ id: CACHE_ID }).clearAll();
+  clearFailures();
   await deleteDatabaseAsync(DATABASE_NAME);
 }

@@ -1,12 +1,13 @@
 import { createQueue } from "@allergy-diary/data";
+import type { Day } from "@allergy-diary/domain";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
+import { BUTTON_TASK } from "./background-task";
 import { i18n } from "./i18n";
-import type { Notice, NotificationAccess, TimedNotice } from "./notification-types";
+import { buttonId, isTimedId, reminderDayOf, reminderId, tapOf, timedId } from "./notification-names";
+import type { Notice, NoticeTap, NotificationAccess, TimedNotice } from "./notification-types";
 
 const CHANNEL = "diary";
-const DAILY = "daily";
-const LOG_ACTION = "log";
 const { SchedulableTriggerInputTypes: Trigger } = Notifications;
 
 Notifications.setNotificationHandler({
@@ -57,22 +58,32 @@ async function submit(request: Notifications.NotificationRequestInput) {
   return isAllowed;
 }
 
-const contentOf = ({ title, body, href }: Notice) => ({ title, body, data: { href } });
+const contentOf = ({ title, body, href }: Notice, data?: object) => ({ title, body, data: { ...data, href } });
 
 export async function notifyNow(notice: Notice) {
   await inOrder(() => submit({ content: contentOf(notice), trigger: { channelId: CHANNEL } }));
 }
 
+const submitAt = (identifier: string, date: Date, notice: Notice) =>
+  submit({
+    identifier,
+    content: contentOf(notice, { at: +date }),
+    trigger: { type: Trigger.DATE, date, channelId: CHANNEL },
+  });
+
 /** False where it will not be delivered with the app closed. */
 export const notifyAt = (identifier: string, date: Date, notice: Notice) =>
-  inOrder(() =>
-    submit({ identifier, content: contentOf(notice), trigger: { type: Trigger.DATE, date, channelId: CHANNEL } }),
-  );
+  inOrder(() => submitAt(identifier, date, notice));
 
 export const cancelNotification = (identifier: string) =>
   inOrder(() => Notifications.cancelScheduledNotificationAsync(identifier));
 
-const idOf = ({ day }: TimedNotice) => (day ? `${DAILY}-${day}` : DAILY);
+/** Sets what `notifyAt` has left with Android once more. */
+async function rearm({ identifier, content: { title, body, data } }: Notifications.NotificationRequest) {
+  const date = new Date(Number(data?.at));
+  if (Platform.OS === "android" && date > new Date())
+    await submitAt(identifier, date, { title: title ?? "", body: body ?? "", href: String(data?.href) });
+}
 
 /** Android turns a time into a fixed moment, which is the wrong one after a flight. So the zone is part of the mark. */
 const markOf = (notice: TimedNotice) => JSON.stringify([notice, new Date().getTimezoneOffset()]);
@@ -89,48 +100,59 @@ function triggerOf({ time, day }: TimedNotice): Notifications.NotificationTrigge
   return { type: Trigger.CALENDAR, year, month, day: dayOfMonth, hour, minute };
 }
 
+async function setButtons({ kind, buttons }: TimedNotice) {
+  const actions = buttons.map((button) => ({
+    identifier: buttonId(button),
+    buttonTitle: button.label,
+    options: { opensAppToForeground: !button.isQuiet },
+  }));
+  if (buttons.some(({ isQuiet }) => isQuiet)) await Notifications.registerTaskAsync(BUTTON_TASK);
+  await Notifications.setNotificationCategoryAsync(kind, actions);
+}
+
 async function scheduleTimed(notice: TimedNotice) {
-  const [identifier, trigger] = [idOf(notice), triggerOf(notice)];
+  const [identifier, trigger] = [timedId(notice), triggerOf(notice)];
   if (!trigger) return Notifications.cancelScheduledNotificationAsync(identifier);
-  const content = { ...contentOf(notice), data: { href: notice.href, mark: markOf(notice) } };
-  // With the app killed, only an action that opens it is heard.
-  if (notice.logLabel)
-    await Notifications.setNotificationCategoryAsync(DAILY, [
-      { identifier: LOG_ACTION, buttonTitle: notice.logLabel, options: { opensAppToForeground: true } },
-    ]);
-  await Notifications.scheduleNotificationAsync({
-    identifier,
-    trigger,
-    content: notice.logLabel ? { ...content, categoryIdentifier: DAILY } : content,
-  });
+  const content = { ...contentOf(notice, { mark: markOf(notice) }), categoryIdentifier: notice.kind };
+  await Notifications.scheduleNotificationAsync({ identifier, trigger, content });
 }
 
 /**
  * Makes these the only timed notifications. Unless `afresh`, one that is already right is left alone, since the system
- * may be about to deliver it late.
+ * may be about to deliver it late. With it, those of `notifyAt` are set again too.
  */
 export const setTimedNotices = (notices: readonly TimedNotice[], { afresh }: { afresh: boolean }) =>
   inOrder(async () => {
     const scheduled = await Notifications.getAllScheduledNotificationsAsync();
-    for (const { identifier } of scheduled)
-      if (identifier.startsWith(DAILY) && !notices.some((notice) => idOf(notice) === identifier))
-        await Notifications.cancelScheduledNotificationAsync(identifier);
+    const wanted = notices.map(timedId);
+    for (const request of scheduled) {
+      const { identifier } = request;
+      if (!isTimedId(identifier)) await (afresh && rearm(request));
+      else if (!wanted.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
 
     const marks = afresh ? [] : scheduled.map(({ content }) => content.data?.mark);
     const missing = notices.filter((notice) => !marks.includes(markOf(notice)));
     if (missing.length === 0 || !(await prepare())) return;
+    for (const notice of new Map(missing.map((each) => [each.kind, each])).values()) await setButtons(notice);
     for (const notice of missing) await scheduleTimed(notice);
   });
 
-/** Reports the screen to open for each tap, starting with the one that launched the app. */
-export function onNotificationTap(open: (href: string) => void) {
+/** The days of the reminders that have been delivered and still show. */
+export const shownReminderDays = async () =>
+  (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => reminderDayOf(request.identifier) ?? []);
+
+export const withdrawReminder = (day: Day) => Notifications.dismissNotificationAsync(reminderId(day));
+
+/** Reports each tap, starting with the one that launched the app. */
+export function onNotificationTap(take: (tap: NoticeTap) => void) {
   function handle(response: Notifications.NotificationResponse | null) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
-    const { identifier, content } = response.notification.request;
-    // Android leaves a notification in place when one of its actions is pressed.
-    void Notifications.dismissNotificationAsync(identifier);
-    open(response.actionIdentifier === LOG_ACTION ? "/log" : String(content.data?.href ?? "/"));
+    const tap = tapOf(response);
+    // Android leaves a notification in place after a button. One that is answered stays until its day is stored.
+    if (tap.kind === "open") void Notifications.dismissNotificationAsync(response.notification.request.identifier);
+    take(tap);
   }
   handle(Notifications.getLastNotificationResponse());
   const subscription = Notifications.addNotificationResponseReceivedListener(handle);

@@ -1,13 +1,14 @@
-import { localDay } from "@allergy-diary/domain";
+import { type Day, localDay } from "@allergy-diary/domain";
 import { useClockStore } from "~/stores/clock-store";
-import type { Notice } from "./notification-types";
+import type { Notice, NoticeTap } from "./notification-types";
 import type * as Native from "./notifications";
 
 const ACCESS = { granted: "granted", default: "unasked", denied: "refused" } as const;
 
 const isSupported = "Notification" in window;
-const shown = new Set<Notification>();
-let openScreen: ((href: string) => void) | undefined;
+/** Each with its day, if it is a reminder. */
+const shown = new Map<Notification, Day | undefined>();
+let takeTap: ((tap: NoticeTap) => void) | undefined;
 let stopTimed: (() => void) | undefined;
 
 export const notificationAccess: typeof Native.notificationAccess = async () =>
@@ -18,16 +19,19 @@ export const requestNotificationPermission = async () =>
 
 export const openNotificationSettings = null;
 
-export async function notifyNow({ title, body, href }: Notice) {
+/** A page's notification has no buttons. */
+async function show({ title, body, href }: Notice, reminderDay?: Day) {
   if ((await notificationAccess()) !== "granted") return;
   const notification = new Notification(title, { body });
   notification.onclick = () => {
     window.focus();
     notification.close();
-    openScreen?.(href);
+    takeTap?.({ kind: "open", href, reminderDay });
   };
-  shown.add(notification);
+  shown.set(notification, reminderDay);
 }
+
+export const notifyNow: typeof Native.notifyNow = (notice) => show(notice);
 
 // A page that is closed runs nothing.
 export const notifyAt: typeof Native.notifyAt = async () => false;
@@ -40,19 +44,30 @@ export const setTimedNotices: typeof Native.setTimedNotices = async (notices) =>
     const today = localDay(now);
     for (const notice of notices) {
       const due = new Date(`${today}T${notice.time}`);
+      if ((notice.day ?? today) !== today || before >= due || due > now) continue;
       // Chrome on Android allows notifications only from a service worker.
-      if ((notice.day ?? today) === today && before < due && due <= now) notifyNow(notice).catch(() => undefined);
+      show(notice, notice.kind === "reminder" ? today : undefined).catch(() => undefined);
     }
   });
 };
 
-export const onNotificationTap: typeof Native.onNotificationTap = (open) => {
-  openScreen = open;
-  return () => void (openScreen = undefined);
+export const shownReminderDays = async () => [...shown.values()].flatMap((day) => day ?? []);
+
+export const withdrawReminder: typeof Native.withdrawReminder = async (day) => {
+  for (const [notification, itsDay] of shown) {
+    if (itsDay !== day) continue;
+    notification.close();
+    shown.delete(notification);
+  }
+};
+
+export const onNotificationTap: typeof Native.onNotificationTap = (take) => {
+  takeTap = take;
+  return () => void (takeTap = undefined);
 };
 
 export async function cancelAllNotifications() {
   stopTimed?.();
-  shown.forEach((notification) => notification.close());
+  shown.forEach((_, notification) => notification.close());
   shown.clear();
 }

@@ -3,6 +3,14 @@ import { createSyncStoragePersister } from "@tanstack/query-sync-storage-persist
 import { QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import type { MMKV } from "react-native-mmkv";
+import { useClockStore } from "~/stores/clock-store";
+
+/** An answer that arrived under a fast clock would count as fresh until the clock had caught up with it. */
+function expireFutureAnswers(client: QueryClient) {
+  void client.invalidateQueries({
+    predicate: (query) => isRemote(query) && !query.state.isInvalidated && query.state.dataUpdatedAt > Date.now(),
+  });
+}
 
 /** A query client that follows the database, and keeps the backend's answers across restarts. */
 export async function openQueryCache(db: Database, cache: MMKV) {
@@ -27,10 +35,13 @@ export async function openQueryCache(db: Database, cache: MMKV) {
   // An unreadable cache is discarded by the persister, and costs only a request.
   await restored.catch(() => undefined);
   refreshOnChange(db, queryClient);
+  expireFutureAnswers(queryClient);
+  const stopExpiring = useClockStore.subscribe(() => expireFutureAnswers(queryClient));
 
   function close() {
     isOpen = false;
     stopPersisting();
+    stopExpiring();
     queryClient.clear();
   }
   return { queryClient, close };

@@ -2,6 +2,7 @@ import { openDatabase, OpenError, profileQuery } from "@allergy-diary/data";
 import { whereaboutsQuery } from "@allergy-diary/data/conditions";
 import { type Session, useSessionStore } from "~/stores/session-store";
 import { openDeviceStorage } from "~/lib/device-storage";
+import { noteFailure } from "~/lib/failure-log";
 import { i18n } from "~/lib/i18n";
 import { openQueryCache } from "./query-cache";
 import { closeRequestLog, openRequestLog } from "./request-log";
@@ -37,6 +38,7 @@ async function openAndPublish() {
     return session;
   } catch (error) {
     opening = undefined;
+    noteFailure("opening", error);
     useSessionStore.setState({ failure: error instanceof OpenError ? error.reason : "storage" });
     return null;
   }

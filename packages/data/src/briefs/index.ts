@@ -1,4 +1,3 @@
 export * from "./records";
-export * from "./reminder";
 export * from "./sources";
 export * from "./write";

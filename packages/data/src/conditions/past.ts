@@ -1,4 +1,4 @@
-import { addDays, type Conditions, type Day, daysBetween, localDay } from "@allergy-diary/domain";
+import { addDays, type Conditions, type Day, daysBetween, isMisdated, localDay } from "@allergy-diary/domain";
 import { includesDay, type PastRequest, planPast } from "@allergy-diary/domain/conditions";
 import { type ApiClient, ApiError } from "../api";
 import { appState } from "../app-state";
@@ -68,7 +68,10 @@ async function fetchAndStore(db: Database, api: Pick<ApiClient, "conditions">, r
 export async function fetchPast(db: Database, api: Pick<ApiClient, "conditions">, now: Date, { again = false } = {}) {
   const today = localDay(now);
   const [plan, answeredOn] = [await readPlan(db, today), await answered.read(db)];
-  const due = plan.filter(({ key, isDaily }) => (isDaily ? again || answeredOn[key] !== today : !answeredOn[key]));
+  const due = plan.filter(({ key, isDaily }) => {
+    const day = answeredOn[key];
+    return !day || (isDaily ? again || day !== today : isMisdated(day, today));
+  });
   let refusal: ApiError | undefined;
   for (const request of due)
     await fetchAndStore(db, api, request, now).catch((error: unknown) => {

@@ -5,4 +5,3 @@ export * from "./facts/morning";
 export * from "./facts/weekly";
 export * from "./input";
 export * from "./placeholders";
-export * from "./reminder";

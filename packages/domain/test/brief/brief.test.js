@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { NO_DETAILS } from "../../src";
-import { briefInput, dueMorning, dueWeekly, fillPlaceholders, reminderDays } from "../../src/brief";
+import { briefInput, dueMorning, dueWeekly, fillPlaceholders } from "../../src/brief";
 
 const HOME = { lat: 49.6, lon: 6.1 };
 const TRIP = { lat: 41.4, lon: 2.2 };
@@ -173,15 +173,5 @@ describe("what is due", () => {
     expect(dueWeekly(profile, "2020-01-01", new Date(2026, 5, 21))).toBeNull();
     expect(dueWeekly(profile, null, new Date(2026, 5, 22)).periodStart).toBe("2026-06-15");
     expect(dueWeekly(profile, null, new Date(2025, 5, 23)).periodStart).toBe("2025-06-16");
-  });
-
-  test.each([
-    ["two weeks from being switched on", "2026-06-10", [], ["2026-06-10", "2026-06-23"]],
-    ["from tomorrow once today is logged", "2026-01-01", ["2026-06-10"], ["2026-06-11", "2026-06-24"]],
-    ["up to two weeks after the last entry", "2026-01-01", ["2026-05-27"], ["2026-06-10", "2026-06-10"]],
-    ["no more after that", "2026-01-01", [], [undefined, undefined]],
-  ])("the evening reminder, %s", (_, switchedOn, logged, ends) => {
-    const days = reminderDays(switchedOn, logged, "2026-06-10");
-    expect([days[0], days.at(-1)]).toEqual(ends);
   });
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { SwitchRow } from "~/components/ui/row";
 import { showToast, showWriteFailure } from "~/components/ui/toast";
-import { appLockSetting, useIsLockOn } from "~/hooks/use-app-lock";
+import { useIsLockOn } from "~/hooks/use-app-lock";
 import { useDatabase } from "~/hooks/use-database";
 import { checkOwner } from "~/lib/owner-check";
-import { useLockStore } from "~/stores/lock-store";
+import { appLockSetting, useLockStore } from "~/stores/lock-store";
 
 export function AppLockSwitch() {
   const { t } = useTranslation("privacy");

@@ -1,8 +1,8 @@
 import type { Profile } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
-import { TimeRow } from "~/components/briefs/time-row";
 import { Card } from "~/components/ui/card";
 import { SwitchRow } from "~/components/ui/row";
+import { TimeRow } from "./time-row";
 
 export type ReminderChoice = Pick<Profile, "notifyReminder" | "reminderTime">;
 

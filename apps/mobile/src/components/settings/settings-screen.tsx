@@ -3,12 +3,13 @@ import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useTranslation } from "react-i18next";
-import { BriefSettings } from "~/components/briefs/brief-settings";
 import { InsightSettingsRows } from "~/components/insights/settings-rows";
 import { LoggingSettings } from "~/components/log/logging-settings";
 import { FollowRow } from "~/components/places/follow-row";
 import { HomePlaceRow } from "~/components/places/home-place-row";
 import { DataSettings } from "~/components/privacy/data-settings";
+import { NotificationSettings } from "~/components/reminder/notification-settings";
+import { AboutRows } from "~/components/shell/about-rows";
 import { Card } from "~/components/ui/card";
 import { Divider, Row } from "~/components/ui/row";
 import { Screen } from "~/components/ui/screen";
@@ -45,7 +46,7 @@ export function SettingsScreen() {
           <InsightSettingsRows />
         </Card>
       </Section>
-      <BriefSettings />
+      <NotificationSettings />
       <DataSettings />
       <Section label={t("about")}>
         <Card flush>
@@ -57,6 +58,8 @@ export function SettingsScreen() {
           />
           <Divider />
           <Row icon={ScrollText} title={t("credits.title")} onPress={() => router.navigate("/credits")} />
+          <Divider />
+          <AboutRows />
         </Card>
       </Section>
     </Screen>

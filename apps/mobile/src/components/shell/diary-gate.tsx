@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { DatabaseContext } from "~/hooks/use-database";
 import { SessionContext } from "~/hooks/use-jobs";
 import { FONT_ASSETS } from "~/lib/fonts";
+import { useLaunchLink } from "~/lib/launch-link";
 import { openSession } from "~/session/session";
 import { useSessionStore } from "~/stores/session-store";
 import { OpenFailureScreen } from "./open-failure-screen";
@@ -21,6 +22,7 @@ export function DiaryGate({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (isSettled) SplashScreen.hide();
   }, [isSettled]);
+  useLaunchLink(isSettled && session !== null);
 
   if (!isSettled) return null;
   if (!session) return failure && <OpenFailureScreen failure={failure} />;

@@ -7,6 +7,7 @@ import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
 import { openSession } from "~/session/session";
+import { CopyFailures } from "./copy-failures";
 
 /** A broken Keystore key or a damaged file fails in these ways for good. */
 const MAY_LAST: OpenFailure[] = ["keyUnavailable", "storage"];
@@ -28,7 +29,7 @@ export function OpenFailureScreen({ failure }: { failure: OpenFailure }) {
 
   const retryButton = <Button label={t("common:actions.tryAgain")} busy={isRetrying} onPress={() => void retry()} />;
   if (failedRetries >= RETRIES_BEFORE_RECOVERY && MAY_LAST.includes(failure))
-    return <RecoveryScreen title={t("failure.lastingTitle")} body={t("failure.lasting")} retryButton={retryButton} />;
+    return <RecoveryScreen title={t("failure.lastingTitle")} body={t("failure.lasting")} retryButton={<>{retryButton}<CopyFailures look="quiet" /></>} />;
 
   return (
     <Screen title={t("common:appName")} onBack={null}>
@@ -38,6 +39,7 @@ export function OpenFailureScreen({ failure }: { failure: OpenFailure }) {
         body={t(`failure.${failure}`)}
       >
         {retryButton}
+        {failure !== "otherTab" && <CopyFailures look="quiet" />}
       </EmptyView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { AppLock } from "~/components/privacy/app-lock";
+import { useNoticeTaps } from "~/components/reminder/use-notice-taps";
 import { useJobs } from "~/hooks/use-jobs";
 import { useProfileIfAny } from "~/hooks/use-profile";
 import { i18n } from "~/lib/i18n";
@@ -43,6 +44,7 @@ export const OnboardingStack = () => <Stack screenOptions={PAGE} />;
 export function MainStack() {
   useLogShortcut();
   useJobs();
+  useNoticeTaps();
   return <Stack screenOptions={PAGE} />;
 }
 

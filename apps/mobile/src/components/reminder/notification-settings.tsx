@@ -1,9 +1,8 @@
-import { reminderDaysQuery } from "@allergy-diary/data/briefs";
+import { reminderDaysQuery } from "@allergy-diary/data/reminders";
 import type { Profile } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ReminderRows } from "~/components/reminder/reminder-rows";
 import { JobFailure } from "~/components/shell/job-failure";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
@@ -14,6 +13,8 @@ import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
 import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { openNotificationSettings } from "~/lib/notifications";
+import { ReminderRows } from "./reminder-rows";
+import { RestNotice } from "./rest-notice";
 import { TimeRow } from "./time-row";
 import { useNotificationAccess } from "./use-notification-access";
 
@@ -50,12 +51,12 @@ function AccessNotice({ isWanted }: { isWanted: boolean }) {
   );
 }
 
-export function BriefSettings() {
+export function NotificationSettings() {
   const { t } = useTranslation("briefs");
   const profile = useProfile();
   const setProfile = useProfileSetter();
   const { access, ask } = useNotificationAccess();
-  const reminderDays = useQuery(reminderDaysQuery(useDatabase(), useToday())).data;
+  const reminderDays = useQuery(reminderDaysQuery(useDatabase(), profile, useToday())).data;
 
   function change(fields: Partial<Profile>, switchesOn: boolean) {
     setProfile(fields);
@@ -65,6 +66,7 @@ export function BriefSettings() {
   return (
     <Section label={t("settings.title")}>
       <Card flush>
+        <RestNotice />
         <TimeRow
           label={t("settings.time")}
           value={profile.briefTime}
