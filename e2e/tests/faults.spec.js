@@ -93,3 +93,18 @@ test("when another page has not yet let go of the files, the diary opens once it
   await app.tap("Try again");
   await expect(app.control("button", "Log now")).toBeVisible();
 });
+
+test("a reload that cut the making of the diary's files short leaves a diary that opens and saves", async ({
+  app,
+  page,
+  backend,
+}) => {
+  await app.open("/health", { diary: null });
+  await page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite", { create: true });
+    await pool.getFileHandle("first-of-six", { create: true });
+  });
+  await page.goto(backend.url);
+  await app.tap("I understand and accept");
+  await expect(app.control("checkbox", /^Grass/)).toBeVisible();
+});

@@ -134,6 +134,21 @@ test("both builds turn the icon's shortcut into a link to the form", async () =>
   expect(activity).toMatch(/"allergy-diary:\/\/log"[^]*override fun onCreate[^}]*adoptShortcut[^}]*super\.onCreate/);
 });
 
+test("Android's activity keeps every new intent, for a React Native that is not ready for it", async () => {
+  const activity = await changed(withShortcutAsLink({}, { link: "a://b" }).mods.android.mainActivity, MAIN_ACTIVITY);
+  expect(activity).toMatch(/fun onNewIntent[^}]*\n    setIntent\(intent\)\n    super\.onNewIntent/);
+});
+
+test("both builds carry the release's version and a build number made from it, and iOS its answer on encryption", () => {
+  const { version } = JSON.parse(readFileSync(join(app, "../../package.json"), "utf8"));
+  const [major, minor, patch] = version.split(".").map(Number);
+  // A larger part would let the number fall at the next release.
+  expect(Math.max(minor, patch)).toBeLessThan(100);
+  const build = major * 10_000 + minor * 100 + patch;
+  expect(config).toMatchObject({ version, android: { versionCode: build } });
+  expect(ios.infoPlist).toMatchObject({ CFBundleVersion: String(build), ITSAppUsesNonExemptEncryption: true });
+});
+
 test("both builds link SQLCipher", () => {
   expect(ios.podfileProperties["expo.sqlite.useSQLCipher"]).toBe("true");
   expect(android.gradleProperties).toContainEqual({ type: "property", key: "expo.sqlite.useSQLCipher", value: "true" });

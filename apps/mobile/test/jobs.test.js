@@ -1,11 +1,17 @@
-import { changeProfile, putRecords, readConditions } from "@allergy-diary/data";
+import { changeProfile, putRecords, readConditions, readProfile } from "@allergy-diary/data";
+import { changeHome } from "@allergy-diary/data/conditions";
 import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { act, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { router } from "expo-router";
 import { RefreshControl } from "react-native";
+import { runnerOf } from "~/jobs";
 import { createRunner } from "~/jobs/runner";
-import { backend, database, find, goThrough, openApp, phone, screen, tap, type } from "./support/app";
+import { readFailures } from "~/lib/failure-log";
+import { eraseEverything } from "~/session/erase";
+import { openSession } from "~/session/session";
+import { backend, database, find, goThrough, launch, NOW, openApp, phone, quit, screen, tap, type } from "./support/app";
+import { setPhoneClock } from "./support/clock";
 import { jobsDone, sentBriefs } from "./support/jobs";
 
 const MORNING = "Stand-in morning brief (en).";
@@ -23,7 +29,12 @@ describe("the runner", () => {
     const execute = ({ name }, causes) =>
       new Promise((finish, fail) => started.push({ name, causes: [...causes], finish, fail }));
     const settle = async (position, how = "finish") => act(async () => started[position][how]());
-    return { ...createRunner(jobs, execute, () => undefined), started, settle, names: () => started.map(({ name }) => name) };
+    return {
+      ...createRunner(jobs, execute, () => undefined),
+      started,
+      settle,
+      names: () => started.map(({ name }) => name),
+    };
   }
 
   test("holds up only a job's followers, and merges what comes meanwhile into one more run", async () => {
@@ -165,6 +176,54 @@ test("notifications that could not be set are said in Settings, and tried again"
   await tap("Try again");
   await waitFor(() => expect([...phone.notifications.scheduled.keys()]).toEqual(["daily"]));
   expect(screen.queryByText(/^Notifications could not be set/)).toBeNull();
+});
+
+test("a failure can be read and copied after a restart, holds nothing of the diary, and goes with Delete all", async () => {
+  const error = Object.assign(new TypeError("Bad note 'Secret'\n    at Secret (diary:1:2)"), { code: "ERR_NO_ALARM" });
+  jest.spyOn(Notifications, "scheduleNotificationAsync").mockRejectedValue(error);
+  await openApp("/settings");
+  await screen.findByText(/^Notifications could not be set/);
+  await jobsDone();
+  jest.restoreAllMocks();
+  await quit();
+
+  launch("/settings");
+  await tap("Recent problems");
+  await screen.findByText("Setting notifications");
+  await tap("Copy details");
+  expect(phone.clipboard).toMatch(/2026-07-01T12:.* notifications ×\d\nTypeError, ERR_NO_ALARM\n {2}at /);
+  expect(phone.clipboard + JSON.stringify(readFailures())).not.toContain("Secret");
+  await act(eraseEverything);
+  expect(readFailures()).toEqual([]);
+});
+
+test.each([
+  ["while the app stays open", () => goThrough("background", "active")],
+  ["after a restart", () => quit().then(() => launch())],
+])("a forecast and a move under a clock a year ahead give way once it is corrected, %s", async (_, comeBack) => {
+  await openApp();
+  await screen.findByText(MORNING);
+  setPhoneClock("2027-07-01T12:00:00+02:00");
+  await goThrough("background", "active");
+  await act(async () => changeHome(await database(), { ...MELBOURNE, name: "Melbourne" }, "move", new Date()));
+  await act(async () => runnerOf(await openSession()).run(["conditions"], "change"));
+  // The cache is written after a delay.
+  await jobsDone();
+
+  backend.setConditions({ pollen: { grass: 9.9 } });
+  setPhoneClock(NOW);
+  await comeBack();
+  await screen.findByLabelText(/9\.9 out of 10/);
+  await waitFor(async () => expect((await readProfile(await database())).pastHomes).toMatchObject([{ until: "2026-07-01" }]));
+  await waitFor(async () => expect(await storedOn("2026-07-01")).toMatchObject([MELBOURNE]));
+});
+
+test("with the clock a year behind, History doubts it and offers to change no entry", async () => {
+  await openApp("/history", { diary: simulateDiary({ days: 20 }), now: "2025-07-01T12:00:00+02:00" });
+  await find("heading", "Is this device’s date right?");
+  expect(screen.queryAllByRole("button", { name: /^Fix/ })).toEqual([]);
+  await tap("The date is right");
+  await screen.findAllByRole("button", { name: /^Fix/ });
 });
 
 describe("changing home", () => {

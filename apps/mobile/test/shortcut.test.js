@@ -1,12 +1,13 @@
 import { act } from "@testing-library/react-native";
-import { closeWindow, find, goThrough, launch, onboard, openApp, phone, quit, screen, tap } from "./support/app";
+import { closeWindow, find, goThrough, launch, onboard, openApp, passTime, phone, quit, screen, tap } from "./support/app";
 
+const LINK = "allergy-diary://log";
 const chooseShortcut = () => act(async () => phone.chooseQuickAction(phone.quickActions[0]));
 const atForm = () => find("button", "Save");
 
 async function expectHomeAlone() {
   await find("button", "Log now");
-  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  await passTime(300);
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
 }
 
@@ -49,5 +50,18 @@ test("it does not open the form again after a new onboarding", async () => {
   await startByShortcut(quit);
   for (const button of ["Settings", "Delete all data", "Delete everything"]) await tap(button);
   await onboard();
+  await expectHomeAlone();
+});
+
+test.each([
+  ["the system is slow to hand it over", () => ((phone.linkDelayMs = 200), phone.openLink(LINK), launch(null))],
+  ["it comes while the diary opens", () => (launch(null), phone.openLink(LINK))],
+])("a link opens the form once when %s", async (_, start) => {
+  await openApp();
+  await find("button", "Log now");
+  await quit();
+  start();
+  await atForm();
+  await tap("Close");
   await expectHomeAlone();
 });

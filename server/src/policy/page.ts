@@ -32,7 +32,9 @@ ${element("title", `${title} · ${appName}`)}
 <main>
 ${[element("p", appName), element("h1", title), element("p", lead), ...sections.map(section)].join("\n")}
 </main>
-<nav>${LANGUAGES.filter((other) => other !== language).map(linkTo).join(" ")}</nav>
+<nav>${LANGUAGES.filter((other) => other !== language)
+    .map(linkTo)
+    .join(" ")}</nav>
 </html>
 `;
 }

@@ -26,14 +26,17 @@ export const JOB_NAMES = JOBS.map(({ name }) => name);
 const runners = new WeakMap<Session, Runner>();
 
 const createRunnerFor = (session: Session) =>
-  createRunner(JOBS, async (job, causes) => {
-    const profile = await readProfile(session.db);
-    // The system starts the background task only when there is a network.
-    const isOnline = () => causes.has("background") || onlineManager.isOnline();
-    if (profile) await job.run({ ...session, profile, causes, isOnline });
-  },
-  // Closing the diary fails whatever is under way, which is no fault.
-  (name, error) => useSessionStore.getState().session === session && noteFailure(name, error));
+  createRunner(
+    JOBS,
+    async (job, causes) => {
+      const profile = await readProfile(session.db);
+      // The system starts the background task only when there is a network.
+      const isOnline = () => causes.has("background") || onlineManager.isOnline();
+      if (profile) await job.run({ ...session, profile, causes, isOnline });
+    },
+    // Closing the diary fails whatever is under way, which is no fault.
+    (name, error) => useSessionStore.getState().session === session && noteFailure(name, error),
+  );
 
 /** The screens and the background task share one runner, which ends with its session. */
 export function runnerOf(session: Session) {

@@ -7,7 +7,9 @@ const FRAME = /^\s+at (?:async )?([\w$.<>]+) .*:(\d+:\d+)\)?$/gm;
 
 function describeOne(error: Partial<Error>) {
   const message = String(error.message);
-  const codes = CODE_FIELDS.map((field) => String(Reflect.get(error, field) ?? "")).filter((code) => /^\w+$/.test(code));
+  const codes = CODE_FIELDS.map((field) => String(Reflect.get(error, field) ?? "")).filter((code) =>
+    /^\w+$/.test(code),
+  );
   const frames = [...String(error.stack).replace(message, "").matchAll(FRAME)].slice(0, FRAMES_KEPT);
   return [
     [...codes, ...(message.match(STORAGE_FAULTS)?.slice(0, 1) ?? [])].join(", "),

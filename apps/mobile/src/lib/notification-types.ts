@@ -28,8 +28,7 @@ export interface TimedNotice extends Notice {
 }
 
 export type NoticeTap =
-  | { kind: "open"; href: string; reminderDay?: Day }
-  | { kind: "answer"; answer: ReminderAnswer; isQuiet: boolean };
+  { kind: "open"; href: string; reminderDay?: Day } | { kind: "answer"; answer: ReminderAnswer; isQuiet: boolean };
 
 /** `refused` can be undone only in the system's settings, while `unasked` can still be prompted for. */
 export type NotificationAccess = "granted" | "unasked" | "refused" | "unsupported";

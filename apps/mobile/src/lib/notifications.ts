@@ -140,7 +140,9 @@ export const setTimedNotices = (notices: readonly TimedNotice[], { afresh }: { a
 
 /** The days of the reminders that have been delivered and still show. */
 export const shownReminderDays = async () =>
-  (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => reminderDayOf(request.identifier) ?? []);
+  (await Notifications.getPresentedNotificationsAsync()).flatMap(
+    ({ request }) => reminderDayOf(request.identifier) ?? [],
+  );
 
 export const withdrawReminder = (day: Day) => Notifications.dismissNotificationAsync(reminderId(day));
 

@@ -15,10 +15,13 @@ function windowClosed() {
   if (Platform.OS === "android") lastLink = null;
 }
 
-phoneState(() => ({ openLink, windowClosed }));
+phoneState(() => ({ openLink, windowClosed, linkDelayMs: 0 }));
 processState(() => (lastLink = null));
 
-Linking.getInitialURL = async () => lastLink;
+Linking.getInitialURL = async () => {
+  if (phone.linkDelayMs) await new Promise((resolve) => setTimeout(resolve, phone.linkDelayMs));
+  return lastLink;
+};
 
 /** What expo-linking asks of the system. */
 export const linking = {

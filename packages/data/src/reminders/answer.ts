@@ -33,7 +33,11 @@ const taken = appState<string[]>("reminderAnswers", []);
  */
 export function answerReminder(db: Database, { day, severity, deliveredAt }: ReminderAnswer, now: Date) {
   return db.transaction(async (sql) => {
-    const [tap, earlier, profile] = [`${day} ${deliveredAt} ${severity}`, await taken.read(sql), await readProfile(sql)];
+    const [tap, earlier, profile] = [
+      `${day} ${deliveredAt} ${severity}`,
+      await taken.read(sql),
+      await readProfile(sql),
+    ];
     if (!profile || earlier.includes(tap)) return null;
     await taken.write(sql, [tap, ...earlier].slice(0, ANSWERS_KEPT));
 

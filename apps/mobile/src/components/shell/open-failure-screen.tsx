@@ -29,7 +29,18 @@ export function OpenFailureScreen({ failure }: { failure: OpenFailure }) {
 
   const retryButton = <Button label={t("common:actions.tryAgain")} busy={isRetrying} onPress={() => void retry()} />;
   if (failedRetries >= RETRIES_BEFORE_RECOVERY && MAY_LAST.includes(failure))
-    return <RecoveryScreen title={t("failure.lastingTitle")} body={t("failure.lasting")} retryButton={<>{retryButton}<CopyFailures look="quiet" /></>} />;
+    return (
+      <RecoveryScreen
+        title={t("failure.lastingTitle")}
+        body={t("failure.lasting")}
+        retryButton={
+          <>
+            {retryButton}
+            <CopyFailures look="quiet" />
+          </>
+        }
+      />
+    );
 
   return (
     <Screen title={t("common:appName")} onBack={null}>
