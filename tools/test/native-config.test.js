@@ -136,7 +136,7 @@ test("both builds turn the icon's shortcut into a link to the form", async () =>
 
 test("Android's activity keeps every new intent, for a React Native that is not ready for it", async () => {
   const activity = await changed(withShortcutAsLink({}, { link: "a://b" }).mods.android.mainActivity, MAIN_ACTIVITY);
-  expect(activity).toMatch(/fun onNewIntent[^}]*\n    setIntent\(intent\)\n    super\.onNewIntent/);
+  expect(activity).toMatch(/fun onNewIntent[^}]*\n +setIntent\(intent\)\n +super\.onNewIntent/);
 });
 
 test("both builds carry the release's version and a build number made from it, and iOS its answer on encryption", () => {

@@ -10,7 +10,20 @@ import { createRunner } from "~/jobs/runner";
 import { readFailures } from "~/lib/failure-log";
 import { eraseEverything } from "~/session/erase";
 import { openSession } from "~/session/session";
-import { backend, database, find, goThrough, launch, NOW, openApp, phone, quit, screen, tap, type } from "./support/app";
+import {
+  backend,
+  database,
+  find,
+  goThrough,
+  launch,
+  NOW,
+  openApp,
+  phone,
+  quit,
+  screen,
+  tap,
+  type,
+} from "./support/app";
 import { setPhoneClock } from "./support/clock";
 import { jobsDone, sentBriefs } from "./support/jobs";
 
@@ -214,7 +227,9 @@ test.each([
   setPhoneClock(NOW);
   await comeBack();
   await screen.findByLabelText(/9\.9 out of 10/);
-  await waitFor(async () => expect((await readProfile(await database())).pastHomes).toMatchObject([{ until: "2026-07-01" }]));
+  await waitFor(async () =>
+    expect((await readProfile(await database())).pastHomes).toMatchObject([{ until: "2026-07-01" }]),
+  );
   await waitFor(async () => expect(await storedOn("2026-07-01")).toMatchObject([MELBOURNE]));
 });
 

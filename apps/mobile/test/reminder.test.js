@@ -5,7 +5,19 @@ import { Platform } from "react-native";
 import { defineBackgroundJobs } from "~/jobs/background";
 import { notifyAt } from "~/lib/notifications";
 import { appLockSetting } from "~/stores/lock-store";
-import { closeWindow, database, find, goThrough, launch, openApp, phone, quit, screen, setClock, tap } from "./support/app";
+import {
+  closeWindow,
+  database,
+  find,
+  goThrough,
+  launch,
+  openApp,
+  phone,
+  quit,
+  screen,
+  setClock,
+  tap,
+} from "./support/app";
 import { wallClockAt } from "./support/clock";
 import { jobsDone } from "./support/jobs";
 
@@ -157,14 +169,14 @@ describe("the reminder of 1 July", () => {
     await act(async () => appLockSetting.write(await database(), true));
     await waitFor(() => expect(opensApp()).toEqual([true, true, true]));
     await quit();
-    phone.owner.answer = "user_cancel";
+    phone.owner.answer = async () => false;
     await press("Slight");
     launch();
     await find("button", "Unlock");
     await jobsDone();
     expect(await entries()).toEqual([]);
 
-    phone.owner.answer = "success";
+    phone.owner.answer = async () => true;
     await tap("Unlock");
     await screen.findByText("Logged: Slight · Today");
     expect(await entries()).toMatchObject([{ severity: 1 }]);

@@ -1,5 +1,17 @@
 import { act } from "@testing-library/react-native";
-import { closeWindow, find, goThrough, launch, onboard, openApp, passTime, phone, quit, screen, tap } from "./support/app";
+import {
+  closeWindow,
+  find,
+  goThrough,
+  launch,
+  onboard,
+  openApp,
+  passTime,
+  phone,
+  quit,
+  screen,
+  tap,
+} from "./support/app";
 
 const LINK = "allergy-diary://log";
 const chooseShortcut = () => act(async () => phone.chooseQuickAction(phone.quickActions[0]));

@@ -19,7 +19,8 @@ test.each([
 });
 
 test("the morning notification repeats daily, or comes back for six weeks after a rest", () => {
-  for (const restUntil of [null, "2026-03-01", TODAY, "2028-03-01"]) expect(morningDays({ restUntil }, TODAY)).toBeNull();
+  for (const restUntil of [null, "2026-03-01", TODAY, "2028-03-01"])
+    expect(morningDays({ restUntil }, TODAY)).toBeNull();
   expect(ends(morningDays({ restUntil: "2027-03-01" }, TODAY))).toEqual(["2027-03-01", "2027-04-11"]);
 });
 

@@ -25,7 +25,10 @@ function runTasks({ notification: { request, date }, actionIdentifier }) {
 async function press(request, actionIdentifier = DEFAULT_ACTION) {
   const { categories, presented } = phone.notifications;
   const action = categories.get(request.content.categoryIdentifier)?.find((one) => one.identifier === actionIdentifier);
-  const response = { actionIdentifier, notification: presented.get(request.identifier) ?? { request, date: Date.now() } };
+  const response = {
+    actionIdentifier,
+    notification: presented.get(request.identifier) ?? { request, date: Date.now() },
+  };
   if (Platform.OS === "ios" || !action) presented.delete(request.identifier);
   // iOS starts no JavaScript for a button that leaves an ended app closed.
   if (Platform.OS === "ios" && action?.options.opensAppToForeground === false && listeners.size === 0) return;

@@ -1,5 +1,5 @@
 import { Linking, Platform } from "react-native";
-import { phoneState, processState } from "./phone";
+import { phone, phoneState, processState } from "./phone";
 
 const listeners = new Set();
 
