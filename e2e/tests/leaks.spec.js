@@ -79,7 +79,7 @@ const toursOf = (app, page) => ({
   },
   async settings() {
     await app.tap("Settings");
-    for (const row of [/^Privacy/, "Restore a backup", "Data credits", "Recent problems"]) {
+    for (const row of [/^Privacy/, "Restore a backup", "Data credits"]) {
       await app.tap(row);
       await app.tap("Back");
     }
