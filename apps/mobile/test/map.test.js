@@ -1,10 +1,10 @@
-import { act } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { cameraOn, centreOf, offsetOf, pointAt, zoomed } from "~/components/map/camera";
 import { cellUnder } from "~/components/map/layers";
 import { nearestTown } from "~/lib/towns";
 import { useClockStore } from "~/stores/clock-store";
-import { backend, find, openApp, phone, screen, setClock, tap } from "./support/app";
+import { backend, find, openApp, passTime, phone, screen, setClock, tap } from "./support/app";
 
 test("the map opens on home, changes layer, and tells a screen reader about its centre cell", async () => {
   backend.setConditions({ aqi: 120 });
@@ -14,6 +14,22 @@ test("the map opens on home, changes layer, and tells a screen reader about its 
   await tap("Centre: 120 Poor, Near Luxembourg");
   expect(await screen.findByText("Dominant allergen: Grass")).toBeTruthy();
   expect(screen.getByText("13 per m³")).toBeTruthy();
+});
+
+test("the second half of a double tap that closes a cell opens no other, and the next tap does", async () => {
+  await openApp("/map");
+  await tap(/^Centre: 5.0 Moderate/);
+  const [close, cellTitle] = [await find("button", "Close"), "Dominant allergen: Grass"];
+  const touch = { x: 200, y: 300, absoluteX: 200, absoluteY: 300 };
+  const tapMap = () => fireGestureHandler(getByGestureTestId("map-tap"), [touch]);
+  await act(async () => {
+    fireEvent.press(close, { nativeEvent: { pageX: 200, pageY: 300 } });
+    tapMap();
+  });
+  expect(screen.queryByText(cellTitle)).toBeNull();
+  await passTime(400);
+  await act(async () => tapMap());
+  await screen.findByText(cellTitle);
 });
 
 test("it goes to the phone's location, follows a pan, and is unavailable offline", async () => {

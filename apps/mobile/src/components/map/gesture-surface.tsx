@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { isSecondTap, shieldSpot } from "~/components/ui/tap-shield";
+import { isSecondTap, restSpot } from "~/stores/tap-store";
 import { type Offset, panned, type Size, zoomed, zoomLimits } from "./camera";
 import type { CameraControl } from "./use-camera";
 import { useBrowserInput } from "./use-browser-input";
@@ -63,7 +63,7 @@ export function GestureSurface({ label, control: { live, settle }, screen, onTap
       const press = { nativeEvent: { pageX: absoluteX, pageY: absoluteY } };
       // On Android a gesture passes through the shield, which has no background.
       if (isSecondTap(press)) return;
-      shieldSpot(press);
+      restSpot(press);
       onTap({ x: x - view.width / 2, y: y - view.height / 2 });
     });
 

@@ -10,5 +10,5 @@ export function CopyFailures({ look }: { look?: "quiet" }) {
     if (await setStringAsync(failureReport()).catch(() => false)) showToast(t("problems.copied"));
     else showToast(t("problems.notCopied"), { tone: "danger" });
   }
-  return <Button look={look} label={t("problems.copy")} onPress={() => void copy()} />;
+  return <Button look={look} writes={false} label={t("problems.copy")} onPress={() => void copy()} />;
 }
