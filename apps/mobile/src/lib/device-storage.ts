@@ -43,8 +43,8 @@ export async function openDeviceStorage() {
 export async function eraseDeviceStorage() {
   // `deleteMMKV` would free an instance that the library calls at every return to the foreground.
   openCache(newCacheKey()).clearAll();
-  clearFailures();
   for (const file of ["-journal", "-wal", "-shm", ""].map((suffix) => databaseFile(suffix)))
     if (file.exists) file.delete();
   await deleteKeys();
+  clearFailures();
 }

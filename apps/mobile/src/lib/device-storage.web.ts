@@ -73,6 +73,6 @@ export async function openDeviceStorage() {
 
 export async function eraseDeviceStorage() {
   createMMKV({ id: CACHE_ID }).clearAll();
-  clearFailures();
   await deleteDatabaseAsync(DATABASE_NAME);
+  clearFailures();
 }

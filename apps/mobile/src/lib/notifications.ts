@@ -60,8 +60,8 @@ async function submit(request: Notifications.NotificationRequestInput) {
 
 const contentOf = ({ title, body, href }: Notice, data?: object) => ({ title, body, data: { ...data, href } });
 
-export async function notifyNow(notice: Notice) {
-  await inOrder(() => submit({ content: contentOf(notice), trigger: { channelId: CHANNEL } }));
+export async function notifyNow(notice: Notice, identifier?: string) {
+  await inOrder(() => submit({ identifier, content: contentOf(notice), trigger: { channelId: CHANNEL } }));
 }
 
 const submitAt = (identifier: string, date: Date, notice: Notice) =>
@@ -75,8 +75,12 @@ const submitAt = (identifier: string, date: Date, notice: Notice) =>
 export const notifyAt = (identifier: string, date: Date, notice: Notice) =>
   inOrder(() => submitAt(identifier, date, notice));
 
+/** Whether it is still to come or has been delivered. */
 export const cancelNotification = (identifier: string) =>
-  inOrder(() => Notifications.cancelScheduledNotificationAsync(identifier));
+  inOrder(async () => {
+    await Notifications.cancelScheduledNotificationAsync(identifier);
+    await Notifications.dismissNotificationAsync(identifier);
+  });
 
 /** Sets what `notifyAt` has left with Android once more. */
 async function rearm({ identifier, content: { title, body, data } }: Notifications.NotificationRequest) {

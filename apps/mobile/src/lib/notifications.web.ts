@@ -1,13 +1,14 @@
-import { type Day, localDay } from "@allergy-diary/domain";
+import { newId } from "@allergy-diary/data";
+import { localDay } from "@allergy-diary/domain";
 import { useClockStore } from "~/stores/clock-store";
+import { reminderDayOf, reminderId, timedId } from "./notification-names";
 import type { Notice, NoticeTap } from "./notification-types";
 import type * as Native from "./notifications";
 
 const ACCESS = { granted: "granted", default: "unasked", denied: "refused" } as const;
 
 const isSupported = "Notification" in window;
-/** Each with its day, if it is a reminder. */
-const shown = new Map<Notification, Day | undefined>();
+const shown = new Map<string, Notification>();
 let takeTap: ((tap: NoticeTap) => void) | undefined;
 let stopTimed: (() => void) | undefined;
 
@@ -20,22 +21,24 @@ export const requestNotificationPermission = async () =>
 export const openNotificationSettings = null;
 
 /** A page's notification has no buttons. */
-async function show({ title, body, href }: Notice, reminderDay?: Day) {
+export async function notifyNow({ title, body, href }: Notice, identifier = newId()) {
   if ((await notificationAccess()) !== "granted") return;
   const notification = new Notification(title, { body });
   notification.onclick = () => {
     window.focus();
     notification.close();
-    takeTap?.({ kind: "open", href, reminderDay });
+    takeTap?.({ kind: "open", href, reminderDay: reminderDayOf(identifier) });
   };
-  shown.set(notification, reminderDay);
+  shown.set(identifier, notification);
 }
-
-export const notifyNow: typeof Native.notifyNow = (notice) => show(notice);
 
 // A page that is closed runs nothing.
 export const notifyAt: typeof Native.notifyAt = async () => false;
-export const cancelNotification: typeof Native.cancelNotification = async () => undefined;
+
+export async function cancelNotification(identifier: string) {
+  shown.get(identifier)?.close();
+  shown.delete(identifier);
+}
 
 /** Follows the app's clock for as long as the page is open. */
 export const setTimedNotices: typeof Native.setTimedNotices = async (notices) => {
@@ -46,20 +49,14 @@ export const setTimedNotices: typeof Native.setTimedNotices = async (notices) =>
       const due = new Date(`${today}T${notice.time}`);
       if ((notice.day ?? today) !== today || before >= due || due > now) continue;
       // Chrome on Android allows notifications only from a service worker.
-      show(notice, notice.kind === "reminder" ? today : undefined).catch(() => undefined);
+      notifyNow(notice, timedId(notice)).catch(() => undefined);
     }
   });
 };
 
-export const shownReminderDays = async () => [...shown.values()].flatMap((day) => day ?? []);
+export const shownReminderDays = async () => [...shown.keys()].flatMap((identifier) => reminderDayOf(identifier) ?? []);
 
-export const withdrawReminder: typeof Native.withdrawReminder = async (day) => {
-  for (const [notification, itsDay] of shown) {
-    if (itsDay !== day) continue;
-    notification.close();
-    shown.delete(notification);
-  }
-};
+export const withdrawReminder: typeof Native.withdrawReminder = (day) => cancelNotification(reminderId(day));
 
 export const onNotificationTap: typeof Native.onNotificationTap = (take) => {
   takeTap = take;
@@ -68,6 +65,6 @@ export const onNotificationTap: typeof Native.onNotificationTap = (take) => {
 
 export async function cancelAllNotifications() {
   stopTimed?.();
-  shown.forEach((_, notification) => notification.close());
+  shown.forEach((notification) => notification.close());
   shown.clear();
 }

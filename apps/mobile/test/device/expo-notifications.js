@@ -78,7 +78,7 @@ export function requestPermissionsAsync() {
 export async function scheduleNotificationAsync(request) {
   const { shown, scheduled } = phone.notifications;
   if (request.trigger?.type) scheduled.set(request.identifier ?? String(scheduled.size), request);
-  else shown.push(request.content);
+  else shown.push({ ...request.content, identifier: request.identifier });
   if (Platform.OS === "ios" && scheduled.size > IOS_KEEPS) throw new Error("iOS would drop one without a word");
 }
 
@@ -86,8 +86,12 @@ export const getAllScheduledNotificationsAsync = async () => [...phone.notificat
 export const cancelScheduledNotificationAsync = async (id) => void phone.notifications.scheduled.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => phone.notifications.scheduled.clear();
 export const getPresentedNotificationsAsync = async () => [...phone.notifications.presented.values()];
-export const dismissNotificationAsync = async (id) => void phone.notifications.presented.delete(id);
 export const registerTaskAsync = async (name) => void phone.notifications.tasks.add(name);
+
+export async function dismissNotificationAsync(id) {
+  phone.notifications.shown = phone.notifications.shown.filter(({ identifier }) => identifier !== id);
+  phone.notifications.presented.delete(id);
+}
 
 export async function dismissAllNotificationsAsync() {
   phone.notifications.shown = [];

@@ -17,7 +17,8 @@ phoneState(() => ({ mmkv: new Map() }));
 function openInstance(config) {
   if (instances.has(config.id)) return instances.get(config.id);
   const stored = phone.mmkv.get(config.id);
-  const file = { config, values: stored?.config.encryptionKey === config.encryptionKey ? stored.values : new Map() };
+  const isReadable = stored && stored.config.encryptionKey === config.encryptionKey;
+  const file = { config, values: isReadable ? stored.values : new Map() };
   phone.mmkv.set(config.id, file);
   instances.set(config.id, file);
   return file;
