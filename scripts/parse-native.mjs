@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { root } from "./run.mjs";
 
-const PARSERS = ["tree-sitter", "tree-sitter-swift", "tree-sitter-kotlin"];
+const PARSERS = ["tree-sitter==0.27.0", "tree-sitter-swift==0.7.4", "tree-sitter-kotlin==1.1.0"];
 
 const scratch = mkdtempSync(join(tmpdir(), "parse-native-"));
 process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));

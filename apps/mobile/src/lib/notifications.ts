@@ -106,7 +106,8 @@ function triggerOf({ time, day }: TimedNotice): Notifications.NotificationTrigge
 
 async function setButtons({ kind, buttons }: TimedNotice) {
   const actions = buttons.map((button) => ({
-    identifier: buttonId(button),
+    // Under any other name, Android would also start the task, in a race with the app that the button opens.
+    identifier: button.does === "open" ? Notifications.DEFAULT_ACTION_IDENTIFIER : buttonId(button),
     buttonTitle: button.label,
     options: { opensAppToForeground: !button.isQuiet },
   }));

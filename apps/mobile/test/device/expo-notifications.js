@@ -2,7 +2,7 @@ import { AppState, Platform } from "react-native";
 import { phone, phoneState, processState } from "../support/phone";
 import { definedTasks } from "./expo-task-manager";
 
-const DEFAULT_ACTION = "expo.modules.notifications.actions.DEFAULT";
+export const DEFAULT_ACTION_IDENTIFIER = "expo.modules.notifications.actions.DEFAULT";
 const IOS_KEEPS = 64;
 const listeners = new Set();
 
@@ -22,7 +22,7 @@ function runTasks({ notification: { request, date }, actionIdentifier }) {
 }
 
 /** Taps a notification, or one of its actions, whether or not the app is running. Resolves once its tasks have run. */
-async function press(request, actionIdentifier = DEFAULT_ACTION) {
+async function press(request, actionIdentifier = DEFAULT_ACTION_IDENTIFIER) {
   const { categories, presented } = phone.notifications;
   const action = categories.get(request.content.categoryIdentifier)?.find((one) => one.identifier === actionIdentifier);
   const response = {
@@ -34,7 +34,8 @@ async function press(request, actionIdentifier = DEFAULT_ACTION) {
   if (Platform.OS === "ios" && action?.options.opensAppToForeground === false && listeners.size === 0) return;
 
   const isOnScreen = listeners.size > 0 && AppState.currentState === "active";
-  const tasks = Platform.OS === "android" && action && !isOnScreen && runTasks(response);
+  const tasks =
+    Platform.OS === "android" && actionIdentifier !== DEFAULT_ACTION_IDENTIFIER && !isOnScreen && runTasks(response);
   phone.notifications.lastResponse = response;
   listeners.forEach((listener) => listener(response));
   await tasks;
