@@ -52,14 +52,24 @@ test("a bar opens its day, and the gap beside it logs the next", async ({ app, p
   await expect(bars).toHaveCount(3);
 });
 
-test("a month of a long diary opens as its days", async ({ app, page }) => {
+test("a month of a long diary opens as its days, is named in a search, and leads back to the chart", async ({
+  app,
+  page,
+}) => {
   await app.open("/history", { diary: simulateDiary({ days: 1200, entries: 1200 }) });
   await app.tap("All", "radio");
   await app.control("img", /by month/).waitFor();
   await page.touchscreen.tap(...(await middleOf(page.getByTestId("bar").nth(2))));
-  await expect(page.getByText("1 May – 31 May 2023")).toBeVisible();
+  const month = app.control("radio", "1 May – 31 May 2023");
+  await expect(month).toBeChecked();
   await expect(app.control("img", /Severity by day. 31 days logged/)).toBeVisible();
   await expect(rows(app).first()).toHaveAccessibleName(/31 May 2023/);
+  await app.tap("Export for doctor");
+  await expect(page).toHaveURL(/export\?from=2023-05-01&to=2023-05-31$/);
+  for (const name of ["Close", "Search and filter"]) await app.tap(name);
+  await expect(month).toBeChecked();
+  await app.tap("Back");
+  await expect(app.control("img", /by month/)).toBeVisible();
 });
 
 test("pollen, medicine days and a remedy line up with the bars", async ({ app, page, backend }) => {
@@ -144,8 +154,9 @@ test("an entry dated next year is in no period, and counts once its date is fixe
   }
   await expect(app.control("heading", "1 entry has a date that can’t be right")).toBeVisible();
   await app.tap("Fix the date, 29 Jun 2027 · Extreme");
+  await app.tap(/^When/);
   await page.getByLabel("Date and time").fill("2026-06-29T09:00");
-  await app.tap("Save");
+  for (const name of ["Done", "Save"]) await app.tap(name);
   await expect(app.control("img", /2 days logged.*worst 5/)).toBeVisible();
   await expect(page.getByText("can’t be right")).toHaveCount(0);
 });

@@ -93,3 +93,17 @@ test("a row can be tapped the moment History opens, however slow the phone", asy
     await app.tap("Back");
   }
 });
+
+test("a match at the end of a long note is in view, and an export starts from no choice of History's own", async ({
+  app,
+  page,
+}) => {
+  const note = `${"Sneezed all morning. ".repeat(12)}Straße`;
+  await app.open("/history", { diary: { entries: [sampleEntry("2026-06-30T09:00:00+02:00", 2, { note })] } });
+  await app.tap("Export for doctor");
+  await expect(page).toHaveURL(/\/export$/);
+  for (const name of ["Close", "Search and filter"]) await app.tap(name);
+  await page.getByRole("searchbox").fill("strasse");
+  await page.getByText("1 entry · 1 day").waitFor();
+  expect(await page.getByText(note).evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});

@@ -23,12 +23,17 @@ const toursOf = (app, page) => ({
       .click();
     await page.getByRole("dialog").waitFor();
   },
-  async medicines() {
-    for (const name of ["Settings", "Medicines", new RegExp(`^${MARKER}-Cetirizine`)]) await app.tap(name);
-    await expect(page.getByRole("textbox")).toHaveValue(`${MARKER}-Cetirizine`);
+  async cold() {
+    await app.tap(/^Wed: 4 of 5/);
+    await app.control("group", "Cold or flu?").getByLabel("Yes").click();
+    for (const name of ["More days", "Mark as a cold or flu"]) await app.tap(name);
+    await page.getByRole("alert").waitFor();
   },
-  async remedies() {
-    for (const name of ["Settings", "Remedies", "Add a remedy"]) await app.tap(name);
+  async treatments() {
+    for (const name of ["Settings", "Treatments", new RegExp(`^${MARKER}-Cetirizine`)]) await app.tap(name);
+    await expect(page.getByRole("textbox")).toHaveValue(`${MARKER}-Cetirizine`);
+    await app.tap(/^Every day/, "switch");
+    for (const name of ["Save", "Add a remedy"]) await app.tap(name);
     await page.getByLabel("What did you start?").fill(`${MARKER} rinse`);
     await app.tap("Save");
     await page.getByText(`${MARKER} rinse`).waitFor();
@@ -92,6 +97,7 @@ const toursOf = (app, page) => ({
     await app.tap("Trigger tags");
     await app.tap(new RegExp(`^${MARKER}-Cat`));
   },
+  automaticCopy: () => page.goto(new URL("/automatic-copy", page.url()).href),
   async moving() {
     await app.tap("Settings");
     await app.tap(/^Home place/);

@@ -1,7 +1,9 @@
 import { LANGUAGES } from "@allergy-diary/domain";
+import { storeDiary } from "@allergy-diary/tools/browser";
 import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
 import { expect, test } from "../support/fixtures.js";
 import { doubleTextSize } from "../support/look.js";
+import { texts } from "../support/texts.js";
 
 const countTaps = (page) =>
   page.evaluate(() => addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
@@ -52,9 +54,9 @@ test("a symptom steps through 1, 2, 3 and off, can be held for 0, and says so to
   await cough.click({ delay: 900 });
   await expect(cough).toHaveAccessibleName("Cough, 0 of 3, Absent");
   await app.tap(/Wheeze/, "checkbox");
-  await app.tap("Set the rest to 0", "checkbox");
+  await app.tap("Nothing else", "checkbox");
   await expect(app.control("checkbox", /0 of 3/)).toHaveCount(6);
-  await app.tap("Set the rest to 0", "checkbox");
+  await app.tap("Nothing else", "checkbox");
   await expect(app.control("checkbox", /0 of 3/)).toHaveAccessibleName("Cough, 0 of 3, Absent");
 });
 
@@ -63,16 +65,19 @@ test("each problem is named beside its field, and nothing typed is lost", async 
   const note = app.control("textbox", "Note (optional)");
   await note.fill("x".repeat(281));
   await app.tap(/Severity 1/, "radio");
-  await app.tap("Other", "radio");
+  await app.tap(/^When/);
   await page.getByLabel("Date and time").fill("2026-07-01T18:00");
-  await app.tap("Save");
+  for (const name of ["Done", "Save"]) await app.tap(name);
   await expect(page.getByText("This time is in the future.")).toBeVisible();
   await expect(page.getByText("The note is too long: 281 of 280 characters.")).toBeVisible();
+  await app.tap(/^When/);
   await page.getByLabel("Date and time").fill("2025-06-01T18:00");
   await expect(page.getByText("This time is more than a year ago.")).toBeVisible();
+  await app.tap("Done");
   await expect(note).toHaveValue("x".repeat(281));
 
   await note.fill("Hay barn");
+  await app.tap(/^When/);
   await app.tap("Yesterday", "radio");
   await app.tap("Close");
   await app.tap("Undo");
@@ -87,18 +92,17 @@ test("own tags are added in place, once, and renaming or removing one keeps past
   page,
 }) => {
   await app.open("/log");
-  const newTag = app.control("textbox", "Name of the new tag");
-  await app.tap("New tag");
+  const newTag = app.control("textbox", "New tag");
+  await app.tap("More tags");
   await newTag.fill("x".repeat(31));
   await expect(page.getByText("Use at most 30 characters.")).toBeVisible();
   await newTag.fill("cat");
   await newTag.press("Enter");
-  await app.tap("New tag");
   await newTag.fill(" Cat ");
   await app.tap("Add tag");
   await expect(app.control("checkbox", /cat/i)).toHaveCount(1);
-  await app.tap("New tag");
   await newTag.fill("Hay");
+  await app.tap("Done");
   await app.tap(/Severity 2/, "radio");
   await app.tap("Save");
 
@@ -111,27 +115,48 @@ test("own tags are added in place, once, and renaming or removing one keeps past
   await expect(app.control("button", /Neighbour's cat, Hay$/)).toBeVisible();
 });
 
-const MEDICINES = ["Cetirizine", "Mometasone spray", "Salbutamol"].map((name) => ({ id: name, name, kind: "other" }));
-const FORMS = {
-  "a new entry": ["/log", {}, []],
-  "an entry with medicines and nine symptoms": [
-    "/log",
-    { extraSymptoms: true, sensitivities: ["dustMite"] },
-    MEDICINES,
+const MEDICINES = ["Cetirizine", "Mometasone spray", "Salbutamol", "Azelastine eye drops", "Grass tablets"];
+const TAGS = ["Neighbour’s cat", "Mowing the lawn", "Red wine", "Office"];
+const crowded = {
+  medicines: MEDICINES.map((name) => ({ id: name, name, kind: "other" })),
+  tags: TAGS.map((label) => ({ id: label, label, isDefault: false })),
+  entries: [
+    sampleEntry("2026-05-27T09:00:00+02:00", 4, {
+      id: "old",
+      symptoms: { cough: 1, sneezing: 3 },
+      impact: ["sleep"],
+      triggerTags: [...TAGS, "sleepingAway", "dampRoom"],
+      medication: true,
+      medicines: MEDICINES,
+      note: "A long note. ".repeat(20),
+    }),
   ],
-  "an edit": ["/log#old", {}, MEDICINES],
 };
 
 for (const language of LANGUAGES) {
-  for (const [form, [path, profile, medicines]] of Object.entries(FORMS)) {
-    test(`${form} fits a 390×844 phone in ${language}`, async ({ app, page }) => {
-      // What is left between an iPhone's status bar and its home bar.
-      await page.setViewportSize({ width: 390, height: 844 - 47 - 22 });
-      const entries = [sampleEntry("2026-06-30T09:00:00+02:00", 1, { id: "old", symptoms: { cough: 1 } })];
-      await app.open(path, { diary: { profile: sampleProfile({ language, ...profile }), entries, medicines } });
-      await expect(page.getByRole("textbox").last()).toBeInViewport({ ratio: 1 });
-    });
-  }
+  test(`filled in, the form stays one screen of a 390×844 phone in ${language}`, async ({ app, page, backend }) => {
+    // What is left between an iPhone's 59 px inset and its home bar.
+    await page.setViewportSize({ width: 390, height: 844 - 59 - 22 });
+    const words = texts(language);
+    const form = page.getByRole("dialog");
+    const expectOneScreen = () => expect(form.getByRole("textbox")).toBeInViewport({ ratio: 1 });
+    async function expectChosenInView() {
+      for (const name of [...TAGS, ...MEDICINES]) await expect(form.getByText(name)).toBeInViewport({ ratio: 1 });
+      await expectOneScreen();
+    }
+
+    for (const extraSymptoms of [false, true]) {
+      const diary = { ...crowded, profile: sampleProfile({ language, extraSymptoms }) };
+      if (extraSymptoms) await storeDiary(page, backend.url, diary).then(() => page.goto(`${backend.url}/log`));
+      else await app.open("/log", { diary });
+      await expectOneScreen();
+      await app.tap(words["log.repeat"]);
+      await expectChosenInView();
+    }
+    await page.evaluate(() => (location.hash = "old"));
+    await app.control("dialog", words["log.editTitle"]).waitFor();
+    await expectChosenInView();
+  });
 }
 
 test("severity and Save stay in reach on a small phone with large text and the keyboard up", async ({ app, page }) => {

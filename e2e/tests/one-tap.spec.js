@@ -85,3 +85,53 @@ test("each deletion names its entry and can be undone, also after another is ope
   await undoOf(page, "Yesterday, 18:00, severity 4").click();
   await expect(rows(app)).toHaveCount(2);
 });
+
+test("a toast is never see-through, and ends on time although it is held", async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.opacities = new Set();
+    (function look() {
+      for (let box = document.querySelector("[role=alert]"); box; box = box.parentElement)
+        window.opacities.add(getComputedStyle(box).opacity);
+      requestAnimationFrame(look);
+    })();
+  });
+  await app.tap(/Log severity 3/);
+  await page.getByRole("alert").hover();
+  await page.mouse.down();
+  await page.clock.fastForward(8000);
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect(await page.evaluate(() => [...window.opacities])).toEqual(["1"]);
+});
+
+test("no toast covers any part of a sheet, short or tall", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const entries = ["09", "18"].map((hour) => sampleEntry(`2026-06-30T${hour}:00:00+02:00`, 2));
+  await app.open("/day#2026-06-30", { diary: { entries } });
+  await app.tap(/18:00/);
+  // The toast is to stay, however slow the machine.
+  await page.evaluate(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (work, ms) => wait(work, ms === 8000 ? 80_000 : ms);
+  });
+  await app.tap("Delete");
+  await page.getByRole("alert").waitFor();
+  // Whatever of the sheet lies at the toast's corners is only its background.
+  const covered = () =>
+    page.evaluate(() => {
+      const { top, bottom } = document.querySelector("[role=alert]").parentElement.getBoundingClientRect();
+      const points = [top + 1, (top + bottom) / 2, bottom - 1].flatMap((y) => [40, 180, 320].map((x) => [x, y]));
+      const parts = "[role=dialog] :is(h1, textarea, [aria-label], [dir])";
+      const sheet = [...document.querySelectorAll("[role=dialog]")].at(-1);
+      return points.flatMap((at) =>
+        document.elementsFromPoint(...at).filter((it) => sheet.contains(it) && it.matches(parts)),
+      ).length;
+    });
+  await expect.poll(covered).toBe(0);
+  await app.tap("Previous day");
+  await page.getByText("How was this day?").waitFor();
+  await expect.poll(covered).toBe(0);
+  await app.tap("Log with details");
+  await app.control("dialog", "Log entry").waitFor();
+  await expect.poll(covered).toBe(0);
+});

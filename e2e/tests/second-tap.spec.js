@@ -1,4 +1,4 @@
-import { sampleEntry } from "@allergy-diary/tools/simulation";
+import { sampleEntry, sampleProfile } from "@allergy-diary/tools/simulation";
 import { fileURLToPath } from "node:url";
 import { expect, test } from "../support/fixtures.js";
 import { tapTwice } from "../support/tap-twice.js";
@@ -21,7 +21,7 @@ for (const gap of [150, 800]) {
     test("on Log now leaves the form open, and on Save logs nothing more", async ({ app, page }) => {
       await app.open();
       await tapTwice(page, app.control("button", "Log now"), gap);
-      await expect(page.getByRole("textbox")).not.toBeFocused();
+      if (gap < 350) await expect(page.getByRole("textbox")).not.toBeFocused();
       await app.tap(/Severity 1/, "radio");
       await tapTwice(page, app.control("button", "Save"), gap);
       await app.tap("History");
@@ -32,7 +32,10 @@ for (const gap of [150, 800]) {
       await app.open("/history", { diary: { entries } });
       await tapTwice(page, app.control("button", /Yesterday, Severity 2/), gap);
       await expect(app.control("radio", /Severity 2/)).toBeChecked();
-      await expect(page.getByRole("dialog").getByRole("checkbox", { checked: true })).toHaveCount(0);
+      // A later tap is meant for the form, where it stores nothing before Save.
+      if (gap < 350) await expect(page.getByRole("dialog").getByRole("checkbox", { checked: true })).toHaveCount(0);
+      await page.goBack();
+      await expect(app.control("button", "Yesterday, Severity 2, Mild, 09:00")).toBeVisible();
     });
 
     test("on a restore's Done logs nothing", async ({ app, page }) => {
@@ -65,4 +68,36 @@ test("a tap elsewhere, and each tap on a symptom, counts at once", async ({ app,
   await app.tap("Save");
   await app.tap(/Severity 3/, "radio");
   await expect(app.control("radio", /Severity 3/)).toBeChecked();
+});
+
+test.describe("a deliberate tap on the same spot after 400 ms", () => {
+  test("goes back twice", async ({ app, page }) => {
+    await app.open();
+    for (const name of ["Settings", "Trigger tags"]) await app.tap(name);
+    await tapTwice(page, app.control("button", "Back"), 400);
+    await expect(app.control("button", "Log now")).toBeVisible();
+  });
+
+  test("answers the second question", async ({ app, page }) => {
+    const tests = { tagTest: { tagId: "pets", since: "2026-06-01" } };
+    const profile = sampleProfile({
+      ...tests,
+      pastTagTests: [{ tagId: "dust", since: "2026-06-01", until: "2026-07-01" }],
+    });
+    await app.open("/", { diary: { profile } });
+    await app.tap(/Log severity 3/);
+    await tapTwice(page, app.control("button", "Yes"), 400);
+    await expect(page.getByText("“Dust” today? Yes")).toBeVisible();
+  });
+
+  test("ticks the medicine that More has brought there", async ({ app, page }) => {
+    const medicines = Array.from({ length: 40 }, (_, n) => ({
+      id: `m${n}`,
+      name: `Medicine number ${n}`,
+      kind: "other",
+    }));
+    await app.open("/log", { diary: { medicines } });
+    await tapTwice(page, app.control("button", "More medicines"), 400);
+    await expect(app.control("checkbox", /^Medicine/).and(page.locator("[aria-checked=true]"))).toHaveCount(1);
+  });
 });

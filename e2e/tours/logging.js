@@ -35,7 +35,7 @@ const busyDiary = (language) => ({
     tagTest: { tagId: "openWindow", since: "2026-06-01" },
   }),
   medicines,
-  remedies: [{ id: "r1", label: "Mattress covers", from: "2026-03-01", until: "2026-06-01" }],
+  remedies: [{ id: "r1", label: "Air filter", from: "2026-03-01", until: "2026-06-01" }],
   entries: [
     sampleEntry("0002-06-04T03:54:00-04:56", 2, { id: "mistyped", createdAt: "2026-06-05T08:00:00+02:00" }),
     sampleEntry("2026-06-29T09:00:00+02:00", 2),
@@ -51,6 +51,11 @@ const logNumber =
       .getByRole("button", { name: new RegExp(`^\\D+ ${severity}\\b.*, \\D+$`) })
       .last()
       .click();
+
+async function outlastToast({ page }) {
+  await page.getByRole("alert").waitFor();
+  await page.clock.fastForward(9000);
+}
 
 const choose =
   (role, index, times = 1) =>
@@ -101,7 +106,7 @@ export const tours = {
       courses: [null, ({ page }) => page.goBack(), /^Mometasone/],
       rename: [null, ({ page }) => page.getByRole("textbox").first().fill("Nasal spray"), "common.actions.save"],
       remedy: ["/remedy#r1"],
-      question: ["/", logNumber(3), ({ page }) => page.clock.fastForward(9000)],
+      question: ["/", logNumber(3), outlastToast],
       usual: [null, "log.followUp.skip", "log.followUp.skip", "treatments.usual.notAll"],
     },
   },

@@ -9,6 +9,7 @@ import { find, launch, openApp, phone, quit, screen, tap } from "./support/app";
 
 /** The sheets that open on one of the diary's records, with its key and a field that must then hold its marked text. */
 const RECORDS = {
+  "/cold": ["2026-06-28"],
   "/log": [`${MARKER}-entry-1`, `${MARKER}-note`],
   "/tag": [`${MARKER}-tag-0`, `${MARKER}-Cat`],
   "/medicine": [`${MARKER}-medicine-0`, `${MARKER}-Cetirizine`],

@@ -57,6 +57,7 @@ test("a save does not wait for a location, and only an entry for now gets one", 
   for (const when of ["Yesterday", "Now"]) {
     await tap("Log now");
     await tap(/Severity 2/, "radio");
+    await tap(/^When/);
     await tap(when, "radio");
     await tap("Save");
   }
@@ -81,7 +82,7 @@ test("a failed write says so and keeps the form", async () => {
 test("the system's picker sets the time, with the offset in force on that day", async () => {
   await openApp("/log");
   await tap(/Severity 2/, "radio");
-  await tap("Other", "radio");
+  await tap(/^When/);
   phone.pickedMoment = new Date("2026-03-27T21:15Z");
   if (Platform.OS === "android") {
     await tap(/Date and time/);
@@ -89,8 +90,8 @@ test("the system's picker sets the time, with the offset in force on that day", 
   } else {
     fireEvent(screen.getByLabelText("Date and time"), "change", { nativeEvent: { timestamp: +phone.pickedMoment } });
   }
-  await tap("Save");
-  await screen.findByText("Entry saved");
+  for (const name of ["Done", "Save"]) await tap(name);
+  await screen.findByText(/^Entry saved · Fri,? 27 Mar/);
   expect(await stored()).toMatchObject([{ loggedAt: "2026-03-27T21:15:00.000+01:00" }]);
 });
 

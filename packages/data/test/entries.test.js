@@ -8,7 +8,7 @@ const NOW = new Date("2026-07-01T12:00:00+02:00");
 const diaryOf = (...entries) => databaseWith({ profile: sampleProfile(), entries });
 const on = (day, details) => sampleEntry(`${day}T08:00:00+02:00`, 1, { id: day, ...details });
 
-test.each([{ symptoms: { cough: 0 } }, { triggerTags: ["dust"] }, { medication: false }, { impact: [] }])(
+test.each([{ symptoms: { cough: 0 } }, { triggerTags: ["dust"] }, { medication: true }, { impact: [] }])(
   "the entry to repeat is the latest with details, such as %j, that is not in the future",
   async (details) => {
     const db = await diaryOf(
@@ -22,6 +22,31 @@ test.each([{ symptoms: { cough: 0 } }, { triggerTags: ["dust"] }, { medication: 
     expect((await data.readLastDetailedEntry(db, NOW)).id).toBe("2026-06-02");
   },
 );
+
+test("a one-tap day is not repeated for its usual medicines or its 'none', but is for one taken as needed", async () => {
+  const spray = { id: "spray", name: "Spray", kind: "other", courses: [{ from: "2026-06-03", until: "2026-06-04" }] };
+  const taken = { medication: true, medicines: ["spray"] };
+  const entries = [on("2026-06-02", taken), on("2026-06-03", taken), on("2026-06-04", taken)];
+  const db = await databaseWith({
+    profile: sampleProfile(),
+    medicines: [spray],
+    entries: [...entries, on("2026-06-05", { medication: false })],
+  });
+  expect((await data.readLastDetailedEntry(db, NOW)).id).toBe("2026-06-02");
+});
+
+test("a day follows a cold if the last logged day was one, up to a week before", async () => {
+  const cold = { ill: true };
+  const days = ["2026-06-02", "2026-06-03", "2026-06-17", "2026-06-28"];
+  const db = await diaryOf(
+    on("2026-06-01", cold),
+    on("2026-06-10", cold),
+    on("2026-06-20", cold),
+    ...days.map((day) => on(day)),
+  );
+  const asked = await data.askedDaysQuery(db, days).queryFn();
+  expect(asked.map(({ followsCold }) => followsCold)).toEqual([true, false, true, false]);
+});
 
 test("there is nothing to repeat in a diary of single taps and mistyped years", async () => {
   const db = await diaryOf(on("2026-06-05"), on("0002-06-05", { medication: true }));

@@ -14,7 +14,16 @@ async function matches(db, filter, span = JUNE) {
   return (await new QueryClient().fetchInfiniteQuery({ ...query, pages: 99 })).pages.flat();
 }
 
-const NOTES = ["Кошка у Алёны", "Übel nach dem Mähen", "Crème, 100% [neu]", "a_b *?", "Straße ^ 🤧", ""];
+const NOTES = [
+  "Кошка у Алёны",
+  "Übel nach dem Mähen",
+  "Crème, 100% [neu]",
+  "a_b *?",
+  "Straße ^ 🤧",
+  "",
+  "Didn’t sleep, mal au cœur, İstanbul, Łódź",
+  "I don't",
+];
 
 test.each([
   ["КОШ", 0],
@@ -28,6 +37,15 @@ test.each([
   ["*", 3],
   ["?", 3],
   ["straße", 4],
+  ["strasse", 4],
+  ["STRASSE", 4],
+  ["didn't", 6],
+  ["coeur", 6],
+  ["CŒUR", 6],
+  ["istanbul", 6],
+  ["İstanbul", 6],
+  ["lodz", 6],
+  ["don’t", 7],
   ["^", 4],
   ["🤧", 4],
   ["übel кошка", null],

@@ -11,7 +11,10 @@ export const EXACT_HOME = { lat: 49.61167, lon: 6.13194 };
 export const EXACT_TRIP = { lat: 48.85341, lon: 2.34887 };
 export const EXACT_FIX = { latitude: 52.52437, longitude: 13.41053 };
 
-/** Four months with every kind of record, findings and a trip. Its coordinates are exact, as if rounding had failed. */
+const COURSE = { from: "2026-04-17", until: "2026-06-23" };
+const COLD_DAY = "2026-06-28";
+
+/** Four months with every kind of record, findings, a cold and a trip. Its coordinates are exact, as if rounding had failed. */
 export function markedDiary(): Backup {
   const diary = simulateDiary({ days: 120, habits: "real" });
   const { tagTest } = diary.profile;
@@ -28,7 +31,12 @@ export function markedDiary(): Backup {
       homeLon,
       tagTest: tagTest && { ...tagTest, tagId: mark(tagTest.tagId) },
     },
-    medicines: diary.medicines.map((medicine) => ({ ...medicine, id: mark(medicine.id), name: mark(medicine.name) })),
+    medicines: diary.medicines.map((medicine, position) => ({
+      ...medicine,
+      id: mark(medicine.id),
+      name: mark(medicine.name),
+      courses: position === 0 ? [COURSE] : medicine.courses,
+    })),
     remedies: diary.remedies.map((remedy) => ({ ...remedy, id: mark(remedy.id), label: mark(remedy.label) })),
     tags: diary.tags.map((tag) => ({ ...tag, id: mark(tag.id), label: mark(tag.label) })),
     entries: diary.entries.map((entry, position) => ({
@@ -36,6 +44,8 @@ export function markedDiary(): Backup {
       ...(position % 20 === 0 ? EXACT_TRIP : EXACT_HOME),
       id: mark(entry.id),
       note: mark("note"),
+      // Within the last week, which a brief tells of.
+      ill: entry.loggedAt.startsWith(COLD_DAY) || null,
       triggerTags: entry.triggerTags.map(mark),
       medicines: entry.medicines.map(mark),
       tagAnswers: Object.fromEntries(Object.entries(entry.tagAnswers).map(([id, answer]) => [mark(id), answer])),
@@ -48,7 +58,7 @@ export function markedDiary(): Backup {
 
 /** These are codes, which can carry no marker. A reloaded page's path may name its screen, so paths are left out. */
 const STAYS_ON_PHONE = new RegExp(
-  `\\b(${[...IMPACTS, ...MEDICINE_KINDS].join("|")})\\b|medic|impact|remed|tagAnswers`,
+  `\\b(${[...IMPACTS, ...MEDICINE_KINDS].join("|")})\\b|\\b(ill|cold|flu)\\b|course|treatment|${COURSE.from}|${COURSE.until}|medic|impact|remed|tagAnswers`,
   "i",
 );
 
@@ -63,7 +73,7 @@ export function leaksIn({ url, body }: SentRequest, headers: object = {}): strin
       /\.\d\d/.test(position) || /49\.61|6\.13\d|48\.85|2\.34\d|52\.52|13\.41/.test(everything),
     "a single past day": pathname === "/conditions" && !(searchParams.get("start") ?? "-01").endsWith("-01"),
     "a place, id, date or note in a brief": /"(lat|lon|id|date|note)"|\d{4}-\d\d-\d\d/.test(body ?? ""),
-    "a medicine, impact, remedy or answer": STAYS_ON_PHONE.test(searchParams.toString() + (body ?? "")),
+    "a treatment, cold, impact or answer": STAYS_ON_PHONE.test(searchParams.toString() + (body ?? "")),
     "a cookie, credential or referrer": Object.keys(headers).some((name) =>
       /^(cookie|authorization|referer)$/i.test(name),
     ),

@@ -51,7 +51,11 @@ export function ChoiceRows({ label, choice, rows, more, fixed = [], children }: 
     <Touchable
       aria-label={`${names}. ${more.label}`}
       onPress={more.onPress}
-      className={clsx("flex-row items-center gap-2 rounded-sheet border px-3 py-1", selectableBox(true))}
+      className={clsx(
+        "flex-row items-center gap-2 rounded-sheet border px-3 py-1",
+        rows > 1 && "my-1",
+        selectableBox(true),
+      )}
     >
       <Text variant={rows > 1 ? "control" : "caption"} className="flex-1">
         {names}

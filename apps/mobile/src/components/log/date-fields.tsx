@@ -1,5 +1,4 @@
 import { type Course, type Day, dateProblems } from "@allergy-diary/domain";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FieldError } from "~/components/ui/field";
@@ -12,12 +11,10 @@ interface DateFieldsProps {
   onChange: (change: { from: Day } | { until: Day }) => void;
   /** Dates that are already stored are not judged again. */
   isStored?: boolean;
-  /** Stands at the end of their line. */
-  children?: ReactNode;
 }
 
 /** The first and the last day of a course, a remedy or a cold, as far as it has them. */
-export function DateFields({ dates, onChange, isStored, children }: DateFieldsProps) {
+export function DateFields({ dates, onChange, isStored }: DateFieldsProps) {
   const { t } = useTranslation("log");
   const problems = dateProblems(dates, useToday());
   const problem = !isStored && (problems.from ?? problems.until);
@@ -35,7 +32,6 @@ export function DateFields({ dates, onChange, isStored, children }: DateFieldsPr
       <View className="flex-row flex-wrap items-end gap-2">
         {field(t("dates.from"), dates.from, (from) => onChange({ from }))}
         {field(t("dates.until"), dates.until, (until) => onChange({ until }))}
-        {children}
       </View>
       <FieldError message={problem && t(`dates.${problem}`)} />
     </View>

@@ -142,14 +142,16 @@ export function EntryForm({ initial, original, lastEntry, offeredTags, medicineU
           </>
         }
       >
-        {isTextLarge && <View className="flex-row">{secondAction}</View>}
-        <SymptomPicker offered={symptoms} felt={draft} onChange={change} />
-        <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
-        <TagPicker choice={tags} rows={rows.tags} onMore={open("tags")} />
-        <MedicinePicker medicines={medicines} rows={rows.medicines} onMore={open("medicines")} />
-        <View className="flex-row flex-wrap items-start gap-x-1.5">
-          <TimeChip loggedAt={draft.loggedAt} onPress={open("time")} />
-          <NoteField note={draft.note} isRefused={Boolean(noteError)} onChange={(note) => change({ note })} />
+        <View className={rows.isRoomy ? "gap-3.5 pt-2" : "gap-1.5"}>
+          {isTextLarge && <View className="flex-row">{secondAction}</View>}
+          <SymptomPicker offered={symptoms} felt={draft} onChange={change} />
+          <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
+          <TagPicker choice={tags} rows={rows.tags} onMore={open("tags")} />
+          <MedicinePicker medicines={medicines} rows={rows.medicines} onMore={open("medicines")} />
+          <View className="flex-row flex-wrap items-start gap-x-1.5">
+            <TimeChip loggedAt={draft.loggedAt} onPress={open("time")} />
+            <NoteField note={draft.note} isRefused={Boolean(noteError)} onChange={(note) => change({ note })} />
+          </View>
         </View>
         {isMending && !timeError && <Text variant="detail">{t("time.mend")}</Text>}
         <FieldError message={over !== "time" && timeError} />

@@ -49,10 +49,9 @@ function OpenQuestion({ asked: { day, entries }, question }: { asked: AskedDay; 
               names(taken) || words.noOf(question),
             )
           : yes}
-        {usual.length > 1 && !taken ? (
+        {usual.length < 2 && no}
+        {usual.length > 1 && !taken && (
           <Chip role="button" label={t("treatments:usual.notAll")} onPress={() => setTaken(usual)} />
-        ) : (
-          no
         )}
         <IconButton
           icon={X}
@@ -68,6 +67,7 @@ function OpenQuestion({ asked: { day, entries }, question }: { asked: AskedDay; 
             ids={usual}
             choice={{ offered: usual, selected: taken, nameOf: words.medicineName, onChange: setTaken }}
           />
+          {no}
         </ChipRow>
       )}
     </View>

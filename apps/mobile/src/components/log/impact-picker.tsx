@@ -18,6 +18,8 @@ export function ImpactPicker({ affected, onChange }: { affected: Affected; onCha
     const rest = IMPACTS.filter((impact) => Boolean(affected?.includes(impact)) !== (impact === tapped));
     onChange(rest.length > 0 ? rest : null);
   }
+  // The report's words for daily activities are too long for a chip in some languages.
+  const nameOf = (impact: Impact) => t(impact === "activities" ? "impact.activities" : `common:impact.${impact}`);
   // Only a name of several words gives way, by taking a second line.
   const option = (name: string, selected: boolean, onPress: () => void) => (
     <View key={name} className={clsx("max-w-full grow", name.includes(" ") && "shrink")}>
@@ -32,9 +34,7 @@ export function ImpactPicker({ affected, onChange }: { affected: Affected; onCha
         aria-label={t("impact.label")}
         className={clsx("flex-row gap-x-1.5", isTextLarge && "flex-wrap")}
       >
-        {IMPACTS.map((impact) =>
-          option(t(`common:impact.${impact}`), Boolean(affected?.includes(impact)), () => toggle(impact)),
-        )}
+        {IMPACTS.map((impact) => option(nameOf(impact), Boolean(affected?.includes(impact)), () => toggle(impact)))}
         {option(t("impact.nothing"), isNothing, () => onChange(isNothing ? null : []))}
       </View>
     </Section>

@@ -10,7 +10,7 @@ const CHIP_PADDING = 32;
 const ROW_HEIGHT = 44;
 /** The form with two lines of a note, and without the rows of its symptoms, tags and medicines. */
 const REST_OF_FORM = 437;
-const ROWS_WHEN_SCROLLING = 5;
+const MOST_ROWS = 2;
 
 // Geist's letters at 14 px, by how wide they roughly are.
 function widthOf(letter: string) {
@@ -42,15 +42,17 @@ export function useRowCounter() {
 
 /**
  * The rows that tags and medicines get beside the symptoms', so that the form does not scroll. Where it scrolls anyway,
- * they get their most.
+ * they get their most. `isRoomy` says that there is a row to spare.
  */
 export function useListRows(symptomRows: number, medicineLabels: string[]) {
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - Math.max(0, bottom - 12);
   const left = Math.floor((height - REST_OF_FORM) / ROW_HEIGHT) - symptomRows;
-  const spare = useTextScale() > 1.1 || left < 2 ? ROWS_WHEN_SCROLLING : left;
-  const medicines = Math.min(useRowCounter()(medicineLabels), Math.ceil(spare / 2));
-  return { medicines, tags: Math.min(2, spare - medicines) };
+  const isScrolling = useTextScale() > 1.1 || left < 2;
+  const spare = isScrolling ? 2 * MOST_ROWS : left;
+  const medicines = Math.min(useRowCounter()(medicineLabels), MOST_ROWS, Math.ceil(spare / 2));
+  const tags = Math.min(MOST_ROWS, spare - medicines);
+  return { medicines, tags, isRoomy: isScrolling || spare > medicines + tags };
 }
 
 export interface Offer {

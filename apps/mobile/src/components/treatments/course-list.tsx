@@ -1,4 +1,5 @@
 import { type Course, type Day, openCourseOf, startedOn, stoppedAfter } from "@allergy-diary/domain";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +24,8 @@ interface CourseListProps {
 export function CourseList({ courses, stored, firstRecorded, onChange }: CourseListProps) {
   const { t } = useTranslation("treatments");
   const today = useToday();
-  const { day } = useFormats();
+  const { day, span } = useFormats();
+  const [opened, setOpened] = useState<Course>();
 
   // Switching straight back takes the switch back, where it would otherwise leave a course of one day.
   const [lastSwitch, setLastSwitch] = useState<{ before: Course[]; after: Course[] }>();
@@ -37,6 +39,23 @@ export function CourseList({ courses, stored, firstRecorded, onChange }: CourseL
   function row(course: Course, index: number) {
     const change = (dates: Partial<Course>) =>
       onChange(courses.map((other) => (other === course ? { ...course, ...dates } : other)));
+    if (course.until && course !== opened && stored.includes(course)) {
+      const { from, until } = course;
+      const dates = from ? span({ from, to: until }) : t("state.remedyUntil", { day: day(until) });
+      return (
+        <View key={index} className="-mr-2.5 flex-row items-center justify-between">
+          <View className="shrink">
+            <Chip role="button" icon={CalendarRange} label={dates} onPress={() => setOpened(course)} />
+          </View>
+          <IconButton
+            icon={Trash}
+            tone="soft"
+            label={`${t("course.delete")}: ${dates}`}
+            onPress={() => onChange(courses.filter((other) => other !== course))}
+          />
+        </View>
+      );
+    }
     const lastDay = course.until ?? today;
     const suggested = firstRecorded && firstRecorded <= lastDay ? firstRecorded : null;
     return (
@@ -56,16 +75,7 @@ export function CourseList({ courses, stored, firstRecorded, onChange }: CourseL
           </>
         )}
         {(course.from ?? course.until) && (
-          <DateFields dates={course} isStored={stored.includes(course)} onChange={change}>
-            {course.until && (
-              <IconButton
-                icon={Trash}
-                tone="soft"
-                label={t("course.delete")}
-                onPress={() => onChange(courses.filter((other) => other !== course))}
-              />
-            )}
-          </DateFields>
+          <DateFields dates={course} isStored={stored.includes(course)} onChange={change} />
         )}
       </View>
     );

@@ -1,6 +1,7 @@
 import { newId, putMedicines } from "@allergy-diary/data";
 import {
   addDays,
+  dayOf,
   type DaySpan,
   hasGoodDates,
   labelKey,
@@ -63,7 +64,7 @@ export function MedicineForm({ original, recorded }: MedicineFormProps) {
   };
   const areDatesGood = courses.every((course) => initial.courses.includes(course) || hasGoodDates(course, today));
   // An earlier version removed a daily medicine without ending its course.
-  const pastCourses = namesake?.courses.filter(({ until }) => until !== null) ?? [];
+  const pastCourses = namesake ? stoppedAfter(namesake.courses, dayOf(namesake.updatedAt ?? today)) : [];
   const medicine: Medicine | undefined =
     !problem && kind && areDatesGood
       ? {
@@ -80,6 +81,9 @@ export function MedicineForm({ original, recorded }: MedicineFormProps) {
   const hasPast = Boolean(recorded) || initial.courses.some(({ from }) => from === null || from < today);
   const needsAsking = hasPast && labelKey(name) !== labelKey(initial.name);
 
+  /** Where it is removed or replaced, today stays its day only if it is already recorded. */
+  const lastDay = recorded?.to === today ? today : addDays(today, -1);
+
   function submit() {
     if (!medicine) {
       setWasRefused(true);
@@ -91,15 +95,13 @@ export function MedicineForm({ original, recorded }: MedicineFormProps) {
   }
 
   function replace(before: Medicine, after: Medicine) {
-    // A day on which the old one is recorded stays the old one's.
-    const firstDay = recorded?.to === today ? addDays(today, 1) : today;
     const next = { id: newId(), name, kind: after.kind, removed: false };
-    write(() => put(...replacedOn({ ...before, courses: after.courses }, next, firstDay)));
+    write(() => put(...replacedOn({ ...before, courses: after.courses }, next, addDays(lastDay, 1))));
   }
 
   function remove(stored: Medicine) {
     write(async () => {
-      const [removed] = await put({ ...stored, courses: stoppedAfter(stored.courses, today), removed: true });
+      const [removed] = await put({ ...stored, courses: stoppedAfter(stored.courses, lastDay), removed: true });
       showToast(t("settings:removed", { name: stored.name }), {
         actions: [undoAction(() => put({ ...stored, updatedAt: removed?.updatedAt }))],
       });
