@@ -84,7 +84,7 @@ const toursOf = (app, page) => ({
   },
   async settings() {
     await app.tap("Settings");
-    for (const row of [/^Privacy/, "Restore a backup", "Data credits"]) {
+    for (const row of [/^Privacy/, "Restore a backup", "Import a CSV diary", "Recent problems", "Data credits"]) {
       await app.tap(row);
       await app.tap("Back");
     }

@@ -81,5 +81,5 @@ test("each tag's uses are counted", async () => {
     on("2026-06-01", { triggerTags: ["smoke"] }),
     on("2026-06-02", { triggerTags: ["smoke", "dust"] }),
   );
-  expect(await data.tagUsesQuery(db).queryFn()).toEqual({ smoke: 2, dust: 1 });
+  expect((await data.usesQuery(db).queryFn()).tags).toEqual({ smoke: 2, dust: 1 });
 });

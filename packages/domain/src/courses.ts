@@ -11,9 +11,14 @@ export const isInCourse = ({ courses }: Medicine, day: Day) => courses.some((cou
 export const isAsNeeded = (medicine: Medicine, day: Day) =>
   medicine.kind !== "preventer" && medicine.kind !== "immunotherapy" && !isInCourse(medicine, day);
 
+/** Whether it is among what the person takes anyway on that day. */
+export const isRegular = (medicine: Medicine, day: Day) =>
+  medicine.courses.length > 0 ? isInCourse(medicine, day) : !isAsNeeded(medicine, day);
+
 /** Whether the day had a medicine that is taken as needed. A regular one says nothing about any one day. */
 export function tookAsNeeded({ day, medication, medicineIds }: DiaryDay, medicines: readonly Medicine[]) {
-  if (medicineIds.length === 0) return medication === true;
+  // A medicine without a name may have been a regular one.
+  if (medicineIds.length === 0) return medication === true && !medicines.some((one) => isRegular(one, day));
   return !medicineIds.every((id) => medicines.some((medicine) => medicine.id === id && !isAsNeeded(medicine, day)));
 }
 

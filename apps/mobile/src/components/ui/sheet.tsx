@@ -25,6 +25,8 @@ interface SheetProps extends BodyProps {
 
 const HANDLE_HEIGHT = 16;
 const TOP_GAP = 8;
+// Sized by its content, it would wait to be measured, and could miss its place when the window changes.
+const FULL_HEIGHT = { enableDynamicSizing: false, snapPoints: ["100%"] };
 export const SLIDE = { duration: 180 };
 
 // The library's own handle and background are announced as sliders.
@@ -73,6 +75,7 @@ export function Sheet({ title, action, pinned, full, isCovered, onClose = goBack
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        {...(full && { ...FULL_HEIGHT, topInset: top + TOP_GAP })}
         animationConfigs={SLIDE}
         enablePanDownToClose
         enableOverDrag={false}

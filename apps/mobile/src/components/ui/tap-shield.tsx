@@ -1,8 +1,6 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { REACH, restSpot, type Spot, useTapStore } from "~/stores/tap-store";
-
-export { restSpot as shieldSpot };
+import { REACH, type Spot, useTapStore } from "~/stores/tap-store";
 
 const takeTouch = () => true;
 const squareAt = (x: number, y: number) => ({ left: x - REACH, top: y - REACH, width: 2 * REACH, height: 2 * REACH });
