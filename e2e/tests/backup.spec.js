@@ -50,7 +50,7 @@ test("back up, delete all, restore, and restore again: the same diary", async ({
   await app.tap("Restore a backup");
   await choose({ app, page }, locked);
   await unlockAndRestore({ app, page });
-  await expect(page.getByText("Your diary already had everything in this backup.")).toBeVisible();
+  await expect(page.getByText("Your diary already had everything in this file.")).toBeVisible();
   await app.tap("Done");
 
   await app.tap("Settings");
@@ -86,6 +86,16 @@ test("a restored profile brings its language, after a cut-off file changed nothi
   await app.tap("Restore");
   await app.tap("Fertig");
   await expect(app.control("button", "Einstellungen")).toBeVisible();
+});
+
+test("a restore during onboarding can be undone, which leads back there", async ({ app, page }) => {
+  await app.open("/", { diary: null });
+  await app.tap("Restore a backup");
+  await choose({ app, page }, JSON.stringify(diary));
+  for (const button of ["Restore", "Undo"]) await app.tap(button);
+  await expect(page.getByText("Your diary is as it was.")).toBeVisible();
+  await app.tap("Done");
+  await expect(app.control("button", "I understand and accept")).toBeVisible();
 });
 
 test("a damaged database can be replaced by a backup, once trying again has not helped", async ({

@@ -51,7 +51,7 @@ function DeleteQuestion({ body, onClose }: { body: string; onClose: () => void }
   const footer = (
     <>
       <Button look="danger" label={t("copy.delete")} onPress={confirm} />
-      <Button look="secondary" label={t("common:actions.cancel")} onPress={onClose} />
+      <Button writes={false} look="secondary" label={t("common:actions.cancel")} onPress={onClose} />
     </>
   );
   return (
@@ -95,8 +95,8 @@ function CopySteps() {
 
   const foundActions = (
     <>
-      <Button label={t("found.restore")} onPress={() => router.navigate("/restore")} />
-      <Button look="danger" label={t("found.delete")} onPress={() => setStep("delete")} />
+      <Button writes={false} label={t("found.restore")} onPress={() => router.navigate("/restore")} />
+      <Button writes={false} look="danger" label={t("found.delete")} onPress={() => setStep("delete")} />
     </>
   );
   return (

@@ -33,6 +33,7 @@ export function PlanScreen({ title, confirm, state, onBack, children }: PlanScre
         <FieldError message={failed?.name === "undo" && t("common:writeFailed")} />
         {progress}
         <Button
+          writes={false}
           label={t("common:actions.done")}
           disabled={Boolean(running)}
           onPress={() => router.dismissTo(profile ? "/" : "/welcome")}

@@ -34,7 +34,7 @@ function Replacement({ backup, damaged, copyKey, onChooseAnother, onBack }: Repl
     });
 
   if (restored) {
-    const done = <Button label={t("common:actions.done")} onPress={() => void openSession()} />;
+    const done = <Button writes={false} label={t("common:actions.done")} onPress={() => void openSession()} />;
     return (
       <Screen title={title} onBack={null} footer={done}>
         <RestoreOutcome plan={restored} />
@@ -57,7 +57,13 @@ function Replacement({ backup, damaged, copyKey, onChooseAnother, onBack }: Repl
       {damaged.length > 0 && <DamagedRecords records={damaged} />}
       <Text tone="soft">{t("restore.effect.replace")}</Text>
       <BackupContents backup={backup} />
-      <Button look="quiet" label={t("restore.chooseAnother")} disabled={Boolean(running)} onPress={onChooseAnother} />
+      <Button
+        writes={false}
+        look="quiet"
+        label={t("restore.chooseAnother")}
+        disabled={Boolean(running)}
+        onPress={onChooseAnother}
+      />
     </Screen>
   );
 }

@@ -36,7 +36,13 @@ export function RestoreFlow({ onBack, children, ...source }: RestoreFlowProps) {
         onSubmit={(passphrase) => unlock(locked, passphrase)}
         onBack={onBack}
       >
-        <Button look="quiet" label={t("restore.chooseAnother")} disabled={Boolean(running)} onPress={choose} />
+        <Button
+          writes={false}
+          look="quiet"
+          label={t("restore.chooseAnother")}
+          disabled={Boolean(running)}
+          onPress={choose}
+        />
       </PassphrasePrompt>
     );
 
@@ -44,6 +50,7 @@ export function RestoreFlow({ onBack, children, ...source }: RestoreFlowProps) {
     <>
       {isReading && <WorkProgress label={t("restore.reading")} share={share} />}
       <Button
+        writes={false}
         label={t(failure ? "restore.chooseAnother" : "restore.choose")}
         busy={Boolean(running)}
         onPress={choose}

@@ -18,12 +18,19 @@ export function RestoreLinks() {
   return (
     <View>
       <Button
+        writes={false}
         look="quiet"
         icon={ArchiveRestore}
         label={t("restore.title")}
         onPress={() => router.navigate("/restore")}
       />
-      <Button look="quiet" icon={FileSpreadsheet} label={t("import.link")} onPress={() => router.navigate("/import")} />
+      <Button
+        writes={false}
+        look="quiet"
+        icon={FileSpreadsheet}
+        label={t("import.link")}
+        onPress={() => router.navigate("/import")}
+      />
     </View>
   );
 }

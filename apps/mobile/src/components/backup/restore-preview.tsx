@@ -39,7 +39,7 @@ function OwnerQuestion({ backup, onYes }: Pick<OpenedBackup, "backup"> & { onYes
   const footer = (
     <>
       <Button label={t("whose.yes")} onPress={onYes} />
-      <Button look="secondary" label={t("whose.no")} onPress={goBack} />
+      <Button writes={false} look="secondary" label={t("whose.no")} onPress={goBack} />
     </>
   );
   return (
@@ -82,6 +82,7 @@ export function RestorePreview({
           {isBlank(plan) && backup.profile && <Text tone="soft">{t("restore.effect.fresh")}</Text>}
           <BackupContents backup={backup} />
           <Button
+            writes={false}
             look="quiet"
             label={t("restore.chooseAnother")}
             disabled={Boolean(state.running)}

@@ -28,7 +28,7 @@ export function ShortList<Item>({ items, nameOf, inline }: ShortListProps<Item>)
       ))}
       {items.length > shown && (
         <View className="-ml-2 max-w-full">
-          <Button look="quiet" label={t("restore.showMore")} onPress={() => setShown(shown + MORE)} />
+          <Button writes={false} look="quiet" label={t("restore.showMore")} onPress={() => setShown(shown + MORE)} />
         </View>
       )}
     </View>

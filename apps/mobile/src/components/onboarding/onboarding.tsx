@@ -64,9 +64,9 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
       ),
       footer:
         sensitivities.length > 0 ? (
-          <Button label={t("common:actions.continue")} onPress={next} />
+          <Button writes={false} label={t("common:actions.continue")} onPress={next} />
         ) : (
-          <Button look="secondary" label={t("sensitivities.unsure")} onPress={next} />
+          <Button writes={false} look="secondary" label={t("sensitivities.unsure")} onPress={next} />
         ),
     },
     place: {
@@ -76,7 +76,12 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
         />
       ),
       footer: (
-        <Button look="secondary" label={home ? t("place.keep", { name: homeName }) : t("later")} onPress={next} />
+        <Button
+          writes={false}
+          look="secondary"
+          label={home ? t("place.keep", { name: homeName }) : t("later")}
+          onPress={next}
+        />
       ),
     },
     privacy: {
@@ -86,7 +91,7 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
           onDiaryInBriefsChange={(chosen) => answer({ diaryInBriefs: chosen })}
         />
       ),
-      footer: <Button label={t("common:actions.continue")} onPress={next} />,
+      footer: <Button writes={false} label={t("common:actions.continue")} onPress={next} />,
     },
     notifications: {
       content: (

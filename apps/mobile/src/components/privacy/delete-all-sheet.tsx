@@ -25,7 +25,7 @@ export function DeleteAllSheet() {
       title={t("erase.question")}
       footer={
         <>
-          <Button look="secondary" label={t("erase.backUpFirst")} onPress={backUpFirst} />
+          <Button writes={false} look="secondary" label={t("erase.backUpFirst")} onPress={backUpFirst} />
           <Button look="danger" label={t("erase.confirm")} onPress={() => eraseWithNotice(eraseEverything)} />
         </>
       }

@@ -36,11 +36,17 @@ export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps
           <>
             {retryButton}
             <Button
+              writes={false}
               look={retryButton ? "secondary" : "primary"}
               label={t(isCopyHere ? "backup:found.restore" : "backup:restore.title")}
               onPress={() => setChoice("restore")}
             />
-            <Button look="secondary" label={t("recovery.startAgain")} onPress={() => setChoice("startAgain")} />
+            <Button
+              writes={false}
+              look="secondary"
+              label={t("recovery.startAgain")}
+              onPress={() => setChoice("startAgain")}
+            />
           </>
         }
       >
@@ -61,7 +67,7 @@ export function RecoveryScreen({ title, body, retryButton }: RecoveryScreenProps
                 label={t("recovery.confirm")}
                 onPress={() => eraseWithNotice(eraseUnreadableDiary)}
               />
-              <Button look="secondary" label={t("common:actions.cancel")} onPress={cancel} />
+              <Button writes={false} look="secondary" label={t("common:actions.cancel")} onPress={cancel} />
             </>
           }
         >
