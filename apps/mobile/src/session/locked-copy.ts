@@ -10,6 +10,7 @@ import {
 import { localDay } from "@allergy-diary/domain";
 import { BackupError, type LockKey, type OnProgress } from "@allergy-diary/domain/backup";
 import { deleteCopy, hasCopy, readCopyKey, replaceCopy, storeCopyKey } from "~/lib/copy-storage";
+import { noteFailure } from "~/lib/failure-log";
 import { randomBytes } from "~/lib/random-bytes";
 
 /** So that a write that is under way cannot bring back a copy that was deleted, or one with the old passphrase. */
@@ -45,7 +46,10 @@ export const renewCopy = (db: Database, { mayRetry }: { mayRetry: boolean }) =>
     const fail = (failure: CopyFailure) => copyState.write(db, { ...state, failure });
     const key = await readCopyKey().catch(() => null);
     if (!key) return fail("keyLost");
-    await write(db, key, {}).catch((error: unknown) => fail(copyFailureOf(error)));
+    await write(db, key, {}).catch((error: unknown) => {
+      noteFailure("lockedCopy", error);
+      return fail(copyFailureOf(error));
+    });
   });
 
 /** The copy that was found has been restored, and is kept current from now on under the same passphrase. */
