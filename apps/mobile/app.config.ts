@@ -54,8 +54,9 @@ const config: ExpoConfig = {
   plugins: [
     // A plugin's changes are applied after those of the plugins below it, so these three have the last word.
     "./plugins/with-fewest-permissions.ts",
-    "./plugins/with-no-system-backup.ts",
+    "./plugins/with-backup-rules.ts",
     "./plugins/with-blank-recents.ts",
+    "./plugins/with-one-file-access.ts",
     ["./plugins/with-shortcut-as-link.ts", { link: `${SCHEME}://log` }],
     // Built with Xcode 27, an app without scenes stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

@@ -5,8 +5,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import withBackupRules from "../../apps/mobile/plugins/with-backup-rules";
 import withBlankRecents from "../../apps/mobile/plugins/with-blank-recents";
-import withNoSystemBackup from "../../apps/mobile/plugins/with-no-system-backup";
+import withOneFileAccess from "../../apps/mobile/plugins/with-one-file-access";
 import withShortcutAsLink from "../../apps/mobile/plugins/with-shortcut-as-link";
 
 const QUICK_ACTIONS_MODULE = "android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt";
@@ -69,19 +70,30 @@ describe("Android", () => {
     ]);
   });
 
-  test("is left out of cloud backups and transfers to a new phone", async () => {
-    expect(application.$["android:allowBackup"]).toBe("false");
+  test("lets the system's backup and transfer carry the locked copy, and nothing else", async () => {
+    expect(application.$["android:allowBackup"]).toBe("true");
 
     const platformProjectRoot = mkdtempSync(join(tmpdir(), "native-config-"));
     onTestFinished(() => rmSync(platformProjectRoot, { recursive: true }));
-    await withNoSystemBackup({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
-    const resource = application.$["android:dataExtractionRules"].slice(1);
-    const rules = readFileSync(join(platformProjectRoot, `app/src/main/res/${resource}.xml`), "utf8");
+    await withBackupRules({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
+    for (const [attribute, route] of [
+      ["fullBackupContent", "full-backup-content"],
+      ["dataExtractionRules", "cloud-backup"],
+      ["dataExtractionRules", "device-transfer"],
+    ]) {
+      const resource = application.$[`android:${attribute}`].slice(1);
+      const rules = readFileSync(join(platformProjectRoot, `app/src/main/res/${resource}.xml`), "utf8");
+      expect(rules.split(new RegExp(`</?${route}>`))[1].trim()).toBe(
+        '<include domain="file" path="allergy-diary-copy.json" />',
+      );
+    }
+  });
 
-    expect(rules).not.toContain("<include");
-    for (const route of ["cloud-backup", "device-transfer"])
-      for (const domain of ["root", "file", "database", "sharedpref", "external"])
-        expect(rules.split(route)[1]).toContain(`<exclude domain="${domain}" path="." />`);
+  test("passes on the address of a saved file, and gives up any folder at each start", async () => {
+    expect(await changed(withOneFileAccess({}).mods.android.mainActivity, MAIN_ACTIVITY)).toMatch(
+      /class MainActivity.*\{\n.*\n {2}override fun onActivityResult[^]*"documentUri"[^]*super\.onCreate\([^]*releasePersistable/,
+    );
+    expect(config.plugins).toContain("./plugins/with-one-file-access.ts");
   });
 
   test("gives the app switcher no picture", async () => {
