@@ -7,6 +7,7 @@ import { ProgressLine } from "~/components/ui/progress-line";
 import { showToast } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { ShareError } from "~/lib/outgoing-file";
+import { noteScreenChange } from "~/stores/tap-store";
 import type { ExportChoices } from "./choices";
 import type { ExportDocument } from "./documents";
 import { useProgress } from "./use-steps";
@@ -29,6 +30,11 @@ export function ShareButton({
       showToast(t(`failed.${error instanceof ShareError ? error.reason : "write"}`), { tone: "danger" }),
     gcTime: 0,
   });
+  function share() {
+    // The system's sheet comes over the screen, and a download is over before a double tap is.
+    noteScreenChange();
+    if (document) mutate(document);
+  }
   return (
     <>
       {isPending && progress !== null && <ProgressLine share={progress} label={t("preparing")} />}
@@ -37,7 +43,7 @@ export function ShareButton({
         label={t(`share.${format}`)}
         disabled={!document}
         busy={isPending}
-        onPress={() => document && mutate(document)}
+        onPress={share}
       />
     </>
   );
