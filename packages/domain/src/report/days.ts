@@ -1,5 +1,5 @@
 import { type Day, dayOf } from "../calendar";
-import { isAsNeeded, isInCourse, tookAsNeeded } from "../courses";
+import { tookAsNeeded } from "../courses";
 import { type DiaryDay, summariseDays } from "../diary-days";
 import type { Entry, Medicine } from "../records";
 import type { MedicineKind, Symptom } from "../vocabulary";
@@ -30,15 +30,9 @@ function csmsOf({ symptoms, medication }: DiaryDay, taken: readonly Medicine[]) 
   return sum / CSMS_SYMPTOMS.length + Math.max(0, ...taken.map(({ kind }) => CSMS_STEPS[kind] ?? 0));
 }
 
-function asNeededOn(logged: DiaryDay, hasUnnamedMedicine: boolean, medicines: readonly Medicine[]) {
-  const { day, medication, medicineIds } = logged;
-  if (medication === null) return null;
-  const took = tookAsNeeded(logged, medicines);
-  if (!hasUnnamedMedicine || (took && medicineIds.length > 0)) return took;
-  // A medicine without a name may have been the regular one.
-  const isRegular = (one: Medicine) => (one.courses.length > 0 ? isInCourse(one, day) : !isAsNeeded(one, day));
-  return medicines.some(isRegular) ? null : true;
-}
+/** A day that names its medicines, or says none, says of every other medicine that it was not taken. */
+const noOrUnknown = ({ medication }: DiaryDay, hasUnnamedMedicine: boolean) =>
+  medication === null || hasUnnamedMedicine ? null : false;
 
 /** The logged days, oldest first. */
 export function reportDays(entries: readonly Entry[], medicines: readonly Medicine[]): ReportDay[] {
@@ -49,7 +43,7 @@ export function reportDays(entries: readonly Entry[], medicines: readonly Medici
   return summariseDays(entries).map((day) => {
     const hasUnnamedMedicine = unnamed.has(day.day);
     const taken = day.medicineIds.flatMap((id) => byId.get(id) ?? []);
-    const asNeeded = asNeededOn(day, hasUnnamedMedicine, medicines);
+    const asNeeded = tookAsNeeded(day, medicines) || noOrUnknown(day, hasUnnamedMedicine);
     return Object.assign(day, {
       hasUnnamedMedicine,
       taken,
@@ -67,11 +61,10 @@ export const had =
   ({ symptoms }) =>
     symptoms[symptom] === undefined ? null : symptoms[symptom] > 0;
 
-/** A day that names its medicines, or says none, says of every medicine whether it was taken. */
 export const took =
   (isMeant: (medicine: Medicine, day: Day) => boolean): Answer =>
-  ({ day, taken, medication, hasUnnamedMedicine }) =>
-    taken.some((medicine) => isMeant(medicine, day)) || (medication === null || hasUnnamedMedicine ? null : false);
+  (logged) =>
+    logged.taken.some((medicine) => isMeant(medicine, logged.day)) || noOrUnknown(logged, logged.hasUnnamedMedicine);
 
 export const tookKind = (kind: MedicineKind) => took((medicine) => medicine.kind === kind);
 

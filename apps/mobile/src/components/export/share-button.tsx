@@ -38,13 +38,7 @@ export function ShareButton({
   return (
     <>
       {isPending && progress !== null && <ProgressLine share={progress} label={t("preparing")} />}
-      <Button
-        icon={Share}
-        label={t(`share.${format}`)}
-        disabled={!document}
-        busy={isPending}
-        onPress={share}
-      />
+      <Button icon={Share} label={t(`share.${format}`)} disabled={!document} busy={isPending} onPress={share} />
     </>
   );
 }
