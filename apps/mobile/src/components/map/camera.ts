@@ -52,7 +52,7 @@ export const centreOf = (camera: Camera) => pointAt(camera, { x: 0, y: 0 });
  * What is drawn and asked for reaches beyond the view, so that a pan has something to uncover. It follows the screen's
  * size, since the view's changes with the legend's text and would ask for the cells again.
  */
-export const drawnSize = ({ width, height }: Size): Size => ({ width: width * 1.6, height: height * 1.1 });
+export const drawnSize = ({ width, height }: Size): Size => ({ width: width * 1.5, height: height * 0.9 });
 
 export function drawnBox(camera: Camera, screen: Size): Box {
   const { width, height } = drawnSize(screen);
