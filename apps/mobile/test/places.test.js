@@ -117,5 +117,5 @@ test("someone allergic only to dust mites gets their season, each month beside h
   await tap("Save place");
   await tap("Back");
   await tap("Compare");
-  await find("img", "April: Sydney 5.0, Moderate; Luxembourg (home) 1.0, Low");
+  await find("img", "April: Sydney ≈5.0, Moderate; Luxembourg (home) ≈1.0, Low");
 });
