@@ -90,7 +90,7 @@ export const tours = {
     },
   },
   copy: {
-    diary: fullDiary,
+    diary: (language) => ({ ...simulateDiary({ days: 10 }), profile: fullDiary(language).profile }),
     stops: {
       offer: [null, asPhone({}, "backup.copy.offer")],
       off: [null, onPhone("/automatic-copy"), shown("backup.copy.turnOn")],

@@ -280,7 +280,7 @@ describe("the automatic copy", () => {
   }
 
   test("is offered on Home, and while it is off nothing readable goes to a new phone", async () => {
-    await openApp("/", { diary });
+    await openApp("/", { diary: simulateDiary({ days: 10 }) });
     await screen.findByText(OFFER);
     await tap("Dismiss the backup reminder");
     await waitFor(() => expect(screen.queryByText(OFFER)).toBeNull());

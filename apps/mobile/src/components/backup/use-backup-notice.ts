@@ -30,23 +30,36 @@ export function useFoundCopyNotice(): NoticeProps | null {
   };
 }
 
-function useCopyNotice(): NoticeProps | null {
+const openCopy = () => router.navigate("/automatic-copy");
+
+/** Null while the person's last dismissal holds. */
+function useDismissal(): NoticeProps["dismiss"] | null {
   const { t } = useTranslation("backup");
   const db = useDatabase();
   const today = useToday();
-  const [status, found] = [useCopyStatus(), useFoundCopyNotice()];
   const dismissedOn = useQuery(copyNoticeDismissal.query(db)).data;
-  const firstDay = useQuery(firstLoggedDayQuery(db)).data ?? null;
-  const onPress = () => router.navigate("/automatic-copy");
-
-  if (status?.failure) return { icon: CircleAlert, title: t("copy.title"), detail: t("copy.failed"), onPress };
-  if (!status || status.isOn || dismissedOn === undefined || isNoticeResting(dismissedOn, today)) return null;
-  const dismiss = {
+  if (dismissedOn === undefined || isNoticeResting(dismissedOn, today)) return null;
+  return {
     label: t("reminder.dismiss"),
     onPress: () => void copyNoticeDismissal.write(db, today).catch(showWriteFailure),
   };
-  if (found) return { ...found, dismiss };
-  return hasLoggedAWeek(firstDay, today) ? { icon: Archive, title: t("copy.offer"), onPress, dismiss } : null;
+}
+
+/** A copy that has failed, or that waits to be restored. It goes before any news. */
+export function useCopyAlert(): NoticeProps | null {
+  const { t } = useTranslation("backup");
+  const [status, found, dismiss] = [useCopyStatus(), useFoundCopyNotice(), useDismissal()];
+  if (status?.failure)
+    return { icon: CircleAlert, title: t("copy.title"), detail: t("copy.failed"), onPress: openCopy };
+  return found && dismiss ? { ...found, dismiss } : null;
+}
+
+function useCopyOffer(): NoticeProps | null {
+  const { t } = useTranslation("backup");
+  const [status, dismiss, today] = [useCopyStatus(), useDismissal(), useToday()];
+  const firstDay = useQuery(firstLoggedDayQuery(useDatabase())).data ?? null;
+  if (!status || status.isOn || status.isFound || !dismiss || !hasLoggedAWeek(firstDay, today)) return null;
+  return { icon: Archive, title: t("copy.offer"), onPress: openCopy, dismiss };
 }
 
 function useFileReminder(): NoticeProps | null {
@@ -64,4 +77,4 @@ function useFileReminder(): NoticeProps | null {
 }
 
 /** A phone offers the copy that keeps itself. A browser can only remind of a file. */
-export const useBackupNotice = CAN_KEEP_COPY ? useCopyNotice : useFileReminder;
+export const useBackupNotice = CAN_KEEP_COPY ? useCopyOffer : useFileReminder;
