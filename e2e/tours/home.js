@@ -30,6 +30,12 @@ async function estimateEverything({ page, backend }) {
   await page.goto(backend.url);
 }
 
+async function withdrawHumidity({ app, backend, words }) {
+  backend.setConditions({ humidityPct: null, source: { weather: "forecast" } });
+  await app.tap(words["forecast.refresh"]);
+  await app.control("main").getByText(words["forecast.levels.noHumidity"]).scrollIntoViewIfNeeded();
+}
+
 export const tours = {
   "home-empty": { diary: emptyDiary, stops: { home: ["/"], history: ["/history"] } },
   home: {
@@ -56,6 +62,7 @@ export const tours = {
     diary: oddDiary,
     stops: {
       estimate: [null, estimateEverything],
+      "no-humidity": [null, withdrawHumidity],
       misdated: ["/history"],
       "empty-day": ["/day#2026-06-29"],
       "old-day": ["/day#2025-01-09"],

@@ -5,8 +5,7 @@ import { useInsightsNotice } from "~/components/insights/use-insights-notice";
 import { ClockNotice } from "~/components/shell/clock-notice";
 import { Notice } from "~/components/ui/notice";
 import { useClockDoubt } from "~/hooks/use-clock-doubt";
-
-const REST_MS = 350;
+import { REST_MS } from "~/stores/tap-store";
 
 /** True for a moment after `value` has changed. */
 function useHasJustChanged(value: unknown) {

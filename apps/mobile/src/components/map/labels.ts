@@ -11,7 +11,7 @@ export interface Label extends Offset {
   name: string;
 }
 
-export const LABEL_WIDTH = 150;
+export const LABEL_WIDTH = 180;
 const [LINE_HEIGHT, LETTER_WIDTH, BREATHING_ROOM] = [16, 7, 34];
 
 /** Every mark in the drawing, then towns from the largest down, wherever a name has room. */
