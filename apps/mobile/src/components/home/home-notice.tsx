@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
-import { useBackupNotice } from "~/components/backup/use-backup-notice";
+import { useBackupNotice, useCopyAlert } from "~/components/backup/use-backup-notice";
 import { useInsightsNotice } from "~/components/insights/use-insights-notice";
 import { ClockNotice } from "~/components/shell/clock-notice";
 import { Notice } from "~/components/ui/notice";
@@ -23,7 +23,7 @@ function useHasJustChanged(value: unknown) {
  */
 export function UnderNotice({ children }: { children: ReactNode }) {
   const doubt = useClockDoubt();
-  const notice = [useInsightsNotice(), useBackupNotice()].find(Boolean);
+  const notice = [useCopyAlert(), useInsightsNotice(), useBackupNotice()].find(Boolean);
   const hasMoved = useHasJustChanged(doubt ? "clock" : notice?.title);
   return (
     <View className="-mt-2 gap-3">
