@@ -34,7 +34,7 @@ function columnsOf({ withNotes, days, treatments, includedTags }: Report, wordin
   const nameOfTag = tagNamer(wording, includedTags);
   const tags = (list: readonly Tag[]) => asList(list.map(nameOfTag));
   const note: Column = [heading.note, (entry) => asText(entry.note)];
-  const remedies = treatments.regular.filter(({ medicine }) => !medicine);
+  const remedies = treatments.regular.filter(({ medicine }) => !medicine).sort((a, b) => (a.name < b.name ? -1 : 1));
   const csmsOn = new Map(days.map(({ day, csms }) => [day, csms && Math.round(csms * 100) / 100]));
   return [
     [heading.date, (entry) => entry.day],

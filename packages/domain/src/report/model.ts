@@ -89,6 +89,8 @@ export function* buildReport(analysed: Analysed, withNotes: boolean, onProgress?
   const figures = figuresOf(days);
   const treatments = yield* treatmentsOf(days, analysed);
   yield;
+  const compared = comparisonsOf(allDays, analysed);
+  yield;
   return {
     period,
     today,
@@ -100,7 +102,7 @@ export function* buildReport(analysed: Analysed, withNotes: boolean, onProgress?
     figures,
     treatments,
     conditions,
-    ...comparisonsOf(allDays, analysed),
+    ...compared,
     entries: months.flatMap((month) => month.entries),
     daysBefore: lengthOf(period) > YEAR + 1 ? [] : allDays.filter(({ day }) => isWithin(before, day)),
     pattern: weeklyPattern(withoutColds(days), period),

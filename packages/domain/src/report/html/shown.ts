@@ -1,3 +1,5 @@
+import type { Steps } from "../../analysis";
+
 /**
  * How much page one shows. What is past a list's number goes to page two. The seasons, wheeze, reliever days and steroid
  * courses are not here, because they always stay.
@@ -40,12 +42,19 @@ const CUTS: Partial<Shown>[] = [
 ];
 
 /** The fullest layout whose chart has room. `backed` counts the findings that are more than hints. */
-export function fitPage<Layout extends { shown: Shown; growth: number }>(
+export function* fitPage<Layout extends { shown: Shown; growth: number }>(
   layOut: (shown: Shown) => Layout,
   backed: number,
-) {
-  const cutUntil = (growth: number, cuts: Partial<Shown>[], first: Layout) =>
-    cuts.reduce((layout, cut) => (layout.growth >= growth ? layout : layOut({ ...layout.shown, ...cut })), first);
+): Steps<Layout> {
+  let layout = layOut(MOST);
+  function* cutUntil(growth: number, cuts: Partial<Shown>[]): Steps<void> {
+    for (const cut of cuts) {
+      yield;
+      if (layout.growth < growth) layout = layOut({ ...layout.shown, ...cut });
+    }
+  }
   const withoutHints = { findings: Math.min(MOST.findings, Math.max(2, backed)) };
-  return cutUntil(0, CUTS, cutUntil(ROOMY, [withoutHints, { tags: false, otherLevels: false }], layOut(MOST)));
+  yield* cutUntil(ROOMY, [withoutHints, { tags: false, otherLevels: false }]);
+  yield* cutUntil(0, CUTS);
+  return layout;
 }

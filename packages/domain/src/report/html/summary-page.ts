@@ -71,6 +71,7 @@ export function* summaryPage(report: Report, wording: Wording): Steps<{ shown: S
   const chart = periodChart(report, wording);
   yield;
   const [top, bottom] = [opening(report, wording), smallPrint(report, wording)];
+  yield;
 
   function layOut(shown: Shown) {
     const above = [...top, ...treatmentsSection(report, wording, shown)];
@@ -81,5 +82,5 @@ export function* summaryPage(report: Report, wording: Wording): Steps<{ shown: S
       markup`${drawAll(above)}${drawn && markup`<section>${heading(chart.title, chart.aside)}${drawn.draw()}</section>`}${drawAll(below)}`;
     return { shown, draw, growth: drawn ? drawn.growth : Math.min(0, room) };
   }
-  return fitPage(layOut, rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length);
+  return yield* fitPage(layOut, rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length);
 }
