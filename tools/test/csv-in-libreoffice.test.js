@@ -35,7 +35,10 @@ const simulated = simulateDiary({ days: 60, today: "2026-02-01", habits: "real" 
 const diary = {
   ...simulated,
   tags: [...simulated.tags, ...AWKWARD.map((label, n) => ({ id: `awkward-${n}`, label }))],
-  medicines: [...simulated.medicines, ...AWKWARD.map((name, n) => ({ id: `awkward-${n}`, name, kind: "other" }))],
+  medicines: [
+    ...simulated.medicines,
+    ...AWKWARD.map((name, n) => ({ id: `awkward-${n}`, name, kind: "other", courses: [] })),
+  ],
   remedies: AWKWARD.map((label, n) => {
     const day = dayOf(simulated.entries[n].loggedAt);
     return { id: `awkward-${n}`, label, from: day, until: day };

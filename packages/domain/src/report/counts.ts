@@ -17,6 +17,10 @@ export const daysInWords = (wording: Wording, count: Count) => stressed(amount(w
 export const ofLoggedDays = (wording: Wording, count: Count) =>
   `${daysInWords(wording, count)} ${wording.t("ofLogged", { count: count.of })}`;
 
+/** "at least 24 of 90 days". People log the bad days, so against those alone every day would be a bad one. */
+export const ofAllDays = (wording: Wording, count: Count, length: number) =>
+  `${daysInWords(wording, { ...count, of: length })} ${wording.t("ofDays", { count: length })}`;
+
 /** "≥ 31", in a table or a list. "At least none" says nothing, so it is a dash. */
 export function daysInShort(count: Count) {
   if (!isMinimum(count)) return String(count.days);

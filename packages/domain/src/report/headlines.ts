@@ -1,5 +1,5 @@
 import { IMPACTS, SYMPTOMS } from "../vocabulary";
-import { amount, daysInShort, daysInWords, ofLoggedDays, stressed } from "./counts";
+import { amount, daysInShort, daysInWords, ofAllDays, ofLoggedDays, stressed } from "./counts";
 import { RESCUE_KINDS } from "./days";
 import type { Count } from "./figures";
 import type { Report } from "./model";
@@ -21,11 +21,9 @@ type Line = (report: Report, wording: Wording) => Headline | null;
 
 const LATEST_COURSES = 3;
 
-/** Against all the period's days: people log the bad ones, so the logged days alone would make every week a bad one. */
-const howOften: Line = ({ period, figures: { symptomDays }, pattern: { longestRun, mayBeLonger } }, wording) => {
+const howOften: Line = ({ period, figures: { symptomDays: count }, pattern: { longestRun, mayBeLonger } }, wording) => {
   const { t } = wording;
   const length = lengthOf(period);
-  const count = { ...symptomDays, of: length };
   if (count.days === 0 && count.said < length)
     return count.said > 0 ? { label: t("often.label"), answer: t("often.none", { days: count.said }) } : null;
 
@@ -33,7 +31,7 @@ const howOften: Line = ({ period, figures: { symptomDays }, pattern: { longestRu
   const exact = (7 * count.days) / length;
   // A minimum is rounded down, so that it stays one.
   const perWeek = isLeast ? Math.floor(exact * 10 + 1e-9) / 10 : exact;
-  const days = `${daysInWords(wording, count)} ${t("ofDays", { count: length })}`;
+  const days = ofAllDays(wording, count, length);
   const answer = [
     length < 7 || (isLeast && perWeek === 0)
       ? t("often.days", { days })
@@ -47,7 +45,7 @@ const howOften: Line = ({ period, figures: { symptomDays }, pattern: { longestRu
   return { label: t("often.label"), answer: sentences([...answer, run && t("often.run", run)]) };
 };
 
-const howBad: Line = ({ figures, comparisons }, wording) => {
+const howBad: Line = ({ period, figures, comparisons }, wording) => {
   const { t, number } = wording;
   const { meanSeverity, worstSeverity: worst, badDays, csms } = figures;
   if (worst === null) return null;
@@ -55,8 +53,10 @@ const howBad: Line = ({ figures, comparisons }, wording) => {
     ({ later }) => later.days.length === badDays.of && later.figures.meanSeverity.value === meanSeverity.value,
   );
   const answer = [
-    !isCompared && meanSeverity.value !== null && t("bad.mean", { mean: stressed(number(meanSeverity.value, 1)) }),
-    !isCompared && t("bad.days", { days: ofLoggedDays(wording, badDays) }),
+    !isCompared &&
+      meanSeverity.value !== null &&
+      t("bad.mean", { mean: `${stressed(number(meanSeverity.value, 1))} (${countOfDays(wording, meanSeverity.of)})` }),
+    !isCompared && badDays.days > 0 && t("bad.days", { days: ofAllDays(wording, badDays, lengthOf(period)) }),
     t("bad.worst", { worst: stressed(String(worst)) }),
     csms.value !== null &&
       t("bad.csms", { mean: stressed(number(csms.value, 1)), days: countOfDays(wording, csms.of) }),

@@ -72,6 +72,7 @@ const STATEMENTS = [
   "Symptoms on",
   "days, or",
   "with 4 or more:",
+  "Severity 3 or more on",
   "Sleep:",
   "Work or school:",
   "Activities:",

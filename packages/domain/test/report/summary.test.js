@@ -39,7 +39,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const words = wordsFor({ entries, medicines: [medicine("m", "antihistamine", "Cetirizine")] });
     expect(words).toContain(
       "How often Symptoms on 21 of 28 days, or 5.3 a week. Weeks running with 4 or more 2 (3 Jun – 16 Jun 2026). " +
-        "How bad Mean severity 2.0. Severity 3 or more on 10 of 28 logged days. Worst 4 of 5. " +
+        "How bad Mean severity 2.0 (28 days). Severity 3 or more on 10 of 28 days. Worst 4 of 5. " +
         "Daily life affected Sleep at least 14 of 28 logged days. Work or school at least 10. ",
     );
     expect(words).toMatch(/As-needed medicine On at least 14 of 28 logged days\W+Cetirizine \(Antihistamine\) ≥ 10/);
@@ -49,7 +49,9 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     [24, "at least 24 of 90 days, or at least 1.8 a week"],
     [12, "at least 12 of 90 days, or at least 0.9 a week"],
   ])("counts %i symptom days against all 90, and rounds the minimum down", (count, often) => {
-    expect(wordsFor({ entries: logged(addDays(TODAY, 1 - count), TODAY), days: 90 })).toContain(often);
+    const words = wordsFor({ entries: logged(addDays(TODAY, 1 - count), TODAY, { severity: 3 }), days: 90 });
+    expect(words).toContain(often);
+    expect(words).toContain(`Severity 3 or more on at least ${count} of 90 days.`);
   });
 
   test("has no line for what was not recorded", () => {
@@ -105,7 +107,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
       ...logged("2026-06-21", "2026-06-25", { severity: 5, ill: true, symptoms: { wheeze: 2 }, medicines: ["r", "s"] }),
     ];
     const words = wordsFor({ entries, medicines: [medicine("r", "reliever"), medicine("s", "oralSteroid")] });
-    expect(words).toContain("Mean severity 1.0. Severity 3 or more on 0 of 20 logged days. Worst 1 of 5.");
+    expect(words).toContain("Mean severity 1.0 (20 days). Worst 1 of 5.");
     expect(words).toContain(
       "Wheeze On at least 5 of 25 logged days. Reliever inhaler at least 5. Steroid tablets at least 5. " +
         "Steroid courses 1 (21 Jun – 25 Jun 2026).",

@@ -24,7 +24,8 @@ export function* pagesInSteps(
   const { pages: extent = "entries" } = report;
   const { shown, draw: drawSummary } = yield* summaryPage(report, wording);
   yield;
-  const sections: Section[] = extent === "first" ? [] : yield* mapInSteps(SUMMARY_SECTIONS, (build) => build(report, wording, shown));
+  const sections: Section[] =
+    extent === "first" ? [] : yield* mapInSteps(SUMMARY_SECTIONS, (build) => build(report, wording, shown));
   if (extent === "entries") sections.push(yield* entriesSection(report, wording, (share) => onProgress?.(share / 3)));
   const pages = [[drawSummary], ...paginate(sections)];
   yield;

@@ -82,5 +82,8 @@ export function* summaryPage(report: Report, wording: Wording): Steps<{ shown: S
       markup`${drawAll(above)}${drawn && markup`<section>${heading(chart.title, chart.aside)}${drawn.draw()}</section>`}${drawAll(below)}`;
     return { shown, draw, growth: drawn ? drawn.growth : Math.min(0, room) };
   }
-  return yield* fitPage(layOut, rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length);
+  return yield* fitPage(
+    layOut,
+    rankedFindings(report).filter((finding) => isBacked(finding) && !isBetter(finding)).length,
+  );
 }
