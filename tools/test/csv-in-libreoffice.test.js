@@ -114,7 +114,7 @@ test.skipIf(isLeftOut).each([
       expect(rows[n]).toMatchObject(expected);
     }
     expect(rows[0][21].value).toBe(report.conditions.get(report.days[0].day).tempMinC);
-    expect(rows[0].at(-1).value).toBe(1.33);
+    expect(rows[0][38].value).toBe(1.33);
 
     // The same import does run a formula that is not guarded.
     expect(openInCalc("=1+1\r\n", `${language}-control`, separator, localeId).hasFormula).toBe(true);

@@ -69,6 +69,6 @@ export const asNeededNames = ({ treatments }: Report, { t }: Wording) =>
     sentences([
       `${ownWords(name)} (${t(`common:medicineKind.${kind}`)})`,
       count.days > 0 && daysInShort(count),
-      coldDays > 0 && t("withCold", { days: coldDays }),
+      coldDays > 0 && t("withCold", { days: count.days > 0 ? `+${coldDays}` : coldDays }),
     ]),
   );

@@ -113,7 +113,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
         "Steroid courses 1 (21 Jun – 25 Jun 2026).",
     );
     expect(words).toContain("Cold or flu 5 days, left out of the other figures and the findings. Mean severity 5.0.");
-    expect(words).toContain("(Reliever inhaler) +5 with a cold");
+    expect(words).toContain("(Reliever inhaler) 5 with a cold");
   });
 
   test("names CSMS only for three days that hold all of it, with their number", () => {
