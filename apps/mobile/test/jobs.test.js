@@ -20,7 +20,7 @@ import {
   openApp,
   phone,
   quit,
-  screen,
+  screen, setClock,
   tap,
   type,
 } from "./support/app";
@@ -224,7 +224,7 @@ test.each([
   await jobsDone();
 
   backend.setConditions({ pollen: { grass: 9.9 } });
-  setPhoneClock(NOW);
+  setClock(NOW);
   await comeBack();
   await screen.findByLabelText(/9\.9 out of 10/);
   await waitFor(async () =>

@@ -24,3 +24,6 @@ export function describeError(error: unknown) {
     chain.push(link);
   return chain.flatMap(describeOne).join("\n") || typeof error;
 }
+
+/** The part of a description that means something without the source code. */
+export const withoutFrames = (description: string) => description.replace(/\n {2}at .*/g, "");

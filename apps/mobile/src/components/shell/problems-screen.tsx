@@ -9,6 +9,7 @@ import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useDayName, useFormats } from "~/hooks/use-formats";
+import { withoutFrames } from "~/lib/describe-error";
 import { type Failure, readFailures } from "~/lib/failure-log";
 import { CopyFailures } from "./copy-failures";
 
@@ -28,7 +29,7 @@ function FailureRow({ where, what, lastAt, times }: Failure) {
         {`${dayName(dayOf(lastAt))}, ${formats.time(clockTimeOf(lastAt))}${times > 1 ? ` · ${times}×` : ""}`}
       </Text>
       <Text selectable variant="caption" tone="faint">
-        {what}
+        {withoutFrames(what)}
       </Text>
     </View>
   );
