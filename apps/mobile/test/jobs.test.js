@@ -20,7 +20,8 @@ import {
   openApp,
   phone,
   quit,
-  screen, setClock,
+  screen,
+  setClock,
   tap,
   type,
 } from "./support/app";
