@@ -121,14 +121,14 @@ test("on a trip the card, the outlook's days and the brief are about that place"
   await screen.findByText(MORNING);
   phone.location = { granted: true, coords: { latitude: -37.81, longitude: 144.96 } };
   await goThrough("background", "active");
-  await screen.findByText("Melbourne");
+  await screen.findAllByText("Melbourne");
   await jobsDone();
   expect(sentBriefs().map(grassToday)).toEqual([5, 6.8]);
   expect(await storedOn("2026-07-02")).toMatchObject([MELBOURNE]);
 
   phone.location = { granted: false };
   await goThrough("background", "active");
-  await screen.findByText("Luxembourg");
+  await screen.findAllByText("Luxembourg");
 });
 
 test("a change of language offline keeps the old text, marked", async () => {
