@@ -71,10 +71,15 @@ for (const language of ["en", "de", "ru"])
       await expectCleanPages(page, htmlOf(report, language));
     });
 
-test("two seasons print cleanly in every language", async ({ page }) => {
+function twoSeasonsReport() {
   const diary = twoSeasons();
   const report = reportOf(diary, { days: "year", today: dayOf(diary.exportedAt), wholeDiary: true }, false);
-  for (const language of LANGUAGES) await expectCleanPages(page, htmlOf({ ...report, pages: "summary" }, language));
+  return { ...report, pages: "summary" };
+}
+
+test("two seasons print cleanly in every language", async ({ page }) => {
+  const report = twoSeasonsReport();
+  for (const language of LANGUAGES) await expectCleanPages(page, htmlOf(report, language));
 });
 
 test("two pairs of seasons, with every row, leave a crowded page one whole", async ({ page }) => {
@@ -93,9 +98,9 @@ test("two pairs of seasons, with every row, leave a crowded page one whole", asy
 });
 
 test("a phone whose own font is wider keeps its pages", async ({ page }) => {
-  const report = crowdedReport(150);
-  const html = htmlOf({ ...report, entries: report.entries.slice(-60) }, "de");
-  await expectCleanPages(page, html.replace("Helvetica,", 'Verdana, "DejaVu Sans", Helvetica,'));
+  const crowded = crowdedReport(150);
+  for (const report of [twoSeasonsReport(), { ...crowded, entries: crowded.entries.slice(-60) }])
+    await expectCleanPages(page, htmlOf(report, "en").replace("Helvetica,", 'Verdana, "DejaVu Sans", Helvetica,'));
 });
 
 for (const language of LANGUAGES)

@@ -33,6 +33,7 @@ export const VALUE_WIDTH = 44;
 /** In ems, of Helvetica and Arial. Any other font is scaled to it, so that its lines break no earlier than planned. */
 const DIGIT_WIDTH = 0.556;
 
+// Bold and italic runs have no line height, because their fonts round differently and would add a pixel to each line.
 export const STYLES = `
 @page { margin: 0 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
@@ -55,6 +56,7 @@ footer { height: ${FOOTER_HEIGHT}px; padding-top: 5px; font-size: 9px; color: #5
 small, .fine { font-size: ${FINE.size}px; line-height: ${FINE.line}px; font-weight: 400 }
 .lead { font-size: ${LEAD.size}px; line-height: ${LEAD.line}px }
 .strong { font-weight: 700 }
+b, i { line-height: 0 }
 .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 h1 { font-size: 21px; line-height: 26px; letter-spacing: -0.3px }
 h2 { font-size: 11.5px; line-height: 15px; white-space: nowrap }
@@ -104,7 +106,7 @@ svg .tick { font-size: 9px; fill: #555 }
 svg .figure { font-size: 8.5px; text-anchor: middle }
 svg .end { text-anchor: end }
 .legend { display: flex; flex-wrap: wrap; gap: 0 8px; margin-top: 2px }
-.legend svg { display: inline-block; margin-right: 3px }
+.legend svg { display: inline-block; margin: 2px 3px 0 0; vertical-align: top }
 .ink { fill: #222 }
 .outside { fill: #f0f0f0 }
 .pale { fill: #ccc }
