@@ -21,7 +21,7 @@ test("the second half of a double tap that closes a cell opens no other, and the
   await tap(/^Centre: 5.0 Moderate/);
   const [close, cellTitle] = [await find("button", "Close"), "Dominant allergen: Grass"];
   const touch = { x: 200, y: 300, absoluteX: 200, absoluteY: 300 };
-  const tapMap = () => fireGestureHandler(getByGestureTestId("map-tap"), [touch]);
+  const tapMap = () => fireGestureHandler(getByGestureTestId("map-tap"), [touch, touch]);
   await act(async () => {
     fireEvent.press(close, { nativeEvent: { pageX: 200, pageY: 300 } });
     tapMap();
