@@ -16,6 +16,7 @@ import {
   surveyColumns,
   type Table,
   valueKey,
+  withColumn,
 } from "@allergy-diary/domain/importing";
 import { DATE_ORDERS, fold } from "@allergy-diary/domain/spellings";
 import { reportWording } from "@allergy-diary/locales/report";
@@ -84,13 +85,10 @@ function readingOf(table: Table, options: Options): Reading {
   const survey = (date: number, severity: number) => runThrough(surveyColumns(table, date, severity));
   if (own) return { ...own, order: orderOf(survey(own.date, own.severity), options["date-order"]) };
 
-  const columns = suggestColumns(table);
+  let columns = suggestColumns(table);
   for (const role of COLUMN_ROLES) {
     const name = options[role];
-    if (name === undefined) continue;
-    const column = columnNamed(table, role, name);
-    for (const other of COLUMN_ROLES) if (columns[other] === column && !options[other]) columns[other] = null;
-    columns[role] = column;
+    if (name !== undefined) columns = withColumn(columns, role, columnNamed(table, role, name));
   }
   const { date, severity } = columns;
   if (date === null || severity === null) {

@@ -1,6 +1,7 @@
 import { isDate, readClock } from "../spellings";
 import { meaningOf } from "./headings";
 import { ImportError } from "./import-error";
+import { shorten } from "./shorten";
 import { cellOf, dateReader, SAMPLE_ROWS, type Table } from "./table";
 
 export const COLUMN_ROLES = ["date", "severity", "time", "tags", "note"] as const;
@@ -33,4 +34,17 @@ export function suggestColumns({ headings, rows }: Table): Columns {
     tags: theOnly(named("tags")),
     note: theOnly(named("note")),
   };
+}
+
+/** Gives a column a role, and takes it from any other that had it. */
+export function withColumn(columns: Columns, role: ColumnRole, column: number | null): Columns {
+  const changed = { ...columns };
+  for (const other of COLUMN_ROLES) if (changed[other] === column) changed[other] = null;
+  return { ...changed, [role]: column };
+}
+
+/** A column's first few values, each on one short line. */
+export function examplesOf({ rows }: Table, column: number) {
+  const cells = rows.slice(0, SAMPLE_ROWS).map((row) => shorten(cellOf(row, column).replace(/\s+/g, " "), 24));
+  return [...new Set(cells)].filter(Boolean).slice(0, 3);
 }

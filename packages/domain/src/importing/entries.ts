@@ -1,4 +1,5 @@
 import type { Steps } from "../analysis/steps";
+import { type OnProgress, partOf } from "../backup/progress";
 import { type Day, dayOf, isMisdated } from "../calendar";
 import { NO_DETAILS } from "../entry-details";
 import type { Lists } from "../record-kinds";
@@ -7,10 +8,10 @@ import { isBlank } from "../spellings";
 import { labelKey } from "../tags";
 import { LIMITS, type Severity } from "../vocabulary";
 import { momentReader } from "./moments";
-import { medicineRegister, remediesOf, shorten, tagRegister } from "./named-records";
+import { medicineRegister, remediesOf, tagRegister } from "./named-records";
 import type { Reading, RowDetails } from "./reading";
-import { ROWS_PER_STEP } from "./survey";
-import { cellOf, type Row, type Table } from "./table";
+import { shorten } from "./shorten";
+import { cellOf, eachRow, type Row, type Table } from "./table";
 
 export type RowFault = "date" | "time" | "misdated" | "noSeverity" | "severity" | "details" | "cells";
 
@@ -42,7 +43,7 @@ interface ReadRow extends RowDetails {
 
 const minuteOf = ({ loggedAt }: { loggedAt: string }) => loggedAt.slice(0, 16);
 
-function* readRows({ headings, rows }: Table, reading: Reading, today: Day) {
+function* readRows({ headings, rows }: Table, reading: Reading, today: Day, onProgress: OnProgress) {
   const momentOf = momentReader(headings, reading);
   const inMinute = new Map<string, number>();
 
@@ -66,12 +67,12 @@ function* readRows({ headings, rows }: Table, reading: Reading, today: Day) {
   }
 
   const [kept, leftOut]: [ReadRow[], LeftOutRow[]] = [[], []];
-  for (const [at, row] of rows.entries()) {
-    if (at % ROWS_PER_STEP === 0) yield;
+  function sort(row: Row) {
     const result = read(row);
     if (typeof result !== "string") kept.push(result);
     else leftOut.push({ row: row.number, text: shorten(cellOf(row, reading.date), 30), fault: result });
   }
+  yield* eachRow(rows, sort, onProgress);
   return { kept, leftOut };
 }
 
@@ -100,8 +101,8 @@ function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
 const distinct = (ids: string[]) => (ids.length > 1 ? [...new Set(ids)] : ids);
 
 /** The records that a table adds to the diary `here`. It changes none of those. */
-export function* importRows(table: Table, reading: Reading, here: ImportedLists, today: Day): Steps<Imported> {
-  const { kept, leftOut } = yield* readRows(table, reading, today);
+export function* importRows(table: Table, reading: Reading, here: ImportedLists, today: Day, onProgress?: OnProgress): Steps<Imported> {
+  const { kept, leftOut } = yield* readRows(table, reading, today, partOf(onProgress, 0, 0.7));
   const fresh = yield* withoutHeld(kept, here.entries);
   const names = new Set<string>();
   for (const { tags, answers = [] } of fresh) {
@@ -111,8 +112,7 @@ export function* importRows(table: Table, reading: Reading, here: ImportedLists,
   const [tags, medicines] = [tagRegister(here.tags, names, reading.wording), medicineRegister(here.medicines)];
 
   const [entries, shortened]: [Entry[], number[]] = [[], []];
-  for (const [at, row] of fresh.entries()) {
-    if (at % ROWS_PER_STEP === 0) yield;
+  function add(row: ReadRow) {
     const { id, loggedAt, severity, symptoms = {}, medication = null, impact = null, ill = null, answers = [] } = row;
     const note = shorten(row.note, LIMITS.noteLength);
     if (note !== row.note) shortened.push(row.number);
@@ -124,6 +124,7 @@ export function* importRows(table: Table, reading: Reading, here: ImportedLists,
       medicines: distinct(row.medicines?.flatMap(medicines.idOf) ?? []),
     });
   }
+  yield* eachRow(fresh, add, partOf(onProgress, 0.7, 1));
 
   const days = new Map(kept.map(({ loggedAt, remedies = [] }) => [dayOf(loggedAt), remedies]));
   yield;

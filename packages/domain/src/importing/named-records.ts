@@ -6,15 +6,10 @@ import { type Medicine, medicineSchema, type Remedy, type Tag } from "../records
 import { tagNamer, type Wording } from "../report/wording";
 import { labelKey, tidyLabel } from "../tags";
 import { DEFAULT_TAGS, LIMITS, type MedicineKind } from "../vocabulary";
+import { shorten } from "./shorten";
 
 /** The same in every import, and without the name, which the person may later change to hide it. */
 const idFor = (...parts: string[]) => `csv-${bytesToHex(sha256(utf8ToBytes(parts.join(" ")))).slice(0, 16)}`;
-
-export function shorten(text: string, limit: number) {
-  if (text.length <= limit) return text;
-  const characters = [...text.slice(0, 2 * limit + 2)];
-  return characters.length <= limit ? text : `${characters.slice(0, limit - 1).join("")}…`;
-}
 
 /** Finds the record of each name, or makes one. `used` holds them all, in the order of their first use. */
 function register<Item extends { id: string }>(known: [name: string, Item][], limit: number) {

@@ -1,14 +1,15 @@
 import type { Steps } from "../analysis/steps";
+import type { OnProgress } from "../backup/progress";
 import { type Day, dayFromNumber } from "../calendar";
 import { type DateOrder, DateSurvey, isBlank, isDate, orderInHeading, readStamp } from "../spellings";
 import { labelKey } from "../tags";
 import { SEVERITIES, type Severity } from "../vocabulary";
-import { cellOf, dateReader, type Table } from "./table";
+import { shorten } from "./shorten";
+import { cellOf, dateReader, eachRow, type Row, type Table } from "./table";
 
 /** The severity that each of a column's values stands for, by `valueKey`. Rows with any other value are left out. */
 export type Scale = ReadonlyMap<string, Severity>;
 
-export const ROWS_PER_STEP = 100;
 /** A scale of 0 to 100 is the finest. A column with more values holds something else. */
 export const MAX_VALUES = 101;
 
@@ -54,21 +55,21 @@ function suggestScale(heading: string, counts: Map<string, { rows: number }>) {
 }
 
 /** What the date and severity columns hold, and so what is left to ask. */
-export function* surveyColumns({ headings, rows }: Table, date: number, severity: number): Steps<Survey> {
+export function* surveyColumns({ headings, rows }: Table, date: number, severity: number, onProgress?: OnProgress): Steps<Survey> {
   const dates = new DateSurvey();
   const dateIn = dateReader(headings);
   const counts = new Map<string, { text: string; rows: number }>();
-  for (const [at, row] of rows.entries()) {
-    if (at % ROWS_PER_STEP === 0) yield;
+  function observe(row: Row) {
     const [written, text] = [dateIn(row, date), cellOf(row, severity)];
     dates.observe(written);
     // A row of totals has a value, and no date.
-    if (isBlank(text) || counts.size > MAX_VALUES || !isDate(written)) continue;
+    if (isBlank(text) || counts.size > MAX_VALUES || !isDate(written)) return;
     const key = valueKey(text);
-    const count = counts.get(key) ?? { text, rows: 0 };
+    const count = counts.get(key) ?? { text: shorten(text, 40), rows: 0 };
     counts.set(key, count);
     count.rows++;
   }
+  yield* eachRow(rows, observe, onProgress);
 
   const { orders, example } = dates.result();
   const readings = orders.map((order) => {

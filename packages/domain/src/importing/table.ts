@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 import type { Steps } from "../analysis/steps";
+import { eachInSteps, type OnProgress } from "../backup/progress";
 import { isDate, joinDate } from "../spellings";
 import { meaningOf } from "./headings";
 import { ImportError } from "./import-error";
@@ -26,6 +27,12 @@ export const SAMPLE_ROWS = 30;
 
 export const cellOf = ({ cells }: Row, column: number | null | undefined) => cells[column ?? -1]?.trim() ?? "";
 
+/** Visits rows a few at a time, and reports the share that is done. */
+export function eachRow<Item>(rows: readonly Item[], visit: (row: Item) => void, onProgress?: OnProgress) {
+  let done = 0;
+  return eachInSteps(rows, visit, (count) => onProgress?.((done += count) / rows.length));
+}
+
 const isFilled = (cell: string) => /\S/.test(cell);
 const countOf = (cells: string[], test: (cell: string) => unknown) => cells.filter(test).length;
 
@@ -42,6 +49,7 @@ function* slicesOf(text: string, delimiter: string) {
     } while (parsed.errors[0]?.code === "MissingQuotes" && end < text.length);
     const rows = parsed.data.map((cells, at) => ({ number: before + at + 1, cells }));
     yield {
+      share: end / text.length,
       rows: rows.filter(({ cells }) => cells.some(isFilled)),
       brokenRow: parsed.errors[0] && before + (parsed.errors[0].row ?? 0) + 1,
     };
@@ -82,7 +90,7 @@ function* layoutOf(text: string) {
 }
 
 /** Throws an `ImportError` that names the cause. */
-export function* readTable(bytes: Uint8Array): Steps<Table> {
+export function* readTable(bytes: Uint8Array, onProgress?: OnProgress): Steps<Table> {
   const text = textOf(bytes);
   yield;
   const { separator, header } = yield* layoutOf(text);
@@ -93,6 +101,7 @@ export function* readTable(bytes: Uint8Array): Steps<Table> {
     if (slice.brokenRow) throw new ImportError("quote", slice.brokenRow);
     for (const row of slice.rows) if (row.number > (header?.number ?? 0) && !isHeader(row)) rows.push(row);
     if (rows.length > MAX_ROWS) throw new ImportError("tooManyRows");
+    onProgress?.(slice.share);
     yield;
   }
   const width = Math.max(0, ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.length));

@@ -1,0 +1,70 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Sheet from "lucide-react-native/icons/sheet";
+import { useTranslation } from "react-i18next";
+import { ImportPreview } from "~/components/backup/import-preview";
+import { WorkProgress } from "~/components/backup/work-progress";
+import { Button } from "~/components/ui/button";
+import { Card } from "~/components/ui/card";
+import { FieldError } from "~/components/ui/field";
+import { Screen } from "~/components/ui/screen";
+import { EmptyView } from "~/components/ui/states";
+import { ColumnsStep } from "./columns-step";
+import { MeaningsStep } from "./meanings-step";
+import { RowsLeftOut } from "./rows-left-out";
+import { useImport } from "./use-import";
+
+export function ImportScreen() {
+  const { t } = useTranslation(["importing", "backup"]);
+  const state = useImport();
+  const { draft, failure, running, share } = state;
+
+  if (draft?.step === "columns") return <ColumnsStep draft={draft} state={state} />;
+  if (draft?.step === "meanings" && draft.surveyed) return <MeaningsStep draft={draft} surveyed={draft.surveyed} state={state} />;
+  if (draft?.imported) {
+    const { lists, alreadyHere } = draft.imported;
+    const [title, back] = [t("title"), () => state.back(draft)];
+    const rows = <RowsLeftOut imported={draft.imported} />;
+    if (lists.entries.length + alreadyHere > 0)
+      return (
+        <ImportPreview title={title} imported={lists} onBack={back}>
+          {rows}
+        </ImportPreview>
+      );
+    return (
+      <Screen title={title} onBack={back}>
+        <FieldError message={t("noEntries")} />
+        {rows}
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {running === "read" && <WorkProgress label={t("reading")} share={share} />}
+      <Button
+        label={t(failure ? "backup:restore.chooseAnother" : "backup:restore.choose")}
+        busy={Boolean(running)}
+        onPress={state.choose}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("title")} footer={footer}>
+      {failure ? (
+        <EmptyView icon={CircleAlert} title={t("backup:refused.title")}>
+          <Card>
+            <FieldError
+              message={
+                failure.reason === "unreadable" || failure.reason === "backup"
+                  ? t("backup:refused.unreadable")
+                  : t(`refused.${failure.reason}`, { row: failure.row })
+              }
+            />
+          </Card>
+        </EmptyView>
+      ) : (
+        <EmptyView icon={Sheet} title={t("choose.title")} body={t("choose.body")} />
+      )}
+    </Screen>
+  );
+}
