@@ -1,19 +1,20 @@
 import { type CellDay, type Part, rankOf, WITHDRAWN } from "../store";
 import { QUANTITIES } from "./quantities";
 import { partOf, type Reading } from "./readings";
-import { coveredHours, type Samples, statistic } from "./statistics";
+import { highestEightHours, summarise } from "./statistics";
 import type { Timeline } from "./timeline";
 
 /** Three quarters of a day, as air-quality agencies ask for a daily value. */
 const WHOLE_DAY_HOURS = 18;
 const DROPPED = "Days with less than 18 hours of readings were left out.";
-const KEPT =
-  "Some values rest on less than 18 hours, and give way to any whole day's. If each is a whole day's, add --daily.";
+const KEPT = "Values from under 18 hours give way to any whole day's. If each is a whole day's, add --daily.";
+
+export type OnProgress = (share: number) => void;
 
 /** An operator's file, opened and understood. Reading its rows may still throw a refusal, or add a note. */
 export interface SourceFile {
   parts: Part[];
-  rows(onProgress: (share: number) => void): Iterable<CellDay>;
+  rows: (onProgress: OnProgress) => Iterable<CellDay>;
   /** What the operator should know about how the file was read. */
   notes: Set<string>;
 }
@@ -33,8 +34,6 @@ export const finalLast = (a: Reading, b: Reading) => Number(a.final) - Number(b.
 /** Where a place's values came from, and how far from the cell that is. */
 type Origin = Pick<CellDay, "station" | "run"> & { measured: boolean; distanceKm: number };
 
-const isWithdrawn = (value: unknown) => value === WITHDRAWN;
-
 /** The daily values of some places, filled one reading at a time. The one place that decides whether a day is whole. */
 export class DayTable {
   private readonly values: Float32Array;
@@ -51,19 +50,20 @@ export class DayTable {
     this.short = new Uint8Array(this.values.length);
   }
 
-  add(place: number, { quantity, id, final }: Reading, samples: Samples, timeline: Timeline) {
+  add(place: number, { quantity, id, final }: Reading, samples: Float32Array, timeline: Timeline) {
     const columns = this.layout.columns.get(id) ?? [];
-    const hasWholeDay = timeline.days.some((span) => coveredHours(samples, timeline, span) >= WHOLE_DAY_HOURS);
-    for (const span of timeline.days) {
+    const days = timeline.days.map((span) => ({ span, summary: summarise(samples, timeline, span) }));
+    const hasWholeDay = days.some(({ summary }) => summary.covered >= WHOLE_DAY_HOURS);
+    for (const { span, summary } of days) {
       // A day's single temperature is neither its highest nor its lowest.
       if (quantity === "temperature" && (span.to - span.from === 1 || timeline.hours[span.from] === 24)) continue;
       const start = (place * this.dayCount + span.day - this.firstDay) * this.layout.parts.length;
-      const covered = coveredHours(samples, timeline, span);
+      const { covered, withdrawn } = summary;
       const short = covered < WHOLE_DAY_HOURS;
       if (short && covered > 0) this.notes.add(hasWholeDay ? DROPPED : KEPT);
       // The few night hours at the end of a forecast would pass for a day without pollen.
       if (covered === 0 || (short && hasWholeDay)) {
-        if (covered + coveredHours(samples, timeline, span, isWithdrawn) < WHOLE_DAY_HOURS) continue;
+        if (covered + withdrawn < WHOLE_DAY_HOURS) continue;
         for (const at of columns) if (Number.isNaN(this.values[start + at])) this.values[start + at] = WITHDRAWN;
         continue;
       }
@@ -72,7 +72,7 @@ export class DayTable {
         const at = start + (columns[given] ?? NaN);
         const held = this.values[at] ?? NaN;
         if (short && (wholeDay || (Number.isFinite(held) && !this.short[at]))) return;
-        const daily = statistic(by, samples, timeline, span);
+        const daily = by === "max8h" ? highestEightHours(samples, timeline, span) : summary[by];
         const value = then ? then(daily) : daily;
         if (!final && held > value && this.short[at] === Number(short)) return;
         this.values[at] = value;

@@ -10,7 +10,12 @@ const isWholeType = ({ id, final, quantity }: Reading) =>
   final || (quantity === "grass" && (id === "poaceae" || id.startsWith("given ")));
 
 /** Refuses to add up a type's taxa while unknown columns or variables may hold more of them. */
-export function checkSums(readings: readonly Reading[], mayBePollen: string[], { ignoreUnknown }: ImportOptions) {
+export function checkSums(
+  readings: readonly Reading[],
+  suspects: { name: string }[],
+  { ignoreUnknown }: ImportOptions,
+) {
+  const mayBePollen = suspects.map(({ name }) => name);
   const summed = POLLEN_TYPES.filter((type) => {
     const ofType = readings.filter(({ quantity }) => quantity === type);
     return ofType.length > 0 && !ofType.some(isWholeType);

@@ -1,50 +1,35 @@
-import type { Statistic } from "./quantities";
 import { MS_PER_HOUR, type Timeline } from "./timeline";
 
-/** NaN where a file says nothing, and `WITHDRAWN` where it says that there is no value. */
-export type Samples = Float32Array;
+export type Statistic = "mean" | "max" | "min" | "sum" | "max8h";
 type Span = { from: number; to: number };
 
-export function coveredHours(
-  samples: Samples,
-  { hours }: Timeline,
-  { from, to }: Span,
-  counts: (value: unknown) => boolean = Number.isFinite,
-) {
-  let covered = 0;
-  for (let at = from; at < to; at++) if (counts(samples[at])) covered += hours[at] ?? NaN;
-  return covered;
-}
-
-export function statistic(by: Statistic, samples: Samples, timeline: Timeline, span: Span): number {
-  if (by === "max8h") return highestEightHours(samples, timeline, span);
-  let [sum, weighted, covered, max, min] = [0, 0, 0, -Infinity, Infinity];
-  for (let at = span.from; at < span.to; at++) {
+/** What the samples of a span add up to. A sample is NaN where a file says nothing, and -Infinity where it withdraws. */
+export function summarise(samples: Float32Array, { hours }: Timeline, { from, to }: Span) {
+  let [sum, weighted, covered, withdrawn, max, min] = [0, 0, 0, 0, -Infinity, Infinity];
+  for (let at = from; at < to; at++) {
     const value = samples[at] ?? NaN;
+    const length = hours[at] ?? 0;
+    if (value === -Infinity) withdrawn += length;
     if (!Number.isFinite(value)) continue;
-    const hours = timeline.hours[at] ?? NaN;
     sum += value;
-    weighted += value * hours;
-    covered += hours;
+    weighted += value * length;
+    covered += length;
     if (value > max) max = value;
     if (value < min) min = value;
   }
-  return by === "mean" ? weighted / covered : by === "sum" ? sum : by === "max" ? max : min;
+  return { mean: weighted / covered, sum, max, min, covered, withdrawn };
 }
 
-function highestEightHours(samples: Samples, timeline: Timeline, span: Span) {
+/** The highest mean of eight hours of which six have readings, or else the mean of all. */
+export function highestEightHours(samples: Float32Array, timeline: Timeline, span: Span) {
   const { times, hours } = timeline;
-  let [highest, weighted, covered, start] = [-Infinity, 0, 0, span.from];
-  const include = (at: number, sign: number) => {
-    if (!Number.isFinite(samples[at])) return;
-    weighted += sign * (samples[at] ?? NaN) * (hours[at] ?? NaN);
-    covered += sign * (hours[at] ?? NaN);
-  };
-  for (let end = span.from; end < span.to; end++) {
-    include(end, 1);
-    while ((times[end] ?? NaN) - (times[start] ?? NaN) >= 8 * MS_PER_HOUR) include(start++, -1);
-    const full = (times[end] ?? NaN) - (times[span.from] ?? NaN) + (hours[end] ?? NaN) * MS_PER_HOUR;
-    if (covered >= 6 && full >= 8 * MS_PER_HOUR) highest = Math.max(highest, weighted / covered);
+  let highest = -Infinity;
+  for (let from = span.from, last = from; last < span.to; last++) {
+    const [time, start] = [times[last] ?? NaN, times[span.from] ?? NaN];
+    while (time - (times[from] ?? NaN) >= 8 * MS_PER_HOUR) from++;
+    if ((time - start) / MS_PER_HOUR + (hours[last] ?? 0) < 8) continue;
+    const { mean, covered } = summarise(samples, timeline, { from, to: last + 1 });
+    if (covered >= 6) highest = Math.max(highest, mean);
   }
-  return highest === -Infinity ? statistic("mean", samples, timeline, span) : highest;
+  return highest === -Infinity ? summarise(samples, timeline, span).mean : highest;
 }

@@ -30,13 +30,13 @@ export const instantOf = ({ written, offset }: Moment) => written - (offset || 0
 
 export const zoneOf = ({ lat, lon }: Point) => zoneAt(lat, ((((lon + 180) % 360) + 360) % 360) - 180);
 
+const SHORT = { dateStyle: "short", timeStyle: "short" } as const;
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 /** What a zone's clocks show at an instant, in milliseconds as if that were UTC. */
 export function clockIn(timeZone: string, instant: number) {
   // Swedish writes YYYY-MM-DD HH:mm.
-  const clock =
-    clocks.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone, dateStyle: "short", timeStyle: "short" });
+  const clock = clocks.get(timeZone) ?? new Intl.DateTimeFormat("sv", { timeZone, ...SHORT });
   clocks.set(timeZone, clock);
   const [day = "", hour, minute] = clock.format(instant).split(/[ :]/);
   return dayNumber(day) * MS_PER_DAY + Number(hour) * MS_PER_HOUR + Number(minute) * MS_PER_MINUTE;
@@ -49,12 +49,10 @@ const isDaysEdge = (time: number) => timeOfDay(time + MS_PER_MINUTE) <= MS_PER_M
  * The one place that decides whether a series is daily. It is if the file or the operator says so, or if its times
  * show a step of a day: over three days or more, or over two at midnight. A lone time shows no step, and is an hour's.
  */
-export function timelineOf(moments: readonly Moment[], place: Point, statedDaily: boolean): Timeline {
+export function timelineOf(moments: readonly Moment[], place: Point, statedDaily = false): Timeline {
   const times = moments.map(instantOf);
-  let zone: string | undefined;
-  const local = moments.map((moment) =>
-    Number.isNaN(moment.offset) ? moment.written : clockIn((zone ??= zoneOf(place)), instantOf(moment)),
-  );
+  const zone = moments.every(({ offset }) => Number.isNaN(offset)) ? "" : zoneOf(place);
+  const local = moments.map((one) => (Number.isNaN(one.offset) ? one.written : clockIn(zone, instantOf(one))));
   const atEdge = moments.map(({ written }, at) => isDaysEdge(written) || isDaysEdge(local[at] ?? NaN));
   const gaps = times.slice(1).map((time, at) => time - (times[at] ?? NaN));
   const longGaps = gaps.filter((gap) => gap >= MS_PER_DAY - 4 * MS_PER_HOUR).length;
@@ -78,8 +76,8 @@ export function timelineOf(moments: readonly Moment[], place: Point, statedDaily
 }
 
 /** `stated` is the run's own time, where the file or the operator gives it. */
-export const runOf = (first: number, last: number, stated: number | undefined): Run => ({
-  from: Math.floor((stated ?? first) / MS_PER_HOUR),
+export const runOf = (first: number, last: number, stated: number | Date | undefined): Run => ({
+  from: Math.floor(Number(stated ?? first) / MS_PER_HOUR),
   to: Math.floor(last / MS_PER_HOUR),
   stated: stated !== undefined,
 });

@@ -1,6 +1,6 @@
 const USAGE = `Usage:
   diary analyse FILE...
-  diary export --format csv|text|html [--language de] [--no-notes] [--from DAY] [--to DAY] FILE
+  diary export --format csv|text|html [--language de] [--no-notes] [--from DAY] [--to DAY] [--whole-diary] FILE
   diary import [--date COLUMN] [--time COLUMN] [--severity COLUMN] [--values "WORD=0,WORD=5"]
                [--tags COLUMN] [--note COLUMN] [--date-order dmy|mdy] FILE`;
 

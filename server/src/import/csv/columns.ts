@@ -1,10 +1,9 @@
-import { fold, withoutBrackets } from "@allergy-diary/domain/spellings";
+import { withoutBrackets } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "../options";
 import { distinguishKinds, refuseTwins } from "../overlaps";
 import { isMereRain } from "../readings";
 import { listed, quoted, Refusal } from "../refusal";
-import { inUnit } from "../units";
-import { meaningOf, type NamedReading, type Role } from "./column-names";
+import { givenMeaning, meaningOf, type Role } from "./column-names";
 
 export function isDated(header: string[], options: ImportOptions) {
   const dating: unknown[] = ["date", "time", "day", "doy"];
@@ -22,24 +21,19 @@ export function readHeader(header: string[], options: ImportOptions) {
   const meanings = header.map((name) => meaningOf(name, options));
   const all = [...header.keys()];
   const nameOf = (column: number) => header[column] ?? "";
-  const isGiven = (name: string) => [name, withoutBrackets(name)].some((name) => options.meanings.has(fold(name)));
   const roles: Partial<Record<Role, number>> = {};
   for (const role of new Set(meanings)) {
     if (typeof role !== "string" || role === "ignore" || role === "unit") continue;
     const found = all.filter((column) => meanings[column] === role);
-    const chosen = found.filter((column) => isGiven(nameOf(column)));
+    const chosen = found.filter((column) => givenMeaning(nameOf(column), options));
     const [column = 0, other] = chosen.length > 0 ? chosen : found;
     roles[role] = column;
     if (other === undefined) continue;
-    const option = `--column ${quoted(`${nameOf(column)}=ignore`)}`;
-    throw new Refusal(
-      `The columns ${listed(found.map(nameOf))} could each be the ${role}. Keep one, as with ${option}.`,
-    );
+    const [names, option] = [listed(found.map(nameOf)), `--column ${quoted(`${nameOf(column)}=ignore`)}`];
+    throw new Refusal(`The columns ${names} could each be the ${role}. Keep one, as with ${option}.`);
   }
 
-  const named = meanings.flatMap((meaning, column): (NamedReading & { column: number })[] =>
-    typeof meaning === "object" ? [{ ...meaning, ...inUnit(meaning, meaning.unit), column }] : [],
-  );
+  const named = meanings.flatMap((meaning, column) => (typeof meaning === "object" ? { ...meaning, column } : []));
   // In a long file, other readings would repeat on each of a day's rows.
   const long = roles.taxon !== undefined && roles.value !== undefined;
   const wide = long ? [] : distinguishKinds(named.filter((reading) => !isMereRain(reading, named)));

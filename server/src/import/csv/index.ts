@@ -1,4 +1,4 @@
-import { DayTable, finalLast, layoutOf, type SourceFile } from "../day-table";
+import { DayTable, finalLast, layoutOf, type OnProgress, type SourceFile } from "../day-table";
 import { type ImportOptions, STATION_RADIUS_KM } from "../options";
 import { QUANTITIES } from "../quantities";
 import { cellsServed, stationAt } from "../reach";
@@ -58,13 +58,11 @@ function understand(text: string, options: ImportOptions): SourceFile {
   ]);
   const first = Math.min(...tables.map(({ first }) => first));
   const last = Math.max(...tables.map(({ last }) => last));
-  const total = tables.reduce((sum, { rows }) => sum + rows.count, 0);
 
-  function* rows(onProgress: (share: number) => void) {
-    let done = 0;
-    for (const table of tables) {
-      for (const members of table.rows.places()) {
-        onProgress((done += members.length) / total);
+  function* rows(onProgress: OnProgress) {
+    for (const [at, table] of tables.entries()) {
+      for (const { place, members, share } of table.rows.places()) {
+        onProgress((at + share) / tables.length);
         const series = seriesOf(members, table, options).filter(({ reading }) => !mereRain.includes(reading));
         if (series.length === 0) continue;
         const ends = series.flatMap(({ timeline: { days } }) => [days[0]?.day ?? NaN, days.at(-1)?.day ?? NaN]);
@@ -72,16 +70,15 @@ function understand(text: string, options: ImportOptions): SourceFile {
         series.sort((a, b) => finalLast(a.reading, b.reading));
         for (const { reading, samples, timeline } of series) days.add(0, reading, samples, timeline);
 
-        const [place] = members;
+        const measured = place.measured === 1;
         // A forecast that lists its own points is a grid, and each point fills its own cell.
-        const isStation = place.measured || table.columns.lat === undefined || table.columns.lon === undefined;
+        const isStation = measured || table.columns.lat === undefined || table.columns.lon === undefined;
         const radius = options.radius ?? (isStation ? STATION_RADIUS_KM : 0);
         if (radius > 0) notes.add(`A station serves the cells within ${radius} km.`);
         const station = isStation || radius > 0 ? stationAt(place) : undefined;
-        const run = runOf(first, last, place.run || options.run?.getTime());
-        for (const { cell, km } of cellsServed(place, radius)) {
-          yield* days.rows(0, cell, { measured: place.measured, distanceKm: km, station, run });
-        }
+        const run = runOf(first, last, place.run || options.run);
+        const served = cellsServed(place, radius);
+        for (const { cell, km } of served) yield* days.rows(0, cell, { measured, distanceKm: km, station, run });
       }
     }
   }

@@ -3,15 +3,17 @@ import type { ImportOptions } from "../options";
 import { checkSums, distinguishKinds } from "../overlaps";
 import { UnitCheck } from "../plausibility";
 import { BadRow, Faults, quoted, Refusal } from "../refusal";
+import { utcDay } from "../timeline";
+import type { Converted } from "../units";
 import { mayBePollen, meaningOf, type NamedReading } from "./column-names";
 import { type Columns, isHeader } from "./columns";
 import { NumberReader } from "./numbers";
 import type { OpenMeteo } from "./open-meteo";
 import { checkStations, placeReader } from "./places";
-import { RowStore } from "./row-store";
+import { rowStore } from "./row-store";
 import type { Table } from "./table";
 import { timeReader } from "./times";
-import { type ConvertedReading, unitReader, valueReader } from "./values";
+import { unitReader, valueReader } from "./values";
 
 const SOURCE_WORDS = bySpelling({
   measured: "measured measurement observed observation",
@@ -46,10 +48,7 @@ function survey(table: Table, columns: Columns, valueColumns: number[], options:
     stations.add(cells[columns.station ?? -1] ?? "");
     if (columns.long) taxa.add(cells[columns.taxon ?? -1] ?? "");
   }, ragged);
-  if (count === 0) {
-    ragged.settle(0);
-    throw new Refusal("The file has a header and no rows.");
-  }
+  if (count === 0) throw new Refusal(ragged.settle(0)[0] ?? "The file has a header and no rows.");
   checkStations(stations, options);
   return { times, numbers, count, filled, counting, taxa };
 }
@@ -73,9 +72,9 @@ export function readTable(table: Table, columns: Columns, openMeteo: OpenMeteo, 
   const { times, numbers, count, filled, counting, taxa } = survey(table, columns, valueColumns, options);
   const [taxonOf, unitOf] = [taxonReader(taxa, options), unitReader(table, columns, options)];
   const valueOf = valueReader(table, columns, numbers);
-  const [rows, faults, unitCheck] = [new RowStore(count, valueColumns.length), new Faults(), new UnitCheck()];
+  const [rows, faults, unitCheck] = [rowStore(count, valueColumns.length), new Faults(), new UnitCheck()];
   /** Each as its first row has it. */
-  const readings: ConvertedReading[] = [];
+  const readings: Converted[] = [];
   const columnOf = (id: string) => columns.wide.findIndex((reading) => reading.id === id);
   const [high, low] = [columnOf("tempMaxC"), columnOf("tempMinC")];
   const station = options.station === undefined ? undefined : fold(options.station);
@@ -97,22 +96,22 @@ export function readTable(table: Table, columns: Columns, openMeteo: OpenMeteo, 
       throw new BadRow("the lowest temperature is above the highest.");
     }
     if (!converted[0]) return;
-    const indexOf = ({ id }: ConvertedReading) => readings.findIndex((reading) => reading.id === id);
-    if (indexOf(converted[0]) === -1 && (columns.long || rows.count === 0)) readings.push(...converted);
-    converted.forEach((reading, at) => unitCheck.observe(reading, values[at] ?? NaN, place, written));
-    const [measured, run] = [isMeasured(cells[columns.source ?? -1], options), times.run(cells)];
+    const indexOf = ({ id }: Converted) => readings.findIndex((reading) => reading.id === id);
+    if (indexOf(converted[0]) === -1 && (columns.long || rows.count() === 0)) readings.push(...converted);
+    converted.forEach((reading, at) => unitCheck.observe(reading, values[at] ?? NaN, place, utcDay(written)));
+    const [measured, run] = [+isMeasured(cells[columns.source ?? -1], options), times.run(cells)];
     const reading = columns.long ? indexOf(converted[0]) : 0;
-    rows.push({ lat: place.lat, lon: place.lon, measured, run, written, offset, bare, reading, line, values });
+    rows.push({ lat: place.lat, lon: place.lon, measured, run, written, offset, bare: +bare, reading, line }, values);
     [span.first, span.last] = [Math.min(span.first, written), Math.max(span.last, written)];
   }, faults);
 
-  const notes = faults.settle(rows.count + faults.count);
+  const notes = faults.settle(rows.count() + faults.count);
   unitCheck.settle();
-  const namesOf = (some: Iterable<number>) => [...some].map((column) => table.header[column] ?? "");
+  const named = (columns: Iterable<number>) => [...columns].map((column) => ({ name: table.header[column] ?? "" }));
   // Open-Meteo names its pollen as such.
-  const isSuspect = (name: string) => (openMeteo ? /pollen/i.test(name) : mayBePollen(name));
-  if (!columns.long) checkSums(readings, namesOf(counting).filter(isSuspect), options);
-  const empty = namesOf(valueColumns.filter((column) => !filled.has(column)));
+  const suspects = named(counting).filter(({ name }) => (openMeteo ? /pollen/i.test(name) : mayBePollen(name)));
+  if (!columns.long) checkSums(readings, suspects, options);
+  const empty = named(valueColumns.filter((column) => !filled.has(column))).map(({ name }) => name);
   return { columns, rows, readings, notes, empty, ...span };
 }
 

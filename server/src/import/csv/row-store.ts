@@ -1,73 +1,38 @@
 import type { Point } from "@allergy-diary/domain";
 import type { Moment } from "../timeline";
 
-export interface Row extends Point, Moment {
-  measured: boolean;
-  /** The time of its forecast's run, or NaN. */
-  run: number;
-  /** A date without a time. */
-  bare: boolean;
-  /** The reading that its first value belongs to. A wide row has a value for each, and a long row has one. */
-  reading: number;
-  line: number;
-  values: ArrayLike<number>;
-}
+/** `run` is its forecast's, or NaN. `bare` is a date without a time. Its values start with that of `reading`. */
+export type Row = Point & Moment & Record<"measured" | "run" | "bare" | "reading" | "line", number>;
 
-const KEYS = 9;
-/** The first so many keys tell one place, source and run from another. */
-const PLACE_KEYS = 4;
+/** The first four tell one place, source and run from another. */
+const KEYS = ["lat", "lon", "measured", "run", "written", "offset", "bare", "reading", "line"] as const;
 
 /** A table's rows as numbers: a million rows as objects would not fit in memory. */
-export class RowStore {
-  count = 0;
-  private readonly keys: Float64Array;
-  private readonly values: Float32Array;
-
-  constructor(
-    capacity: number,
-    private readonly width: number,
-  ) {
-    this.keys = new Float64Array(capacity * KEYS);
-    this.values = new Float32Array(capacity * width);
+export function rowStore(capacity: number, width: number) {
+  const [keys, values] = [new Float64Array(capacity * KEYS.length), new Float32Array(capacity * width)];
+  const order: number[] = [];
+  const key = (row: number, at: number) => keys[row * KEYS.length + at] ?? NaN;
+  const differ = (a: number, b: number, at: number) => (key(a, at) || 0) - (key(b, at) || 0);
+  const compare = (a: number, b: number) => differ(a, b, 0) || differ(a, b, 1) || differ(a, b, 2) || differ(a, b, 3);
+  function get(row: number) {
+    const [lat, lon, measured, run, written] = [key(row, 0), key(row, 1), key(row, 2), key(row, 3), key(row, 4)];
+    const [offset, bare, reading, line] = [key(row, 5), key(row, 6), key(row, 7), key(row, 8)];
+    const own = values.subarray(row * width, (row + 1) * width);
+    return { lat, lon, measured, run, written, offset, bare, reading, line, values: own };
   }
-
-  push({ lat, lon, measured, run, written, offset, bare, reading, line, values }: Row) {
-    this.keys.set([lat, lon, +measured, run, written, offset, +bare, reading, line], this.count * KEYS);
-    this.values.set(values, this.count++ * this.width);
+  function push(row: Row, own: number[]) {
+    KEYS.forEach((name, at) => (keys[order.length * KEYS.length + at] = row[name]));
+    values.set(own, order.length * width);
+    order.push(order.length);
   }
-
-  get(row: number): Row {
-    const key = (at: number) => this.keys[row * KEYS + at] ?? NaN;
-    const values = this.values.subarray(row * this.width, (row + 1) * this.width);
-    const [lat, lon, measured, run, written] = [key(0), key(1), key(2) === 1, key(3), key(4)];
-    return {
-      lat,
-      lon,
-      measured,
-      run,
-      written,
-      offset: key(5),
-      bare: key(6) === 1,
-      reading: key(7),
-      line: key(8),
-      values,
-    };
-  }
-
   /** The rows of each place, source and forecast run in turn, in file order. */
-  *places(): Generator<[Row, ...Row[]]> {
-    const compare = (a: number, b: number) => {
-      let difference = 0;
-      for (let at = 0; at < PLACE_KEYS && !difference; at++)
-        difference = (this.keys[a * KEYS + at] || 0) - (this.keys[b * KEYS + at] || 0);
-      return difference;
-    };
-    const order = Array.from({ length: this.count }, (_, row) => row).sort(compare);
-    for (let from = 0, to = 1; from < this.count; to++) {
-      const first = order[from] ?? 0;
-      if (to < this.count && compare(first, order[to] ?? 0) === 0) continue;
-      yield [this.get(first), ...order.slice(from + 1, to).map((row) => this.get(row))];
+  function* places() {
+    order.sort(compare);
+    for (let from = 0, to = 1; from < order.length; to++) {
+      if (to < order.length && compare(order[from] ?? 0, order[to] ?? 0) === 0) continue;
+      yield { place: get(order[from] ?? 0), members: order.slice(from, to).map(get), share: to / order.length };
       from = to;
     }
   }
+  return { push, places, count: () => order.length };
 }

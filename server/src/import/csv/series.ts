@@ -4,7 +4,9 @@ import { quoted, Refusal } from "../refusal";
 import { toAmounts } from "../running-total";
 import { instantOf, MS_PER_HOUR, timelineOf, timeOfDay } from "../timeline";
 import type { ReadTable } from "./read-table";
-import type { Row } from "./row-store";
+import type { Row as Keys } from "./row-store";
+
+type Row = Keys & { values: Float32Array };
 
 /** On a place's own clock, an hour of the night comes twice when summer time ends. */
 const mayComeTwice = ({ bare, offset, written }: Row) => !bare && offset !== 0 && timeOfDay(written) <= 3 * MS_PER_HOUR;
@@ -13,7 +15,7 @@ const mayComeTwice = ({ bare, offset, written }: Row) => !bare && offset !== 0 &
 function sample(rows: [Row, ...Row[]], { readings, columns }: ReadTable, options: ImportOptions) {
   rows.sort((a, b) => instantOf(a) - instantOf(b));
   const moments = rows.filter((row, at) => at === 0 || instantOf(row) !== instantOf(rows[at - 1] ?? row));
-  const timeline = timelineOf(moments, rows[0], rows[0].bare || options.daily);
+  const timeline = timelineOf(moments, rows[0], rows[0].bare === 1 || options.daily);
   const runs = new Map<number, Float32Array>();
   let slot = -1;
   for (const row of rows) {
@@ -30,10 +32,8 @@ function sample(rows: [Row, ...Row[]], { readings, columns }: ReadTable, options
       else if (timeline.hours[slot] !== 24 && moments.length > 1 && mayComeTwice(row)) run[slot] = (held + value) / 2;
       else {
         const earlier = rows.find((other) => instantOf(other) === instantOf(row) && other.reading === row.reading);
-        const name = quoted(reading?.name ?? "");
-        throw new Refusal(
-          `Line ${row.line}: line ${earlier?.line} gives ${name} another value for the same place and time.`,
-        );
+        const clash = `line ${earlier?.line} gives ${quoted(reading?.name ?? "")} another value`;
+        throw new Refusal(`Line ${row.line}: ${clash} for the same place and time.`);
       }
     }
   }
@@ -49,7 +49,7 @@ export function seriesOf(rows: Row[], table: ReadTable, options: ImportOptions) 
   const groups = new Map<number, [Row, ...Row[]]>();
   for (const row of rows) {
     const quantity = table.readings[row.reading]?.quantity;
-    const key = 2 * (quantity && isPollen(quantity) ? 0 : row.reading + 1) + Number(row.bare);
+    const key = 2 * (quantity && isPollen(quantity) ? 0 : row.reading + 1) + row.bare;
     if (!groups.get(key)?.push(row)) groups.set(key, [row]);
   }
   return [...groups.values()].flatMap((group) => sample(group, table, options));

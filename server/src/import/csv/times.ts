@@ -1,14 +1,6 @@
 import { dayFromNumber } from "@allergy-diary/domain";
-import {
-  DateSurvey,
-  isDate,
-  joinDate,
-  orderInHeading,
-  readClock,
-  readOffset,
-  readStamp,
-  type Stamp,
-} from "@allergy-diary/domain/spellings";
+import { DateSurvey, isDate, joinDate, orderInHeading } from "@allergy-diary/domain/spellings";
+import { readClock, readOffset, readStamp, type Stamp } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "../options";
 import { BadRow, quoted, Refusal } from "../refusal";
 import { clockIn, type Moment, MS_PER_DAY, MS_PER_MINUTE } from "../timeline";
@@ -39,14 +31,14 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
   const time = columns.time === date ? -1 : (columns.time ?? -1);
   const headings = [date, time].flatMap((column) => [header[column], units[column]]).join();
   const stated = zoneFrom(ZONE_IN_NAME.exec(headings.replace(/\b[dmy]+(\/[dmy]+)+/gi, ""))?.[0] ?? "");
-  const given = zoneFrom(options.zone ?? "");
+  const given = zoneFrom(options.zone);
   const zoneInProse = /\b(utc|gmt|time ?zone)/i.test(above);
   const [survey, stamps] = [new DateSurvey(), new Map<string, Stamp>()];
   const zones = new Map<string, ReturnType<typeof zoneFrom>>();
-  const order = options.dateOrder ?? orderInHeading(headings);
+  const order = options["date-order"] ?? orderInHeading(headings);
 
   function dateText(cells: string[]) {
-    const [text = "", year = options.year] = [cells[date], cells[columns.year ?? -1]];
+    const [text = "", year = String(options.year ?? "")] = [cells[date], cells[columns.year ?? -1]];
     if (date !== columns.doy || !year) return joinDate(text, year, cells[columns.month ?? -1]);
     const first = readStamp(joinDate("1", year, "1"), "ymd")?.day ?? NaN;
     const day = /^\d{1,3}(\.0)?$/.test(text) && first ? dayFromNumber(first + Number(text) - 1) : "";

@@ -4,21 +4,13 @@ import { quoted, Refusal } from "../refusal";
 import { MS_PER_DAY, MS_PER_HOUR, timeOfDay } from "../timeline";
 import { readWhole, textAttribute, type Variable } from "./variable";
 
-const NAMES = { latitude: ["lat"], longitude: ["lon"], time: ["valid_time"] };
-
-function findAxis(variables: Variable[], kind: keyof typeof NAMES) {
-  const candidates = variables.filter(
-    (variable) =>
-      [kind, ...NAMES[kind]].includes(variable.name.toLowerCase()) || textAttribute(variable, "standard_name") === kind,
-  );
+function findAxis(variables: Variable[], kind: string, short: string) {
+  const isNamed = (one: Variable) => [kind, short].includes(one.name.toLowerCase());
+  const candidates = variables.filter((one) => isNamed(one) || textAttribute(one, "standard_name") === kind);
   // Files converted from GRIB have both the forecast's start, a single value, and the valid times.
-  const [axis] = candidates
-    .filter(({ shape }) => shape.length === 1)
-    .sort((a, b) => Number(b.shape[0]) - Number(a.shape[0]));
-  if (!axis?.shape[0]) {
-    throw new Refusal(`The file has no ${kind} axis. Only a regular grid of latitude, longitude and time can be read.`);
-  }
-  return axis;
+  const [axis] = candidates.filter(({ shape }) => shape.length === 1).sort((a, b) => Number(b.shape) - Number(a.shape));
+  if (axis?.shape[0] && !/west|south/i.test(textAttribute(axis, "units"))) return axis;
+  throw new Refusal(`The file has no ${kind} axis. It needs a regular grid of time and of degrees north and east.`);
 }
 
 const MS_PER_UNIT: Record<string, number> = { s: 1000, m: 60_000, h: MS_PER_HOUR, d: MS_PER_DAY };
@@ -34,16 +26,13 @@ function readTimes(axis: Variable, values = readWhole(axis)) {
   const epoch = EPOCH.exec(units) ?? EPOCH.exec(textAttribute(axis, "long_name"));
   if (!unit || !epoch) throw new Refusal(`Time is in ${quoted(units)}; expected the like of "hours since 2026-05-01".`);
 
-  const [, year = 0, month = 0, day, hour, minute, second, , zoneHours = 0, zoneMinutes = 0] = epoch.map((part) =>
-    Number(part ?? 0),
-  );
+  const numbers = epoch.map((part) => Number(part ?? 0));
+  const [, year = 0, month = 0, day, hour, minute, second, , zoneHours = 0, zoneMinutes = 0] = numbers;
   const offset = (epoch[7] === "-" ? -1 : 1) * (zoneHours * 60 + zoneMinutes) * 60_000;
   const start = Date.UTC(year, month - 1, day, hour, minute, second) - offset;
   const times = values.map((value) => Math.round((start + value * unit) / 60_000) * 60_000);
-  if (!times.every((time, at) => time > (times[at - 1] ?? Date.UTC(1900, 0)) && time < Date.UTC(2101, 0))) {
-    throw new Refusal("The times must rise, and lie between the years 1900 and 2100.");
-  }
-  return times;
+  if (times.every((time, at) => time > (times[at - 1] ?? Date.UTC(1900, 0)) && time < Date.UTC(2101, 0))) return times;
+  throw new Refusal("The times must rise, and lie between the years 1900 and 2100.");
 }
 
 /** The time of the forecast's run, where the file states one. */
@@ -52,12 +41,9 @@ function readRun(variables: Variable[], axis: Variable, times: number[]) {
   // An analysis knows more than any forecast that started before its end.
   if (/^ANALYSIS time from/.test(described)) return times.at(-1);
   if (/^FORECAST time from/.test(described)) return readTimes(axis, [0])[0];
-  const start = variables.find(
-    (variable) =>
-      variable !== axis &&
-      variable.shape.every((size) => size === 1) &&
-      /^(forecast_reference_time|reftime)$/.test(textAttribute(variable, "standard_name") || variable.name),
-  );
+  const isStart = (one: Variable) =>
+    /^(forecast_reference_|ref)time$/.test(textAttribute(one, "standard_name") || one.name);
+  const start = variables.find((one) => one !== axis && one.shape.every((size) => size === 1) && isStart(one));
   return start && readTimes(start)[0];
 }
 
@@ -83,28 +69,19 @@ function nearestCells(degrees: number[], kind: string, limit: number) {
 }
 
 export function readAxes(variables: Variable[]) {
-  const time = findAxis(variables, "time");
-  const [latitude, longitude] = [findAxis(variables, "latitude"), findAxis(variables, "longitude")];
-  const turned = [latitude, longitude].find((axis) => /west|south/i.test(textAttribute(axis, "units")));
-  if (turned) throw new Refusal(`${quoted(turned.name)} must be in degrees north or east.`);
-  const lats = readWhole(latitude);
+  const time = findAxis(variables, "time", "valid_time");
+  const [latitude, longitude] = [findAxis(variables, "latitude", "lat"), findAxis(variables, "longitude", "lon")];
+  const [times, lats] = [readTimes(time), readWhole(latitude)];
   // A grid may run 359.95, 0.05 or 179.9, −180; unwrapped, it rises throughout.
   const lons: number[] = [];
   for (const lon of readWhole(longitude)) lons.push(lon + 360 * Math.round(((lons.at(-1) ?? lon) - lon) / 360));
-  const times = readTimes(time);
-  return {
-    dimensions: [time, latitude, longitude].map((axis) => axis.dimensions[0] ?? ""),
-    times,
-    /** Time that is counted in days, and stamped at each one's start or noon, states dates. */
-    areDates:
-      /^day/i.test(textAttribute(time, "units")) &&
-      [0, MS_PER_DAY / 2].some((start) => times.every((time) => timeOfDay(time) === start)),
-    run: readRun(variables, time, times),
-    lats,
-    lons,
-    rowCells: nearestCells(lats, "latitude", 90).map((cells) => cells.filter((row) => Math.abs(row) <= EQUATOR_ROW)),
-    columnCells: nearestCells(lons, "longitude", 720),
-  };
+  const dimensions = [time, latitude, longitude].map((axis) => axis.dimensions[0] ?? "");
+  const allAt = (start: number) => times.every((time) => timeOfDay(time) === start);
+  /** Time that is counted in days, and stamped at each one's start or noon, states dates. */
+  const areDates = /^day/i.test(textAttribute(time, "units")) && (allAt(0) || allAt(MS_PER_DAY / 2));
+  const rowCells = nearestCells(lats, "latitude", 90).map((rows) => rows.filter((row) => Math.abs(row) <= EQUATOR_ROW));
+  const columnCells = nearestCells(lons, "longitude", 720);
+  return { dimensions, times, areDates, run: readRun(variables, time, times), lats, lons, rowCells, columnCells };
 }
 
 export type Axes = ReturnType<typeof readAxes>;

@@ -2,20 +2,12 @@ import { NetCDFReader } from "netcdfjs";
 import { closeSync, fstatSync, openSync, readSync } from "node:fs";
 import { endianness } from "node:os";
 import { Refusal } from "../refusal";
-import type { NetcdfFile, Range, Variable } from "./variable";
+import { type Range, sizeOf, type Variable } from "./variable";
 
 const HEADER_BYTES = 4_000_000;
 
-const ARRAYS = new Map(
-  Object.entries({ byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array }),
-);
-
-function toMachineOrder(bytes: Buffer, width: number) {
-  if (endianness() === "BE") return;
-  if (width === 2) bytes.swap16();
-  if (width === 4) bytes.swap32();
-  if (width === 8) bytes.swap64();
-}
+const TYPES = { byte: Int8Array, short: Int16Array, int: Int32Array, float: Float32Array, double: Float64Array };
+const ARRAYS = new Map(Object.entries(TYPES));
 
 function readHeader(descriptor: number) {
   const start = Buffer.alloc(HEADER_BYTES);
@@ -28,7 +20,7 @@ function readHeader(descriptor: number) {
 }
 
 /** NetCDF-3. netcdfjs reads the header; the values are read here, since it needs the whole file in memory. */
-export function openClassic(path: string): NetcdfFile {
+export function openClassic(path: string) {
   const descriptor = openSync(path, "r");
   const { dimensions = [], recordDimension, variables = [] } = readHeader(descriptor);
   const fileSize = fstatSync(descriptor).size;
@@ -39,11 +31,8 @@ export function openClassic(path: string): NetcdfFile {
     const width = Values.BYTES_PER_ELEMENT;
     const shape = entry.dimensions.map((id) => dimensions[id]?.size || recordDimension.length);
     // Along the unlimited dimension, the records of all variables are interleaved.
-    const strides = shape.map((_, axis) =>
-      axis === 0 && entry.record
-        ? (recordDimension.recordStep ?? 0)
-        : shape.slice(axis + 1).reduce((bytes, size) => bytes * size, width),
-    );
+    const strides = shape.map((_, axis) => shape.slice(axis + 1).reduce((bytes, size) => bytes * size, width));
+    if (entry.record) strides[0] = recordDimension.recordStep ?? 0;
     const end = shape.reduce((last, size, axis) => last + (size - 1) * (strides[axis] ?? 0), entry.offset + width);
     if (end > fileSize) {
       closeSync(descriptor);
@@ -51,20 +40,18 @@ export function openClassic(path: string): NetcdfFile {
     }
 
     const read = (ranges: Range[]) => {
-      const values = new Values(ranges.reduce((count, [from, to]) => count * (to - from), 1));
+      const values = new Values(sizeOf(ranges));
       const bytes = Buffer.from(values.buffer);
       let filled = 0;
       function copy(axis: number, position: number) {
         const [[from, to] = [0, 1], stride = width] = [ranges[axis], strides[axis]];
         const restIsWhole = ranges.every(([start, stop], at) => at <= axis || stop - start === shape[at]);
-        if (restIsWhole && !(axis === 0 && entry.record)) {
-          filled += readSync(descriptor, bytes, filled, (to - from) * stride, position + from * stride);
-        } else {
-          for (let index = from; index < to; index++) copy(axis + 1, position + index * stride);
-        }
+        const isOneRun = restIsWhole && !(axis === 0 && entry.record);
+        if (isOneRun) filled += readSync(descriptor, bytes, filled, (to - from) * stride, position + from * stride);
+        else for (let index = from; index < to; index++) copy(axis + 1, position + index * stride);
       }
       copy(0, entry.offset);
-      toMachineOrder(bytes, width);
+      if (endianness() === "LE" && width > 1) bytes[width === 2 ? "swap16" : width === 4 ? "swap32" : "swap64"]();
       return values;
     };
 

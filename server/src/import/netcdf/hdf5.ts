@@ -2,7 +2,7 @@ import type { Dataset } from "h5wasm";
 import { register } from "node:module";
 import { resolve } from "node:path";
 import { quoted, Refusal } from "../refusal";
-import type { NetcdfFile, Variable } from "./variable";
+import type { Variable } from "./variable";
 
 const ATTRIBUTES =
   "units standard_name long_name cell_methods calendar _FillValue missing_value scale_factor add_offset GRIB_stepType";
@@ -34,17 +34,17 @@ export const load = (url, context, next) => url.includes("/h5wasm/")
   : next(url, context);`;
 
 /** NetCDF-4, which is HDF5 underneath. The library is large, so it is loaded only for such a file. */
-export async function openHdf5(path: string): Promise<NetcdfFile> {
+export async function openHdf5(path: string) {
   register(`data:text/javascript,${encodeURIComponent(LOAD_UNCHANGED)}`);
   const h5wasm = await import("h5wasm/node");
   // By default the library prints its errors and carries on, with zeros for what it could not read.
   (await h5wasm.ready).activate_throwing_error_handler();
   try {
     const file = new h5wasm.File(resolve(path), "r");
-    const variables = file
-      .keys()
-      .map((name) => [name, file.get(name)] as const)
-      .flatMap(([name, item]) => (item instanceof h5wasm.Dataset ? [describe(item, name)] : []));
+    const variables = file.keys().flatMap((name) => {
+      const item = file.get(name);
+      return item instanceof h5wasm.Dataset ? describe(item, name) : [];
+    });
     return { variables, close: () => void file.close() };
   } catch {
     throw new Refusal("The NetCDF-4 file is damaged or cut short.");

@@ -10,10 +10,7 @@ export interface Variable {
   read(ranges: Range[]): ArrayLike<number>;
 }
 
-export interface NetcdfFile {
-  variables: Variable[];
-  close(): void;
-}
+export const sizeOf = (ranges: Range[]) => ranges.reduce((count, [from, to]) => count * (to - from), 1);
 
 export function textAttribute({ attributes }: Variable, name: string) {
   const value = attributes[name];
