@@ -101,7 +101,13 @@ function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
 const distinct = (ids: string[]) => (ids.length > 1 ? [...new Set(ids)] : ids);
 
 /** The records that a table adds to the diary `here`. It changes none of those. */
-export function* importRows(table: Table, reading: Reading, here: ImportedLists, today: Day, onProgress?: OnProgress): Steps<Imported> {
+export function* importRows(
+  table: Table,
+  reading: Reading,
+  here: ImportedLists,
+  today: Day,
+  onProgress?: OnProgress,
+): Steps<Imported> {
   const { kept, leftOut } = yield* readRows(table, reading, today, partOf(onProgress, 0, 0.7));
   const fresh = yield* withoutHeld(kept, here.entries);
   const names = new Set<string>();

@@ -55,7 +55,12 @@ function suggestScale(heading: string, counts: Map<string, { rows: number }>) {
 }
 
 /** What the date and severity columns hold, and so what is left to ask. */
-export function* surveyColumns({ headings, rows }: Table, date: number, severity: number, onProgress?: OnProgress): Steps<Survey> {
+export function* surveyColumns(
+  { headings, rows }: Table,
+  date: number,
+  severity: number,
+  onProgress?: OnProgress,
+): Steps<Survey> {
   const dates = new DateSurvey();
   const dateIn = dateReader(headings);
   const counts = new Map<string, { text: string; rows: number }>();

@@ -39,7 +39,9 @@ export function ColumnsStep({ draft, state }: StepProps) {
                     {at > 0 && <Divider />}
                     <Row
                       title={t(`role.${role}`)}
-                      detail={column === null ? none : t("columns.chosen", { name: nameOf(column), values: valuesOf(column) })}
+                      detail={
+                        column === null ? none : t("columns.chosen", { name: nameOf(column), values: valuesOf(column) })
+                      }
                       onPress={() => setAsked(role)}
                     />
                   </Fragment>

@@ -19,7 +19,8 @@ export function ImportScreen() {
   const { draft, failure, running, share } = state;
 
   if (draft?.step === "columns") return <ColumnsStep draft={draft} state={state} />;
-  if (draft?.step === "meanings" && draft.surveyed) return <MeaningsStep draft={draft} surveyed={draft.surveyed} state={state} />;
+  if (draft?.step === "meanings" && draft.surveyed)
+    return <MeaningsStep draft={draft} surveyed={draft.surveyed} state={state} />;
   if (draft?.imported) {
     const { lists, alreadyHere } = draft.imported;
     const [title, back] = [t("title"), () => state.back(draft)];

@@ -70,9 +70,13 @@ export function useImport() {
     if (!surveyed?.answers.order) return from;
     const { order, values } = surveyed.answers;
     const { date, severity } = surveyed;
-    const scale = new Map([...values].flatMap(([key, step]) => (typeof step === "number" ? [[key, step] as const] : [])));
+    const scale = new Map(
+      [...values].flatMap(([key, step]) => (typeof step === "number" ? [[key, step] as const] : [])),
+    );
     const wording = (await loadWording()).reportWording(language);
-    const reading = own ? { ...own, order } : mappedReading(table, { ...columns, date, severity, order, scale }, wording);
+    const reading = own
+      ? { ...own, order }
+      : mappedReading(table, { ...columns, date, severity, order, scale }, wording);
     const here = await readHoldings(db, partOf(onProgress, 0, 0.3));
     const imported = await inSlices(importRows(table, reading, here, localDay(new Date()), partOf(onProgress, 0.3, 1)));
     return { ...from, step: "preview", imported };
@@ -82,7 +86,10 @@ export function useImport() {
     if (isBackupFile(bytes)) return handOverFile("/restore", bytes);
     const table = await inSlices(readTable(bytes, partOf(onProgress, 0, 0.3)));
     const { reportWording } = await loadWording();
-    const own = ownExport(table, LANGUAGES.map((language) => reportWording(language)));
+    const own = ownExport(
+      table,
+      LANGUAGES.map((language) => reportWording(language)),
+    );
     const opened: Draft = { step: "columns", table, own, columns: suggestColumns(table) };
     if (!own) return setDraft(opened);
     const surveyed = await withSurvey(opened, own.date, own.severity, partOf(onProgress, 0.3, 0.4));
