@@ -1,8 +1,21 @@
 import { createHash } from "node:crypto";
-import { access, constants, mkdir, readdir, readFile, rm, stat } from "node:fs/promises";
+import {
+  access,
+  constants,
+  lstat,
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  readlink,
+  realpath,
+  rm,
+  stat,
+} from "node:fs/promises";
 import { join } from "node:path";
 
 const REPORTS = "reports";
+const OWNER_WRITES = 0o200;
 const OPTIONS_FILE = "options.txt";
 /** Hidden files, and the names under which downloads and editors keep unfinished ones. */
 const UNFINISHED = /^[.~]|~$|\.(part|partial|tmp|temp|crdownload|download)$/i;
@@ -19,12 +32,9 @@ export interface InboxFile {
 
 /** One option a line, as `--lat 46.2` or `--lat=46.2`. */
 const parseOptions = (text: string) =>
-  text
-    .split("\n")
-    .map((line) => line.trim())
-    .filter((line) => line && !line.startsWith("#"))
-    .map((line) => line.replace(/^(--[\w-]+)\s+/, "$1="));
+  (text.match(/^[^\S\n]*[^#\s].*/gm) ?? []).map((line) => line.trim().replace(/^(--[\w-]+)\s+/, "$1="));
 
+const namesIn = (folder: string) => readdir(folder).catch(() => []);
 const list = async (folder: string) =>
   (await readdir(folder, { withFileTypes: true })).filter(({ name }) => name !== REPORTS && !UNFINISHED.test(name));
 
@@ -36,16 +46,14 @@ async function waitingIn(folder: string) {
   for (const name of names.filter((name) => name !== OPTIONS_FILE)) {
     const status = await stat(join(folder, name)).catch(() => undefined);
     if (!status?.isFile()) continue;
-    const version = createHash("sha1")
-      .update([status.size, status.mtimeMs, ...options].join())
-      .digest("hex");
-    const record = join(folder, REPORTS, `${name}.${version.slice(0, 10)}`);
+    const version = createHash("sha1").update([status.size, status.mtimeMs, ...options].join());
+    const record = join(folder, REPORTS, `${name}.${version.digest("hex").slice(0, 10)}`);
     const wasMoved = status.ctimeMs > status.mtimeMs;
     files.push({ path: join(folder, name), modifiedAt: status.mtimeMs, wasMoved, options, record });
   }
 
   if (files.length > 0) await mkdir(join(folder, REPORTS), { recursive: true });
-  const reports = (await readdir(join(folder, REPORTS)).catch(() => [])).map((name) => join(folder, REPORTS, name));
+  const reports = (await namesIn(join(folder, REPORTS))).map((name) => join(folder, REPORTS, name));
   const finished = new Set<string>();
   for (const report of reports) {
     const record = /^(.*)\.(loaded|refused)\.txt$/.exec(report)?.[1];
@@ -71,11 +79,30 @@ export async function waitingFiles(inbox: string, onProblem: (path: string, prob
   const files: InboxFile[] = [];
   for (const folder of [inbox, ...(await orNone(innerFolders, inbox))]) {
     for (const file of await orNone(waitingIn, folder)) {
-      await access(file.path, constants.R_OK).then(
-        () => files.push(file),
-        (problem) => onProblem(file.path, problem),
-      );
+      files.push(...(await orNone((path) => access(path, constants.R_OK).then(() => [file]), file.path)));
     }
   }
   return files.sort((a, b) => a.modifiedAt - b.modifiedAt);
+}
+
+/** Whether a process on this machine still writes the file. Only Linux tells, and only of processes that we may see. */
+export async function isOpenForWriting(path: string) {
+  const target = await realpath(path);
+  for (const id of (await namesIn("/proc")).filter(Number)) {
+    for (const descriptor of await namesIn(`/proc/${id}/fd`)) {
+      const link = `/proc/${id}/fd/${descriptor}`;
+      if ((await readlink(link).catch(() => "")) !== target) continue;
+      if (((await lstat(link).catch(() => undefined))?.mode ?? 0) & OWNER_WRITES) return true;
+    }
+  }
+  return false;
+}
+
+/** Whether text that was written in place stops in the middle of a line. NetCDF states its own length. */
+export async function mayBeCutOff({ path, wasMoved }: InboxFile) {
+  if (wasMoved || /\.nc4?$/i.test(path)) return false;
+  const file = await open(path);
+  const { size } = await file.stat();
+  const { buffer } = await file.read(Buffer.alloc(2), 0, 2, Math.max(0, size - 2)).finally(() => file.close());
+  return !/[\r\n]\0?$/.test(buffer.toString("latin1"));
 }

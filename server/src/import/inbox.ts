@@ -4,9 +4,8 @@ import { rename, rm, stat, utimes, writeFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
-import { type InboxFile, waitingFiles } from "./inbox-folder";
+import { type InboxFile, isOpenForWriting, mayBeCutOff, waitingFiles } from "./inbox-folder";
 import { REFUSED } from "./refusal";
-import { isOpenForWriting, mayBeCutOff } from "./unfinished";
 
 export interface InboxSettings {
   folder: string;
@@ -24,11 +23,7 @@ const CLAIM_LIFETIME = 30;
 /** For so many intervals, a file that stops in the middle of a line may get its rest. */
 const LOOKS_AT_UNENDED = 30;
 
-const modifiedAt = (path: string) =>
-  stat(path).then(
-    ({ mtimeMs }) => mtimeMs,
-    () => undefined,
-  );
+const modifiedAt = async (path: string) => (await stat(path).catch(() => undefined))?.mtimeMs;
 
 /** Loads the files that appear in a folder, each in a child process, so that requests are not held up. */
 export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings) {
@@ -45,8 +40,7 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
       stdio: ["ignore", "pipe", "pipe"],
     });
     let output = "";
-    for (const stream of [child.stdout, child.stderr])
-      stream.setEncoding("utf8").on("data", (text) => (output += text));
+    for (const pipe of [child.stdout, child.stderr]) pipe.setEncoding("utf8").on("data", (text) => (output += text));
     const kill = () => child.kill();
     stopping.signal.addEventListener("abort", kill);
     if (stopping.signal.aborted) kill();
@@ -56,8 +50,8 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
 
   /** Only one copy of the server can create the claim. */
   async function claim(path: string) {
-    if (Date.now() - ((await modifiedAt(path)) ?? Infinity) > CLAIM_LIFETIME * interval)
-      await rm(path, { force: true });
+    const age = Date.now() - ((await modifiedAt(path)) ?? Infinity);
+    if (age > CLAIM_LIFETIME * interval) await rm(path, { force: true });
     return writeFile(path, "", { flag: "wx" }).then(
       () => true,
       (error: NodeJS.ErrnoException) => (error.code === "EEXIST" ? false : Promise.reject(error)),

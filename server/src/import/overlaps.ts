@@ -1,6 +1,5 @@
 import { POLLEN_TYPES } from "@allergy-diary/domain";
 import { wordsOf } from "@allergy-diary/domain/spellings";
-import type { ImportOptions } from "./options";
 import type { Reading } from "./readings";
 import { listed, quoted, Refusal } from "./refusal";
 import { KINDS } from "./taxa";
@@ -10,21 +9,13 @@ const isWholeType = ({ id, final, quantity }: Reading) =>
   final || (quantity === "grass" && (id === "poaceae" || id.startsWith("given ")));
 
 /** Refuses to add up a type's taxa while unknown columns or variables may hold more of them. */
-export function checkSums(
-  readings: readonly Reading[],
-  suspects: { name: string }[],
-  { ignoreUnknown }: ImportOptions,
-) {
-  const mayBePollen = suspects.map(({ name }) => name);
-  const summed = POLLEN_TYPES.filter((type) => {
-    const ofType = readings.filter(({ quantity }) => quantity === type);
-    return ofType.length > 0 && !ofType.some(isWholeType);
-  });
-  if (summed.length === 0 || mayBePollen.length === 0 || ignoreUnknown) return;
-  throw new Refusal(
-    `The sum for ${summed.join(" and ")} would leave out ${listed(mayBePollen)}, which may be pollen. ` +
-      `Say what each is, as in --column ${quoted(`${mayBePollen[0]}=${summed[0]}`)}, or add --column "*=ignore".`,
-  );
+export function checkSums(readings: readonly Reading[], mayBePollen: { name: string }[]) {
+  const ofType = (type: string) => readings.filter(({ quantity }) => quantity === type);
+  const summed = POLLEN_TYPES.find((type) => ofType(type).length > 0 && !ofType(type).some(isWholeType));
+  if (!summed || !mayBePollen[0]) return;
+  const [names, example] = [listed(mayBePollen.map(({ name }) => name)), quoted(`${mayBePollen[0].name}=${summed}`)];
+  const advice = `Say what each is, as in --column ${example}, or add --column "*=ignore".`;
+  throw new Refusal(`The sum for ${summed} would leave out ${names}, which may be pollen. ${advice}`);
 }
 
 type Named = Reading & { name: string };
@@ -42,9 +33,7 @@ export function distinguishKinds<Item extends Named>(readings: Item[]) {
 export function refuseTwins(readings: readonly Named[]) {
   for (const { id, name } of readings) {
     const twins = readings.filter((other) => other.id === id).map(({ name }) => quoted(name));
-    if (twins.length < 2) continue;
-    throw new Refusal(
-      `${twins.join(" and ")} hold the same thing. Keep one, as with --column ${quoted(`${name}=ignore`)}.`,
-    );
+    const advice = `Keep one, as with --column ${quoted(`${name}=ignore`)}.`;
+    if (twins.length > 1) throw new Refusal(`${twins.join(" and ")} hold the same thing. ${advice}`);
   }
 }

@@ -7,14 +7,8 @@ import { findTaxon } from "./taxa";
 const RAIN = ["rain", "rainfall", "rainmm"];
 
 const SPELLINGS = bySpelling<Quantity>({
-  tree: "tree trees",
-  grass: "grass grasses",
-  weed: "weed weeds",
-  mould: "mould moulds mold molds fungi fungal",
-  aqi: "aqi usaqi",
-  pm25: "pm25 pm2p5",
-  pm10: "pm10",
-  o3: "o3 ozone",
+  ...{ tree: "tree trees", grass: "grass grasses", weed: "weed weeds", mould: "mould moulds mold molds fungi fungal" },
+  ...{ aqi: "aqi usaqi", pm25: "pm25 pm2p5", pm10: "pm10", o3: "o3 ozone" },
   no2: "no2 nitrogendioxide",
   so2: "so2 sulphurdioxide sulfurdioxide",
   co: "co carbonmonoxide",
@@ -48,22 +42,20 @@ export const partOf = ({ quantity, id, final }: Reading, field: Field): Part =>
 export const isMereRain = (reading: Reading, all: readonly Reading[]) =>
   reading.id === "rain" && all.some(({ id }) => id === "precipMm" || id === "precipRate");
 
-const FILLERS = new Set(
-  `pollen count counts conc concentration spores total sum all sp spp type grains per m3 daily avg average mean air
-  2m 10m`.split(/\s+/),
-);
+const FILLERS = wordsOf(`pollen count counts conc concentration spores total sum all sp spp type grains per m3
+  daily avg average mean air 2m 10m`);
 const SYNONYMS = bySpelling({ max: "maximum high highest", min: "minimum low lowest" });
 const THE_REST = /^(others?|rest|undiff|undifferentiated|unidentified)$/;
 
 /** Whether words such as "daily mean" or "2 m" say how a value was taken, and nothing of its unit. */
 export const isQualifier = (text: string) =>
   wordsOf(text.replace(/^(2|10) m$/, "$1m")).every(
-    (word) => (FILLERS.has(word) && word !== "per") || SYNONYMS.has(word) || /^(max|min|hourly|\d+h)$/.test(word),
+    (word) => (FILLERS.includes(word) && word !== "per") || SYNONYMS.has(word) || /^(max|min|hourly|\d+h)$/.test(word),
   );
 
 function byName(name: string): Reading | undefined {
   const all = wordsOf(name.replace(/([a-z])(Pollen|Count)/g, "$1 $2").replace(/\b(2|10) m\b/, "$1m"));
-  const words = all.filter((word) => !FILLERS.has(word) && !THE_REST.test(word));
+  const words = all.filter((word) => !FILLERS.includes(word) && !THE_REST.test(word));
   const spelling = words.map((word) => SYNONYMS.get(word) ?? word).join("");
   const [quantity, taxon] = [SPELLINGS.get(spelling), findTaxon(name, words)];
   if (all.some((word) => THE_REST.test(word))) {

@@ -41,11 +41,8 @@ const TAXA: Record<PollenType, string> = {
     stemphylium, torula`,
 };
 
-export interface Taxon {
-  type: PollenType;
-  /** The same for every spelling of one taxon. */
-  id: string;
-}
+/** The id is the same for every spelling of one taxon. */
+type Taxon = { type: PollenType; id: string };
 
 const BY_NAME = new Map<string, Taxon>();
 for (const type of POLLEN_TYPES) {
@@ -60,10 +57,8 @@ export const KINDS = wordsOf("aspen boxelder calluna cottonwood lambsquarters pe
 /** A name, or the start of a Latin one, such as the four-letter code `BETU`. */
 function byStart(start: string) {
   if (BY_NAME.has(start) || start.length < 4) return BY_NAME.get(start);
-  const isLatin = (name: string, { id }: Taxon) => name === id || name.endsWith("ae");
-  const matches = [...BY_NAME].flatMap(([name, taxon]) =>
-    isLatin(name, taxon) && name.startsWith(start) ? taxon : [],
-  );
+  const isLatin = ([name, { id }]: [string, Taxon]) => (name === id || name.endsWith("ae")) && name.startsWith(start);
+  const matches = [...BY_NAME].filter(isLatin).map(([, taxon]) => taxon);
   return matches.every(({ type }) => type === matches[0]?.type) ? matches[0] : undefined;
 }
 

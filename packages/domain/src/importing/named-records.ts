@@ -71,24 +71,18 @@ export function medicineRegister(here: Lists["medicines"]) {
 
 /**
  * An export names the remedies in use on each day. Each unbroken run of logged days becomes one remedy, which goes on
- * if it reaches the last of them. The list keeps the order in which the days name them.
+ * if it reaches the last of them.
  */
 export function remediesOf(days: [day: Day, labels: string[]][]) {
   const remedies: Remedy[] = [];
   let [running, before] = [new Map<string, Remedy>(), ""];
   for (const [day, labels] of days) {
     const today = new Map<string, Remedy>();
-    let next = remedies.length;
-    for (const name of [...labels].reverse()) {
-      let remedy = today.get(name) ?? running.get(name);
-      if (remedy) next = remedies.indexOf(remedy);
-      else {
-        const label = shorten(tidyLabel(name), LIMITS.remedyLength);
-        if (!label) continue;
-        remedy = { id: idFor("remedy", day, labelKey(label)), label, from: day, until: null };
-        remedies.splice(next, 0, remedy);
-      }
-      today.set(name, remedy);
+    for (const label of labels.map((name) => shorten(tidyLabel(name), LIMITS.remedyLength)).filter(Boolean)) {
+      const known = today.get(label) ?? running.get(label);
+      const remedy = known ?? { id: idFor("remedy", day, labelKey(label)), label, from: day, until: null };
+      if (!known) remedies.push(remedy);
+      today.set(label, remedy);
     }
     for (const [name, remedy] of running) if (!today.has(name)) remedy.until = before;
     [running, before] = [today, day];

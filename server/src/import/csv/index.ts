@@ -16,18 +16,12 @@ function readTables(text: string, options: ImportOptions) {
   const openMeteo = readOpenMeteo(text);
   const find = (test: typeof isHeader) => findTable(text, (header) => test(header, options));
   const found = openMeteo?.tables ?? [find(isHeader) ?? find(isDated) ?? []].flat();
-  if (found.length === 0 && !openMeteo) {
-    throw new Refusal('No header with a "date" column was found. If it has another name, add --column NAME=date.');
-  }
   const headed = found.map((table) => ({ table, columns: readHeader(table.header, options) }));
   const leftOut = headed.flatMap(({ columns }) => columns.leftOut);
   const known = headed.filter(({ columns }) => columns.long || columns.wide.length > 0);
-  if (known.length === 0) {
-    throw new Refusal(
-      `No column holds a known reading (unknown columns: ${listed(leftOut) || "none"}). Say what one holds, as in ` +
-        "--column NAME=grass; a long file needs --column NAME=taxon and --column NAME=value.",
-    );
-  }
+  const advice = "Say what one holds, as in --column NAME=grass, or NAME=taxon and NAME=value for a long file.";
+  if (!found[0]) throw new Refusal('No header with a "date" column was found. Name it with --column NAME=date.');
+  if (!known[0]) throw new Refusal(`No column holds a known reading (unknown columns: ${listed(leftOut)}). ${advice}`);
   const tables = known.map(({ table, columns }) => readTable(table, columns, openMeteo, options));
   return { tables, leftOut, notes: [...(openMeteo?.notes ?? []), ...tables.flatMap(({ notes }) => notes)] };
 }
@@ -36,7 +30,7 @@ function* describe(tables: ReadTable[], leftOut: string[], options: ImportOption
   const [empty, readings] = [tables.flatMap(({ empty }) => empty), tables.flatMap(({ readings }) => readings)];
   if (leftOut.length > 0) yield `Columns left out: ${listed(leftOut)}.`;
   if (empty.length > 0) yield `Empty columns, which change nothing: ${listed(empty)}.`;
-  for (const { name, unit = "", scale, offset, final, id } of readings) {
+  for (const { name, unit, scale, offset, final, id } of readings) {
     if (scale !== 1 || offset !== 0) yield `${quoted(name)} was converted from ${quoted(unit)}.`;
     const parts = readings.filter((part) => final && !part.final && QUANTITIES[part.quantity].gives[0]?.field === id);
     if (parts.length > 0) yield `${quoted(name)} was taken to include ${listed(parts.map(({ name }) => name))}.`;
@@ -52,10 +46,8 @@ function understand(text: string, options: ImportOptions): SourceFile {
   const every = tables.flatMap(({ readings }) => readings);
   const mereRain = every.filter((reading) => isMereRain(reading, every));
   const layout = layoutOf(every.filter((reading) => !mereRain.includes(reading)));
-  const notes = new Set([
-    ...read.notes,
-    ...describe(tables, [...leftOut, ...mereRain.map(({ name }) => name)], options),
-  ]);
+  leftOut.push(...mereRain.map(({ name }) => name));
+  const notes = new Set([...read.notes, ...describe(tables, leftOut, options)]);
   const first = Math.min(...tables.map(({ first }) => first));
   const last = Math.max(...tables.map(({ last }) => last));
 

@@ -1,21 +1,16 @@
 import { isBlank } from "@allergy-diary/domain/spellings";
 import { BadRow, quoted, Refusal } from "../refusal";
 
-type Decimal = "point" | "comma";
-
 const PLAIN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 /** 1,234 and 1.234: a thousand in one country, and a little over one in the next. */
 const AMBIGUOUS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
-const SHAPES: Record<Decimal, RegExp> = {
+const SHAPES = {
   point: /^[-+]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
   comma: /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
 };
 
-const tidy = (text: string) =>
-  text
-    .normalize("NFKC")
-    .replace("−", "-")
-    .replace(/(?<=\d)[ '’](?=\d{3}(\D|$))/g, "");
+const GROUPING = /(?<=\d)[ '’](?=\d{3}(\D|$))/g;
+const tidy = (text: string) => text.normalize("NFKC").replace("−", "-").replace(GROUPING, "");
 
 export const RANGES = { lat: [-90, 90], lon: [-180, 360] } as const;
 
@@ -31,43 +26,29 @@ export function plainNumber(cell = "", name: string, [least, most]: readonly [nu
 }
 
 /** Reads a file's numbers, after learning from all of them which mark is its decimal one. */
-export class NumberReader {
-  private readonly seen = new Set<Decimal>();
-
-  constructor(
-    private readonly separator: string,
-    private readonly given: Decimal | undefined,
-  ) {}
+export function numberReader(separator: string, given: keyof typeof SHAPES | undefined) {
+  const seen = new Set<keyof typeof SHAPES>();
+  const markOf = (text: string) => (SHAPES.point.test(text) ? "point" : "comma");
 
   /** A coordinate has no thousands, so its mark is always the decimal one. */
-  observe(cell: string, coordinate = false) {
+  function observe(cell = "", isCoordinate = false) {
     // A code for a missing value may be written with either mark.
     if (!/[.,]\d/.test(cell) || /^-9{2,}[.,]\d+$/.test(cell)) return;
-    const text = tidy(cell);
-    if (coordinate || !AMBIGUOUS.test(text))
-      this.seen.add(SHAPES.point.test(text) && !(coordinate && text.includes(",")) ? "point" : "comma");
+    if (isCoordinate) seen.add(cell.includes(",") ? "comma" : "point");
+    else if (!AMBIGUOUS.test(tidy(cell))) seen.add(markOf(tidy(cell)));
   }
 
   /** NaN for a cell that says "no value". */
-  read(cell: string, column: string) {
+  function read(cell: string, column: string) {
     if (isBlank(cell) || /^(m|none|-9{2,3}[.,][09]{3})$/i.test(cell)) return NaN;
     const text = PLAIN.test(cell) ? cell : tidy(cell);
-    const decimal = AMBIGUOUS.test(text) ? this.decimalFor(text, column) : SHAPES.point.test(text) ? "point" : "comma";
+    const [only = separator === "," && text.includes(".") ? "point" : undefined, other] = seen;
+    const decimal = AMBIGUOUS.test(text) ? (given ?? (other ? undefined : only)) : markOf(text);
     const plain = decimal === "point" ? text.replaceAll(",", "") : text.replaceAll(".", "").replace(",", ".");
-    if (!SHAPES[decimal].test(text) || !PLAIN.test(plain)) {
-      throw new BadRow(`${quoted(cell)} in column ${quoted(column)} is not a number.`);
-    }
-    return Number(plain);
+    if (decimal && SHAPES[decimal].test(text) && PLAIN.test(plain)) return Number(plain);
+    const named = `${quoted(cell)} in column ${quoted(column)}`;
+    if (decimal) throw new BadRow(`${named} is not a number.`);
+    throw new Refusal(`${named} could be a fraction or thousands. Add --decimal point or --decimal comma.`);
   }
-
-  private decimalFor(text: string, column: string): Decimal {
-    const [only, other] = this.seen;
-    const decimal = this.given ?? (other ? undefined : only);
-    if (decimal) return decimal;
-    if (!only && this.separator === "," && text.includes(".")) return "point";
-    throw new Refusal(
-      `${quoted(text)} in column ${quoted(column)} could be a fraction or thousands. ` +
-        "Say which with --decimal point or --decimal comma.",
-    );
-  }
+  return { observe, read };
 }

@@ -13,24 +13,19 @@ const WEST_OR_SOUTH = /^(°|deg\w*?|decimal degrees)?[ _.]*([ws]|west|south)$/i;
 export function checkStations(names: Set<string>, { position, station }: ImportOptions) {
   const distinct = new Map([...names].filter(Boolean).map((name) => [fold(name), name]));
   const list = listed([...distinct.values()].slice(0, 10)) || "none";
-  if (station !== undefined && !distinct.has(fold(station))) {
-    throw new Refusal(`The file has no station ${quoted(station)}. Its stations: ${list}.`);
-  }
-  if (station === undefined && position && distinct.size > 1) {
-    throw new Refusal(`The file holds several stations (${list}). Choose the one at that position with --station.`);
-  }
+  if (station === undefined ? !position || distinct.size < 2 : distinct.has(fold(station))) return;
+  const fault = station === undefined ? "holds several stations" : `has no station ${quoted(station)}`;
+  throw new Refusal(`The file ${fault}. Choose the one at that position with --station, from: ${list}.`);
 }
 
 /** Reads where each row was: by its own columns, by Open-Meteo's table of places, or by the operator's word. */
 export function placeReader(header: string[], columns: Columns, openMeteo: OpenMeteo, { position }: ImportOptions) {
-  const axisReader = (axis: "lat" | "lon", column: number) => {
-    const name = header[column] ?? "";
-    const isNegated = bracketsIn(name).some((inside) => WEST_OR_SOUTH.test(inside));
-    return (cells: string[]) => {
-      const degrees = plainNumber(cells[column], name, RANGES[axis]);
-      return isNegated ? -Math.abs(degrees) : degrees;
-    };
-  };
+  function axisReader(axis: "lat" | "lon", column: number, name = header[column] ?? "") {
+    const read = (cells: string[]) => plainNumber(cells[column], name, RANGES[axis]);
+    return bracketsIn(name).some((text) => WEST_OR_SOUTH.test(text))
+      ? (cells: string[]) => -Math.abs(read(cells))
+      : read;
+  }
   if (columns.lat !== undefined && columns.lon !== undefined) {
     if (position) throw new Refusal("The file gives its own positions, so --lat and --lon do not apply.");
     const [lat, lon] = [axisReader("lat", columns.lat), axisReader("lon", columns.lon)];

@@ -1,4 +1,4 @@
-import { bySpelling, fold } from "@allergy-diary/domain/spellings";
+import { fold } from "@allergy-diary/domain/spellings";
 import type { ImportOptions } from "../options";
 import { checkSums, distinguishKinds } from "../overlaps";
 import { UnitCheck } from "../plausibility";
@@ -7,7 +7,7 @@ import { utcDay } from "../timeline";
 import type { Converted } from "../units";
 import { mayBePollen, meaningOf, type NamedReading } from "./column-names";
 import { type Columns, isHeader } from "./columns";
-import { NumberReader } from "./numbers";
+import { numberReader } from "./numbers";
 import type { OpenMeteo } from "./open-meteo";
 import { checkStations, placeReader } from "./places";
 import { rowStore } from "./row-store";
@@ -15,21 +15,17 @@ import type { Table } from "./table";
 import { timeReader } from "./times";
 import { unitReader, valueReader } from "./values";
 
-const SOURCE_WORDS = bySpelling({
-  measured: "measured measurement observed observation",
-  forecast: "forecast model modelled modeled",
-});
-
-function isMeasured(cell: string | undefined, options: ImportOptions) {
-  const source = cell ? SOURCE_WORDS.get(fold(cell)) : options.source;
-  if (source || !cell) return source === "measured";
+function isMeasured(cell: string | undefined, { source }: ImportOptions) {
+  if (!cell) return source === "measured";
+  if (/^(measured|measurement|observed|observation)$/i.test(cell)) return true;
+  if (/^(forecast|model|modell?ed)$/i.test(cell)) return false;
   throw new Refusal(`the source ${quoted(cell)} is neither "measured" nor "forecast". Add --column source=ignore.`);
 }
 
 /** The first pass: how dates and numbers are written, and what the columns hold. */
 function survey(table: Table, columns: Columns, valueColumns: number[], options: ImportOptions) {
   const times = timeReader(table, columns, options);
-  const numbers = new NumberReader(table.separator, options.decimal);
+  const numbers = numberReader(table.separator, options.decimal);
   const [stations, taxa] = [new Set<string>(), new Set<string>()];
   const [filled, counting, ragged] = [new Set<number>(), new Set<number>(), new Faults()];
   let count = 0;
@@ -41,9 +37,9 @@ function survey(table: Table, columns: Columns, valueColumns: number[], options:
     times.observe(cells);
     for (const column of valueColumns) {
       if (cells[column]) filled.add(column);
-      numbers.observe(cells[column] ?? "");
+      numbers.observe(cells[column]);
     }
-    for (const column of [columns.lat, columns.lon, columns.factor]) numbers.observe(cells[column ?? -1] ?? "", true);
+    for (const column of [columns.lat, columns.lon, columns.factor]) numbers.observe(cells[column ?? -1], true);
     for (const column of columns.unknown) if (/^[0.,]*[1-9][\d.,\s]*$/.test(cells[column] ?? "")) counting.add(column);
     stations.add(cells[columns.station ?? -1] ?? "");
     if (columns.long) taxa.add(cells[columns.taxon ?? -1] ?? "");
@@ -110,7 +106,7 @@ export function readTable(table: Table, columns: Columns, openMeteo: OpenMeteo, 
   const named = (columns: Iterable<number>) => [...columns].map((column) => ({ name: table.header[column] ?? "" }));
   // Open-Meteo names its pollen as such.
   const suspects = named(counting).filter(({ name }) => (openMeteo ? /pollen/i.test(name) : mayBePollen(name)));
-  if (!columns.long) checkSums(readings, suspects, options);
+  if (!columns.long && !options.ignoreUnknown) checkSums(readings, suspects);
   const empty = named(valueColumns.filter((column) => !filled.has(column))).map(({ name }) => name);
   return { columns, rows, readings, notes, empty, ...span };
 }

@@ -11,7 +11,7 @@ const cellsOf = (line: string, delimiter: string) =>
   trimmed(Papa.parse<string[]>(line.replace(/^#\s*/, ""), { delimiter }).data[0] ?? []);
 const mayBeUnit = (cell: string) => isUnit(cell) || /^(iso|utc|gmt)/i.test(cell) || !/^[-+−]?\d|\d\d/.test(cell);
 
-function tableOf(header: string[], separator: string, headerLine: number, body: string) {
+function tableOf(header: string[], separator: string, headerLine: number, above: string, body: string) {
   const namedColumns = header.findLastIndex(Boolean) + 1;
   const below = cellsOf(/^.*[^\s,;|].*$/m.exec(body)?.[0] ?? "", separator);
   const hasUnits = below.length > 1 && below.every(mayBeUnit);
@@ -55,7 +55,7 @@ function tableOf(header: string[], separator: string, headerLine: number, body: 
   }
   /** Each column's cell in a row of units under the header, if there is one. */
   const units = hasUnits ? below.map((cell) => cell.replace(/^[([](.*)[)\]]$/, "$1").replace(/^-$/, "")) : [];
-  return { header, units, separator, line: headerLine, eachRow };
+  return { header, units, separator, line: headerLine, above, eachRow };
 }
 
 /** The table under the first line that `isHeader` accepts, and the text above it. `text` starts at `firstLine`. */
@@ -64,12 +64,10 @@ export function findTable(text: string, isHeader: (cells: string[]) => boolean, 
   for (const [at, line] of text.split("\n", LINES_SEARCHED).entries()) {
     const splits = SEPARATORS.map((separator) => ({ separator, header: cellsOf(line, separator) }));
     const found = splits.find(({ header }) => header.length > 1 && !header.some(isDate) && isHeader(header));
-    if (found) {
-      const table = tableOf(found.header, found.separator, firstLine + at, text.slice(start + line.length + 1));
-      return { ...table, above: text.slice(0, start) };
-    }
-    start += line.length + 1;
+    const end = start + line.length + 1;
+    if (found) return tableOf(found.header, found.separator, firstLine + at, text.slice(0, start), text.slice(end));
+    start = end;
   }
 }
 
-export type Table = NonNullable<ReturnType<typeof findTable>>;
+export type Table = ReturnType<typeof tableOf>;

@@ -3,13 +3,11 @@ import { readFile, stat } from "node:fs/promises";
 import type { ImportOptions } from "../options";
 import { Refusal } from "../refusal";
 
-const MAX_MEGABYTES = 100;
+const MAX_BYTES = 100_000_000;
 
 /** A file's text, with every line ending as `\n`. */
 export async function readText(path: string, { encoding }: ImportOptions) {
-  if ((await stat(path)).size > MAX_MEGABYTES * 1e6) {
-    throw new Refusal(`A CSV file may be ${MAX_MEGABYTES} MB at most. Split it, or use NetCDF for a grid.`);
-  }
+  if ((await stat(path)).size > MAX_BYTES) throw new Refusal("A CSV file may be 100 MB. Split it, or use NetCDF.");
   const text = legacyHookDecode(await readFile(path), encoding);
   if (text.includes("\0")) throw new Refusal("The file is neither NetCDF nor UTF-8 text. Name its --encoding.");
   const format = /^\s*(?:(\{\s*"|\[\s*[[{])|<[?!a-z])/i.exec(text);

@@ -31,8 +31,7 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
   const time = columns.time === date ? -1 : (columns.time ?? -1);
   const headings = [date, time].flatMap((column) => [header[column], units[column]]).join();
   const stated = zoneFrom(ZONE_IN_NAME.exec(headings.replace(/\b[dmy]+(\/[dmy]+)+/gi, ""))?.[0] ?? "");
-  const given = zoneFrom(options.zone);
-  const zoneInProse = /\b(utc|gmt|time ?zone)/i.test(above);
+  const [given, zoneInProse] = [zoneFrom(options.zone), /\b(utc|gmt|time ?zone)/i.test(above)];
   const [survey, stamps] = [new DateSurvey(), new Map<string, Stamp>()];
   const zones = new Map<string, ReturnType<typeof zoneFrom>>();
   const order = options["date-order"] ?? orderInHeading(headings);
@@ -48,13 +47,14 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
   function stampOf(text: string): Stamp {
     const known = stamps.get(text);
     if (known) return known;
-    const { orders, example, mixed } = survey.result();
-    if (!order && mixed) throw new Refusal("some dates have the day first, and others the month. Add --date-order.");
-    if (!order && orders.length > 1 && text === example) {
+    const { orders, mixed } = order ? { orders: [order], mixed: false } : survey.result();
+    if (mixed) throw new Refusal("some dates have the day first, and others the month. Add --date-order.");
+    const [stamp, ...others] = orders.map((order) => readStamp(text, order));
+    if (others.some((other) => other?.day !== stamp?.day)) {
       throw new Refusal(`${quoted(text)} can be read in several orders. Add --date-order ${orders.join(" or ")}.`);
     }
-    const stamp = readStamp(text, order ?? orders[0]);
-    if (stamp) return (stamps.set(text, stamp), stamp);
+    if (stamp) stamps.set(text, stamp);
+    if (stamp) return stamp;
     const lacksYear = !options.year && columns.year === undefined && (date !== columns.date || isDate(`${text} 2024`));
     const hint = lacksYear ? "If it lacks the year, add --year." : "Write it as YYYY-MM-DD.";
     throw new BadRow(`${quoted(text)} is not a date. ${hint}`);
@@ -84,10 +84,8 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
       if (!zones.has(cell)) zones.set(cell, zoneFrom(cell, header[columns.zone ?? -1]));
       const own = stamp.offset === null || stamp.unix ? undefined : stamp.offset * MS_PER_MINUTE;
       const zone = own ?? zones.get(cell) ?? stated ?? placeZone ?? given;
-      if (stamp.unix) {
-        const offset = (typeof zone === "number" && zone) || 0;
-        return { written: written + offset, offset, bare: false };
-      }
+      const fixed = (typeof zone === "number" && zone) || 0;
+      if (stamp.unix) return { written: written + fixed, offset: fixed, bare: false };
       if (zone === undefined && zoneInProse) {
         throw new Refusal("the lines above the table speak of a time zone. Give it with --zone, or --zone local.");
       }
@@ -99,13 +97,10 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
     /** When the row's forecast was run, or NaN. */
     run(cells: string[]) {
       const cell = cells[columns.run ?? -1];
-      if (cell && !stamps.has(cell) && !isDate(cell)) {
-        const option = quoted(`${header[columns.run ?? -1]}=ignore`);
-        throw new Refusal(
-          `${quoted(cell)} is not the date of a forecast's run. To leave it out, add --column ${option}.`,
-        );
-      }
-      return cell ? writtenOf(stampOf(cell)) - (stampOf(cell).offset ?? 0) * MS_PER_MINUTE : NaN;
+      if (!cell) return NaN;
+      if (stamps.has(cell) || isDate(cell))
+        return writtenOf(stampOf(cell)) - (stampOf(cell).offset ?? 0) * MS_PER_MINUTE;
+      throw new Refusal(`${quoted(cell)} is not a run's date. Add --column "${header[columns.run ?? -1]}=ignore".`);
     },
   };
 }

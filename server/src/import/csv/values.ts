@@ -5,7 +5,7 @@ import { BadRow, quoted, Refusal } from "../refusal";
 import { askForUnit, converted, type Converted, knowsUnit } from "../units";
 import { type NamedReading, unitInBrackets } from "./column-names";
 import type { Columns } from "./columns";
-import { type NumberReader, plainNumber } from "./numbers";
+import { type numberReader, plainNumber } from "./numbers";
 import type { Table } from "./table";
 
 /** Units that no sentence holds by chance. After a number, as in "a 5 inch gauge", one measures something else. */
@@ -36,7 +36,7 @@ export function unitReader({ header, units, above }: Table, columns: Columns, op
 
 /** Reads a cell in our unit, or as `WITHDRAWN` where it says that there is no value. */
 export const valueReader =
-  ({ header }: Table, { factor }: Columns, numbers: NumberReader) =>
+  ({ header }: Table, { factor }: Columns, numbers: ReturnType<typeof numberReader>) =>
   ({ quantity, name, unit, scale, offset }: Converted, cells: string[], column: number) => {
     const cell = quantity === "humidityPct" ? cells[column]?.replace(/\s*%$/, "") : cells[column];
     const written = numbers.read(cell ?? "", header[column] ?? "");

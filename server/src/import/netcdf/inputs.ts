@@ -75,6 +75,6 @@ export function findInputs(gridded: Variable[], options: ImportOptions) {
   if (inputs.length === 0) throw new Refusal(`No grid holds a known reading (unknown: ${names || "none"}). ${advice}`);
   const isCount = (one: Variable) => knowsUnit("tree", textAttribute(one, "units"));
   const suspects = unknown.filter((one) => isCount(one) || /pollen/i.test(one.name + textAttribute(one, "long_name")));
-  checkSums(inputs, suspects, options);
+  if (!options.ignoreUnknown) checkSums(inputs, suspects);
   return { inputs, notes: new Set(names ? [`Variables left out: ${names}.`] : []) };
 }
