@@ -14,6 +14,7 @@ const theOnly = ([column, other]: number[]) => (column !== undefined && other ==
 
 /** What the headings and the first rows make plain. Throws an `ImportError` if no column could be the date. */
 export function suggestColumns({ headings, rows }: Table): Columns {
+  if (rows.length === 0) throw new ImportError("empty");
   const sample = rows.slice(0, SAMPLE_ROWS);
   const all = headings.map((_, column) => column);
   const meanings = headings.map(meaningOf);
@@ -31,8 +32,8 @@ export function suggestColumns({ headings, rows }: Table): Columns {
     date,
     severity: theOnly(named("severity")) ?? (others.some((column) => meanings[column]) ? null : theOnly(others)),
     time: theOnly(named("time").filter(isClock)),
-    tags: theOnly(named("tags")),
-    note: theOnly(named("note")),
+    tags: named("tags")[0] ?? null,
+    note: named("note")[0] ?? null,
   };
 }
 

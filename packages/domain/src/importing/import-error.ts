@@ -1,7 +1,7 @@
 const MESSAGES = {
   tooLarge: "The file is over 50 MB, the limit for a diary",
   tooManyRows: "The file has over 100,000 rows, the limit for a diary",
-  empty: "The file is empty",
+  empty: "The file is empty, or has only headings",
   workbook: "The file is a workbook or an archive. Save its table as CSV",
   backup: "The file is a backup, which is restored as it is",
   notTable: "The file is not a table. Save the diary as CSV",

@@ -13,7 +13,8 @@ export type Scale = ReadonlyMap<string, Severity>;
 /** A scale of 0 to 100 is the finest. A column with more values holds something else. */
 export const MAX_VALUES = 101;
 
-const numberIn = (text: string) => (/^[-+]?\d+([.,]\d+)?$/.test(text) ? Number(text.replace(",", ".")) : NaN);
+const numberIn = (text: string) =>
+  /^[-+]?\d+([.,]\d+)?(e[-+]\d\d)?$/i.test(text) ? Number(text.replace(",", ".")) : NaN;
 
 /** "Meh " and "meh" are one value, as are "3" and "3,0". */
 export function valueKey(cell: string) {

@@ -98,6 +98,7 @@ test("a second import adds nothing, also where an entry was edited, and another 
 
 test.each([
   ["\n,,\n", "empty"],
+  ["Date,Severity\n", "empty"],
   ["PK\x03\x04", "workbook"],
   [Buffer.from("d0cf11e0a1b11ae100", "hex"), "workbook"],
   ['{"format":"allergy-diary"}', "backup"],
