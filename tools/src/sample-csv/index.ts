@@ -1,10 +1,10 @@
+import type { Day, Diary } from "@allergy-diary/domain";
 import { renderReport, reportOf } from "@allergy-diary/domain/report";
 import { reportWording } from "@allergy-diary/locales/report";
-import { DIARIES, today } from "./diaries";
 
 /** A diary as the app's own CSV, which has the most columns of any that people bring. */
-export function csvOf(name: "ten years" | "crowded" | "thirty years") {
-  const report = reportOf(DIARIES[name](), { days: "all", today }, true);
-  if (!report) throw new Error(`The diary "${name}" has no entries`);
+export function csvOf(diary: Diary, today: Day) {
+  const report = reportOf(diary, { days: "all", today }, true);
+  if (!report) throw new Error("The diary has no entries");
   return Buffer.from(renderReport(report, "csv", reportWording("en"), false));
 }
