@@ -46,7 +46,10 @@ export const backupSchema = z.object({
   profile: profileSchema,
   ...listSchemas,
 });
-export type Backup = z.infer<typeof backupSchema>;
+export type Backup = z.infer<typeof backupSchema> & {
+  /** Its tags then carry the date of the file, and not of their change. */
+  isVersion1?: boolean;
+};
 
 /** The records that a backup covers. The profile is null before onboarding. */
 export interface Holdings extends Lists {

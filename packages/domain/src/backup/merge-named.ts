@@ -21,13 +21,13 @@ interface Naming<Item> {
 
 export const isAsInstalled = (tag: Tag) => tag.isDefault && !tag.removed && !tag.updatedAt;
 
-export const tagNaming = (exportedAt: string): Naming<Tag> => ({
+export const tagNaming = (isVersion1 = false): Naming<Tag> => ({
   // A default tag's label is only its English name, so it is never the namesake of a person's own.
   keyOf: (tag) => (defaultCodeOf(tag) ? `default ${tag.id}` : `own ${labelKey(tag.label)}`),
   later(held, offered) {
     // Version 1 did not date a change. Any change is later than none, and its database is later than its files.
     if (isAsInstalled(held)) return isSame(held, offered) ? held : offered;
-    return !held.updatedAt && offered.updatedAt === exportedAt ? held : laterEdit(held, offered);
+    return !held.updatedAt && isVersion1 ? held : laterEdit(held, offered);
   },
 });
 

@@ -8,7 +8,7 @@ import { capitalise } from "../text";
 import { DEFAULT_TAGS, isOneOf, LIMITS } from "../vocabulary";
 import { homeOn, isSamePlace } from "../whereabouts";
 import { type Changes, changesBetween, indexByKey } from "./changes";
-import { type Holdings, NO_LISTS } from "./document";
+import { type Backup, type Holdings, NO_LISTS } from "./document";
 import { findKinship } from "./kinship";
 import { mergeEntries } from "./merge-entries";
 import { MEDICINE_NAMING, mergeNamed, REMEDY_NAMING, tagNaming, translate } from "./merge-named";
@@ -22,7 +22,7 @@ export type Deletable = (typeof DELETABLE)[number];
 /** An import adds, and changes nothing that is here. */
 export type RestoreMode = "add" | "replace" | "import";
 
-export type Incoming = Holdings & { exportedAt: string };
+export type Incoming = Holdings & Pick<Backup, "exportedAt" | "isVersion1">;
 
 export interface RestoreOptions {
   mode: RestoreMode;
@@ -89,7 +89,7 @@ const asInstalled = (tags: Tag[]): Tag[] =>
 /** The profile once the file has taken the diary's place. A tag that is left out is known by its id or by its name. */
 function replacedProfile(here: Holdings, offered: Profile | null, tags: Tag[]) {
   if (!here.profile) return offered;
-  const { keyOf } = tagNaming("");
+  const { keyOf } = tagNaming();
   const idOf = new Map(tags.map(({ id }) => [id, id]));
   const namesakes = new Map(here.tags.map((tag) => [tag.id, tags.find((other) => keyOf(other) === keyOf(tag))?.id]));
   const leftOutTags = here.profile.leftOutTags.flatMap((id) => [id, namesakes.get(id) ?? id]);
@@ -107,7 +107,7 @@ export function* planRestore(diary: Holdings, file: Incoming, options: RestoreOp
   const { isOwn, inferred, ...kinship } = yield* findKinship(here, file);
   const matching = { onlyAdds, guarded: onlyAdds ? new Set<string>() : kinship.guarded };
 
-  const tags = mergeNamed(tagNaming(file.exportedAt), here.tags, file.tags, { ...matching, inferred: inferred.tags });
+  const tags = mergeNamed(tagNaming(file.isVersion1), here.tags, file.tags, { ...matching, inferred: inferred.tags });
   const medicines = mergeNamed(MEDICINE_NAMING, here.medicines, file.medicines, {
     ...matching,
     inferred: inferred.medicines,
