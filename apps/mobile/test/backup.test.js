@@ -79,7 +79,7 @@ test("back up, delete all, restore during onboarding: the same diary", async () 
 
 test("restoring from Settings keeps the profile, names places that do not fit, and leaves no copy behind", async () => {
   const place = (name) => ({ id: name, providerId: name, name, lat: 1, lon: 2, createdAt: diary.exportedAt });
-  const profile = sampleProfile({ sensitivities: ["mould"] });
+  const profile = { ...diary.profile, sensitivities: ["mould"] };
   await openApp("/settings", { diary: { profile, places: [..."ABCDEFGHI"].map(place) } });
   await tap("Restore a backup");
   await pick(`\ufeff${JSON.stringify({ ...diary, places: ["Oslo", "Lima"].map(place) })}\r\n`);

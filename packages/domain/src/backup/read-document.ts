@@ -76,7 +76,12 @@ export function* readDocument(document: unknown, onProgress?: OnProgress): Steps
       (record, index) => lists[name].push(...read(name, FILE_RECORDS[name], record, index)),
       count,
     );
-  const rest = { ...BACKUP_HEADER, exportedAt: outline.exportedAt, ...(outline.version === 1 && { isVersion1: true }), ...(lists as Lists) };
+  const rest = {
+    ...BACKUP_HEADER,
+    exportedAt: outline.exportedAt,
+    ...(outline.version === 1 && { isVersion1: true }),
+    ...(lists as Lists),
+  };
   const [first, ...others] = damaged;
   if (first) throw new DamagedRecordsError([first, ...others], { ...rest, profile });
   return { ...rest, profile: validate(profileSchema, profile) };
