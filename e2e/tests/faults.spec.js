@@ -1,5 +1,6 @@
 import { simulateDiary } from "@allergy-diary/tools/simulation";
 import { expect, test } from "../support/fixtures.js";
+import { doubleTextSize } from "../support/look.js";
 import { savedPlaces, searchFor } from "../support/places.js";
 
 const diary = { ...simulateDiary({ days: 40 }), places: savedPlaces("lisbon", "berlin") };
@@ -107,4 +108,15 @@ test("a reload that cut the making of the diary's files short leaves a diary tha
   await page.goto(backend.url);
   await app.tap("I understand and accept");
   await expect(app.control("checkbox", /^Grass/)).toBeVisible();
+});
+
+test("a short note that wraps at a large text size stays in view", async ({ app, page }) => {
+  await doubleTextSize(page);
+  await app.open("/log");
+  const note = app.control("textbox", /^Note/);
+  const oneLine = await note.evaluate((field) => field.clientHeight);
+  await note.fill("Hay barn all afternoon, windy");
+  const { shown, whole } = await note.evaluate((field) => ({ shown: field.clientHeight, whole: field.scrollHeight }));
+  expect(shown).toBeGreaterThan(oneLine);
+  expect(shown).toBe(whole);
 });

@@ -42,6 +42,8 @@ async function tryServer(url, folder) {
   );
   for (const path of assets) await (await send(`/${path}`)).arrayBuffer();
 
+  assert.match(await (await send("/privacy-policy?language=de")).text(), /<h1>Datenschutz/);
+
   const [town] = await get("/places/search?q=munchen");
   assert.equal((await get(`/places/${town.providerId}/season`)).length, 12);
   const body = JSON.stringify({ kind: "morning", language: "de", sensitivities: ["grass"], days: [] });
