@@ -29,7 +29,7 @@ for (const [fault, how] of Object.entries(FAULTS)) {
     await settles("The forecast could not be loaded.");
 
     for (const [taps, text] of [
-      [["Insights"], "Lines up with worse days"],
+      [["Insights"], "Triggers"],
       [
         ["Back", "Map"],
         ["garbage", "half"].includes(how.reply) ? "The map could not be loaded" : "Offline — map unavailable",
