@@ -81,11 +81,15 @@ export function crowdedReport(days, { medicines = 8, remedies = 2 } = {}) {
     factor,
     estimated: true,
     evidence: "hint",
+    verdict: "hint",
   }));
   const analysis = {
     ...report.analysis,
-    findings: [{ ...figures, kind: "tag", factor: diary.tags[0].label, evidence: "likely" }, ...hints.slice(1, 3)],
-    maskedFindings: [{ ...hints[0], evidence: "likely", mask: { days: "all" } }],
+    findings: [
+      { ...figures, kind: "tag", factor: diary.tags[0].label, tested: true, evidence: "likely", verdict: "likely" },
+      ...hints.slice(1, 3),
+    ],
+    maskedFindings: [{ ...hints[0], evidence: "likely", verdict: "likely", mask: { days: "all" } }],
     betterDays: hints.slice(3).map((one) => ({ ...one, effect: -1.5, meanWith: 1.5, meanWithout: 3 })),
   };
   return { ...report, analysis, question: QUESTION };

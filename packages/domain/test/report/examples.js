@@ -42,6 +42,7 @@ export const finding = (factor, fields = {}) => ({
   daysWith: 9,
   daysWithout: 22,
   evidence: "likely",
+  verdict: fields.evidence ?? "likely",
   estimated: false,
   tested: false,
   mask: null,
