@@ -27,12 +27,14 @@ export async function databaseWith(diary: StoredDiary, driver: SqlDriver = nodeD
   return db;
 }
 
-/** A database as version 1 left it, holding these records unchecked. */
-export async function version1Database(tables: Record<string, object[]>) {
+/** A database as an earlier version left it, holding these records unchecked. */
+export async function databaseOfVersion(version: number, tables: Record<string, object[]>) {
   const driver = nodeDriver();
-  await openDatabase(driver, MIGRATIONS.slice(0, 1));
+  await openDatabase(driver, MIGRATIONS.slice(0, version));
   for (const [table, records] of Object.entries(tables))
     for (const record of records)
       await driver.run(`INSERT INTO ${table} (record) VALUES (?)`, [JSON.stringify(record)]);
   return driver;
 }
+
+export const version1Database = (tables: Record<string, object[]>) => databaseOfVersion(1, tables);
