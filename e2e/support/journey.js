@@ -8,8 +8,7 @@ const PASSPHRASE = "many weeks of sneezing";
 /** The steps that journeys share. `told` is what was entered, by day, and every screen is held to it. */
 function journeyOn({ app, page, backend }) {
   const told = new Map();
-  const daysWhere = (isTrue) =>
-    [...told].flatMap(([day, said]) => (isTrue(said, day) ? day : [])).sort();
+  const daysWhere = (isTrue) => [...told].flatMap(([day, said]) => (isTrue(said, day) ? day : [])).sort();
   const mean = (days) =>
     (Math.round((10 * days.reduce((sum, day) => sum + told.get(day).severity, 0)) / days.length) / 10).toFixed(1);
   const shown = (text) => page.getByText(text).filter({ visible: true });
@@ -38,7 +37,8 @@ function journeyOn({ app, page, backend }) {
 
   async function exported(format) {
     await tapAll("History", "Export for doctor");
-    for (const name of ["All", format]) await page.getByRole("dialog").getByRole("radio", { name, exact: true }).click();
+    for (const name of ["All", format])
+      await page.getByRole("dialog").getByRole("radio", { name, exact: true }).click();
     const content = String(await download(/^Share /));
     await tapAll("Close", "Back");
     return content;
@@ -74,7 +74,8 @@ function journeyOn({ app, page, backend }) {
   /** Ends on Settings. */
   async function backUp() {
     await tapAll("Settings", /^Back up,/);
-    for (const label of ["Passphrase", "Repeat the passphrase"]) await page.getByLabel(label, { exact: true }).fill(PASSPHRASE);
+    for (const label of ["Passphrase", "Repeat the passphrase"])
+      await page.getByLabel(label, { exact: true }).fill(PASSPHRASE);
     const file = await download("Save backup file");
     await app.tap("Yes, it is saved");
     return file;
@@ -89,7 +90,23 @@ function journeyOn({ app, page, backend }) {
     await tapAll("Unlock", "Restore", "Done");
   }
 
-  return { told, daysWhere, mean, shown, week, tapAll, wakeAt, choose, exported, logInOneTap, answer, checkWeekStrip, checkWeeklyBrief, backUp, restore };
+  return {
+    told,
+    daysWhere,
+    mean,
+    shown,
+    week,
+    tapAll,
+    wakeAt,
+    choose,
+    exported,
+    logInOneTap,
+    answer,
+    checkWeekStrip,
+    checkWeeklyBrief,
+    backUp,
+    restore,
+  };
 }
 
 /** A test against the real backend, with the station file `csv` loaded or with none. */

@@ -32,7 +32,13 @@ test("a new person finds their town, and sees what was measured there", async ({
   await expect(page.getByText("Measured").first()).toBeVisible();
 });
 
-test("a season with the app, from a version 1 diary to a restored backup", async ({ app, page, context, backend, journey }) => {
+test("a season with the app, from a version 1 diary to a restored backup", async ({
+  app,
+  page,
+  context,
+  backend,
+  journey,
+}) => {
   test.setTimeout(900_000);
   const { told, daysWhere, mean, shown, week, tapAll, wakeAt, exported, answer } = journey;
   for (const day of BEFORE_UPGRADE) told.set(day, { severity: severityOn(day) });
@@ -50,7 +56,10 @@ test("a season with the app, from a version 1 diary to a restored backup", async
     await app.tap(FOLD);
     await expect(shown(`Days logged: ${told.size},`)).toBeVisible();
     await app.tap(/^(Raised|High) grass pollen/);
-    const grass = await page.getByRole("dialog").getByText(/you averaged/).textContent();
+    const grass = await page
+      .getByRole("dialog")
+      .getByText(/you averaged/)
+      .textContent();
     await tapAll("Close", "Back");
     return grass.match(/averaged (\d\.\d), otherwise (\d\.\d)/).slice(1);
   }
@@ -62,7 +71,8 @@ test("a season with the app, from a version 1 diary to a restored backup", async
     expect(report).toContain(`Days logged: ${told.size} of`);
     expect(report).toContain(`Mean severity ${mean([...told.keys()])} (${told.size} days)`);
     const asNeeded = daysWhere(({ tookAsNeeded }) => tookAsNeeded).length;
-    if (asNeeded > 0) expect(report).toContain(`As-needed medicine: On at least ${asNeeded} of ${told.size} logged days`);
+    if (asNeeded > 0)
+      expect(report).toContain(`As-needed medicine: On at least ${asNeeded} of ${told.size} logged days`);
     else expect(report).not.toContain("As-needed medicine: On at least");
     expect(report).toMatch(new RegExp(`grass pollen.*mean ${withGrass} with .*, ${without} without`));
     return report;

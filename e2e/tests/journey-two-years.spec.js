@@ -2,7 +2,15 @@ import { addDays, eachDay } from "@allergy-diary/domain";
 import { storeDatabase } from "@allergy-diary/tools/browser";
 import { expect } from "../support/fixtures.js";
 import { journeyTest } from "../support/journey.js";
-import { IN_SPREADSHEET, IN_VERSION_2, severityOn, SPREADSHEET, tookTabletOn, TREATED_FROM, version2Diary } from "../support/two-years.js";
+import {
+  IN_SPREADSHEET,
+  IN_VERSION_2,
+  severityOn,
+  SPREADSHEET,
+  tookTabletOn,
+  TREATED_FROM,
+  version2Diary,
+} from "../support/two-years.js";
 
 const test = journeyTest();
 
@@ -10,7 +18,12 @@ const every = (step, from, to) => eachDay(from, to).filter((_, n) => n % step ==
 const COLD = eachDay("2025-10-08", "2025-10-10");
 const MISSED_DOSE = "2026-06-09";
 
-test("two years, from a version 2 diary and a spreadsheet to the second season's report", async ({ app, page, backend, journey }) => {
+test("two years, from a version 2 diary and a spreadsheet to the second season's report", async ({
+  app,
+  page,
+  backend,
+  journey,
+}) => {
   test.setTimeout(900_000);
   const { told, daysWhere, mean, shown, tapAll, wakeAt, answer } = journey;
   const allergyDays = () => daysWhere(({ ill }) => !ill);
@@ -106,7 +119,9 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     await app.tap(/^Immunotherapy/, "radio");
     await tapAll("Save", "Close", "Back");
     await live(every(3, "2026-03-30", "2026-04-26"));
-    expect(await checkEverything("Too early to say")).toMatch(/Grass tablet \(Immunotherapy, since 12 Jan 2026\): Too early/);
+    expect(await checkEverything("Too early to say")).toMatch(
+      /Grass tablet \(Immunotherapy, since 12 Jan 2026\): Too early/,
+    );
   });
 
   const notice = app.control("button", /^Last time, your season began on 20 May/);
@@ -130,7 +145,11 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
   });
 
   await test.step("the second season, and the report", async () => {
-    await live([...every(3, "2026-05-06", "2026-05-18"), ...every(2, "2026-05-20", "2026-07-20"), ...every(3, "2026-07-22", "2026-08-16")]);
+    await live([
+      ...every(3, "2026-05-06", "2026-05-18"),
+      ...every(2, "2026-05-20", "2026-07-20"),
+      ...every(3, "2026-07-22", "2026-08-16"),
+    ]);
     const report = await checkEverything(/^Your season’s dates were milder than the year before/, "Helped");
 
     const compared = daysWhere((_, day) => day >= "2026-05-20" && day <= "2026-07-20");
