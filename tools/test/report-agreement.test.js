@@ -68,7 +68,7 @@ test.each([
   expect(rows.at(-1).Remedies).toBe("Mattress covers");
   const spray = count(daysOf(rows), took("Mometasone spray"));
   for (const format of ["html", "text"]) {
-    expect(wordsOf(report, format)).toMatch(new RegExp(`Mometasone spray\\D+Taken on ${spray} of`));
+    expect(wordsOf(report, format)).toMatch(new RegExp(`Mometasone spray\\D+Taken on ${spray} days`));
     expect(wordsOf(report, format)).toMatch(/Mattress covers\W+Remedy\W+since/);
   }
   const asked = daysOf(rows).filter((day) => day.some((row) => row["Asked about: yes"] || row["Asked about: no"]));
@@ -104,8 +104,8 @@ test.each([1, 2, 3])(
             `\\W+Days with as-needed medicine ≥ ${earlier.asNeededDays}\\W+${later.asNeededDays}\\b.*one year only –\\W+Grass pollen tablet.*How often`,
         ),
       );
-      expect(words).toContain(`Like days ${later.days}`);
-      expect(words).toContain(`Taken on ${taken} of the ${said} days that say`);
+      expect(words).toContain(`Days compared ${later.days}`);
+      expect(words).toContain(`Taken on ${taken} days, missed on ${said - taken};`);
       expect(words).toContain("Helped");
     }
   },

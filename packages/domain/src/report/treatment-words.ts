@@ -36,7 +36,11 @@ function accountOf({ taken, daysDue, longestBreak, result }: Treatment, wording:
   }
   if (daysDue === 0) return t("treatments.noted", { days: daysInShort(taken) });
   if (taken.said === 0) return t("treatments.unknown");
-  const days = { taken: taken.days, of: t("ofSaid", { count: taken.said }), due: daysDue };
+  const days = {
+    taken: countOfDays(wording, taken.days),
+    missed: taken.said - taken.days,
+    unknown: daysDue - taken.said,
+  };
   return sentences([
     t(taken.said < daysDue ? "treatments.takenOfSome" : "treatments.taken", days),
     longestBreak > 0 && t("treatments.break", { days: countOfDays(wording, longestBreak) }),

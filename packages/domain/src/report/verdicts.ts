@@ -20,6 +20,7 @@ export function sensitivityVerdicts({ analysis, sensitivities }: Report, wording
     verdict: words.sensitivityStatus(line),
     basis: words.sensitivityReason(line),
     days: line.days,
+    hasFinding: line.evidence !== null,
   }));
 }
 

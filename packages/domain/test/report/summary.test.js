@@ -96,7 +96,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const medicines = [daily("Spray", "nasalSteroid", "2026-06-11"), medicine("Tablet", "antihistamine")];
     const words = wordsFor({ entries, medicines });
     expect(words).toMatch(/Spray\W+Steroid nasal spray\W+since 11 Jun 2026/);
-    expect(words).toContain("Taken on 10 of the 15 days that say (20 were due). Longest known break 3 days.");
+    expect(words).toContain("Taken on 10 days, missed on 5; not noted on 5. Longest known break 3 days.");
     expect(words).toMatch(/Not clear|Too early to say/);
     expect(words).toContain("As-needed medicine On at least 4 of 18 logged days.");
   });

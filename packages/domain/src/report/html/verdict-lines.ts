@@ -31,14 +31,19 @@ export function labelledRows(label: string, rows: readonly Row[]): Row[] {
   ];
 }
 
-/** All in one paragraph, each with the days that it rests on. */
+/** All in one paragraph, each with the days that it rests on. One that has a finding has its verdict in that table. */
 export function sensitivityRows(report: Report, wording: Wording): Row[] {
-  const verdicts = sensitivityVerdicts(report, wording);
-  if (verdicts.length === 0) return [];
-  const days = verdicts.map(({ days }) => (days > 0 ? ` (${countOfDays(wording, days)})` : ""));
-  const text = verdicts.map((verdict, index) => verdictLine(wording, { ...verdict, basis: "" }) + days[index]);
-  const parts = verdicts.map((verdict, index) => [index > 0 && " · ", stated(wording, verdict), days[index]]);
-  return [{ ...plainRow(text.join(" · ")), draw: () => markup`<p>${parts}</p>` }];
+  const parts = sensitivityVerdicts(report, wording).map((line) => {
+    if (line.hasFinding) return { text: line.name, drawn: markup`${line.name}` };
+    const days = line.days > 0 ? ` (${countOfDays(wording, line.days)})` : "";
+    return {
+      text: verdictLine(wording, { ...line, basis: "" }) + days,
+      drawn: markup`${stated(wording, line)}${days}`,
+    };
+  });
+  if (parts.length === 0) return [];
+  const draw = () => markup`<p>${parts.map(({ drawn }, index) => [index > 0 && " · ", drawn])}</p>`;
+  return [{ ...plainRow(parts.map(({ text }) => text).join(" · ")), draw }];
 }
 
 /** As many tags as fit on one line. The entries show them all. */
