@@ -30,7 +30,7 @@ test("a brief stays pending offline and across a restart, then arrives once", as
   await screen.findByText(/^Pending\./);
   await act(async () => phone.setOnline(true));
   await screen.findByText(MORNING);
-  await screen.findByText("Written from set phrases");
+  await screen.findByText("Written without AI");
   expect(sentBriefs()).toHaveLength(1);
 });
 

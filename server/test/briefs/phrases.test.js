@@ -30,6 +30,12 @@ describe("the morning brief", () => {
     expect(written(morning({}, { days: [day(0, { conditions: smoggy })] }))).toContain("is estimated to be high");
   });
 
+  test("says how old the last rating is", () => {
+    const days = [day(-3, { severity: 2 }), day(0, { conditions: conditions() })];
+    expect(written(morning({}, { days }))).toContain("Your last allergy rating, 3 days ago, was 2 out of 5.");
+    expect(written(morning({}, { days, language: "ru" }))).toContain("3 дня назад");
+  });
+
   test("keeps missing apart from zero", () => {
     expect(written(morning({ grass: null }))).toContain("no data on your allergens today");
     expect(written(morning({ grass: null }))).not.toContain("low");

@@ -23,7 +23,10 @@ export function* morningStatements(facts: MorningFacts, wording: Wording): Gener
   if (outlook !== null) yield { text: say("morning.outlook", { severity: tenths(outlook) }) };
   else if (latest) {
     const key = latest.offset === -1 ? "morning.yesterday" : "morning.latest";
-    yield { text: say(key, { severity: String(latest.severity) }), optional: true };
+    yield {
+      text: say(key, { severity: String(latest.severity), when: wording.daysAgo(latest.offset) }),
+      optional: true,
+    };
   }
   if (pattern) {
     const key = `pattern.${pattern.side}${pattern.today ? "Today" : ""}`;

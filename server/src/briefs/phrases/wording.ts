@@ -49,6 +49,7 @@ export function wordingIn(language: Language, units: UnitSystem) {
   }
 
   return {
+    daysAgo: (offset: number) => new Intl.RelativeTimeFormat(language, { numeric: "auto" }).format(offset, "day"),
     say,
     allergens,
     levels,

@@ -1,10 +1,8 @@
 import { type Day, riskScore, SENSITIVITIES, type Sensitivity } from "@allergy-diary/domain";
 import { type DayAhead, scoreSource } from "@allergy-diary/domain/places";
 import clsx from "clsx";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "~/components/ui/icon";
 import { ProgressLine } from "~/components/ui/progress-line";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
@@ -28,10 +26,7 @@ function riskOn({ conditions }: DayAhead, sensitivities: readonly Sensitivity[])
   return risk && { ...risk, isEstimate: scoreSource(conditions, risk) === "estimate" };
 }
 
-/**
- * Each day's score, or its highest level for someone with no sensitivities. The chosen day points to its score in the
- * dial. Large text turns the columns into rows.
- */
+/** Each day's score, or its highest level for someone with no sensitivities. Large text turns the columns into rows. */
 export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProps) {
   const { t } = useTranslation(["forecast", "common"]);
   const formats = useFormats();
@@ -71,15 +66,9 @@ export function DayStrip({ days, sensitivities, chosen, onChoose }: DayStripProp
               <Text variant="caption" tone={isChosen ? "chalk" : "soft"} className={clsx(inRows && "w-2/5")}>
                 {name}
               </Text>
-              <View className={clsx("justify-center", inRows ? "w-1/3" : "grow")}>
-                {isChosen && sensitivities.length > 0 ? (
-                  <Icon of={ChevronUp} size={16} colour="chalk" />
-                ) : (
-                  <Text variant="control" tone={risk ? "chalk" : "faint"}>
-                    {marked(figure, risk?.isEstimate)}
-                  </Text>
-                )}
-              </View>
+              <Text variant="control" tone={risk ? "chalk" : "faint"} className={clsx(inRows && "w-1/3")}>
+                {marked(figure, risk?.isEstimate)}
+              </Text>
               <View className={inRows ? "flex-1" : "w-8"}>
                 <ProgressLine share={(risk?.score ?? 0) / 10} colour={risk?.band} />
               </View>

@@ -3,12 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { marked, useSourceName } from "~/components/forecast/estimate-note";
+import { FactLine } from "~/components/forecast/fact-line";
 import { Badge } from "~/components/ui/badge";
 import { Section } from "~/components/ui/section";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
-import { bandIn, type Cell, digitsIn, isHighestIn, type Layer, sourceIn } from "./layers";
+import { bandIn, type Cell, digitsIn, isHighestIn, type Layer, LAYERS, sourceIn } from "./layers";
 
 /** A band in the words that Home uses, where air is "Good" and not "Low". */
 export function useBandWord() {
@@ -53,12 +54,19 @@ function Level({ name, detail, cell, layer, value }: LevelProps) {
   );
 }
 
-function Group({ label, layer, cell, children }: { label: string; layer: Layer; cell: Cell; children: ReactNode }) {
+/** Where each layer's values come from: said once if all agree, or else beside each. */
+function useOrigins(cell: Cell) {
   const { t } = useTranslation("map");
   const sourceName = useSourceName();
-  const source = sourceIn(layer, cell);
-  const name = source && sourceName(source);
-  const aside = name && (isHighestIn(layer, cell) ? `${name} · ${t("highest")}` : name);
+  function originOf(layer: Layer) {
+    const source = sourceIn(layer, cell);
+    return source && sourceName(source) + (isHighestIn(layer, cell) ? ` · ${t("highest")}` : "");
+  }
+  const [first, ...others] = new Set(LAYERS.flatMap((layer) => originOf(layer) ?? []));
+  return others.length === 0 ? { shared: first, of: () => null } : { shared: undefined, of: originOf };
+}
+
+function Group({ label, aside, children }: { label: string; aside: string | null; children: ReactNode }) {
   return (
     <View className="pt-1">
       <Section label={label} aside={aside}>
@@ -71,6 +79,7 @@ function Group({ label, layer, cell, children }: { label: string; layer: Layer; 
 function Readings({ cell }: { cell: Cell }) {
   const { t } = useTranslation(["map", "common"]);
   const formats = useFormats();
+  const origins = useOrigins(cell);
   const countOf = (count: number | null | undefined) =>
     typeof count === "number"
       ? t("perCubicMetre", { amount: formats.number(count, count % 1 && count < 10 ? 1 : 0) })
@@ -82,13 +91,9 @@ function Readings({ cell }: { cell: Cell }) {
 
   return (
     <>
-      <View>
-        <Text variant="detail" tone="soft">
-          {formats.day(cell.date, "long")}
-        </Text>
+      <FactLine facts={[formats.day(cell.date, "long"), origins.shared ?? []].flat()} variant="detail" tone="soft" />
+      <Group label={t("layer.pollen")} aside={origins.of("pollen")}>
         <Text variant="strong">{t("dominant", { allergen: dominant })}</Text>
-      </View>
-      <Group label={t("layer.pollen")} layer="pollen" cell={cell}>
         {POLLEN_TYPES.map((type) => (
           <Level
             key={type}
@@ -100,10 +105,10 @@ function Readings({ cell }: { cell: Cell }) {
           />
         ))}
       </Group>
-      <Group label={t("layer.dustMite")} layer="dustMite" cell={cell}>
+      <Group label={t("layer.dustMite")} aside={origins.of("dustMite")}>
         <Level name={t("risk")} cell={cell} layer="dustMite" value={cell.dustMiteRisk} />
       </Group>
-      <Group label={t("airQuality")} layer="aqi" cell={cell}>
+      <Group label={t("airQuality")} aside={origins.of("aqi")}>
         <Level name={t("layer.aqi")} cell={cell} layer="aqi" value={cell.aqi} />
       </Group>
     </>
