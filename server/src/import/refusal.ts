@@ -27,7 +27,7 @@ export class Faults {
   settle(total: number) {
     const { count, named } = this;
     if (count > 0 && (2 * count >= total || count > Math.max(3, total / 50))) {
-      throw new Refusal(`${named[0]}${count > 1 ? ` ${count} of ${total} have such faults.` : ""}`);
+      throw new Refusal(`${named[0]}${count > 1 ? ` ${count} of ${Math.max(count, total)} have such faults.` : ""}`);
     }
     const notes = named.map((fault) => `Left out: ${fault}`);
     return count > named.length ? [...notes, `Left out: ${count - named.length} more.`] : notes;

@@ -69,6 +69,11 @@ test("no position or clock is taken from prose", async () => {
   await expect(loadText(`Time zone,UTC\n\n${table}`, ...AT)).rejects.toThrow(/--zone/);
 });
 
+test("a whole serial number among hours is midnight", async () => {
+  await loadText(`time,temp\n${lines(24, (hour) => `${46_155 + hour / 24},${hour}`)}`, ...AT);
+  expect(await tokyo(13)).toMatchObject({ tempMinC: 0, tempMaxC: 23 });
+});
+
 test("hours 1 to 24 are one day", async () => {
   await loadText(`date,hour,rain\n${lines(24, (hour) => `2026-05-13,${hour + 1},1`)}`, ...AT);
   expect((await tokyo(13)).precipMm).toBe(24);

@@ -9,7 +9,7 @@ export interface StatedPlace extends Point {
   zone?: number;
 }
 
-const TABLE_START = /^(?=[" ]*(?:location_id\W+)?time[" ]*[,;\t|])/im;
+const TABLE_START = /^(?=(?:.*[,;\t|])?[" ]*time[" ]*(?:[,;\t|]|$))/im;
 const PLACE_COLUMNS = ["latitude", "longitude", "utcoffsetseconds"];
 
 /** The table of current conditions holds one moment, which says nothing of a day. */

@@ -17,8 +17,8 @@ import { unitReader, valueReader } from "./values";
 
 function isMeasured(cell: string | undefined, { source }: ImportOptions) {
   if (!cell) return source === "measured";
-  if (/^(measured|measurement|observed|observation)$/i.test(cell)) return true;
-  if (/^(forecast|model|modell?ed)$/i.test(cell)) return false;
+  if (/^(measured|measurement|observed|observation)$/.test(fold(cell))) return true;
+  if (/^(forecast|model|modell?ed)$/.test(fold(cell))) return false;
   throw new Refusal(`the source ${quoted(cell)} is neither "measured" nor "forecast". Add --column source=ignore.`);
 }
 

@@ -34,6 +34,8 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
   const [given, zoneInProse] = [zoneFrom(options.zone), /\b(utc|gmt|time ?zone)/i.test(above)];
   const [survey, stamps] = [new DateSurvey(), new Map<string, Stamp>()];
   const zones = new Map<string, ReturnType<typeof zoneFrom>>();
+  /** Among serial numbers with a share of the day, a whole one is midnight. */
+  let hasSerialTimes = false;
   const order = options["date-order"] ?? orderInHeading(headings);
 
   function dateText(cells: string[]) {
@@ -64,7 +66,8 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
     const [text, minute] = [cells[time], cells[columns.minute ?? -1]];
     if (text && /^\d{4}-\d\d-/.test(text)) return stampOf(text);
     // A timestamp that has its own time needs no hour beside it.
-    if (!text || stamp.seconds) return stamp;
+    if (stamp.seconds || (!text && !hasSerialTimes)) return stamp;
+    if (!text) return { ...stamp, seconds: 0 };
     const clock = readClock(minute && /^\d\d?$/.test(text) ? `${text}:${minute.padStart(2, "0")}` : text);
     if (!clock) throw new BadRow(`${quoted(text)} is not a time of day.`);
     return { day: stamp.day, seconds: clock.seconds, offset: clock.offset ?? stamp.offset };
@@ -73,6 +76,7 @@ export function timeReader({ header, units, above }: Table, columns: Columns, op
   return {
     observe(cells: string[]) {
       survey.observe(dateText(cells));
+      hasSerialTimes ||= /^\d{5}[.,]0*[1-9]/.test(cells[date] ?? "");
       if (columns.run !== undefined) survey.observe(cells[columns.run] ?? "");
     },
 
