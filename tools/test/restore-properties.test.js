@@ -37,10 +37,12 @@ const EDITS = {
     data.putTag(db, { ...pick(tags.slice(-3), n), label: pick(NAMES, n), isDefault: false }),
   hide: (db, { tags }, n) => data.putTag(db, { ...pick(tags.slice(-3), n), removed: n % 2 > 0 }),
   medicine: (db, { medicines }, n, id) =>
-    data.putMedicine(db, {
-      ...(isFree(medicines, pick(NAMES, n)) ? { id, name: pick(NAMES, n), kind: "other" } : pick(medicines, n)),
-      courses: [{ from: `2026-0${1 + (n % 5)}-01`, until: n % 2 ? null : "2026-05-20" }],
-    }),
+    data.putMedicines(db, [
+      {
+        ...(isFree(medicines, pick(NAMES, n)) ? { id, name: pick(NAMES, n), kind: "other" } : pick(medicines, n)),
+        courses: [{ from: `2026-0${1 + (n % 5)}-01`, until: n % 2 ? null : "2026-05-20" }],
+      },
+    ]),
   remedy: (db, { remedies }, n, id) =>
     isFree(remedies, pick(NAMES, n)) &&
     data.putRemedy(db, { id, label: pick(NAMES, n), from: "2026-03-01" }, new Date()),

@@ -1,5 +1,5 @@
 import { draftOf, EMPTY_DRAFT, isMisdated, NO_DETAILS, summariseDays } from "@allergy-diary/domain";
-import { readBackup } from "@allergy-diary/domain/backup";
+import { readBackup, unlockBackup } from "@allergy-diary/domain/backup";
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -7,6 +7,7 @@ import { afterAll, describe, expect, test } from "vitest";
 import { sampleEntry, sampleProfile } from "../../../tools/src/simulation";
 import { databaseWith, nodeDriver, version1Database } from "../../../tools/src/sqlite";
 import * as data from "../src";
+import { readBackupStatus } from "../src/backup";
 import { encrypted, holdingsOf } from "./encryption";
 
 const NOW = new Date("2026-07-01T12:00:00+02:00");
@@ -14,10 +15,16 @@ const folder = mkdtempSync(join(tmpdir(), "formats-"));
 const fixture = (name) => join(import.meta.dirname, "fixtures", name);
 afterAll(() => rmSync(folder, { recursive: true }));
 
-// Each released format has a pair of files here, which are never rewritten.
-test.each([1, 2])("a database and a backup of version %d still open whole", async (version) => {
+async function openFixture(version) {
   const path = join(folder, `v${version}.db`);
   copyFileSync(fixture(`diary-v${version}.db`), path);
+  return data.openDatabase(await encrypted(path));
+}
+
+const schemaOf = (db) => db.all("SELECT type, name FROM sqlite_master ORDER BY name");
+
+// Each released format has a pair of files here, which are never rewritten.
+test.each([1, 2, 3])("a database and a backup of version %d still open whole", async (version) => {
   const bytes = readFileSync(fixture(`backup-v${version}.json`));
   const { format, exportedAt, version: stated, tags, ...records } = JSON.parse(bytes);
   expect(stated).toBe(version);
@@ -27,9 +34,45 @@ test.each([1, 2])("a database and a backup of version %d still open whole", asyn
   }
 
   expect(readBackup(bytes)).toMatchObject({ format, exportedAt, tags, ...records });
-  const held = await holdingsOf(await data.openDatabase(await encrypted(path)));
+  const db = await openFixture(version);
+  expect(await schemaOf(db)).toEqual(await schemaOf(await data.openDatabase(nodeDriver())));
+  const held = await holdingsOf(db);
   // Newer default tags follow the stored ones.
   expect({ ...held, tags: held.tags.slice(0, tags.length) }).toMatchObject({ tags, ...records });
+});
+
+test("a backup locked by version 3 opens, with all that the version added", async () => {
+  const [locked, plain] = ["backup-v3-locked.json", "backup-v3.json"].map((name) =>
+    readBackup(readFileSync(fixture(name))),
+  );
+  expect(await unlockBackup(locked, "birch café meadow")).toEqual(plain);
+  expect(plain.profile).toMatchObject({
+    leftOutTags: [expect.any(String)],
+    restUntil: "2027-03-01",
+    pastTagTests: [{}],
+  });
+  expect(plain.medicines[0].courses).toEqual([
+    { from: null, until: "2025-08-31" },
+    { from: "2026-03-01", until: null },
+  ]);
+  expect(plain.entries.slice(0, 3).map(({ ill }) => ill)).toEqual([true, false, null]);
+});
+
+test("a version 3 database still knows what was deleted, and what is in no backup", async () => {
+  const db = await openFixture(3);
+  expect(await data.readDeletedIds(db, "places")).toEqual(new Set(["gone"]));
+  expect((await readBackupStatus(db)).entriesSince).toBe(1);
+  await db.close();
+});
+
+test("in a version 2 diary, entries logged or edited since its last backup are in none", async () => {
+  const driver = nodeDriver();
+  const old = await data.openDatabase(driver, data.MIGRATIONS.slice(0, 2));
+  const [before, lastAt, after] = ["01", "10", "20"].map((day) => `2026-06-${day}T08:00:00+02:00`);
+  const entries = [before, after, before].map((updatedAt, n) => sampleEntry(before, 2, { id: `e${n}`, updatedAt }));
+  await data.putRecords(old, "entries", entries);
+  await data.appState("backup").write(old, { lastAt, backedUpThrough: 2, dismissedThrough: 2 });
+  expect(await readBackupStatus(await data.openDatabase(driver))).toMatchObject({ lastAt, entriesSince: 2 });
 });
 
 test("the tags that a version 2 diary left out of its report stay out", async () => {

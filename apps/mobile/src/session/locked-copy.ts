@@ -2,6 +2,7 @@ import { createQueue, type Database } from "@allergy-diary/data";
 import {
   COPY_OFF,
   type CopyFailure,
+  copyNoticeDismissal,
   copyState,
   isCopyDue,
   makeBackup,
@@ -62,8 +63,10 @@ export const goOnWithCopy = (db: Database, key: LockKey) =>
 
 export const eraseCopy = () => inOrder(deleteCopy);
 
+/** Home then does not offer it straight away again. */
 export const switchCopyOff = (db: Database) =>
   inOrder(async () => {
     await deleteCopy();
+    await copyNoticeDismissal.write(db, localDay(new Date()));
     await copyState.write(db, COPY_OFF);
   });
