@@ -13,6 +13,13 @@ async function failToFetch({ app, page, backend, words }) {
   await page.goto(`${backend.url}/problems`);
 }
 
+async function logThenCorrectClock({ app, page, words }) {
+  await app.tap(/^Log severity 2/);
+  await page.getByRole("button", { name: words["common.actions.undo"] }).waitFor();
+  await app.travelTo("2027-07-01T13:00:00+02:00");
+  await page.getByRole("button", { name: /^A wrong clock/ }).waitFor();
+}
+
 export const tours = {
   device: {
     diary: (language) => ({
@@ -24,6 +31,7 @@ export const tours = {
       resting: ["/settings", show("reminder.rest.wake")],
       "clock-doubt": ["/history", show("device.clock.confirm")],
       problems: [null, failToFetch, show("device.problems.intro")],
+      "stray-entry": ["/", logThenCorrectClock],
     },
   },
 };

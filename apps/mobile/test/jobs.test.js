@@ -1,4 +1,4 @@
-import { changeProfile, putRecords, readConditions, readProfile } from "@allergy-diary/data";
+import { changeProfile, putRecords, readConditions, readEntries, readProfile } from "@allergy-diary/data";
 import { changeHome } from "@allergy-diary/data/conditions";
 import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { act, waitFor } from "@testing-library/react-native";
@@ -240,6 +240,24 @@ test("with the clock a year behind, History doubts it and offers to change no en
   expect(screen.queryAllByRole("button", { name: /^Fix/ })).toEqual([]);
   await tap("The date is right");
   await screen.findAllByRole("button", { name: /^Fix/ });
+});
+
+test("once the clock is right, Home offers the true date for what was logged a year behind and a year ahead", async () => {
+  const entries = ["2026-06-29", "2026-06-30"].map((day) => sampleEntry(`${day}T20:00:00+02:00`, 1));
+  await openApp("/", { diary: { entries }, now: "2025-07-01T11:00:00+02:00" });
+  await find("heading", "Is this device’s date right?");
+  await tap(/^Log severity 5/);
+  await screen.findByText(/^Logged 5/);
+  await jobsDone();
+  setClock(NOW);
+  await goThrough("background", "active");
+  await tap("A wrong clock dated an entry 1 Jul 2025, Move it to 1 Jul 2026");
+  await screen.findByText("Moved to 1 Jul 2026");
+  expect((await readEntries(await database())).at(-1)).toMatchObject({ severity: 5 });
+
+  await act(async () => putRecords(await database(), "entries", [sampleEntry("2027-07-01T09:00:00+02:00", 4)]));
+  await tap("A wrong clock dated an entry 1 Jul 2027, Fix its date");
+  await find("button", "Save");
 });
 
 describe("changing home", () => {

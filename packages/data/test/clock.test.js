@@ -1,10 +1,11 @@
+import { trueTimeOf } from "@allergy-diary/domain/clock";
 import { afterAll, describe, expect, test } from "vitest";
 import { sampleEntry, sampleProfile, simulateDiary } from "../../../tools/src/simulation";
 import { databaseWith } from "../../../tools/src/sqlite";
 import { startStandIn } from "../../../tools/src/stand-in";
 import { putRecords, readConditions, readProfile } from "../src";
 import { createApiClient } from "../src/api";
-import { confirmClock, mendAfterFastClock, readClockDoubt } from "../src/clock";
+import { confirmClock, keepStrayEntries, mendAfterFastClock, noteStrayEntries, readClockDoubt, readStrayEntry } from "../src/clock";
 import { changeHome, fetchPast } from "../src/conditions";
 
 const TODAY = "2026-07-01";
@@ -41,6 +42,43 @@ describe("the clock is doubted", () => {
     expect(await readClockDoubt(db, "2025-07-01")).not.toBeNull();
     await putRecords(db, "entries", entriesOn("2027-08-01"));
     expect(await readClockDoubt(db, TODAY)).toEqual({ lastDay: "2027-08-01" });
+  });
+});
+
+describe("an entry that is logged while the clock is in doubt", () => {
+  const BEHIND = "2025-07-01";
+  const stray = sampleEntry(`${BEHIND}T09:00:00+02:00`, 5);
+
+  async function logRegardless() {
+    const db = await databaseWith({ profile: sampleProfile(), entries: entriesOn(BEHIND, "2026-06-29", "2026-06-30") });
+    await noteStrayEntries(db, BEHIND);
+    await putRecords(db, "entries", [stray]);
+    await noteStrayEntries(db, BEHIND);
+    return db;
+  }
+
+  test("is offered once the clock is right and until it is moved, unlike one that was really made that day", async () => {
+    const db = await logRegardless();
+    expect(await readStrayEntry(db, BEHIND)).toBeNull();
+    expect(await readStrayEntry(db, TODAY)).toEqual({ entry: stray, doubt: { shown: BEHIND, lastDay: "2026-06-30" } });
+    await putRecords(db, "entries", [{ ...stray, loggedAt: `${TODAY}T09:00:00+02:00` }]);
+    expect(await readStrayEntry(db, TODAY)).toBeNull();
+  });
+
+  test("can be kept where it is", async () => {
+    const db = await logRegardless();
+    await keepStrayEntries(db);
+    await noteStrayEntries(db, TODAY);
+    expect(await readStrayEntry(db, TODAY)).toBeNull();
+  });
+
+  test.each([
+    ["a year behind, put right two days later", "2025-06-30T09:00", "2026-06-29", "2026-06-30T09:00"],
+    ["a week behind", "2026-06-25T09:00", "2026-07-01", "2026-07-02T09:00"],
+    ["at 1971, later in the day than now", "1971-03-01T22:00", "2026-07-01", "2026-07-02T12:00"],
+  ])("belongs, with the clock %s, to its true day", (_, logged, lastDay, expected) => {
+    const doubt = { shown: logged.slice(0, 10), lastDay };
+    expect(trueTimeOf(`${logged}:00+02:00`, doubt, new Date("2026-07-02T12:00")).slice(0, 16)).toBe(expected);
   });
 });
 

@@ -1,2 +1,3 @@
 export * from "./doubt";
 export * from "./mend";
+export * from "./strays";

@@ -1,8 +1,8 @@
-import * as Linking from "expo-linking";
 import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { Divider, Row } from "~/components/ui/row";
 import { useLanguage } from "~/hooks/use-formats";
 import { backend } from "~/lib/backend-address";

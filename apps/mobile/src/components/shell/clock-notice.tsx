@@ -1,4 +1,4 @@
-import { confirmClock } from "@allergy-diary/data/clock";
+import { confirmClock, keepStrayEntries } from "@allergy-diary/data/clock";
 import type { Day } from "@allergy-diary/domain";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
@@ -15,14 +15,17 @@ export function ClockNotice({ lastDay }: { lastDay: Day }) {
   const db = useDatabase();
   const today = useToday();
   const { day } = useFormats();
-  const confirm = () => void confirmClock(db, today, lastDay).catch(showWriteFailure);
+  async function confirm() {
+    await confirmClock(db, today, lastDay);
+    await keepStrayEntries(db);
+  }
   return (
     <Card>
       <Heading variant="strong">{t("clock.title")}</Heading>
       <Text variant="detail" tone="soft">
         {t("clock.body", { today: day(today), last: day(lastDay) })}
       </Text>
-      <Button look="secondary" label={t("clock.confirm")} onPress={confirm} />
+      <Button look="secondary" label={t("clock.confirm")} onPress={() => void confirm().catch(showWriteFailure)} />
     </Card>
   );
 }
