@@ -5,7 +5,14 @@ import { databaseWith } from "../../../tools/src/sqlite";
 import { startStandIn } from "../../../tools/src/stand-in";
 import { putRecords, readConditions, readProfile } from "../src";
 import { createApiClient } from "../src/api";
-import { confirmClock, keepStrayEntries, mendAfterFastClock, noteStrayEntries, readClockDoubt, readStrayEntry } from "../src/clock";
+import {
+  confirmClock,
+  keepStrayEntries,
+  mendAfterFastClock,
+  noteStrayEntries,
+  readClockDoubt,
+  readStrayEntry,
+} from "../src/clock";
 import { changeHome, fetchPast } from "../src/conditions";
 
 const TODAY = "2026-07-01";

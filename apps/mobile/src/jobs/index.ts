@@ -4,6 +4,7 @@ import { noteFailure } from "~/lib/failure-log";
 import { type Session, useSessionStore } from "~/stores/session-store";
 import { analysisJob } from "./analysis";
 import { briefJob } from "./briefs";
+import { clockJob } from "./clock";
 import { conditionsJob } from "./conditions";
 import { lockedCopyJob } from "./locked-copy";
 import { notificationsJob } from "./notifications";
@@ -12,6 +13,7 @@ import { sharedFilesJob } from "./shared-files";
 
 /** All that runs without a tap, in order. */
 export const JOBS = [
+  clockJob,
   conditionsJob,
   analysisJob,
   briefJob("morning"),

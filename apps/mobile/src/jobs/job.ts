@@ -2,7 +2,7 @@ import type { Brief, Profile } from "@allergy-diary/domain";
 import type { Session } from "~/stores/session-store";
 
 export type JobName =
-  "conditions" | "analysis" | `${Brief["kind"]}Brief` | "notifications" | "lockedCopy" | "sharedFiles";
+  "clock" | "conditions" | "analysis" | `${Brief["kind"]}Brief` | "notifications" | "lockedCopy" | "sharedFiles";
 
 /** `asked` is a pull to refresh or a Try again. */
 export type Cause = "opening" | "change" | "asked" | "background";

@@ -17,7 +17,10 @@ export async function noteStrayEntries(db: Database, today: Day) {
     const clause = `WHERE rowid > (SELECT max(rowid) FROM entries WHERE day > ?)
       AND substr(record ->> '$.createdAt', 1, 10) = ?`;
     const made = await readRecords(sql, "entries", clause, [believableDays(today).to, today]);
-    const times = { ...(await strays.read(sql))?.times, ...Object.fromEntries(made.map((one) => [one.id, one.loggedAt])) };
+    const times = {
+      ...(await strays.read(sql))?.times,
+      ...Object.fromEntries(made.map((one) => [one.id, one.loggedAt])),
+    };
     if (Object.keys(times).length > 0) await strays.write(sql, { shown: today, lastDay: doubt.lastDay, times });
   });
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useBackupNotice, useCopyAlert } from "~/components/backup/use-backup-notice";
 import { useInsightsNotice } from "~/components/insights/use-insights-notice";
 import { ClockNotice } from "~/components/shell/clock-notice";
+import { useDateNotice } from "~/components/shell/use-date-notice";
 import { Notice } from "~/components/ui/notice";
 import { useClockDoubt } from "~/hooks/use-clock-doubt";
 import { REST_MS } from "~/stores/tap-store";
@@ -23,7 +24,7 @@ function useHasJustChanged(value: unknown) {
  */
 export function UnderNotice({ children }: { children: ReactNode }) {
   const doubt = useClockDoubt();
-  const notice = [useCopyAlert(), useInsightsNotice(), useBackupNotice()].find(Boolean);
+  const notice = [useDateNotice(), useCopyAlert(), useInsightsNotice(), useBackupNotice()].find(Boolean);
   const hasMoved = useHasJustChanged(doubt ? "clock" : notice?.title);
   return (
     <View className="-mt-2 gap-3">
