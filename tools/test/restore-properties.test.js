@@ -144,6 +144,6 @@ test("whatever two phones do, a preview is the difference, Undo takes it back, a
         }
       }
     }),
-    { seed: 25, numRuns: Number(process.env.RUNS ?? 40) },
+    { seed: 25, numRuns: 40 },
   );
 }, 120_000);

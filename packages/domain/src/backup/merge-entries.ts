@@ -67,8 +67,7 @@ function mend(held: Entry, offered: Entry, { tags, medicines }: EntryMerging): E
 const minuteOf = ({ loggedAt }: Entry) => loggedAt.slice(0, 16);
 
 /** A table has no ids, so its row is taken for an entry here of the same minute, each entry for one row. */
-function* twinFinder(here: readonly Entry[], incoming: readonly Entry[]) {
-  const listed = yield* indexByKey("entries", incoming);
+function* twinFinder(here: readonly Entry[], listed: ReadonlyMap<string, Entry>) {
   const byMinute = new Map<string, Entry[]>();
   yield* eachInSteps(here, (entry) => {
     if (!listed.has(entry.id)) byMinute.set(minuteOf(entry), [...(byMinute.get(minuteOf(entry)) ?? []), entry]);
@@ -85,15 +84,17 @@ function* twinFinder(here: readonly Entry[], incoming: readonly Entry[]) {
 export function* mergeEntries(here: readonly Entry[], incoming: readonly Entry[], merging: EntryMerging) {
   const { isOwn, onlyAdds, today, deleted, bringBackDeleted, onProgress } = merging;
   const held = yield* indexByKey("entries", here);
+  const listed = yield* indexByKey("entries", incoming);
   const merged = new Map(held);
   const returning = new Map<string, Entry>();
-  const hasTwin = onlyAdds ? yield* twinFinder(here, incoming) : () => false;
+  const hasTwin = onlyAdds ? yield* twinFinder(here, listed) : () => false;
   const isWrong = ({ loggedAt }: Entry) => isMisdated(dayOf(loggedAt), today);
 
   /** Where its id stands for another entry here, it gets one of its own, which is the same on every restore. */
   function idHere(entry: Entry) {
     const [rival, apart] = [held.get(entry.id), `${entry.id}~${Date.parse(entry.createdAt)}`];
-    return held.has(apart) || deleted.has(apart) || (rival && !isOwn && !isOneEntry(rival, entry)) ? apart : entry.id;
+    const wasSetApart = (held.has(apart) || deleted.has(apart)) && !listed.has(apart);
+    return wasSetApart || (rival && !isOwn && !isOneEntry(rival, entry)) ? apart : entry.id;
   }
 
   function better(current: Entry, offered: Entry) {

@@ -87,7 +87,8 @@ export function mergeNamed<Item extends Named>(
   function apart(item: Item): Item {
     const id = `${item.id}~${keyOf(item)}`;
     const rival = guarded.has(item.id) ? held.get(item.id) : undefined;
-    return owners.has(id) || (rival && keyOf(rival) !== keyOf(item)) ? { ...item, id } : item;
+    const wasSetApart = owners.has(id) && !incoming.some((other) => other.id === id);
+    return wasSetApart || (rival && keyOf(rival) !== keyOf(item)) ? { ...item, id } : item;
   }
 
   function ownerOf({ id, sameAs = [] }: Item) {

@@ -194,6 +194,19 @@ test("exact coordinates in a file are rounded before they are stored", () => {
   expect(JSON.stringify(after).match(/49\.\d+|6\.\d+/g)).toEqual(Array(4).fill(["49.6", "6.1"]).flat());
 });
 
+test("a diary that holds another person's records beside its own is not changed by its own backup", () => {
+  const mine = { tags: [tag("t1", "Cat")], entries: [entry({ triggerTags: ["t1"] })] };
+  const { after } = plan(mine, { tags: [tag("t1", "Wine")], entries: [entry({ severity: 1 })] });
+  const [cat, wine] = after.tags;
+  const [own, other] = after.entries;
+  const tags = [
+    { ...cat, label: "Wine", ...LATER },
+    { ...wine, label: "Beer", ...EARLIER },
+  ];
+  const edited = { ...after, tags, entries: [{ ...own, severity: 5, ...LATER }, other] };
+  expect(plan(edited, edited).isIdle).toBe(true);
+});
+
 test("a medicine matched by name keeps the courses of both", () => {
   const withCourses = (id, ...courses) => ({ medicines: [medicine(id, "Spray", { courses })] });
   const here = withCourses("a", { from: "2026-06-01", until: null });

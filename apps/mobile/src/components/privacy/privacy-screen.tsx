@@ -14,6 +14,7 @@ import { useProfile, useProfileSetter } from "~/hooks/use-profile";
 import { CAN_LOCK } from "~/lib/owner-check";
 import { AppLockSwitch } from "./app-lock-switch";
 import { BriefsSwitch } from "./briefs-switch";
+import { PolicyRow } from "./policy-row";
 import { RequestList } from "./request-list";
 import { EncryptionStatement, Statement } from "./statement";
 
@@ -62,6 +63,9 @@ export function PrivacyScreen() {
           {t("sent.server")}
         </Text>
       </Section>
+      <Card flush>
+        <PolicyRow />
+      </Card>
       <RequestList />
     </Screen>
   );
