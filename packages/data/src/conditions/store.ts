@@ -1,7 +1,7 @@
 import { type Conditions, type Day, localDay, localTimestamp, type Point } from "@allergy-diary/domain";
 import { type KnownDay, settleDay, visitedOn } from "@allergy-diary/domain/conditions";
 import type { Sql } from "../database/connection";
-import { putRecords } from "../database/records";
+import { deleteRecords, putRecords } from "../database/records";
 import { readConditions } from "../diary";
 import { readWhereabouts } from "./whereabouts";
 
@@ -29,12 +29,8 @@ export async function readKnownDays(sql: Sql, from: Day, to: Day) {
 }
 
 export async function dropConditions(sql: Sql, records: readonly Conditions[]) {
-  if (records.length === 0) return;
-  await sql.write(
-    "conditions",
-    "DELETE FROM conditions WHERE (date, lat, lon) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))",
-    [JSON.stringify(records.map(({ date, lat, lon }) => [date, lat, lon]))],
-  );
+  // A write of nothing would still set off every read of the conditions.
+  if (records.length > 0) await deleteRecords(sql, "conditions", records);
 }
 
 /** Takes one place's days, oldest first, into the diary. It writes only what is new, so the analysis stays current. */
