@@ -86,14 +86,14 @@ function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
   let [fresh, unmatched] = [rows, here];
   for (const keyOf of keys) {
     const held = new Map<string, Entry[]>();
-    for (const entry of unmatched) {
+    yield* eachRow(unmatched, (entry) => {
       const key = keyOf(entry);
       if (!held.get(key)?.push(entry)) held.set(key, [entry]);
-    }
-    yield;
-    if (held.size > 0) fresh = fresh.filter((row) => !held.get(keyOf(row))?.pop());
-    unmatched = [...held.values()].flat();
-    yield;
+    });
+    if (held.size === 0) break;
+    const left: ReadRow[] = [];
+    yield* eachRow(fresh, (row) => held.get(keyOf(row))?.pop() ?? left.push(row));
+    [fresh, unmatched] = [left, [...held.values()].flat()];
   }
   return fresh;
 }
@@ -111,10 +111,10 @@ export function* importRows(
   const { kept, leftOut } = yield* readRows(table, reading, today, partOf(onProgress, 0, 0.7));
   const fresh = yield* withoutHeld(kept, here.entries);
   const names = new Set<string>();
-  for (const { tags, answers = [] } of fresh) {
+  yield* eachRow(fresh, ({ tags, answers = [] }) => {
     for (const tag of tags) names.add(tag);
     for (const [tag] of answers) names.add(tag);
-  }
+  });
   const [tags, medicines] = [tagRegister(here.tags, names, reading.wording), medicineRegister(here.medicines)];
 
   const [entries, shortened]: [Entry[], number[]] = [[], []];

@@ -73,16 +73,20 @@ export function medicineRegister(here: Lists["medicines"]) {
  * An export names the remedies in use on each day. Each unbroken run of logged days becomes one remedy, which goes on
  * if it reaches the last of them.
  */
-export function remediesOf(days: [day: Day, labels: string[]][]) {
+export function remediesOf(days: [day: Day, names: string[]][]) {
   const remedies: Remedy[] = [];
+  function start(name: string, from: Day) {
+    const label = shorten(tidyLabel(name), LIMITS.remedyLength);
+    const remedy: Remedy = { id: idFor("remedy", from, labelKey(label)), label, from, until: null };
+    if (label) remedies.push(remedy);
+    return remedy;
+  }
   let [running, before] = [new Map<string, Remedy>(), ""];
-  for (const [day, labels] of days) {
+  for (const [day, names] of days) {
     const today = new Map<string, Remedy>();
-    for (const label of labels.map((name) => shorten(tidyLabel(name), LIMITS.remedyLength)).filter(Boolean)) {
-      const known = today.get(label) ?? running.get(label);
-      const remedy = known ?? { id: idFor("remedy", day, labelKey(label)), label, from: day, until: null };
-      if (!known) remedies.push(remedy);
-      today.set(label, remedy);
+    for (const name of names) {
+      const remedy = today.get(name) ?? running.get(name) ?? start(name, day);
+      today.set(name, remedy);
     }
     for (const [name, remedy] of running) if (!today.has(name)) remedy.until = before;
     [running, before] = [today, day];
