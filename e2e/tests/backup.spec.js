@@ -28,15 +28,14 @@ async function unlockAndRestore({ app, page }) {
 }
 
 test("back up, delete all, restore, and restore again: the same diary", async ({ app, page }) => {
-  await app.open("/", { diary });
-  await app.tap("Back up");
+  await app.open("/settings", { diary });
+  await app.tap("Back up, No backup yet");
   await page.getByLabel("Passphrase", { exact: true }).fill(PASSPHRASE);
   await page.getByLabel("Repeat the passphrase").fill(PASSPHRASE);
   await expectAccessible(page);
   const locked = await download({ app, page });
   expect(Object.keys(JSON.parse(locked))).toEqual(["format", "version", "locked"]);
 
-  await app.tap("Settings");
   await app.tap("Delete all data");
   await app.tap("Delete everything");
   await expect(app.control("button", "I understand and accept")).toBeVisible();
@@ -74,6 +73,13 @@ test("Delete all offers to back up first, and a download counts only once the pe
   await expect(page.getByText("No backup yet").filter({ visible: true })).toBeVisible();
   await download({ app, page });
   await expect(app.control("button", "Back up, Last backup: Today")).toBeVisible();
+});
+
+test("Home reminds of a file after 30 entries, until it is dismissed", async ({ app, page }) => {
+  await app.open("/", { diary: simulateDiary({ days: 10, entries: 30 }) });
+  await expect(page.getByText("30 entries are not in a backup yet.")).toBeVisible();
+  await app.tap("Dismiss the backup reminder");
+  await expect(page.getByText(/not in a backup yet/)).toHaveCount(0);
 });
 
 test("a restored profile brings its language, after a cut-off file changed nothing", async ({ app, page }) => {

@@ -1,6 +1,6 @@
-import * as Linking from "expo-linking";
 import FileText from "lucide-react-native/icons/file-text";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { Row } from "~/components/ui/row";
 import { useLanguage } from "~/hooks/use-formats";
 import { backend } from "~/lib/backend-address";
