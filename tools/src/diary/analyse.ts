@@ -11,6 +11,7 @@ const findingLine = (finding: Finding) => ({
   daysWith: finding.daysWith,
   daysWithout: finding.daysWithout,
   evidence: finding.evidence,
+  verdict: finding.verdict,
   meanWith: toHundredth(finding.meanWith),
   meanWithout: toHundredth(finding.meanWithout),
   estimated: finding.estimated,
@@ -35,8 +36,8 @@ const analysisLine = (analysis: Analysis) => ({
   maskedFindings: analysis.maskedFindings.map(maskedLine),
   betterDays: analysis.betterDays.map(findingLine),
   sensitivities: analysis.sensitivities,
-  tagTests: analysis.tagTests.map(({ factor, result, daysYes, daysNo, daysNeeded }) => {
-    return { factor, result, daysYes, daysNo, daysNeeded };
+  tagTests: analysis.tagTests.map(({ factor, result, daysYes, daysNo, answersNeeded }) => {
+    return { factor, result, daysYes, daysNo, daysNeeded: answersNeeded };
   }),
   remedies: analysis.treatments.map(({ label, verdict, reason, before, during }) => {
     return { label, verdict, reason, before: before && tallyLine(before), after: during && tallyLine(during) };

@@ -1,15 +1,15 @@
-import { addDays, believableDays, type Day, eachDay } from "../calendar";
+import { believableDays, type Day } from "../calendar";
 import type { Diary } from "../record-kinds";
-import { FORECAST_DAYS } from "../places/forecast";
 import { POLLEN_TYPES } from "../vocabulary";
 import { comingSeasons } from "./coming-seasons";
 import { coverageOf } from "./coverage";
 import { findingOf } from "./detail";
 import { subjectOf } from "./factors";
 import { grade, type Grounds } from "./grade";
-import { readHistory } from "./history";
+import { type History, readHistory } from "./history";
+import { latelyOf } from "./lately";
 import { maskedSplits } from "./masked";
-import { fitModel } from "./model";
+import { fitModel, type Model } from "./model";
 import { outlookOf } from "./outlook";
 import { asRemedyResult } from "./remedy-result";
 import { type Analysis, EVIDENCE, type Finding, isBacked } from "./results";
@@ -18,6 +18,7 @@ import { findSeasons } from "./seasons";
 import { sensitivityLine } from "./sensitivities";
 import { mapInSteps, runThrough, type Steps } from "./steps";
 import { tagTestOf, testedTags } from "./tag-tests";
+import { conditionsAhead, layOut } from "./timeline";
 import { treatmentResult } from "./treatment-verdict";
 import { treatmentsOf } from "./treatments";
 import { unlockState } from "./unlock";
@@ -51,29 +52,46 @@ function* listFindings(grounds: Grounds) {
   };
 }
 
-/** The rule decides what is listed; the model grades each finding, judges tests and remedies, and gives the outlook. */
+/** The person's seasons, and the treatments that are judged by them. */
+function* overTheYears(diary: Diary, history: History, model: Model | null, findings: Finding[], today: Day) {
+  const suspected: string[] = [...diary.profile.sensitivities, ...findings.filter(isBacked).map(subjectOf)];
+  const treatments = treatmentsOf(diary);
+  const clues = {
+    pollens: POLLEN_TYPES.filter((type) => suspected.includes(type)),
+    treatmentStarts: treatments.map(({ from }) => from),
+    today,
+  };
+  const seasons = yield* findSeasons(history, clues);
+  const judged: Analysis["treatments"] = [];
+  for (const treatment of treatments)
+    judged.push(yield* treatmentResult(treatment, { history, model, seasons, treatments, today }));
+  return {
+    treatments: judged,
+    remedies: judged.filter(({ kind }) => kind === "remedy").map(asRemedyResult),
+    seasons,
+    yearOnYear: yield* compareYears(history, seasons),
+    comingSeasons: yield* comingSeasons(seasons, history, clues),
+    weeks: latestWeeks(history, today),
+  };
+}
+
+/** The rule decides what is listed; the model grades each finding, judges tests and treatments, and gives the outlook. */
 export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): Steps<Analysis> {
   const believable = believableDays(today);
   const to = scope.to && scope.to < today ? scope.to : believable.to;
   const lastDay = to < today ? to : today;
   const history = yield* readHistory(diary, { from: scope.from ?? believable.from, to });
   const [first, last] = [history.days[0], history.days.at(-1)];
-  const span = first && last ? { from: first.day, to: last.day, days: history.days.length } : null;
   const unlock = unlockState(history.firstDay, history.entries, lastDay);
 
-  const allSplits = unlock.unlocked ? yield* splitDays(history, diary.tags) : [];
   const tested = testedTags(history, diary.tags, diary.profile);
-  const tags = {
-    tickedIds: allSplits.flatMap(({ factor }) => factor.tagId ?? []),
-    testedIds: tested.map(({ id }) => id),
-  };
-  const outlookDays = eachDay(today, addDays(today, FORECAST_DAYS - 1));
-  const model = unlock.unlocked ? yield* fitModel(history, diary, tags, outlookDays) : null;
+  const testedIds = tested.map(({ id }) => id);
+  const timeline = unlock.unlocked && (yield* layOut(history, today, conditionsAhead(diary, history, today)));
+  const model = timeline ? yield* fitModel(timeline, diary, testedIds) : null;
 
-  const isShown = (tagId: string | null) => tagId === null || !scope.hiddenTagIds?.includes(tagId);
-  const splits = allSplits.filter(({ factor }) => isShown(factor.tagId));
-  const shownTests = tested.filter(({ id }) => isShown(id));
-  const tagTests = yield* mapInSteps(shownTests, (tag) => tagTestOf(tag, history, diary.profile, model));
+  const isShown = ({ id }: { id: string }) => !scope.hiddenTagIds?.includes(id);
+  const splits = model ? yield* splitDays(history, diary.tags.filter(isShown)) : [];
+  const tagTests = yield* mapInSteps(tested.filter(isShown), (tag) => tagTestOf(tag, history, diary.profile, model));
   const lists = model
     ? yield* listFindings({ splits, history, model, tests: tagTests })
     : { findings: [], maskedFindings: [], betterDays: [] };
@@ -81,32 +99,21 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
   const sensitivities = yield* mapInSteps(diary.profile.sensitivities, (sensitivity) =>
     sensitivityLine(sensitivity, history, { findings, splits, model }),
   );
-  const suspected: string[] = [...diary.profile.sensitivities, ...findings.filter(isBacked).map(subjectOf)];
-  const treatments = treatmentsOf(diary);
-  const seasons = yield* findSeasons(history, {
-    pollens: POLLEN_TYPES.filter((type) => suspected.includes(type)),
-    treatmentStarts: treatments.map(({ from }) => from),
-    today: lastDay,
-  });
-  const judged: Analysis["treatments"] = [];
-  for (const treatment of treatments)
-    judged.push(yield* treatmentResult(treatment, { history, model, seasons, treatments, today: lastDay }));
+  // An allergen has one verdict, also where its days were the better ones.
+  for (const finding of lists.betterDays)
+    finding.verdict = sensitivities.find(({ sensitivity }) => sensitivity === subjectOf(finding))?.verdict ?? finding.verdict;
   return {
     ...unlock,
     today,
-    span,
+    span: first && last ? { from: first.day, to: last.day, days: history.days.length } : null,
+    coldDays: history.colds,
+    lately: latelyOf(history),
     ...lists,
     sensitivities,
     tagTests,
-    coldDays: history.colds.length,
-    treatments: judged,
-    remedies: judged.filter(({ kind }) => kind === "remedy").map(asRemedyResult),
-    seasons,
-    yearOnYear: yield* compareYears(history, seasons),
-    comingSeasons: comingSeasons(seasons, lastDay),
-    weeks: latestWeeks(history, lastDay),
+    ...(yield* overTheYears(diary, history, model, findings, lastDay)),
     outlook: model ? yield* outlookOf(model, history) : [],
-    coverage: model && coverageOf(history, splits),
+    coverage: model && coverageOf(history, splits, { findings, sensitivities, tagTests }),
   };
 }
 

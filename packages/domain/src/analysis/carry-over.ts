@@ -1,31 +1,5 @@
 import type { Timeline } from "./timeline";
-
-/**
- * What the factors leave unexplained has three parts: a spell that fades within days (a cold, a bad week), a drift that
- * lasts for weeks, and the day's own chance. `spell` and `drift` are shares of the whole variance.
- */
-export interface CarryOver {
-  spell: number;
-  /** How much of a spell is left the next day. */
-  fade: number;
-  drift: number;
-}
-
-/** People differ, so each of these is tried and weighed by how well it fits the diary. */
-export const CARRY_OVERS: readonly (CarryOver & { chance: number })[] = [
-  { spell: 0.7, fade: 0.4, drift: 0.02, chance: 0.45 },
-  { spell: 0.8, fade: 0.65, drift: 0.02, chance: 0.45 },
-  { spell: 0.5, fade: 0.6, drift: 0.35, chance: 0.1 },
-];
-
-/** Without readings, the real pollen and weather are among what is unexplained, and they drift. */
-export const CARRY_OVERS_UNMEASURED: typeof CARRY_OVERS = [
-  { spell: 0.7, fade: 0.5, drift: 0.03, chance: 0.75 },
-  { spell: 0.6, fade: 0.6, drift: 0.25, chance: 0.17 },
-  { spell: 0.4, fade: 0.6, drift: 0.5, chance: 0.08 },
-];
-
-const DRIFT_FADE = 0.97;
+import { type CarryOver, NOISE } from "./tuning";
 
 /** A series less what the logged days before each row would lead one to expect. */
 export interface Surprises {
@@ -42,7 +16,7 @@ export function carryOverFilter({ rows, outlook }: Timeline, { spell, fade, drif
   let [spellVariance, driftVariance, covariance, logDeterminant] = [spell, drift, 0, 0];
   rows.forEach(({ gap, logged }, row) => {
     const a = (spellKept[row] = fade ** gap);
-    const b = (driftKept[row] = DRIFT_FADE ** gap);
+    const b = (driftKept[row] = NOISE.driftFade ** gap);
     spellVariance = a * a * (spellVariance - spell) + spell;
     driftVariance = b * b * (driftVariance - drift) + drift;
     covariance *= a * b;

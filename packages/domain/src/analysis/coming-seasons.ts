@@ -1,5 +1,8 @@
 import { addDays, type Day, dayFromNumber, dayNumber, daysBetween } from "../calendar";
-import { isSameTimeOfYear, type Season } from "./seasons";
+import type { History } from "./history";
+import { pollenRiseNear } from "./season-pollen";
+import { isSameTimeOfYear, type Season, type SeasonClues } from "./seasons";
+import { mapInSteps, type Steps } from "./steps";
 import { yearsOn } from "./tally";
 import { NOTICE } from "./tuning";
 
@@ -13,29 +16,36 @@ export interface ComingSeason {
 
 const YEAR = 365.25;
 
-/** Where a start was not seen, the season may have begun earlier, so seen starts count alone if there are any. */
-function dueAfter(last: Season, earlier: readonly Season[]) {
-  const all = [last, ...earlier];
-  const seen = all.filter(({ startSeen }) => startSeen);
-  const offsets = (seen.length > 0 ? seen : all).map(({ from }) => {
-    const apart = daysBetween(last.from, from);
-    return apart - YEAR * Math.round(apart / YEAR);
-  });
-  return dayNumber(last.from) + offsets.reduce((sum, offset) => sum + offset, 0) / offsets.length;
+/** For each time of year, its seasons. Where one came in two parts, only the first part tells when it begins. */
+function byTimeOfYear(seasons: readonly Season[]) {
+  let groups: Season[][] = [];
+  for (const season of seasons) {
+    const kin = groups.filter((group) => group.some((other) => isSameTimeOfYear(season, other)));
+    groups = [...groups.filter((group) => !kin.includes(group)), [...kin.flat(), season]];
+  }
+  const isSecondPart = (season: Season, group: Season[]) =>
+    group.some(({ from }) => from < season.from && daysBetween(from, season.from) < YEAR / 2);
+  return groups.map((group) => seasons.filter((season) => group.includes(season) && !isSecondPart(season, group)));
+}
+
+/** One year's first bad day is partly chance, so it is averaged with the day on which the pollen came up. */
+function usualStart({ from }: Season, { pollens }: SeasonClues, history: History) {
+  const own = dayNumber(from) - (from === history.days[0]?.day ? NOTICE.missedAtFirst : 0);
+  const rise = pollenRiseNear(from, pollens, history);
+  return rise ? (own + dayNumber(rise)) / 2 : own;
 }
 
 /** The next time that each of the person's seasons is due, soonest first. */
-export function comingSeasons(seasons: readonly Season[], today: Day): ComingSeason[] {
-  let left = seasons.filter(({ to }) => to >= yearsOn(today, -NOTICE.years));
+export function* comingSeasons(seasons: readonly Season[], history: History, clues: SeasonClues): Steps<ComingSeason[]> {
   const coming: ComingSeason[] = [];
-  for (let last = left.at(-1); last; last = left.at(-1)) {
-    const latest = last;
-    const earlier = left.filter((season) => isSameTimeOfYear(season, latest));
-    left = left.filter((season) => season !== latest && !earlier.includes(season));
-    const start = dueAfter(latest, earlier);
-    const years = Math.max(1, Math.ceil((dayNumber(today) - NOTICE.overdue - start) / YEAR));
+  for (const group of byTimeOfYear(seasons.filter(({ to }) => to >= yearsOn(clues.today, -NOTICE.years)))) {
+    const starts = yield* mapInSteps(group, (season) => usualStart(season, clues, history));
+    const [last, lastStart = 0] = [group.at(-1), starts.at(-1)];
+    const inLastYear = starts.map((start) => start + YEAR * Math.round((lastStart - start) / YEAR));
+    const start = inLastYear.reduce((sum, day) => sum + day, 0) / starts.length;
+    const years = Math.max(1, Math.ceil((dayNumber(clues.today) - NOTICE.overdue - start) / YEAR));
     const due = dayFromNumber(Math.round(start + years * YEAR));
-    coming.push({ due, headsUp: addDays(due, -NOTICE.daysAhead), last: latest });
+    if (last) coming.push({ due, headsUp: addDays(due, -NOTICE.daysAhead), last });
   }
-  return coming.sort((a, b) => daysBetween(b.due, a.due));
+  return coming.sort((a, b) => a.due.localeCompare(b.due));
 }

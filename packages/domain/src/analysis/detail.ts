@@ -94,11 +94,12 @@ function medicineDays(treated: readonly boolean[], presence: Presence) {
   return { with: count(true), without: count(false) };
 }
 
-function nextStep({ factor, estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep {
-  if (grade.evidence === "strong") return "settled";
+function nextStep({ estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep {
+  if (grade.evidence === "strong" || grade.tested) return "settled";
+  if (grade.whyHint === "testUnclear") return "answers";
   if (grade.whyHint === "testNoSign") return "cleared";
   if (estimated) return "realReadings";
-  if (factor.kind === "tag" && comparison.effect > 0) return "test";
+  if (grade.whyHint === "untested") return "test";
   if (grade.whyHint === "oneRun") return "anotherSpell";
   if (companions[0]?.hardToTellApart) return "daysApart";
   return comparison.daysWithout < comparison.daysWith ? "moreWithout" : "moreWith";

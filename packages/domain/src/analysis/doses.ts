@@ -1,11 +1,5 @@
-import type { DiaryDay } from "../diary-days";
 import type { Timeline } from "./timeline";
-
-/** The readings at which a reaction starts and at which it is full. */
-export type Ramp = readonly [start: number, full: number];
-
-/** How a day's exposure is shared between that day, the next and the one after. */
-export type Lag = readonly [number, number, number];
+import type { Lag, Ramp } from "./tuning";
 
 /** From 0 to 1 for each reading. */
 export function exposureTo(readings: Float64Array, [start, full]: Ramp) {
@@ -31,20 +25,13 @@ export function doseOf(exposure: Float64Array, { rows }: Timeline, [sameDay, nex
   return dose;
 }
 
-/** 1 on the days that have something, and 0 on those that lack it. Any other day has it as often as those did. */
-export function doseOfDays({ rows }: Timeline, has: (day: DiaryDay) => boolean | undefined) {
-  const dose = new Float64Array(rows.length);
-  const unknown: number[] = [];
-  let daysWith = 0;
-  for (let row = 0, count = dose.length; row < count; row++) {
-    const logged = rows[row]?.logged;
-    const present = logged && has(logged);
-    if (present === undefined) unknown.push(row);
-    else if (present) {
-      dose[row] = 1;
-      daysWith++;
-    }
-  }
-  for (const row of unknown) dose[row] = daysWith / (rows.length - unknown.length);
-  return dose;
+/**
+ * A yes is 1 more than a no, and the answers add up to 0, which a day without one has. So they can explain only how yes
+ * days differ from no days, and never the person's level.
+ */
+export function doseOfAnswers({ rows }: Timeline, tagId: string) {
+  const answers = rows.map(({ logged }) => logged?.tagAnswers[tagId]);
+  const given = answers.filter((answer) => answer !== undefined);
+  const shareOfYes = given.filter(Boolean).length / given.length;
+  return Float64Array.from(answers, (answer) => (answer === undefined ? 0 : Number(answer) - shareOfYes));
 }

@@ -1,6 +1,7 @@
 import type { Candidate, Fit, Regression } from "./regression";
 import type { Steps } from "./steps";
 import { BASELINE, type Suspect } from "./suspects";
+import { SEARCH } from "./tuning";
 
 /** A set of suspects that together might account for the diary. */
 export interface Explanation {
@@ -15,30 +16,23 @@ interface Found extends Explanation {
   visited: boolean;
 }
 
-/** Explanations whose score is this far below the best, some 3,000 times less probable, are dropped. */
-export const NEGLIGIBLE = 8;
-/** The search ends after visiting this many explanations without finding a better one. */
-const IDLE_VISITS = 6;
-
 /**
- * The probable explanations among the suspects that are `open`, found best first: each visit tries adding any suspect to
- * the best explanation not yet visited, and swapping any of its members for another. Each has one baseline. Nothing is
- * random, so a diary always gets the same answer.
+ * The probable explanations, found best first: each visit tries adding any suspect to the best explanation not yet
+ * visited, and swapping any of its members for another. Each has one baseline. Nothing is random, so a diary always gets
+ * the same answer.
  */
-export function* findExplanations(
-  { empty, scoreWith, extend, solveWith }: Regression<Suspect>,
-  open: (suspect: Suspect) => boolean,
-): Steps<Explanation[]> {
+export function* findExplanations({ empty, scoreWith, extend, solveWith }: Regression<Suspect>): Steps<Explanation[]> {
+  const { negligible, idleVisits } = SEARCH;
   const placesOf = (baseline: boolean) =>
     empty.candidates.flatMap(({ term }, place) =>
-      (term.subject === BASELINE) === baseline && open(term) ? place : [],
+      (term.subject === BASELINE) === baseline ? place : [],
     );
   const [baselines, others] = [placesOf(true), placesOf(false)];
   const found = new Map<string, Found>();
   let best = -Infinity;
   function consider(fit: Fit<Suspect>, candidate: Candidate<Suspect>, place: number) {
     const score = scoreWith(fit, candidate);
-    if (!(score > best - NEGLIGIBLE) || fit.members.some(({ term }) => term.subject === candidate.term.subject)) return;
+    if (!(score > best - negligible) || fit.members.some(({ term }) => term.subject === candidate.term.subject)) return;
     const places = [...fit.members.map((member) => member.place), place].sort((a, b) => a - b);
     const key = places.join();
     if (!found.has(key))
@@ -67,10 +61,10 @@ export function* findExplanations(
   }
 
   yield* grow([]);
-  for (let idle = 0; idle < IDLE_VISITS;) {
+  for (let idle = 0; idle < idleVisits;) {
     let next: Found | undefined;
     for (const explanation of found.values())
-      if (!explanation.visited && explanation.score > (next?.score ?? best - NEGLIGIBLE)) next = explanation;
+      if (!explanation.visited && explanation.score > (next?.score ?? best - negligible)) next = explanation;
     if (!next) break;
     next.visited = true;
     const bestBefore = best;

@@ -4,11 +4,8 @@ import { type Factor, parseFactor, subjectOf } from "./factors";
 import type { History } from "./history";
 import type { Model } from "./model";
 import type { Evidence, Finding, HintReason, TagTest } from "./results";
-import { type Presence, restsOnReadings, type Split } from "./rule";
-
-export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
-/** A run of up to this many days could be a cold. */
-const COLD_DAYS = 7;
+import { isOneRun, type Presence, restsOnReadings, type Split } from "./rule";
+import { GRADE, SUPPORT } from "./tuning";
 
 /** The dust mite risk is worked out from humidity, so a diary can seldom tell the two apart. */
 const DAMP = ["dustMite", "humidity"];
@@ -20,34 +17,23 @@ export const risesWith = (factor: Factor) => factor.kind === "tag" || parseFacto
 export const kinOf = (factor: Factor) =>
   risesWith(factor) && DAMP.includes(subjectOf(factor)) ? DAMP : [subjectOf(factor)];
 
-export type Grade = Pick<Finding, "evidence" | "whyHint" | "tested">;
+export type Grade = Pick<Finding, "evidence" | "verdict" | "whyHint" | "tested">;
 
-const hint = (whyHint: HintReason): Grade => ({ evidence: "hint", whyHint, tested: false });
-const backed = (evidence: Evidence, tested = false): Grade => ({ evidence, whyHint: null, tested });
-
-/** Whether no day without the factor lies between two days with it. */
-export const isOneRun = (presence: Presence) =>
-  !presence.slice(presence.indexOf(true), presence.lastIndexOf(true)).includes(false);
+const hint = (whyHint: HintReason): Grade => ({ evidence: "hint", verdict: "hint", whyHint, tested: false });
+const backed = (evidence: Evidence): Grade => ({ evidence, verdict: evidence, whyHint: null, tested: false });
 
 function couldBeACold(presence: Presence, { days }: History) {
   const [first, last] = [days[presence.indexOf(true)], days[presence.lastIndexOf(true)]];
-  return isOneRun(presence) && !!first && !!last && daysBetween(first.day, last.day) < COLD_DAYS;
+  return isOneRun(presence) && !!first && !!last && daysBetween(first.day, last.day) < GRADE.coldDays;
 }
 
-export const supportFor = ({ withoutTicks, withTicks }: Model, subjects: readonly string[], rising: boolean) =>
-  Math.max(withoutTicks.support(subjects, rising), withTicks.support(subjects, rising));
-
-function gradeTag({ factor, presence, comparison }: Split, model: Model, test: TagTest | undefined): Grade {
-  const [subject, rising] = [subjectOf(factor), comparison.effect > 0];
-  if (rising && test?.result === "noSign") return hint("testNoSign");
-  if (rising && test?.pointsToIt) {
-    const enough = test.result === "backed";
-    return backed(enough && model.withoutTicks.support([subject], true) >= SUPPORT.strong ? "strong" : "likely", true);
-  }
-  if (isOneRun(presence)) return hint("oneRun");
-  const ticks = model.ticks.get(subject) ?? "ticksOnBadDays";
-  if (ticks !== "trusted") return hint(rising ? ticks : "chance");
-  return model.withTicks.support([subject], rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
+/** No diary can tell a true trigger from a tag that is ticked on bad days, so only its own test can back a tag. */
+function gradeTag(isWorse: boolean, test: TagTest | undefined): Grade {
+  if (!test) return isWorse ? { ...hint("untested"), verdict: "worthATest" } : hint("chance");
+  const { verdict } = test;
+  if (!isWorse) return { ...hint("chance"), verdict };
+  if (verdict === "likely" || verdict === "strong") return { ...backed(verdict), tested: true };
+  return { ...hint(verdict === "noSign" ? "testNoSign" : "testUnclear"), verdict };
 }
 
 /** All that a grade is worked out from. */
@@ -60,16 +46,15 @@ export interface Grounds {
 
 export function grade(split: Split, { history, splits, model, tests }: Grounds): Grade {
   const { factor, comparison } = split;
-  const test = tests.find(({ tagId }) => tagId === factor.tagId);
-  if (factor.kind === "tag") return gradeTag(split, model, test);
   const [family, worse] = [subjectOf(factor), comparison.effect > 0];
+  const test = tests.find(({ tagId }) => tagId === factor.tagId);
+  if (factor.kind === "tag") return gradeTag(worse, test);
   if (!worse && isOneOf(SENSITIVITIES, family)) return hint("noRelief");
   const levels = splits.filter(
     (other) => subjectOf(other.factor) === family && risesWith(other.factor) === risesWith(factor),
   );
   if (levels.every(({ presence }) => couldBeACold(presence, history))) return hint("oneRun");
   const rising = risesWith(factor) === worse;
-  if (restsOnReadings(split) && supportFor(model, [family], rising) >= SUPPORT.strong) return backed("strong");
-  const support = supportFor(model, worse ? kinOf(factor) : [family], rising);
-  return support >= SUPPORT.likely ? backed("likely") : hint("chance");
+  if (restsOnReadings(split) && model.support([family], rising) >= SUPPORT.strong) return backed("strong");
+  return model.support(worse ? kinOf(factor) : [family], rising) >= SUPPORT.likely ? backed("likely") : hint("chance");
 }

@@ -19,8 +19,8 @@ export interface History {
   treated: boolean[];
   /** The severity that the day would have had without it. */
   untreated: number[];
-  /** The days marked as a cold or flu, which join no finding, test, season or verdict. */
-  colds: DiaryDay[];
+  /** How many days were marked as a cold or flu. They join no finding, test, season or verdict. */
+  colds: number;
   /** Colds count here, as they do towards the unlock. */
   firstDay: Day | null;
   entries: number;
@@ -62,7 +62,7 @@ export function* readHistory(diary: Diary, { from, to }: { from: Day; to: Day })
     severities: [],
     treated: [],
     untreated: [],
-    colds: [],
+    colds: 0,
     firstDay: null,
     entries: 0,
     conditions: new Map(),
@@ -73,7 +73,7 @@ export function* readHistory(diary: Diary, { from, to }: { from: Day; to: Day })
     history.entries += counted.length;
     history.firstDay ??= days[0]?.day ?? null;
     for (const day of days) {
-      if (day.ill) history.colds.push(day);
+      if (day.ill) history.colds++;
       else addDay(history, day, tookAsNeeded(day, diary.medicines));
     }
     conditionsByDay(diary.profile, days, stored.get(month) ?? []).forEach((conditions, day) =>

@@ -1,15 +1,11 @@
 import { subjectOf } from "./factors";
-import { type Grounds, kinOf, risesWith, SUPPORT, supportFor } from "./grade";
+import { type Grounds, kinOf, risesWith } from "./grade";
 import type { History } from "./history";
 import type { Mask, TagTest } from "./results";
 import { clarity, sourceRank, type Split, split } from "./rule";
 import type { Steps } from "./steps";
 import { answersTo } from "./tag-tests";
-
-/** A smaller difference is no figure that a person could check a finding by. */
-const VISIBLE = 0.2;
-/** Leaving days out has to add this much to the difference. */
-const CLEARER = 0.3;
+import { MASK, SUPPORT } from "./tuning";
 
 type MaskedSplit = Split & { mask: Mask };
 
@@ -22,14 +18,14 @@ function* clearestOf(own: readonly Split[], rivals: readonly Split[], { severiti
     for (const { factor, estimated, presence } of rivals) {
       const days = whole.presence.map((present, at) => (presence[at] === false ? present : null));
       const apart = split(whole.factor, days, whole.estimated, severities);
-      if (apart && apart.comparison.effect >= whole.comparison.effect + CLEARER)
+      if (apart && apart.comparison.effect >= whole.comparison.effect + MASK.clearer)
         options.push({ ...apart, mask: { days: "apart", from: { ...factor, estimated } } });
       yield;
     }
   }
   const rank = ({ comparison, side }: Split) => clarity(comparison) * (side ? 2 : 1);
   return options
-    .filter(({ comparison }) => comparison.effect >= VISIBLE)
+    .filter(({ comparison }) => comparison.effect >= MASK.visible)
     .sort((a, b) => Number(a.estimated) - Number(b.estimated) || rank(b) - rank(a))
     .slice(0, 1);
 }
@@ -43,18 +39,16 @@ function answeredDays({ kind, factor, tagId, defaultTag }: TagTest, history: His
 export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps<MaskedSplit[]> {
   const listed = new Set(splits.filter(({ side }) => side === "worse").map(({ factor }) => subjectOf(factor)));
   const found = tests
-    .filter((test) => test.pointsToIt && !listed.has(subjectOf(test)))
+    .filter((test) => test.result === "backed" && !listed.has(subjectOf(test)))
     .flatMap((test) => answeredDays(test, history));
   for (const { factor } of found) listed.add(subjectOf(factor));
   const triggers: Split[] = [];
   for (const candidate of splits) {
     const { factor } = candidate;
-    // Ticks that only lean towards bad days give just such a small difference, so a tag has to be beyond doubt.
-    const needed = factor.kind === "tag" ? SUPPORT.strong : SUPPORT.likely;
-    if (supportFor(model, kinOf(factor), risesWith(factor)) >= needed) triggers.push(candidate);
+    if (factor.kind === "condition" && model.support(kinOf(factor), risesWith(factor)) >= SUPPORT.likely) triggers.push(candidate);
     yield;
   }
-  const support = (subject: string) => supportFor(model, [subject], true);
+  const support = (subject: string) => model.support([subject], true);
   const subjects = [...new Set(triggers.map(({ factor }) => subjectOf(factor)))];
   for (const subject of subjects.sort((a, b) => support(b) - support(a))) {
     const own = triggers.filter(({ factor }) => subjectOf(factor) === subject);

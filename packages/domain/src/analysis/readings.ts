@@ -1,12 +1,6 @@
 import { type Family, readerOf, sourceGroupOf } from "./factors";
 import type { Timeline } from "./timeline";
-
-/** A reading stands in for this many days without one, as over a long weekend. */
-const HELD_DAYS = 3;
-/** With fewer real readings than this, a pollen is judged as a season. */
-const FEWEST_READINGS = 6;
-/** In any one year, a season may come this many days early or late. */
-const SEASON_SHIFTS = [-18, -9, 9, 18];
+import { READINGS } from "./tuning";
 
 /** Each day with the value of `days` later, or the nearest to that. */
 function shifted(values: Float64Array, lived: Timeline["lived"], days: number) {
@@ -32,7 +26,7 @@ export function readingsOf({ lived, rows, outlook }: Timeline, family: Family) {
     const value = conditions && (!estimated || group === "pollen") ? read(conditions) : null;
     values[at] = value ?? last;
     if (value === null) {
-      if (number - lastDay > HELD_DAYS) unknown.push(at);
+      if (number - lastDay > READINGS.heldDays) unknown.push(at);
       return;
     }
     if (estimated) seasonal.push(at);
@@ -45,11 +39,11 @@ export function readingsOf({ lived, rows, outlook }: Timeline, family: Family) {
   if (count === 0) return { series: [], seasonOnly: false };
   for (const at of unknown) values[at] = sum / count;
 
-  const seasonOnly = seasonal.length > 0 && count - seasonal.length < FEWEST_READINGS;
-  if (seasonOnly) return { series: [values, ...SEASON_SHIFTS.map((days) => shifted(values, lived, days))], seasonOnly };
+  const seasonOnly = seasonal.length > 0 && count - seasonal.length < READINGS.fewest;
+  if (seasonOnly) return { series: [values, ...READINGS.seasonShifts.map((days) => shifted(values, lived, days))], seasonOnly };
   const today = rows[outlook.start]?.at ?? lived.length;
   const guessed = [...unknown, ...seasonal.filter((at) => at < today)];
-  if (group !== "pollen" || guessed.length <= HELD_DAYS + outlook.end - outlook.start)
+  if (group !== "pollen" || guessed.length <= READINGS.heldDays + outlook.end - outlook.start)
     return { series: [values], seasonOnly };
   const quiet = values.slice();
   for (const at of guessed) quiet[at] = lowest;

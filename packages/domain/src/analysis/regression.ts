@@ -1,10 +1,8 @@
-import { type CarryOver, carryOverFilter, type Surprises } from "./carry-over";
+import { carryOverFilter, type Surprises } from "./carry-over";
 import type { Steps } from "./steps";
 import type { Term } from "./suspects";
 import type { Timeline } from "./timeline";
-
-/** The unexplained variance expected of a person, held as firmly as if this many days had shown it. */
-const NOISE = { variance: 0.65, days: 12 };
+import { type CarryOver, NOISE } from "./tuning";
 
 /** A term as it stands once a fit's members are allowed for. */
 export interface Candidate<T extends Term> {
@@ -43,7 +41,7 @@ const priorPrecision = ({ effect }: Term) => NOISE.variance / (effect.spread * e
 export function* regression<T extends Term>(
   timeline: Timeline,
   terms: readonly T[],
-  carryOver: CarryOver & { chance: number },
+  carryOver: CarryOver,
 ) {
   const severities = Float64Array.from(timeline.rows, ({ untreated }) => untreated);
   const filter = carryOverFilter(timeline, carryOver);

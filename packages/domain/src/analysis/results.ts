@@ -2,6 +2,7 @@ import type { Day } from "../calendar";
 import type { Sensitivity, Severity, Symptom } from "../vocabulary";
 import type { ComingSeason } from "./coming-seasons";
 import type { Factor, TagFactor } from "./factors";
+import type { Lately } from "./lately";
 import type { Comparison } from "./rule";
 import type { Season } from "./seasons";
 import type { LikeDays } from "./tally";
@@ -13,6 +14,9 @@ import type { Week } from "./years";
 /** Weakest first. */
 export const EVIDENCE = ["hint", "likely", "strong"] as const;
 export type Evidence = (typeof EVIDENCE)[number];
+
+/** The one set of words for an allergen, a kind of weather or a tag. Wherever a subject is named, it has the same one. */
+export type Verdict = Evidence | "worthATest" | "unclear" | "noSign" | "neverHigh" | "noData";
 
 /** Of the days on which any symptom was rated, those on which this one was noted. One that was not rated is unknown. */
 export interface SymptomChange {
@@ -34,7 +38,7 @@ export type Companion = Factor & {
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
 export type NextStep =
-  "settled" | "cleared" | "test" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+  "settled" | "cleared" | "test" | "answers" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -49,7 +53,7 @@ export interface FindingDetail {
 }
 
 export type HintReason =
-  "ticksOnBadDays" | "followsConditions" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
+  "untested" | "testUnclear" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
 
 /**
  * Which days stand behind a finding that the rule misses: those without another trigger, those on which the tag's
@@ -60,6 +64,7 @@ export type Mask = { days: "apart"; from: Factor & { estimated: boolean } } | { 
 export type Finding = Factor &
   Comparison & {
     evidence: Evidence;
+    verdict: Verdict;
     /** Null unless it is a hint. */
     whyHint: HintReason | null;
     /** Rests on pollen that is typical for the season, so it is at most likely. */
@@ -73,21 +78,22 @@ export type Finding = Factor &
 
 export interface SensitivityLine {
   sensitivity: Sensitivity;
-  status: "backed" | "noSign" | "tooFewDays" | "noData";
+  status: "backed" | "noSign" | "unclear" | "neverHigh" | "noData";
+  verdict: Verdict;
   /** Its finding's grade, if it has one. */
   evidence: Evidence | null;
   /** The status rests on the typical season. */
   estimated: boolean;
-  /** The logged days that it rests on. */
+  /** The logged days that it rests on, and how many of them had the allergen. */
   days: number;
+  daysRaised: number;
 }
 
 /** A tag that the app asks about, or once did. Only the days with an answer count. */
 export type TagTest = TagFactor & {
   running: boolean;
   result: "backed" | "noSign" | "unclear";
-  /** The answers so far back it. That makes the tag likely a little before the test has the days for a result. */
-  pointsToIt: boolean;
+  verdict: Verdict;
   daysYes: number;
   daysNo: number;
   /** Null until there is a day with each answer. */
@@ -95,7 +101,7 @@ export type TagTest = TagFactor & {
   /** Plenty of answers, but nearly all the same. */
   oneSided: boolean;
   /** Roughly how many more answers it takes; 0 once there is a result. */
-  daysNeeded: number;
+  answersNeeded: number;
 };
 
 export interface OutlookDay {
@@ -126,6 +132,7 @@ export interface Analysis extends Unlock {
   /** The first and last day that was analysed, and how many were. Colds are not. Null where there is none. */
   span: { from: Day; to: Day; days: number } | null;
   coldDays: number;
+  lately: Lately | null;
   /** What lines up with worse days, best backed first. */
   findings: Finding[];
   /** What the model backs but the rule misses. */

@@ -12,12 +12,16 @@ import {
 } from "./factors";
 import type { History } from "./history";
 import type { Steps } from "./steps";
+import { GRADE } from "./tuning";
 
 export const RULE = { difference: 1, daysInGroup: 3 } as const;
-const REAL_DAYS = 30;
 
 /** For each logged day, whether it had the factor; null where that is unknown. */
 export type Presence = (boolean | null)[];
+
+/** Whether no day without the factor lies between two days with it. */
+export const isOneRun = (presence: Presence) =>
+  !presence.slice(presence.indexOf(true), presence.lastIndexOf(true)).includes(false);
 
 export interface Comparison {
   /** Mean severity with the factor minus without, unrounded. */
@@ -109,7 +113,7 @@ export const clarity = ({ effect, daysWith, daysWithout }: Comparison) =>
 
 /** Whether real readings stand behind it on enough of the logged days for it to do without the typical season. */
 export const restsOnReadings = ({ estimated, comparison, presence }: Split) =>
-  !estimated && comparison.daysWith + comparison.daysWithout >= Math.min(REAL_DAYS, presence.length / 2);
+  !estimated && comparison.daysWith + comparison.daysWithout >= Math.min(GRADE.realDays, presence.length / 2);
 
 /** Enough real readings come first, and a few of them last. */
 export const sourceRank = (candidate: Split) => (restsOnReadings(candidate) ? 0 : candidate.estimated ? 1 : 2);

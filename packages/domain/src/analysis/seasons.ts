@@ -1,6 +1,7 @@
 import { type Day, daysBetween } from "../calendar";
 import type { PollenType } from "../vocabulary";
 import type { History } from "./history";
+import { meanPollen } from "./season-pollen";
 import { findSpells, placesOutside, type Spell } from "./spells";
 import type { Steps } from "./steps";
 import { type Tally, tallyOf, yearOf, yearsOn } from "./tally";
@@ -48,17 +49,6 @@ function meanWithoutWorst({ first, last }: Spell, { numbers, untreated }: Histor
   return lowest;
 }
 
-function meanPollen(type: PollenType, places: readonly number[], { days, conditions }: History) {
-  let [sum, count] = [0, 0];
-  for (const place of places) {
-    const index = conditions.get(days[place]?.day ?? "")?.pollen[type] ?? null;
-    if (index === null) continue;
-    sum += index;
-    count++;
-  }
-  return sum / count;
-}
-
 function describe(spell: Spell, levels: readonly number[], history: History, today: Day): Season | null {
   const { first, last } = spell;
   const { days, numbers } = history;
@@ -82,7 +72,8 @@ function describe(spell: Spell, levels: readonly number[], history: History, tod
 /** Oldest first. There may be two in a year, one across New Year, or none. */
 export function* findSeasons(history: History, { pollens, treatmentStarts, today }: SeasonClues): Steps<Season[]> {
   const { spells, quiet, levels } = yield* findSpells(history);
-  const outside = placesOutside(spells, history);
+  const daysAt = (places: number[]) => places.map((place) => history.days[place]?.day ?? "");
+  const outside = daysAt(placesOutside(spells, history));
   const quietPollen = pollens.map((type) => meanPollen(type, outside, history) || 0);
   const candidates: { season: Season; height: number; hasPollen: boolean }[] = [];
   for (const spell of spells) {
@@ -90,7 +81,7 @@ export function* findSeasons(history: History, { pollens, treatmentStarts, today
     const season = describe(spell, levels, history, today);
     if (!season || daysBetween(season.from, season.to) >= SEASON.longest) continue;
     const hasPollen = pollens.some(
-      (type, at) => meanPollen(type, placesOf(spell), history) - (quietPollen[at] ?? 0) >= SEASON.pollenRise,
+      (type, at) => meanPollen(type, daysAt(placesOf(spell)), history) - (quietPollen[at] ?? 0) >= SEASON.pollenRise,
     );
     candidates.push({ season, hasPollen, height: meanWithoutWorst(spell, history) - quiet });
   }

@@ -1,25 +1,32 @@
 import type { Sensitivity } from "../vocabulary";
 import { readerOf, sourceGroupOf, subjectOf } from "./factors";
-import { SUPPORT, supportFor } from "./grade";
 import type { History } from "./history";
 import type { Model } from "./model";
 import { type Finding, isBacked, type SensitivityLine } from "./results";
 import { RULE, type Split } from "./rule";
+import { GRADE, SUPPORT } from "./tuning";
 
-/** It takes this many days with an allergen, and as many without, to say that there is no sign of it. */
-const DAYS_FOR_NO_SIGN = 7;
+/** The lowest index at which an allergen is a factor. */
+const RAISED = 3;
 
 function daysWithData(sensitivity: Sensitivity, { days, conditions }: History) {
   const [read, group] = [readerOf(sensitivity), sourceGroupOf(sensitivity)];
-  const count = { real: 0, estimated: 0 };
+  const count = { real: 0, estimated: 0, raised: 0 };
   for (const { day } of days) {
     const known = conditions.get(day);
-    if (!known || read(known) === null) continue;
-    if (known.source[group] !== "estimate") count.real++;
-    else if (group === "pollen") count.estimated++;
+    const isEstimate = known?.source[group] === "estimate";
+    const index = known && (!isEstimate || group === "pollen") ? read(known) : null;
+    if (index === null) continue;
+    count[isEstimate ? "estimated" : "real"]++;
+    if (index > RAISED) count.raised++;
   }
   return count;
 }
+
+const basisOf = ({ daysWith, daysWithout }: Split["comparison"]) => ({
+  days: daysWith + daysWithout,
+  daysRaised: daysWith,
+});
 
 /** `model` is null while the insights are locked. */
 export function sensitivityLine(
@@ -28,25 +35,28 @@ export function sensitivityLine(
   { findings, splits, model }: { findings: readonly Finding[]; splits: readonly Split[]; model: Model | null },
 ): SensitivityLine {
   const finding = findings.find((listed) => subjectOf(listed) === sensitivity);
-  const line = { sensitivity, evidence: finding?.evidence ?? null };
-  if (finding && isBacked(finding))
-    return { ...line, status: "backed", estimated: finding.estimated, days: finding.daysWith + finding.daysWithout };
-
-  const [enough] = splits
-    .filter(({ factor }) => subjectOf(factor) === sensitivity)
-    .filter(({ comparison }) => Math.min(comparison.daysWith, comparison.daysWithout) >= DAYS_FOR_NO_SIGN)
-    .sort((a, b) => Number(a.estimated) - Number(b.estimated));
-  if (model && enough && supportFor(model, [sensitivity], true) < SUPPORT.none) {
-    const { estimated, comparison } = enough;
-    return { ...line, status: "noSign", estimated, days: comparison.daysWith + comparison.daysWithout };
+  if (finding) {
+    const { evidence, verdict, estimated } = finding;
+    const status = isBacked(finding) ? "backed" : "unclear";
+    return { sensitivity, status, evidence, verdict, estimated, ...basisOf(finding) };
   }
 
-  const { real, estimated } = daysWithData(sensitivity, history);
+  const line = (status: Exclude<SensitivityLine["status"], "backed">) => {
+    return { sensitivity, status, evidence: null, verdict: status };
+  };
+  const [enough] = splits
+    .filter(({ factor }) => subjectOf(factor) === sensitivity)
+    .filter(({ comparison }) => Math.min(comparison.daysWith, comparison.daysWithout) >= GRADE.daysForNoSign)
+    .sort((a, b) => Number(a.estimated) - Number(b.estimated));
+  if (model && enough && model.support([sensitivity], true) < SUPPORT.none)
+    return { ...line("noSign"), estimated: enough.estimated, ...basisOf(enough.comparison) };
+
+  const { real, estimated, raised } = daysWithData(sensitivity, history);
   const days = real + estimated;
   return {
-    ...line,
-    status: days === 0 && history.days.length > 0 ? "noData" : "tooFewDays",
+    ...line(raised > 0 || history.days.length === 0 ? "unclear" : days > 0 ? "neverHigh" : "noData"),
     estimated: estimated > 0 && real < 2 * RULE.daysInGroup,
     days,
+    daysRaised: raised,
   };
 }

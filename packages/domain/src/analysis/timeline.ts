@@ -1,6 +1,9 @@
-import { type Day, dayFromNumber, dayNumber } from "../calendar";
+import { addDays, type Day, dayFromNumber, dayNumber, eachDay } from "../calendar";
 import type { DiaryDay } from "../diary-days";
+import { FORECAST_DAYS } from "../places/forecast";
+import type { Diary } from "../record-kinds";
 import type { Conditions } from "../records";
+import { isSamePlace } from "../whereabouts";
 import type { History } from "./history";
 import type { Steps } from "./steps";
 
@@ -25,32 +28,45 @@ export interface Timeline {
   /** The rows' days and those that act on them. Nothing from before the first entry, so that it changes no result. */
   lived: { number: number; conditions: Conditions | undefined }[];
   loggedDays: number;
-  /** Most days have only the typical season. */
+  /** Most days have only the typical season, or nothing. */
   unmeasured: boolean;
   /** The rows to predict, from `start` up to but without `end`. */
   outlook: { start: number; end: number };
 }
 
-/** `outlookDays` are consecutive. */
-export function* layOut(
-  { days, places, untreated, conditions }: History,
-  outlookDays: readonly Day[],
-): Steps<Timeline> {
+/**
+ * Today's conditions at the place that the days ahead are for, if that is not where the day began. The outlook is for
+ * that place, while what was logged today belongs to the other.
+ */
+export function conditionsAhead(diary: Diary, { conditions }: History, today: Day) {
+  const [begun, tomorrow] = [conditions.get(today), conditions.get(addDays(today, 1))];
+  if (!begun || !tomorrow || isSamePlace(begun, tomorrow)) return undefined;
+  return diary.conditions.find((stored) => stored.date === today && isSamePlace(stored, tomorrow));
+}
+
+export function* layOut(history: History, today: Day, ahead: Conditions | undefined): Steps<Timeline> {
+  const { days, places, numbers, untreated, conditions } = history;
   const rows: Row[] = [];
   const lived: Timeline["lived"] = [];
-  let start = 0;
-  yield;
-  for (const day of [...places.keys(), ...outlookDays.filter((ahead) => !places.has(ahead))].sort()) {
-    const number = dayNumber(day);
+  function add(day: Day, place = -1, known = conditions.get(day)) {
+    const number = numbers[place] ?? dayNumber(day);
     const gap = number - (lived.at(-1)?.number ?? number);
     for (let before = Math.min(LAG_DAYS, gap - 1); before > 0; before--)
       lived.push({ number: number - before, conditions: conditions.get(dayFromNumber(number - before)) });
-    if (day === outlookDays[0]) start = rows.length;
-    const place = places.get(day) ?? days.length;
     rows.push({ day, logged: days[place], untreated: untreated[place] ?? 0, gap, at: lived.length });
-    lived.push({ number, conditions: conditions.get(day) });
-    if (rows.length % DAYS_PER_STEP === 0) yield;
+    lived.push({ number, conditions: known });
   }
-  const unmeasured = lived.filter((day) => day.conditions?.source.pollen === "estimate").length > lived.length / 2;
-  return { rows, lived, unmeasured, loggedDays: days.length, outlook: { start, end: start + outlookDays.length } };
+
+  for (const [day, place] of places) {
+    if (day < today || (day === today && ahead)) add(day, place);
+    if (place % DAYS_PER_STEP === 0) yield;
+  }
+  const start = rows.length;
+  for (const day of eachDay(today, addDays(today, FORECAST_DAYS - 1))) {
+    if (day === today && ahead) add(day, -1, ahead);
+    else add(day, places.get(day));
+  }
+  const measured = lived.filter((day) => day.conditions && day.conditions.source.pollen !== "estimate");
+  const unmeasured = measured.length < lived.length / 2;
+  return { rows, lived, unmeasured, loggedDays: days.length, outlook: { start, end: rows.length } };
 }

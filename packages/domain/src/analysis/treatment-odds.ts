@@ -1,38 +1,27 @@
 import { addDays } from "../calendar";
-import type { CarryOver } from "./carry-over";
 import type { Model } from "./model";
 import { type Regression, regression } from "./regression";
 import type { Steps } from "./steps";
 import { BASELINE, type Suspect } from "./suspects";
 import type { Timeline } from "./timeline";
 import { isInUse, type Treatment, treatmentSubject } from "./treatments";
+import { CARRY_OVERS, TREATMENT } from "./tuning";
 import { explain } from "./weighing";
 
-/** People start a treatment when they are at their worst, and would have got better anyway. These days are left out. */
-const WORST_DAYS = 7;
-/** The days before the start that are compared, and the most after it. */
-const WINDOW = { before: 365, after: 3 * 365 };
-/** The shares of the symptoms that a treatment which works might take away. */
-const RELIEFS = [0.35, 0.6];
-const SHORTLIST = 10;
-
-/** A change that lasts for weeks is what a treatment looks like, so it is given more room here than among triggers. */
-const CARRY_OVERS: readonly (CarryOver & { chance: number })[] = [
-  { spell: 0.7, fade: 0.5, drift: 0.03, chance: 0.6 },
-  { spell: 0.55, fade: 0.6, drift: 0.3, chance: 0.4 },
-];
+type Relief = (typeof TREATMENT.reliefs)[number];
 
 /** The baselines, and the suspects that account for the diary best. */
-function shortlist({ withoutTicks: { shares } }: Model, treatment: Treatment) {
+function shortlist({ shares }: Model, treatment: Treatment) {
   const ranked = [...shares].sort(([, a], [, b]) => b.chance - a.chance).map(([suspect]) => suspect);
   const others = ranked.filter(({ subject }) => subject !== BASELINE && subject !== treatmentSubject(treatment));
-  return [...ranked.filter(({ subject }) => subject === BASELINE), ...others.slice(0, SHORTLIST)];
+  return [...ranked.filter(({ subject }) => subject === BASELINE), ...others.slice(0, TREATMENT.shortlist)];
 }
 
-/** The log of how many times better the diary fits if the treatment takes a share off all symptoms than if it does nothing. */
+/** The log of how many times better the diary fits if the treatment takes a share off the symptoms than if it does nothing. */
 export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<number> {
-  const [first, last] = [addDays(treatment.from, -WINDOW.before), addDays(treatment.from, WINDOW.after)];
-  const worstFrom = addDays(treatment.from, -WORST_DAYS);
+  const { window, worstDays, reliefs } = TREATMENT;
+  const [first, last] = [addDays(treatment.from, -window.before), addDays(treatment.from, window.after)];
+  const worstFrom = addDays(treatment.from, -worstDays);
   const all = model.timeline.rows;
   const start = all.findIndex(({ day }) => day >= first);
   const rows = all
@@ -44,19 +33,20 @@ export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<num
   const inUse = rows.map(({ day }) => isInUse(treatment, day));
   const suspects = shortlist(model, treatment);
 
-  function* scoreWith(relief: number): Steps<number> {
+  function* scoreWith(relief: Relief): Steps<number> {
     const eased = suspects.map((suspect): Suspect => {
       const dose = suspect.dose.slice(start, start + rows.length);
-      for (let row = 0; row < dose.length; row++) if (inUse[row]) dose[row] = (dose[row] ?? 0) * (1 - relief);
+      const left = 1 - (suspect.subject === BASELINE ? relief.baseline : relief.reactions);
+      for (let row = 0; row < dose.length; row++) if (inUse[row]) dose[row] = (dose[row] ?? 0) * left;
       return { ...suspect, dose };
     });
     const regressions: Regression<Suspect>[] = [];
-    for (const carryOver of CARRY_OVERS) regressions.push(yield* regression(timeline, eased, carryOver));
-    return (yield* explain(regressions, () => true)).score;
+    for (const carryOver of CARRY_OVERS.treatment) regressions.push(yield* regression(timeline, eased, carryOver));
+    return (yield* explain(regressions)).score;
   }
 
-  const idle = yield* scoreWith(0);
+  const idle = yield* scoreWith({ reactions: 0, baseline: 0 });
   let odds = 0;
-  for (const relief of RELIEFS) odds += Math.exp((yield* scoreWith(relief)) - idle) / RELIEFS.length;
+  for (const relief of reliefs) odds += Math.exp((yield* scoreWith(relief)) - idle) / reliefs.length;
   return Math.log(odds);
 }

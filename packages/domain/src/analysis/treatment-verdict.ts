@@ -90,7 +90,7 @@ function likeliestChange(
     else if (isInUse(treatment, day)) during.push(row);
   });
   const falls = new Map<string, number>();
-  for (const [{ subject, dose }, { effect }] of model.withoutTicks.shares) {
+  for (const [{ subject, dose }, { effect }] of model.shares) {
     const meanDose = (rows: number[]) => rows.reduce((sum, row) => sum + (dose[row] ?? 0), 0) / rows.length;
     if (subject !== treatmentSubject(treatment))
       falls.set(subject, (falls.get(subject) ?? 0) + effect * (meanDose(before) - meanDose(during)));

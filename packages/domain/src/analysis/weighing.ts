@@ -1,10 +1,9 @@
-import { type Explanation, findExplanations, NEGLIGIBLE } from "./explanations";
+import { type Explanation, findExplanations } from "./explanations";
 import type { Regression } from "./regression";
 import type { Steps } from "./steps";
 import type { Suspect } from "./suspects";
+import { GRADE, SEARCH } from "./tuning";
 
-/** A smaller effect at full exposure does not back a finding, however sure a long diary makes it. */
-const SMALLEST_EFFECT = 0.6;
 const EXPLANATIONS_PER_STEP = 50;
 
 /** The average of every probable explanation of a diary, each weighed by its probability. */
@@ -17,11 +16,11 @@ export interface Weighing {
   outlook: number[];
 }
 
-export function* explain(regressions: readonly Regression<Suspect>[], open: (suspect: Suspect) => boolean) {
+export function* explain(regressions: readonly Regression<Suspect>[]) {
   let explanations: Explanation[] = [];
-  for (const regression of regressions) explanations = explanations.concat(yield* findExplanations(regression, open));
+  for (const regression of regressions) explanations = explanations.concat(yield* findExplanations(regression));
   const best = explanations.reduce((highest, { score }) => Math.max(highest, score), -Infinity);
-  const probable = explanations.filter(({ score }) => score >= best - NEGLIGIBLE);
+  const probable = explanations.filter(({ score }) => score >= best - SEARCH.negligible);
   /** The log of how probable the diary is, all its explanations taken together. */
   const score = best + Math.log(probable.reduce((sum, { score }) => sum + Math.exp(score - best), 0));
   return { probable, score };
@@ -29,9 +28,8 @@ export function* explain(regressions: readonly Regression<Suspect>[], open: (sus
 
 export function* weigh(
   regressions: readonly Regression<Suspect>[],
-  open: (suspect: Suspect) => boolean,
 ): Steps<Weighing> {
-  const { probable, score: total } = yield* explain(regressions, open);
+  const { probable, score: total } = yield* explain(regressions);
   const weighed: { weight: number; acting: Suspect[] }[] = [];
   const shares: Weighing["shares"] = new Map();
   let expected: number[] = [];
@@ -40,7 +38,7 @@ export function* weigh(
     const { effects, outlook } = solve();
     const acting: Suspect[] = [];
     for (const { term, size } of effects) {
-      if (size * Math.sign(term.effect.mean) >= SMALLEST_EFFECT) acting.push(term);
+      if (size * Math.sign(term.effect.mean) >= GRADE.smallestEffect) acting.push(term);
       const { chance, effect } = shares.get(term) ?? { chance: 0, effect: 0 };
       shares.set(term, { chance: chance + weight, effect: effect + weight * size });
     }

@@ -28,6 +28,7 @@ export const WEEKS_IN_YEAR = 52;
 
 export interface Week {
   from: Day;
+  days: number;
   /** Null where no day was logged. */
   mean: number | null;
 }
@@ -37,6 +38,7 @@ export function latestWeeks(history: History, today: Day): Week[] {
   const start = dayNumber(today) + 1 - 2 * 7 * WEEKS_IN_YEAR;
   return Array.from({ length: 2 * WEEKS_IN_YEAR }, (_, week) => {
     const [from, to] = [dayFromNumber(start + 7 * week), dayFromNumber(start + 7 * week + 6)];
-    return { from, mean: tallyOf(history, placesWithin(history, from, to))?.mean ?? null };
+    const tally = tallyOf(history, placesWithin(history, from, to));
+    return { from, days: tally?.days ?? 0, mean: tally?.mean ?? null };
   });
 }
