@@ -1,1 +1,1 @@
-export { SuspectSheet as default } from "~/components/suspects/suspect-sheet";
+export { SuspectSheet as default } from "~/components/insights/suspect-sheet";

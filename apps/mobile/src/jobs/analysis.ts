@@ -1,13 +1,12 @@
 import { storeConditions } from "@allergy-diary/data/conditions";
-import { currentAnalysis, settleUnlockNotice, type UnlockNotifier } from "@allergy-diary/data/insights";
+import { currentAnalysis, type Notifier, settleQuestionOffer, settleSeasonNotices, settleUnlockNotice } from "@allergy-diary/data/insights";
 import { localDay, roundPoint } from "@allergy-diary/domain";
 import { i18n } from "~/lib/i18n";
+import type { Notice } from "~/lib/notification-types";
 import { cancelNotification, notifyAt, notifyNow } from "~/lib/notifications";
 import { afterTouches } from "~/lib/touches";
 import { readHomeCard } from "./home-card";
 import type { Job, Run } from "./job";
-
-const NOTICE_ID = "insights";
 
 /** The card's days go into the diary first, so that the outlook rests on the very values that Home shows. */
 export async function analyse(run: Run) {
@@ -17,20 +16,24 @@ export async function analyse(run: Run) {
   return currentAnalysis(run.db, localDay(new Date()), afterTouches);
 }
 
-function notifierFor({ profile }: Run): UnlockNotifier {
-  const t = i18n.getFixedT(profile.language, "insights");
-  const notice = { title: t("notice.title"), body: t("notice.body"), href: "/insights" };
-  return {
-    show: () => notifyNow(notice),
-    schedule: (moment) => notifyAt(NOTICE_ID, moment, notice),
-    cancel: () => cancelNotification(NOTICE_ID),
-  };
-}
+const notifierOf = (notice: Notice): Notifier => ({
+  show: (id) => notifyNow(notice, id),
+  schedule: (id, moment) => notifyAt(id, moment, notice),
+  cancel: cancelNotification,
+});
 
-/** Keeps the stored analysis current, and announces its first unlock. */
+/** Keeps the stored analysis current, and with it all that is announced from it. No notification holds health data. */
 export const analysisJob: Job = {
   name: "analysis",
   follows: "conditions",
   dueOn: ({ bursts, forecastAt, now }) => [bursts, forecastAt, localDay(now)],
-  run: async (run) => settleUnlockNotice(run.db, await analyse(run), notifierFor(run), new Date()),
+  async run(run) {
+    const analysis = await analyse(run);
+    const t = i18n.getFixedT(run.profile.language, ["insights", "season"]);
+    const unlock = { title: t("notice.title"), body: t("notice.body"), href: "/insights" };
+    const season = { title: t("season:notification.title"), body: t("season:notification.body"), href: "/" };
+    await settleUnlockNotice(run.db, analysis, notifierOf(unlock), new Date());
+    await settleSeasonNotices(run.db, analysis, notifierOf(season), new Date());
+    await settleQuestionOffer(run.db, analysis);
+  },
 };

@@ -4,16 +4,18 @@ import { appState } from "../app-state";
 import type { Sql } from "../database/connection";
 import { readProfile } from "../profile";
 import { inTurn } from "./in-turn";
+import { atLocalTime, type Notifier } from "./notifier";
 
-/** The device's side of the "insights ready" notification. */
-export interface UnlockNotifier {
-  show(): Promise<void>;
-  /** Replaces any earlier schedule. False where the device will not deliver it with the app closed. */
-  schedule(moment: Date): Promise<boolean>;
-  cancel(): Promise<void>;
+const ID = "insights";
+
+interface UnlockNotice {
+  done: boolean;
+  doneOn?: Day;
+  scheduledFor: string | null;
+  isRestored?: boolean;
 }
 
-const notice = appState<{ done: boolean; scheduledFor: string | null; isRestored?: boolean }>("unlockNotice", {
+const notice = appState<UnlockNotice>("unlockNotice", {
   done: false,
   scheduledFor: null,
 });
@@ -28,28 +30,32 @@ export const dismissUnlockNews = (sql: Sql) => news.write(sql, false);
 /** A diary that is unlocked when it comes out of a backup has had its announcement. */
 export const noteRestore = async (sql: Sql) => notice.write(sql, { ...(await notice.read(sql)), isRestored: true });
 
-const atLocalTime = (day: Day, clockTime: string) => new Date(`${day}T${clockTime}:00`);
-
-/** Announces the first unlock, once. If only days are outstanding, it is scheduled, since the app may stay closed. */
-export const settleUnlockNotice = inTurn(async (db, analysis: Analysis, notifier: UnlockNotifier, now: Date) => {
-  const [{ done, scheduledFor, isRestored }, profile] = [await notice.read(db), await readProfile(db)];
-  if (done || !profile) return;
-  const wasDelivered = scheduledFor !== null && new Date(scheduledFor) <= now;
-
-  if (analysis.unlocked || wasDelivered) {
-    await db.transaction(async (sql) => {
-      await notice.write(sql, { done: true, scheduledFor: null });
-      await news.write(sql, analysis.unlocked && !isRestored);
+/**
+ * Announces the first unlock, once. If only days are outstanding, it is scheduled, since the app may stay closed. An
+ * unlock that is undone that day, or before the person has looked, is taken back, so that the real one is announced.
+ */
+export const settleUnlockNotice = inTurn(async (db, analysis: Analysis, notifier: Notifier, now: Date) => {
+  const [{ done, doneOn, scheduledFor, isRestored }, profile] = [await notice.read(db), await readProfile(db)];
+  const isUndone = done && !analysis.unlocked && (doneOn === analysis.today || (await news.read(db)));
+  if (!profile || (done && !isUndone)) return;
+  const note = (isDone: boolean, next: string | null) =>
+    db.transaction(async (sql) => {
+      await notice.write(sql, { done: isDone, doneOn: analysis.today, scheduledFor: next });
+      await news.write(sql, isDone && !isRestored);
     });
-    if (wasDelivered) return;
-    if (scheduledFor) await notifier.cancel();
-    if (profile.notifyInsights && !isRestored) await notifier.show();
+
+  if (analysis.unlocked) {
+    await note(true, null);
+    if (scheduledFor !== null && new Date(scheduledFor) <= now) return;
+    if (scheduledFor) await notifier.cancel(ID);
+    if (profile.notifyInsights && !isRestored) await notifier.show(ID);
     return;
   }
 
+  if (isUndone) await notifier.cancel(ID);
   const day = profile.notifyInsights ? unlockDay(analysis, analysis.today) : null;
   const moment = day && atLocalTime(day, profile.briefTime);
-  const next = moment && (await notifier.schedule(moment)) ? moment.toISOString() : null;
-  if (scheduledFor && !next) await notifier.cancel();
-  if (next !== scheduledFor || isRestored) await notice.write(db, { done: false, scheduledFor: next });
+  const next = moment && (await notifier.schedule(ID, moment)) ? moment.toISOString() : null;
+  if (scheduledFor && !next) await notifier.cancel(ID);
+  if (next !== scheduledFor || isRestored || isUndone) await note(false, next);
 });

@@ -22,7 +22,7 @@ import { conditionsAhead, layOut } from "./timeline";
 import { treatmentResult } from "./treatment-verdict";
 import { treatmentsOf } from "./treatments";
 import { unlockState } from "./unlock";
-import { compareYears, latestWeeks } from "./years";
+import { compareYears, latestYears } from "./years";
 
 /** Raise it when a result would differ, so that stored results are worked out again. */
 export const ANALYSIS_VERSION = 3;
@@ -71,7 +71,7 @@ function* overTheYears(diary: Diary, history: History, model: Model | null, find
     seasons,
     yearOnYear: yield* compareYears(history, seasons),
     comingSeasons: yield* comingSeasons(seasons, history, clues),
-    weeks: latestWeeks(history, today),
+    years: yield* latestYears(history),
   };
 }
 
@@ -107,7 +107,7 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
     today,
     span: first && last ? { from: first.day, to: last.day, days: history.days.length } : null,
     coldDays: history.colds,
-    lately: latelyOf(history),
+    lately: latelyOf(history, lastDay),
     ...lists,
     sensitivities,
     tagTests,

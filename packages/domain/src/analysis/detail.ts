@@ -94,10 +94,9 @@ function medicineDays(treated: readonly boolean[], presence: Presence) {
   return { with: count(true), without: count(false) };
 }
 
-function nextStep({ estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep {
+function nextStep({ factor, estimated, comparison }: Split, grade: Grade, companions: Companion[]): NextStep | null {
   if (grade.evidence === "strong" || grade.tested) return "settled";
-  if (grade.whyHint === "testUnclear") return "answers";
-  if (grade.whyHint === "testNoSign") return "cleared";
+  if (factor.kind === "tag") return null;
   if (estimated) return "realReadings";
   if (grade.whyHint === "untested") return "test";
   if (grade.whyHint === "oneRun") return "anotherSpell";

@@ -29,9 +29,9 @@ function couldBeACold(presence: Presence, { days }: History) {
 
 /** No diary can tell a true trigger from a tag that is ticked on bad days, so only its own test can back a tag. */
 function gradeTag(isWorse: boolean, test: TagTest | undefined): Grade {
-  if (!test) return isWorse ? { ...hint("untested"), verdict: "worthATest" } : hint("chance");
+  if (!test) return { ...hint("untested"), verdict: isWorse ? "worthATest" : "hint" };
   const { verdict } = test;
-  if (!isWorse) return { ...hint("chance"), verdict };
+  if (!isWorse) return { ...hint("untested"), verdict };
   if (verdict === "likely" || verdict === "strong") return { ...backed(verdict), tested: true };
   return { ...hint(verdict === "noSign" ? "testNoSign" : "testUnclear"), verdict };
 }

@@ -56,6 +56,7 @@ export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps
     if (kin.some((related) => listed.has(related))) continue;
     const rivals = triggers.filter(({ factor }) => !kin.includes(subjectOf(factor)));
     for (const clearest of yield* clearestOf(own, rivals, history)) {
+      if (clearest.mask.days === "all" && model.support(kin, risesWith(clearest.factor)) < MASK.support) continue;
       found.push(clearest);
       listed.add(subject);
     }

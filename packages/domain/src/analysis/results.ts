@@ -9,7 +9,7 @@ import type { LikeDays } from "./tally";
 import type { RemedyResult } from "./remedy-result";
 import type { TreatmentResult } from "./treatment-verdict";
 import type { Unlock } from "./unlock";
-import type { Week } from "./years";
+import type { YearOfWeeks } from "./years";
 
 /** Weakest first. */
 export const EVIDENCE = ["hint", "likely", "strong"] as const;
@@ -38,7 +38,7 @@ export type Companion = Factor & {
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
 export type NextStep =
-  "settled" | "cleared" | "test" | "answers" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+  "settled" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -49,7 +49,8 @@ export interface FindingDetail {
   companions: Companion[];
   /** How many of the compared days had a medicine that is taken as needed. */
   medicineDays: { with: number; without: number };
-  nextStep: NextStep;
+  /** Null for a tag that is not backed, which only its test can settle. */
+  nextStep: NextStep | null;
 }
 
 export type HintReason =
@@ -152,8 +153,7 @@ export interface Analysis extends Unlock {
   yearOnYear: LikeDays[];
   /** Soonest first. */
   comingSeasons: ComingSeason[];
-  /** The last two years. */
-  weeks: Week[];
+  years: YearOfWeeks[];
   /** Today and the four days after. */
   outlook: OutlookDay[];
   /** Null while locked. */

@@ -54,7 +54,7 @@ export function sensitivityLine(
   const { real, estimated, raised } = daysWithData(sensitivity, history);
   const days = real + estimated;
   return {
-    ...line(raised > 0 || history.days.length === 0 ? "unclear" : days > 0 ? "neverHigh" : "noData"),
+    ...line(raised > 0 ? "unclear" : days > 0 ? "neverHigh" : "noData"),
     estimated: estimated > 0 && real < 2 * RULE.daysInGroup,
     days,
     daysRaised: raised,

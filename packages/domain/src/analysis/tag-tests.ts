@@ -34,7 +34,7 @@ export function tagTestOf(tag: Tag, history: History, { tagTest }: Profile, mode
   const comparison = compareDays(answers, history.severities, 1);
   const support = model && comparison ? model.support([tagSubject(tag.id)], true) : NaN;
   const fewest = Math.min(daysYes, daysNo);
-  const pointsToIt = support >= SUPPORT.likely && !isOneRun(answers) && (comparison?.effect ?? 0) > 0;
+  const pointsToIt = support >= TAG_TEST.support && !isOneRun(answers) && (comparison?.effect ?? 0) > 0;
   let result: TagTest["result"] = "unclear";
   if (pointsToIt && fewest >= RULE.daysInGroup) result = "backed";
   if (support < SUPPORT.none && fewest >= TAG_TEST.daysForNoSign) result = "noSign";

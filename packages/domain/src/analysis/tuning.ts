@@ -4,7 +4,7 @@ import type { Family } from "./factors";
 // Grades
 
 /** The probabilities below which there is no sign of a link, and from which it is likely and strong. */
-export const SUPPORT = { none: 0.1, likely: 0.75, strong: 0.97 };
+export const SUPPORT = { none: 0.1, likely: 0.7, strong: 0.97 };
 
 export const GRADE = {
   /** A smaller effect at full exposure does not back a finding, however sure a long diary makes it. */
@@ -22,9 +22,13 @@ export const MASK = {
   visible: 0.2,
   /** Leaving days out has to add this much to the difference. */
   clearer: 0.3,
+  /** The probability that it takes where no choice of days shows a full point of difference. */
+  support: 0.81,
 };
 
 export const TAG_TEST = {
+  /** The probability that backs a tag. */
+  support: 0.75,
   /** It takes this many days with each answer to say that there is no sign. */
   daysForNoSign: 5,
   /** A test tends to be clear once it has as much to go on as 10 days with and 10 without. */
@@ -129,15 +133,15 @@ export interface CarryOver {
 /** People differ, so each of a list is tried and weighed by how well it fits the diary. */
 export const CARRY_OVERS: Record<"measured" | "unmeasured" | "treatment", CarryOver[]> = {
   measured: [
-    { spell: 0.7, fade: 0.4, drift: 0.02, chance: 0.45 },
-    { spell: 0.8, fade: 0.65, drift: 0.02, chance: 0.45 },
-    { spell: 0.5, fade: 0.6, drift: 0.35, chance: 0.1 },
+    { spell: 0.45, fade: 0.45, drift: 0.02, chance: 0.35 },
+    { spell: 0.8, fade: 0.55, drift: 0.02, chance: 0.56 },
+    { spell: 0.5, fade: 0.6, drift: 0.35, chance: 0.09 },
   ],
   // Without readings, the real pollen and weather are among what is unexplained, and they drift.
   unmeasured: [
-    { spell: 0.7, fade: 0.5, drift: 0.03, chance: 0.75 },
-    { spell: 0.6, fade: 0.6, drift: 0.25, chance: 0.17 },
-    { spell: 0.4, fade: 0.6, drift: 0.5, chance: 0.08 },
+    { spell: 0.75, fade: 0.55, drift: 0.03, chance: 0.45 },
+    { spell: 0.4, fade: 0.55, drift: 0.03, chance: 0.3 },
+    { spell: 0.5, fade: 0.6, drift: 0.3, chance: 0.25 },
   ],
   // A change that lasts for weeks is what a treatment looks like, so it is given more room.
   treatment: [

@@ -2,7 +2,7 @@ import { capitalise } from "../text";
 import { isOneOf, POLLEN_TYPES } from "../vocabulary";
 import { type Factor, factorName, parseFactor } from "./factors";
 import type { RemedyResult } from "./remedy-result";
-import type { Finding, SensitivityLine, TagTest } from "./results";
+import { EVIDENCE, type Finding, type SensitivityLine, type TagTest, type Verdict } from "./results";
 import { type Comparison, shownFigures, shownMean } from "./rule";
 import { COMPARED_DAYS } from "./tally";
 import type { TreatmentResult } from "./treatment-verdict";
@@ -24,8 +24,11 @@ export function analysisWords({ t, number, tagName }: AnalysisWording) {
     return factor.estimated && isOneOf(POLLEN_TYPES, family) ? t(`insights:season.${family}`) : factorName(factor, t);
   }
 
+  const verdict = (word: Verdict) => t(`insights:${isOneOf(EVIDENCE, word) ? "evidence" : "status"}.${word}`);
+
   return {
     name,
+    verdict,
     title: (factor: Factor & { estimated?: boolean }) =>
       factor.kind === "tag" ? name(factor) : capitalise(name(factor)),
     mean: (mean: number) => number(shownMean(mean), 1),
@@ -45,16 +48,16 @@ export function analysisWords({ t, number, tagName }: AnalysisWording) {
     mask: ({ mask }: Finding) =>
       mask && t(`insights:mask.${mask.days}`, { factor: mask.days === "apart" ? name(mask.from) : "" }),
     sensitivityStatus(line: SensitivityLine) {
-      const status = t(`insights:status.${line.status}`);
+      const status = verdict(line.verdict);
       return line.estimated ? t("insights:sensitivity.status", { status }) : status;
     },
-    sensitivityReason: ({ status, days }: SensitivityLine) =>
-      t(`insights:sensitivity.${status}`, { days: number(days) }),
-    testResult: ({ result }: TagTest) => t(`insights:status.${result}`),
+    sensitivityReason: ({ status, days, daysRaised }: SensitivityLine) =>
+      t(`insights:sensitivity.${status}`, { days: number(days), raised: number(daysRaised) }),
+    testResult: (test: TagTest) => verdict(test.verdict),
     testAnswers: ({ daysYes, daysNo }: TagTest) =>
       t("insights:test.answers", { yes: number(daysYes), no: number(daysNo) }),
     remedyVerdict: ({ verdict }: RemedyResult) => t(`insights:treatment.verdict.${verdict}`),
-    findingVerdict: ({ evidence }: Finding) => t(`insights:evidence.${evidence}`),
+    findingVerdict: (finding: Finding) => verdict(finding.verdict),
     treatmentVerdict: ({ verdict }: TreatmentResult) => t(`insights:treatment.verdict.${verdict}`),
     /** One sentence on why. */
     treatmentReason({ reason, otherChange: other }: TreatmentResult) {

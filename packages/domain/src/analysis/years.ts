@@ -1,8 +1,8 @@
-import { type Day, dayFromNumber, dayNumber } from "../calendar";
+import { type Day, dayNumber, daysBetween } from "../calendar";
 import type { History } from "./history";
 import type { Season } from "./seasons";
 import { mapInSteps, type Steps } from "./steps";
-import { type LikeDays, likeDaysOf, pairsOf, placesWithin, tallyOf, yearsOn } from "./tally";
+import { type LikeDays, likeDaysOf, pairsOf, placesWithin, tallyOf, yearOf, yearsOn } from "./tally";
 
 /**
  * The dates of each season in two years running, oldest first. They reach from the earlier start to the later end, and
@@ -25,20 +25,28 @@ export function* compareYears(history: History, seasons: readonly Season[]): Ste
 }
 
 export const WEEKS_IN_YEAR = 52;
+const DRAWN_YEARS = 3;
 
-export interface Week {
-  from: Day;
-  days: number;
-  /** Null where no day was logged. */
-  mean: number | null;
+/** A calendar year's mean severities, week by week from 1 January. Null where no day was logged. */
+export interface YearOfWeeks {
+  year: number;
+  means: (number | null)[];
 }
 
-/** The two years of weeks that end today. */
-export function latestWeeks(history: History, today: Day): Week[] {
-  const start = dayNumber(today) + 1 - 2 * 7 * WEEKS_IN_YEAR;
-  return Array.from({ length: 2 * WEEKS_IN_YEAR }, (_, week) => {
-    const [from, to] = [dayFromNumber(start + 7 * week), dayFromNumber(start + 7 * week + 6)];
-    const tally = tallyOf(history, placesWithin(history, from, to));
-    return { from, days: tally?.days ?? 0, mean: tally?.mean ?? null };
-  });
+/** From 0. The last week takes the year's odd days. */
+export const weekOfYear = (day: Day) =>
+  Math.min(WEEKS_IN_YEAR - 1, Math.floor(daysBetween(`${yearOf(day)}-01-01`, day) / 7));
+
+function weeksOf(year: number, history: History): YearOfWeeks {
+  const first = dayNumber(`${year}-01-01`);
+  const weeks = Array.from({ length: WEEKS_IN_YEAR }, (): number[] => []);
+  for (const place of placesWithin(history, `${year}-01-01`, `${year}-12-31`))
+    (weeks[Math.floor(((history.numbers[place] ?? 0) - first) / 7)] ?? weeks.at(-1))?.push(place);
+  return { year, means: weeks.map((places) => tallyOf(history, places)?.mean ?? null) };
+}
+
+/** The last years that were logged, latest first. */
+export function latestYears(history: History) {
+  const years = [...new Set(history.days.map(({ day }) => yearOf(day)))];
+  return mapInSteps(years.slice(-DRAWN_YEARS).reverse(), (year) => weeksOf(year, history));
 }

@@ -13,7 +13,6 @@ import map from "./map.json";
 import onboarding from "./onboarding.json";
 import places from "./places.json";
 import privacy from "./privacy.json";
-import remedies from "./remedies.json";
 import reminder from "./reminder.json";
 import season from "./season.json";
 import settings from "./settings.json";
@@ -36,7 +35,6 @@ export const de = {
   onboarding,
   places,
   privacy,
-  remedies,
   reminder,
   season,
   settings,

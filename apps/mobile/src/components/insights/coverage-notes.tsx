@@ -1,53 +1,34 @@
 import { homeOf } from "@allergy-diary/domain";
-import type { Coverage } from "@allergy-diary/domain/analysis";
-import Info from "lucide-react-native/icons/info";
+import type { Analysis } from "@allergy-diary/domain/analysis";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card } from "~/components/ui/card";
-import { Icon } from "~/components/ui/icon";
-import { Heading, Text } from "~/components/ui/text";
-import { useOnline } from "~/hooks/use-online";
+import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
 import { useProfile } from "~/hooks/use-profile";
-import { Note } from "./note";
-import { useFindingWords } from "./use-finding-words";
+import { useOnline } from "~/lib/online";
 
-export function NothingYet({ allDaysAlike, compared, closest }: Coverage) {
+/** What the analysis rests on, and what it could not check. */
+export function CoverageNotes({ coverage, span, coldDays }: Pick<Analysis, "coverage" | "span" | "coldDays">) {
   const { t } = useTranslation("insights");
-  const words = useFindingWords();
-  const reason = allDaysAlike ? "allDaysAlike" : compared === 0 ? "tooFewDays" : "tooSmall";
-  return (
-    <Card>
-      <Heading level={3} variant="lead">
-        {t("nothing.title")}
-      </Heading>
-      <Note>{t(`nothing.${reason}`)}</Note>
-      {closest && (
-        <Note>{t("nothing.closest", { factor: words.name(closest), strength: words.strength(closest) })}</Note>
-      )}
-    </Card>
-  );
-}
-
-/** What could not be checked, and why. */
-export function CoverageGaps({ weatherOnlyEstimated, seasonalDays, daysWithoutConditions: days }: Coverage) {
-  const { t } = useTranslation("insights");
+  const formats = useFormats();
   const hasHome = homeOf(useProfile()) !== null;
   const online = useOnline();
-  const gaps = [
+  if (!coverage) return null;
+  const { weatherOnlyEstimated, seasonalDays, daysWithoutConditions: days } = coverage;
+  const notes = [
+    span && t("basis", { days: formats.number(span.days), from: formats.day(span.from), to: formats.day(span.to) }),
+    coldDays > 0 && t("gaps.colds", { days: coldDays }),
     seasonalDays > 0 && t("gaps.seasonal", { days: seasonalDays }),
     weatherOnlyEstimated && t("gaps.estimates"),
     days > 0 && (hasHome ? t(online ? "gaps.missing" : "gaps.offline", { days }) : t("gaps.noHome")),
-  ];
-  return gaps
-    .filter((gap) => gap !== false)
-    .map((gap) => (
-      <View key={gap} className="flex-row gap-2 pt-1">
-        <View className="pt-0.5">
-          <Icon of={Info} size={16} />
-        </View>
-        <Text variant="detail" tone="soft" className="flex-1">
-          {gap}
+  ].filter((note) => typeof note === "string");
+  return (
+    <View className="gap-1.5 px-4 py-3">
+      {notes.map((note) => (
+        <Text key={note} variant="caption" tone="soft">
+          {note}
         </Text>
-      </View>
-    ));
+      ))}
+    </View>
+  );
 }

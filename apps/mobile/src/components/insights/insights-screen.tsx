@@ -3,23 +3,21 @@ import type { Analysis } from "@allergy-diary/domain/analysis";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { WeeklyBriefCard } from "~/components/briefs/weekly-brief-card";
-import { RemedyList } from "~/components/remedies/remedy-list";
 import { JobFailure } from "~/components/shell/job-failure";
-import { TestSection } from "~/components/suspects/test-section";
 import { Screen } from "~/components/ui/screen";
 import { PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
-import { useFormats } from "~/hooks/use-formats";
 import { useIsOpening } from "~/hooks/use-is-opening";
-import { FindingLists } from "./finding-lists";
+import { Opening } from "./opening";
 import { OutlookStrip } from "./outlook-strip";
-import { SensitivityLines } from "./sensitivity-lines";
+import { TreatmentList } from "./treatment-list";
+import { TriggerList } from "./trigger-list";
 import { UnlockProgress } from "./unlock-progress";
 import { useAnalysis } from "./use-analysis";
+import { YearCard } from "./year-card";
 
 /** Home stops announcing the unlock once the person has looked. */
 function useNewsSeen() {
@@ -30,27 +28,16 @@ function useNewsSeen() {
   }, [db, isNews]);
 }
 
-function BelowFindings({ analysis }: { analysis: Analysis | null }) {
-  const { t } = useTranslation(["insights", "common"]);
-  const formats = useFormats();
-  const span = analysis?.unlocked ? analysis.span : null;
+function BelowTheFold({ analysis }: { analysis: Analysis | null }) {
+  const { t } = useTranslation();
   return (
     <>
-      {analysis?.unlocked && <SensitivityLines lines={analysis.sensitivities} />}
-      {analysis && <TestSection tests={analysis.tagTests} />}
-      {analysis && <RemedyList remedies={analysis.remedies} />}
+      {analysis && <TreatmentList treatments={analysis.treatments} />}
+      {analysis && <OutlookStrip outlook={analysis.outlook} />}
       <WeeklyBriefCard />
-      <View className="mt-auto gap-1">
-        {span && (
-          <Text variant="caption" tone="faint">
-            {t("basis", { days: formats.number(span.days), from: formats.day(span.from), to: formats.day(span.to) })}{" "}
-            {t("footer")}
-          </Text>
-        )}
-        <Text variant="caption" tone="faint">
-          {t("common:disclaimer.short")}
-        </Text>
-      </View>
+      <Text variant="caption" tone="faint" className="-mt-3">
+        {t("disclaimer.short")}
+      </Text>
     </>
   );
 }
@@ -64,9 +51,10 @@ export function InsightsScreen() {
     <Screen title={t("screens.insights")}>
       <JobFailure job="conditions" />
       {!analysis && <PendingView reads={[query]} />}
-      {analysis && (analysis.unlocked ? <OutlookStrip outlook={analysis.outlook} /> : <UnlockProgress {...analysis} />)}
-      {analysis?.unlocked && <FindingLists {...analysis} />}
-      {!isOpening && <BelowFindings analysis={analysis} />}
+      {analysis && (analysis.unlocked ? <Opening analysis={analysis} /> : <UnlockProgress {...analysis} />)}
+      {analysis?.unlocked && <YearCard analysis={analysis} />}
+      {analysis && <TriggerList analysis={analysis} />}
+      {!isOpening && <BelowTheFold analysis={analysis} />}
     </Screen>
   );
 }

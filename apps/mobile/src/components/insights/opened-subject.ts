@@ -7,7 +7,7 @@ type SheetPath = "/finding" | "/suspect";
 const subjectOfSheet = (path: SheetPath) =>
   queryOptions<string | null>({ queryKey: ["openedSubject", path], queryFn: skipToken });
 
-/** Opens a finding by its `findingKey`, or the start of a test with a tag's id chosen. */
+/** Opens a subject or a treatment by its key, or the start of a test with a tag's id chosen. */
 export function useOpenSubject() {
   const client = useQueryClient();
   return (path: SheetPath, subject: string | null = null) => {

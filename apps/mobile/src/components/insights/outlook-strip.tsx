@@ -14,8 +14,8 @@ export function OutlookStrip({ outlook }: { outlook: OutlookDay[] }) {
   const coming = outlook.filter(({ day }) => day >= today);
   if (coming.length === 0) return null;
   return (
-    <Section label={t("sections.outlook")}>
-      <Card>
+    <Section label={t("sections.outlook")} aside={coming.some(({ estimated }) => estimated) ? t("outlook.estimated") : t("outlook.note")}>
+      <Card flush className="px-4 py-2.5">
         <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
           {coming.map(({ day, severity }) => {
             const [nearest, figure] = [Math.round(severity) as Severity, formats.number(severity, 1)];
@@ -25,7 +25,7 @@ export function OutlookStrip({ outlook }: { outlook: OutlookDay[] }) {
               word: t(`common:severity.${nearest}`),
             });
             return (
-              <View key={day} accessible role="img" aria-label={spoken} className="min-w-10 grow items-center gap-1">
+              <View key={day} accessible role="img" aria-label={spoken} className="min-w-10 grow items-center">
                 <Text variant="caption" tone={day === today ? "chalk" : "soft"}>
                   {day === today ? t("common:today") : formats.day(day, "weekday")}
                 </Text>
@@ -39,9 +39,6 @@ export function OutlookStrip({ outlook }: { outlook: OutlookDay[] }) {
             );
           })}
         </View>
-        <Text variant="caption" tone="faint">
-          {t("outlook.note")} {coming.some(({ estimated }) => estimated) && t("outlook.estimated")}
-        </Text>
       </Card>
     </Section>
   );

@@ -25,7 +25,7 @@ export function ProfileOffer({ finding }: { finding: Finding }) {
     })).then(() => showToast(t("profile.added")), showWriteFailure);
 
   return (
-    <View className="gap-3 border-t border-line p-4">
+    <View className="gap-3">
       <Text variant="detail" tone="soft">
         {t("profile.missing")}
       </Text>

@@ -64,7 +64,7 @@ export function UnlockProgress({ daysNeeded, entriesNeeded, progress }: Unlock) 
           {t("locked.body")}
         </Text>
       </View>
-      <Button label={t("locked.log")} onPress={() => router.push("/log")} />
+      <Button writes={false} label={t("locked.log")} onPress={() => router.push("/log")} />
     </Card>
   );
 }

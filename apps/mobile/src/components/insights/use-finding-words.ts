@@ -1,4 +1,4 @@
-import { isOneOf, POLLEN_TYPES, SENSITIVITIES } from "@allergy-diary/domain";
+import { isOneOf, SENSITIVITIES } from "@allergy-diary/domain";
 import {
   type AnalysisWording,
   analysisWords,
@@ -6,7 +6,6 @@ import {
   type Finding,
   isBacked,
   parseFactor,
-  subjectOf,
 } from "@allergy-diary/domain/analysis";
 import { QUANTITIES } from "@allergy-diary/locales/formats";
 import { useTranslation } from "react-i18next";
@@ -28,21 +27,18 @@ export function useFindingWords() {
 
   function onDays(finding: Finding) {
     if (finding.kind === "tag") return t("onDays.tag", { tag: shared.name(finding) });
-    return t(`onDays.${finding.estimated ? "season" : finding.factor}`);
+    if (!finding.estimated) return t(`onDays.${finding.factor}`);
+    return t(finding.factor.endsWith(">6") ? "onDays.seasonPeak" : "onDays.season");
   }
 
   return {
     ...shared,
     days,
-    sentence(finding: Finding) {
-      const averages = t("sentence", { onDays: onDays(finding), ...shared.figures(finding) });
-      const pollen = subjectOf(finding);
-      const follows = finding.estimated && isBacked(finding) && isOneOf(POLLEN_TYPES, pollen);
-      return follows ? `${t(`followsSeason.${pollen}`)} ${averages}` : averages;
-    },
+    estimated: t("estimated"),
+    sentence: (finding: Finding) => t("sentence", { onDays: onDays(finding), ...shared.figures(finding) }),
     strength: (comparison: Comparison) => t("strength", shared.figures(comparison)),
     sampleSizes: ({ daysWith, daysWithout }: Pick<Comparison, "daysWith" | "daysWithout">) =>
-      t("sampleSizes", { with: days(daysWith), without: days(daysWithout) }),
+      t("sampleSizes", { with: days(daysWith), without: formats.number(daysWithout) }),
     /** The two groups that were compared, each with its size. */
     groups: (comparison: Comparison, [first, second]: readonly string[] = [t("with"), t("without")]) => [
       { label: `${first} · ${days(comparison.daysWith)}`, mean: comparison.meanWith },
@@ -60,14 +56,12 @@ export function useFindingWords() {
     },
     /** What its figures and its grade rest on, each a sentence. */
     cautions(finding: Finding) {
-      const isBackedTag = finding.kind === "tag" && isBacked(finding) && finding.effect > 0 && !finding.mask;
       const rival = isBacked(finding) && finding.detail.companions.find(({ hardToTellApart }) => hardToTellApart);
       return [
         shared.mask(finding),
         shared.whyHint(finding),
         finding.estimated && t("estimated"),
         rival && t("whyHint.sharedDays", { factor: shared.name(rival) }),
-        isBackedTag && t(finding.tested ? "tagGrade.tested" : "tagGrade.ticked"),
       ].filter((caution) => typeof caution === "string");
     },
   };

@@ -1,7 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Note } from "~/components/insights/note";
-import { useOpenedSubject } from "~/components/insights/opened-subject";
 import { Button } from "~/components/ui/button";
 import { ChipChoice } from "~/components/ui/chip";
 import { FieldError } from "~/components/ui/field";
@@ -11,6 +9,8 @@ import { PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
 import { useTags } from "~/hooks/use-tags";
 import { goBack } from "~/lib/navigation";
+import { Note } from "./note";
+import { useOpenedSubject } from "./opened-subject";
 import { useTagTest } from "./use-tag-test";
 
 /** Starts a test, of the tag that it was opened on if any, or stops the running one. */

@@ -1,1 +1,0 @@
-export { RemediesScreen as default } from "~/components/remedies/remedies-screen";

@@ -1,0 +1,1 @@
+export { SeasonSheet as default } from "~/components/insights/season-sheet";

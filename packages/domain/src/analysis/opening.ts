@@ -1,0 +1,47 @@
+import type { Lately } from "./lately";
+import { type Analysis, type Coverage, type Finding, isBacked } from "./results";
+import type { Season } from "./seasons";
+import { worseFindings } from "./subjects";
+import { type LikeDays, yearsOn } from "./tally";
+
+const MOST_NAMED = 3;
+
+/** One of the sentences that Insights opens with. */
+export type Statement =
+  | { kind: "triggers"; findings: Finding[]; more: boolean }
+  | { kind: "worthATest"; finding: Finding }
+  | { kind: "closest"; closest: NonNullable<Coverage["closest"]> }
+  | { kind: "nothing"; why: "onlyHints" | "onlyColds" | "allDaysAlike" | "fewCompared" | "tooSmall" }
+  | { kind: "season"; season: Season }
+  | { kind: "lately"; lately: Lately }
+  | { kind: "years"; likeDays: LikeDays }
+  | { kind: "weeks"; weeks: NonNullable<Lately["weeks"]> };
+
+function cause(analysis: Analysis, { allDaysAlike, compared, closest }: Coverage): Statement {
+  const worse = worseFindings(analysis);
+  const backed = worse.filter(isBacked);
+  const finding = worse.find(({ verdict }) => verdict === "worthATest");
+  if (backed.length > 0)
+    return { kind: "triggers", findings: backed.slice(0, MOST_NAMED), more: backed.length > MOST_NAMED };
+  if (finding) return { kind: "worthATest", finding };
+  if (worse.length > 0) return { kind: "nothing", why: "onlyHints" };
+  if (closest) return { kind: "closest", closest };
+  if (!analysis.span) return { kind: "nothing", why: "onlyColds" };
+  return { kind: "nothing", why: allDaysAlike ? "allDaysAlike" : compared === 0 ? "fewCompared" : "tooSmall" };
+}
+
+/** How the days went, how that changed, and what lines up with them. What is backed comes first. */
+export function openingOf(analysis: Analysis): Statement[] {
+  const { coverage, lately, today } = analysis;
+  if (!coverage) return [];
+  const isRecent = ({ to }: { to: string }) => to > yearsOn(today, -1);
+  const [season, likeDays] = [analysis.seasons.at(-1), analysis.yearOnYear.at(-1)];
+  const course: Statement[] = [];
+  if (season && isRecent(season)) course.push({ kind: "season", season });
+  else if (lately) course.push({ kind: "lately", lately });
+  if (likeDays && isRecent(likeDays.later) && likeDays.later.to >= (season?.from ?? ""))
+    course.push({ kind: "years", likeDays });
+  else if (lately?.weeks && !coverage.allDaysAlike) course.push({ kind: "weeks", weeks: lately.weeks });
+  const found = cause(analysis, coverage);
+  return found.kind === "triggers" ? [found, ...course] : [...course, found];
+}
