@@ -1,5 +1,11 @@
 import { storeConditions } from "@allergy-diary/data/conditions";
-import { currentAnalysis, type Notifier, settleQuestionOffer, settleSeasonNotices, settleUnlockNotice } from "@allergy-diary/data/insights";
+import {
+  currentAnalysis,
+  type Notifier,
+  settleQuestionOffer,
+  settleSeasonNotices,
+  settleUnlockNotice,
+} from "@allergy-diary/data/insights";
 import { localDay, roundPoint } from "@allergy-diary/domain";
 import { i18n } from "~/lib/i18n";
 import type { Notice } from "~/lib/notification-types";

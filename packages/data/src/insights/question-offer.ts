@@ -14,6 +14,9 @@ export const dismissQuestionOffer = (sql: Sql) => offer.write(sql, "dismissed");
 
 export async function settleQuestionOffer(sql: Sql, { span }: Analysis) {
   const days = span?.days ?? 0;
-  const [state, next] = [await offer.read(sql), days >= LOGGED_DAYS.from && days <= LOGGED_DAYS.to ? "open" : "none"] as const;
+  const [state, next] = [
+    await offer.read(sql),
+    days >= LOGGED_DAYS.from && days <= LOGGED_DAYS.to ? "open" : "none",
+  ] as const;
   if (state !== "dismissed" && state !== next) await offer.write(sql, next);
 }

@@ -1,5 +1,12 @@
 import { addDays, type Day } from "@allergy-diary/domain";
-import { type Analysis, type ComingSeason, hasJustEnded, isDueSoon, isSameDue, type Season } from "@allergy-diary/domain/analysis";
+import {
+  type Analysis,
+  type ComingSeason,
+  hasJustEnded,
+  isDueSoon,
+  isSameDue,
+  type Season,
+} from "@allergy-diary/domain/analysis";
 import { appState } from "../app-state";
 import type { Sql } from "../database/connection";
 import { localQuery } from "../database/queries";
@@ -53,7 +60,9 @@ export const settleSeasonNotices = inTurn(async (db, analysis: Analysis, notifie
     await changeProfile(db, ({ restUntil }) => (isResting(restUntil) ? { restUntil: headsUp } : {}));
 
   const before = await scheduled.read(db);
-  const delivered = before.filter(({ moment, due }) => new Date(moment) <= now && coming.some((next) => isSameDue(due, next.due)));
+  const delivered = before.filter(
+    ({ moment, due }) => new Date(moment) <= now && coming.some((next) => isSameDue(due, next.due)),
+  );
   const wanted = coming
     .filter(({ due }) => profile.notifyInsights && !delivered.some((notice) => isSameDue(notice.due, due)))
     .map(({ due, headsUp: day }) => ({ due, moment: atLocalTime(day, profile.briefTime) }))
@@ -62,7 +71,8 @@ export const settleSeasonNotices = inTurn(async (db, analysis: Analysis, notifie
   const after = [...delivered];
   for (const id of SLOTS.filter((slot) => !delivered.some((notice) => notice.id === slot))) {
     const next = wanted.shift();
-    if (next && (await notifier.schedule(id, next.moment))) after.push({ id, due: next.due, moment: next.moment.toISOString() });
+    if (next && (await notifier.schedule(id, next.moment)))
+      after.push({ id, due: next.due, moment: next.moment.toISOString() });
     else if (before.some((notice) => notice.id === id)) await notifier.cancel(id);
   }
   if (differ(before, after)) await scheduled.write(db, after);

@@ -11,7 +11,6 @@ import { latelyOf } from "./lately";
 import { maskedSplits } from "./masked";
 import { fitModel, type Model } from "./model";
 import { outlookOf } from "./outlook";
-import { asRemedyResult } from "./remedy-result";
 import { type Analysis, EVIDENCE, type Finding, isBacked } from "./results";
 import { flagged, type Split, splitDays } from "./rule";
 import { findSeasons } from "./seasons";
@@ -67,7 +66,6 @@ function* overTheYears(diary: Diary, history: History, model: Model | null, find
     judged.push(yield* treatmentResult(treatment, { history, model, seasons, treatments, today }));
   return {
     treatments: judged,
-    remedies: judged.filter(({ kind }) => kind === "remedy").map(asRemedyResult),
     seasons,
     yearOnYear: yield* compareYears(history, seasons),
     comingSeasons: yield* comingSeasons(seasons, history, clues),
@@ -101,7 +99,8 @@ export function* analyseInSteps(diary: Diary, today: Day, scope: Scope = {}): St
   );
   // An allergen has one verdict, also where its days were the better ones.
   for (const finding of lists.betterDays)
-    finding.verdict = sensitivities.find(({ sensitivity }) => sensitivity === subjectOf(finding))?.verdict ?? finding.verdict;
+    finding.verdict =
+      sensitivities.find(({ sensitivity }) => sensitivity === subjectOf(finding))?.verdict ?? finding.verdict;
   return {
     ...unlock,
     today,

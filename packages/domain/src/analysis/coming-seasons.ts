@@ -36,7 +36,11 @@ function usualStart({ from }: Season, { pollens }: SeasonClues, history: History
 }
 
 /** The next time that each of the person's seasons is due, soonest first. */
-export function* comingSeasons(seasons: readonly Season[], history: History, clues: SeasonClues): Steps<ComingSeason[]> {
+export function* comingSeasons(
+  seasons: readonly Season[],
+  history: History,
+  clues: SeasonClues,
+): Steps<ComingSeason[]> {
   const coming: ComingSeason[] = [];
   for (const group of byTimeOfYear(seasons.filter(({ to }) => to >= yearsOn(clues.today, -NOTICE.years)))) {
     const starts = yield* mapInSteps(group, (season) => usualStart(season, clues, history));

@@ -98,7 +98,6 @@ function nextStep({ factor, estimated, comparison }: Split, grade: Grade, compan
   if (grade.evidence === "strong" || grade.tested) return "settled";
   if (factor.kind === "tag") return null;
   if (estimated) return "realReadings";
-  if (grade.whyHint === "untested") return "test";
   if (grade.whyHint === "oneRun") return "anotherSpell";
   if (companions[0]?.hardToTellApart) return "daysApart";
   return comparison.daysWithout < comparison.daysWith ? "moreWithout" : "moreWith";

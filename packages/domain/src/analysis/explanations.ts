@@ -24,9 +24,7 @@ interface Found extends Explanation {
 export function* findExplanations({ empty, scoreWith, extend, solveWith }: Regression<Suspect>): Steps<Explanation[]> {
   const { negligible, idleVisits } = SEARCH;
   const placesOf = (baseline: boolean) =>
-    empty.candidates.flatMap(({ term }, place) =>
-      (term.subject === BASELINE) === baseline ? place : [],
-    );
+    empty.candidates.flatMap(({ term }, place) => ((term.subject === BASELINE) === baseline ? place : []));
   const [baselines, others] = [placesOf(true), placesOf(false)];
   const found = new Map<string, Found>();
   let best = -Infinity;

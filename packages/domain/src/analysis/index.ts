@@ -3,7 +3,6 @@ export type { ComingSeason } from "./coming-seasons";
 export * from "./factors";
 export * from "./opening";
 export * from "./questions";
-export * from "./remedy-result";
 export * from "./results";
 export { compareDays, type Comparison, RULE, shownFigures, sideOf } from "./rule";
 export * from "./season-news";

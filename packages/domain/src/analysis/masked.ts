@@ -45,7 +45,8 @@ export function* maskedSplits({ splits, history, model, tests }: Grounds): Steps
   const triggers: Split[] = [];
   for (const candidate of splits) {
     const { factor } = candidate;
-    if (factor.kind === "condition" && model.support(kinOf(factor), risesWith(factor)) >= SUPPORT.likely) triggers.push(candidate);
+    if (factor.kind === "condition" && model.support(kinOf(factor), risesWith(factor)) >= SUPPORT.likely)
+      triggers.push(candidate);
     yield;
   }
   const support = (subject: string) => model.support([subject], true);

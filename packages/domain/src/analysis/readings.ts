@@ -40,7 +40,8 @@ export function readingsOf({ lived, rows, outlook }: Timeline, family: Family) {
   for (const at of unknown) values[at] = sum / count;
 
   const seasonOnly = seasonal.length > 0 && count - seasonal.length < READINGS.fewest;
-  if (seasonOnly) return { series: [values, ...READINGS.seasonShifts.map((days) => shifted(values, lived, days))], seasonOnly };
+  if (seasonOnly)
+    return { series: [values, ...READINGS.seasonShifts.map((days) => shifted(values, lived, days))], seasonOnly };
   const today = rows[outlook.start]?.at ?? lived.length;
   const guessed = [...unknown, ...seasonal.filter((at) => at < today)];
   if (group !== "pollen" || guessed.length <= READINGS.heldDays + outlook.end - outlook.start)

@@ -38,11 +38,7 @@ function dot(a: Float64Array, b: Float64Array) {
 
 const priorPrecision = ({ effect }: Term) => NOISE.variance / (effect.spread * effect.spread);
 
-export function* regression<T extends Term>(
-  timeline: Timeline,
-  terms: readonly T[],
-  carryOver: CarryOver,
-) {
+export function* regression<T extends Term>(timeline: Timeline, terms: readonly T[], carryOver: CarryOver) {
   const severities = Float64Array.from(timeline.rows, ({ untreated }) => untreated);
   const filter = carryOverFilter(timeline, carryOver);
   const observed = filter.surprises(severities);

@@ -6,7 +6,6 @@ import type { Lately } from "./lately";
 import type { Comparison } from "./rule";
 import type { Season } from "./seasons";
 import type { LikeDays } from "./tally";
-import type { RemedyResult } from "./remedy-result";
 import type { TreatmentResult } from "./treatment-verdict";
 import type { Unlock } from "./unlock";
 import type { YearOfWeeks } from "./years";
@@ -37,8 +36,7 @@ export type Companion = Factor & {
 };
 
 /** What would settle a finding. `daysApart` means days without its first companion. */
-export type NextStep =
-  "settled" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
+export type NextStep = "settled" | "realReadings" | "daysApart" | "anotherSpell" | "moreWith" | "moreWithout";
 
 export interface FindingDetail {
   /** How many of the compared days had each severity. */
@@ -53,8 +51,7 @@ export interface FindingDetail {
   nextStep: NextStep | null;
 }
 
-export type HintReason =
-  "untested" | "testUnclear" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
+export type HintReason = "untested" | "testUnclear" | "testNoSign" | "noRelief" | "oneRun" | "sharedDays" | "chance";
 
 /**
  * Which days stand behind a finding that the rule misses: those without another trigger, those on which the tag's
@@ -146,7 +143,6 @@ export interface Analysis extends Unlock {
   tagTests: TagTest[];
   /** The remedies in the diary's order, and then the medicines that have a course with a start. */
   treatments: TreatmentResult[];
-  remedies: RemedyResult[];
   /** The person's own, oldest first. */
   seasons: Season[];
   /** Each season's dates in two years running, oldest first. */

@@ -1,6 +1,14 @@
 import { isOneOf, SENSITIVITIES } from "../vocabulary";
 import { subjectOf } from "./factors";
-import { type Analysis, EVIDENCE, type Finding, isBacked, type SensitivityLine, type TagTest, type Verdict } from "./results";
+import {
+  type Analysis,
+  EVIDENCE,
+  type Finding,
+  isBacked,
+  type SensitivityLine,
+  type TagTest,
+  type Verdict,
+} from "./results";
 
 /** An allergen, a kind of weather or a tag, with all that the analysis says of it. At least one of the three is there. */
 export interface Subject {
@@ -40,7 +48,12 @@ export function subjectsOf(analysis: Analysis): Subject[] {
 export function foldSubjects(all: readonly Subject[]) {
   const next = all.find(({ test }) => test?.running) ?? all.find(({ verdict }) => verdict === "worthATest");
   const backed = all.filter(({ finding }) => finding && finding.effect > 0 && isBacked(finding));
-  const stated = all.filter(({ line, finding }) => !finding && (line?.status === "unclear" || line?.status === "noSign"));
-  const shown = [...new Set([...backed.slice(0, MOST_SHOWN - 1), ...(next ? [next] : []), ...stated])].slice(0, MOST_SHOWN);
+  const stated = all.filter(
+    ({ line, finding }) => !finding && (line?.status === "unclear" || line?.status === "noSign"),
+  );
+  const shown = [...new Set([...backed.slice(0, MOST_SHOWN - 1), ...(next ? [next] : []), ...stated])].slice(
+    0,
+    MOST_SHOWN,
+  );
   return { shown, folded: all.filter((subject) => !shown.includes(subject)) };
 }

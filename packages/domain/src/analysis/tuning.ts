@@ -221,4 +221,3 @@ export const NOTICE = {
   /** A pollen has come up when it averages this index. That is looked for these many days around a season's start. */
   pollenRise: { index: 3.5, before: 35, after: 45 },
 };
-

@@ -26,9 +26,7 @@ export function* explain(regressions: readonly Regression<Suspect>[]) {
   return { probable, score };
 }
 
-export function* weigh(
-  regressions: readonly Regression<Suspect>[],
-): Steps<Weighing> {
+export function* weigh(regressions: readonly Regression<Suspect>[]): Steps<Weighing> {
   const { probable, score: total } = yield* explain(regressions);
   const weighed: { weight: number; acting: Suspect[] }[] = [];
   const shares: Weighing["shares"] = new Map();

@@ -1,7 +1,6 @@
 import { capitalise } from "../text";
 import { isOneOf, POLLEN_TYPES } from "../vocabulary";
 import { type Factor, factorName, parseFactor } from "./factors";
-import type { RemedyResult } from "./remedy-result";
 import { EVIDENCE, type Finding, type SensitivityLine, type TagTest, type Verdict } from "./results";
 import { type Comparison, shownFigures, shownMean } from "./rule";
 import { COMPARED_DAYS } from "./tally";
@@ -56,7 +55,6 @@ export function analysisWords({ t, number, tagName }: AnalysisWording) {
     testResult: (test: TagTest) => verdict(test.verdict),
     testAnswers: ({ daysYes, daysNo }: TagTest) =>
       t("insights:test.answers", { yes: number(daysYes), no: number(daysNo) }),
-    remedyVerdict: ({ verdict }: RemedyResult) => t(`insights:treatment.verdict.${verdict}`),
     findingVerdict: (finding: Finding) => verdict(finding.verdict),
     treatmentVerdict: ({ verdict }: TreatmentResult) => t(`insights:treatment.verdict.${verdict}`),
     /** One sentence on why. */

@@ -1,5 +1,12 @@
 import { isOneOf, POLLEN_TYPES } from "@allergy-diary/domain";
-import { type Analysis, type Finding, openingOf, shownFigures, type Statement, subjectOf } from "@allergy-diary/domain/analysis";
+import {
+  type Analysis,
+  type Finding,
+  openingOf,
+  shownFigures,
+  type Statement,
+  subjectOf,
+} from "@allergy-diary/domain/analysis";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
@@ -46,7 +53,11 @@ function useSentence(today: string) {
       case "season": {
         const { from, to, badDays, startSeen, endSeen, ongoing } = statement.season;
         const state = ongoing ? (startSeen ? "began" : "loggedSince") : startSeen && endSeen ? "ran" : "logged";
-        return t(`season:sentence.${state}`, { from: day(from), to: day(to), bad: t("season:badDays", { count: badDays }) });
+        return t(`season:sentence.${state}`, {
+          from: day(from),
+          to: day(to),
+          bad: t("season:badDays", { count: badDays }),
+        });
       }
       case "lately": {
         const { from, days, badDays, mean, symptoms } = statement.lately;

@@ -14,7 +14,10 @@ export function OutlookStrip({ outlook }: { outlook: OutlookDay[] }) {
   const coming = outlook.filter(({ day }) => day >= today);
   if (coming.length === 0) return null;
   return (
-    <Section label={t("sections.outlook")} aside={coming.some(({ estimated }) => estimated) ? t("outlook.estimated") : t("outlook.note")}>
+    <Section
+      label={t("sections.outlook")}
+      aside={coming.some(({ estimated }) => estimated) ? t("outlook.estimated") : t("outlook.note")}
+    >
       <Card flush className="px-4 py-2.5">
         <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
           {coming.map(({ day, severity }) => {

@@ -71,4 +71,5 @@ function useQuestionNotice(): NoticeProps | null {
 }
 
 /** The analysis's news for Home, one piece at a time. */
-export const useInsightsNotice = () => [useUnlockNotice(), useSeasonNotice(), useQuestionNotice()].find(Boolean) ?? null;
+export const useInsightsNotice = () =>
+  [useUnlockNotice(), useSeasonNotice(), useQuestionNotice()].find(Boolean) ?? null;

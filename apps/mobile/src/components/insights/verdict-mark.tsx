@@ -14,7 +14,8 @@ export interface VerdictMarkProps {
 
 /** A verdict's word, with rising bars for a grade. It has no colour, since colour stands for severity. */
 export function VerdictMark({ verdict, word }: VerdictMarkProps) {
-  const { box, bar, tone } = verdict === "strong" ? STRONG : verdict === "likely" || verdict === "helped" ? BACKED : PLAIN;
+  const { box, bar, tone } =
+    verdict === "strong" ? STRONG : verdict === "likely" || verdict === "helped" ? BACKED : PLAIN;
   const grade = EVIDENCE.findIndex((evidence) => evidence === verdict);
   return (
     <View className={clsx("max-w-full flex-row items-center gap-1.5 rounded-full border px-2.5 py-0.5", box)}>

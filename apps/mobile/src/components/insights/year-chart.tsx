@@ -51,7 +51,13 @@ export function YearChart({ years, seasons }: { years: readonly YearOfWeeks[]; s
       </View>
       <View className="flex-1 gap-1.5">
         {years.map(({ year, means }) => (
-          <Svg key={year} width="100%" height={HEIGHT} viewBox={`0 0 ${WEEKS_IN_YEAR} ${HEIGHT}`} preserveAspectRatio="none">
+          <Svg
+            key={year}
+            width="100%"
+            height={HEIGHT}
+            viewBox={`0 0 ${WEEKS_IN_YEAR} ${HEIGHT}`}
+            preserveAspectRatio="none"
+          >
             <Path d={shadeOf(year, seasons) + box(0, WEEKS_IN_YEAR, 1)} fill={palette.line} />
             {barsOf(means).map(([band, path]) => (
               <Path key={band} d={path} fill={palette[band]} />
