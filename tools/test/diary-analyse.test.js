@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
 import { simulateDiary } from "../src/simulation";
+import { twoSeasons } from "../src/two-seasons";
 
 const folder = mkdtempSync(join(tmpdir(), "diary-analyse-"));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -35,20 +36,29 @@ test("prints a line for each file, in order, as of the day it was exported", () 
     { unlocked: false, outlook: null, findings: [] },
   ]);
   const backed = lines[0].findings.filter(({ evidence }) => evidence !== "hint");
-  expect(backed).toMatchObject([
-    { kind: "condition", factor: "grass>3" },
-    { kind: "tag", factor: "Cat" },
-  ]);
+  expect(backed).toMatchObject([{ kind: "condition", factor: "grass>3" }]);
+  expect(lines[0].findings).toContainEqual(expect.objectContaining({ factor: "Cat", verdict: "worthATest" }));
 });
 
-test("gives each test's result and each remedy's verdict", () => {
-  const { lines } = analyseFiles({ "real.json": simulateDiary({ days: 120, habits: "real" }) });
+test("gives each test's result, each treatment's verdict, the seasons and the next notice", () => {
+  const { lines } = analyseFiles({
+    "real.json": simulateDiary({ days: 120, habits: "real" }),
+    "years.json": twoSeasons(),
+  });
   expect(lines).toMatchObject([
     {
       maskedFindings: expect.any(Array),
       sensitivities: [{ sensitivity: "grass", status: "backed" }, { sensitivity: "dustMite" }],
       tagTests: [{ factor: "Cat", result: "unclear", daysNeeded: expect.any(Number) }],
       remedies: [{ label: "Mattress covers", verdict: "noSign" }],
+    },
+    {
+      remedies: [{ label: "Grass pollen tablet", verdict: "helped" }],
+      seasons: [2025, 2026].map((year) => ({
+        from: expect.stringMatching(`${year}-0[45]`),
+        to: expect.stringMatching(`${year}-07`),
+      })),
+      headsUp: expect.stringMatching(/^2027-04/),
     },
   ]);
 });

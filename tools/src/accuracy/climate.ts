@@ -37,7 +37,11 @@ export function simulateClimate(dates: readonly Day[], chance: Chance): Simulate
     const summer = Math.cos((2 * Math.PI * (day - 200)) / 365);
     const [warmer, damper] = [warmth(), damp()];
     const tempMaxC = Math.round(15 + 11 * summer + warmer);
-    const weather = { tempMaxC, tempMinC: tempMaxC - 9, humidityPct: Math.round(limited(68 - 8 * summer + damper, 100)) };
+    const weather = {
+      tempMaxC,
+      tempMinC: tempMaxC - 9,
+      humidityPct: Math.round(limited(68 - 8 * summer + damper, 100)),
+    };
     const precipMm = damper > 6 ? roundToTenth(chance.within(0, 10)) : 0;
     const bell = (type: Pollen, late: number) =>
       SEASONS[type].height * Math.exp(-(((day - SEASONS[type].middle - late) / SEASONS[type].width) ** 2));

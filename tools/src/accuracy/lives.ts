@@ -12,15 +12,28 @@ const YEARS = { from: "2025-01-01", lengths: [348, 713] };
 
 /** The kinds of diary that are scored. */
 export const LIVES = {
-  measured: (chance) => ({ from: inSpring(chance), days: chance.oneOf([21, 45, 90, 240]), allergens: chance.oneOf(ANY) }),
-  bare: (chance) => ({ from: inSpring(chance), days: chance.oneOf([90, 240]), allergens: chance.oneOf(ANY), bare: true }),
+  measured: (chance) => ({
+    from: inSpring(chance),
+    days: chance.oneOf([21, 45, 90, 240]),
+    allergens: chance.oneOf(ANY),
+  }),
+  bare: (chance) => ({
+    from: inSpring(chance),
+    days: chance.oneOf([90, 240]),
+    allergens: chance.oneOf(ANY),
+    bare: true,
+  }),
   // May is the hard case: the tree season ends just as the remedy begins.
   remedy: (chance) => ({
     from: "2025-03-01",
     days: chance.oneOf([120, 180]),
     allergens: chance.oneOf<Allergen[]>([[], [], ["dustMite"], ["tree"]]),
     bare: chance.happens(0.5),
-    treatment: { kind: "remedy", from: addDays("2025-05-01", Math.round(chance.within(0, 20))), relief: halfWork(chance) },
+    treatment: {
+      kind: "remedy",
+      from: addDays("2025-05-01", Math.round(chance.within(0, 20))),
+      relief: halfWork(chance),
+    },
   }),
   years: (chance) => ({
     from: YEARS.from,

@@ -72,28 +72,39 @@ describe("the unlock notice", () => {
 
   async function phoneWith(count, { profile, canSchedule = true } = {}) {
     const db = await databaseWith({ profile: sampleProfile(profile), entries: entries(count) });
-    const phone = { db, shown: 0, scheduled: null };
+    const phone = { db, shown: 0, cancelled: 0, scheduled: null };
     const notifier = {
       show: async () => void phone.shown++,
-      schedule: async (moment) => canSchedule && Boolean((phone.scheduled = moment)),
-      cancel: async () => void (phone.scheduled = null),
+      schedule: async (_, moment) => canSchedule && Boolean((phone.scheduled = moment)),
+      cancel: async () => void ((phone.scheduled = null), phone.cancelled++),
     };
     phone.open = async (moment) =>
       settleUnlockNotice(db, await currentAnalysis(db, moment.slice(0, 10)), notifier, new Date(moment));
     return phone;
   }
 
-  test("comes with the tenth entry, and not again after locking and unlocking", async () => {
+  test("comes with the tenth entry, and not again after locking and unlocking once it was seen", async () => {
     const phone = await phoneWith(9);
     await phone.open("2026-06-21T12:00");
     expect(phone).toMatchObject({ shown: 0, scheduled: null });
-    for (let round = 0; round < 2; round++) {
+    for (const day of [21, 23]) {
       await putRecords(phone.db, "entries", entries(10));
-      await Promise.all([phone.open("2026-06-21T12:00"), phone.open("2026-06-21T12:00")]);
+      await Promise.all([phone.open(`2026-06-${day}T12:00`), phone.open(`2026-06-${day}T12:00`)]);
+      await dismissUnlockNews(phone.db);
       await deleteEntry(phone.db, entries(1)[0].id);
-      await phone.open("2026-06-21T12:00");
+      await phone.open(`2026-06-${day + 1}T12:00`);
     }
     expect(phone.shown).toBe(1);
+  });
+
+  test("is taken back when the tenth entry is undone, and comes with the real one", async () => {
+    const phone = await phoneWith(10);
+    const isNews = (moment) => phone.open(moment).then(unlockNewsQuery(phone.db).queryFn);
+    expect(await isNews("2026-06-21T12:00")).toBe(true);
+    await deleteEntry(phone.db, entries(10)[9].id);
+    expect([await isNews("2026-06-21T12:01"), phone.cancelled]).toEqual([false, 1]);
+    await putRecords(phone.db, "entries", [entries(11)[10]]);
+    expect([await isNews("2026-06-22T12:00"), phone.shown]).toEqual([true, 2]);
   });
 
   test("is scheduled for the 14th day, and not repeated when the app opens after it", async () => {

@@ -75,7 +75,7 @@ export function* findSeasons(history: History, { pollens, treatmentStarts, today
   const daysAt = (places: number[]) => places.map((place) => history.days[place]?.day ?? "");
   const outside = daysAt(placesOutside(spells, history));
   const quietPollen = pollens.map((type) => meanPollen(type, outside, history) || 0);
-  const candidates: { season: Season; height: number; hasPollen: boolean }[] = [];
+  const candidates: { season: Season; hasPollen: boolean }[] = [];
   for (const spell of spells) {
     yield;
     const season = describe(spell, levels, history, today);
@@ -83,17 +83,16 @@ export function* findSeasons(history: History, { pollens, treatmentStarts, today
     const hasPollen = pollens.some(
       (type, at) => meanPollen(type, daysAt(placesOf(spell)), history) - (quietPollen[at] ?? 0) >= SEASON.pollenRise,
     );
-    candidates.push({ season, hasPollen, height: meanWithoutWorst(spell, history) - quiet });
+    const raised = placesOf(spell).filter((place) => (history.untreated[place] ?? 0) >= quiet + SEASON.edge);
+    const isHigh = meanWithoutWorst(spell, history) - quiet >= SEASON.height[hasPollen ? "withPollen" : "alone"];
+    if (isHigh && (hasPollen || raised.length >= SEASON.steady * season.days)) candidates.push({ season, hasPollen });
   }
 
   // Bad days that only began, or that a treatment ended, may be a change for good.
   const cameAndWent = ({ startSeen, endSeen, to }: Season) =>
     startSeen && endSeen && !treatmentStarts.some((start) => Math.abs(daysBetween(start, to)) <= SEASON.lull);
-  const high = candidates.filter(
-    ({ height, hasPollen }) => height >= SEASON.height[hasPollen ? "withPollen" : "alone"],
-  );
-  const seasons = high.map(({ season }) => season);
-  return high
+  const seasons = candidates.map(({ season }) => season);
+  return candidates
     .filter(
       ({ season, hasPollen }) =>
         hasPollen || cameAndWent(season) || seasons.some((other) => isSameTimeOfYear(season, other)),

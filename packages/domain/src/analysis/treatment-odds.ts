@@ -1,4 +1,5 @@
 import { addDays } from "../calendar";
+import { FAMILIES } from "./factors";
 import type { Model } from "./model";
 import { type Regression, regression } from "./regression";
 import type { Steps } from "./steps";
@@ -19,7 +20,7 @@ function shortlist({ shares }: Model, treatment: Treatment) {
 
 /** The log of how many times better the diary fits if the treatment takes a share off the symptoms than if it does nothing. */
 export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<number> {
-  const { window, worstDays, reliefs } = TREATMENT;
+  const { window, worstDays } = TREATMENT;
   const [first, last] = [addDays(treatment.from, -window.before), addDays(treatment.from, window.after)];
   const worstFrom = addDays(treatment.from, -worstDays);
   const all = model.timeline.rows;
@@ -45,6 +46,9 @@ export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<num
     return (yield* explain(regressions)).score;
   }
 
+  // Where the person reacts to nothing, easing only the reactions is the same as doing nothing.
+  const reacts = FAMILIES.some((family) => model.support([family], true) >= TREATMENT.reacts);
+  const reliefs = TREATMENT.reliefs.filter(({ baseline }) => reacts || baseline > 0);
   const idle = yield* scoreWith({ reactions: 0, baseline: 0 });
   let odds = 0;
   for (const relief of reliefs) odds += Math.exp((yield* scoreWith(relief)) - idle) / reliefs.length;

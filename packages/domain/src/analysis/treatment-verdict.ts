@@ -19,7 +19,7 @@ import {
 } from "./tally";
 import { treatmentLogOdds } from "./treatment-odds";
 import { isInUse, type Treatment, treatmentSubject } from "./treatments";
-import { VERDICT } from "./tuning";
+import { SEASON, VERDICT } from "./tuning";
 
 /** Something else that changed between the days before a treatment and its own. */
 export type OtherChange = { kind: "condition"; family: Family | "summer" } | { kind: "treatment"; label: string };
@@ -112,10 +112,9 @@ function* judge(
 ): Steps<Judgement> {
   const goesOn = treatment.until === null || treatment.until > today;
   const age = daysBetween(treatment.from, today);
-  const hasFewBefore = !before || before.days < COMPARED_DAYS;
   if (!during || during.days < COMPARED_DAYS)
     return { verdict: goesOn && age < VERDICT.newForDays ? "tooEarly" : "unclear", reason: "fewDuring" };
-  if (hasFewBefore || !model) return { verdict: "unclear", reason: "fewBefore" };
+  if (!before || before.days < COMPARED_DAYS || !model) return { verdict: "unclear", reason: "fewBefore" };
 
   const logOdds = yield* treatmentLogOdds(treatment, model);
   const plainFall = fallOf(before, during);
@@ -126,7 +125,7 @@ function* judge(
   if (
     goesOn &&
     lastSeason &&
-    lastSeason.to < treatment.from &&
+    daysBetween(lastSeason.to, treatment.from) > SEASON.gap &&
     today < yearsOn(lastSeason.to, 1) &&
     !likeDays?.ofSeason
   )

@@ -166,6 +166,8 @@ export const TREATMENT = {
   window: { before: 365, after: 3 * 365 },
   /** How many of the model's terms are allowed for. */
   shortlist: 10,
+  /** The probability from which the person is taken to have reactions that a treatment could ease. */
+  reacts: 0.3,
   /** The shares that one which works might take off the reactions, and off the person's level without them. */
   reliefs: [
     { reactions: 0.35, baseline: 0.35 },
@@ -204,6 +206,8 @@ export const SEASON = {
   /** Points above the quiet level that it must average without its worst days, which could be an unmarked cold. */
   height: { alone: 1.15, withPollen: 0.6 },
   worstDays: 9,
+  /** Without a pollen behind it, this share of its days must be above the edge, which two colds in a row are not. */
+  steady: 0.7,
   /** A pollen is in season when its index is this much above that of the person's quiet days. */
   pollenRise: 1.5,
   /** An edge was seen when a quiet day was logged within this many days of it. */

@@ -38,22 +38,26 @@ export function conditionsOn(offset, { tree = null, grass = null, weed = null, s
   };
 }
 
-/** One item a day from START: `severity`, `tags`, `symptoms`, `answers` and `medication` make its entry, the rest its conditions. */
+/** One item a day from START: `severity`, `tags`, `symptoms`, `answers`, `medication` and `ill` make its entry, the rest its conditions. */
 export function diaryOf(days, sensitivities = ["grass"]) {
   const tagIds = [...new Set(days.flatMap(({ tags = [], answers = {} }) => [...tags, ...Object.keys(answers)]))];
   const diary = {
-    profile: { sensitivities, homeLat: HOME.lat, homeLon: HOME.lon, pastHomes: [], tagTest: null },
+    profile: { sensitivities, homeLat: HOME.lat, homeLon: HOME.lon, pastHomes: [], tagTest: null, pastTagTests: [] },
     tags: tagIds.map((id) => ({ id, label: id, isDefault: false, removed: false })),
     medicines: [],
     remedies: [],
     entries: [],
     conditions: [],
   };
-  days.forEach(({ severity, tags = [], symptoms = {}, answers = {}, medication = null, ...conditions }, offset) => {
-    if (severity !== undefined)
-      diary.entries.push(entryOn(offset, severity, { triggerTags: tags, symptoms, tagAnswers: answers, medication }));
-    diary.conditions.push(conditionsOn(offset, conditions));
-  });
+  days.forEach(
+    ({ severity, tags = [], symptoms = {}, answers = {}, medication = null, ill = null, ...conditions }, offset) => {
+      if (severity !== undefined)
+        diary.entries.push(
+          entryOn(offset, severity, { triggerTags: tags, symptoms, tagAnswers: answers, medication, ill }),
+        );
+      diary.conditions.push(conditionsOn(offset, conditions));
+    },
+  );
   return diary;
 }
 

@@ -23,35 +23,35 @@ describe("ticked tags", () => {
       return findingOn(analysed(grassSeason(seed, ticks, 0)), "Cat");
     }).filter(Boolean);
     expect(cats.length).toBeGreaterThan(15);
-    expect(new Set(cats.map(({ whyHint }) => whyHint))).toEqual(new Set(["ticksOnBadDays"]));
+    expect(new Set(cats.map(({ whyHint }) => whyHint))).toEqual(new Set(["untested"]));
   });
 
   test.each([
-    ["nothing else", () => [], "ticksOnBadDays"],
-    ["other tags on any day", (random) => sometimes(["Gym", "Wine"], random, 0.3), "followsConditions"],
-  ])("a blamed tag takes no credit from the pollen, with %s ticked", (_, others, whyHint) => {
+    ["nothing else", () => []],
+    ["other tags on any day", (random) => sometimes(["Gym", "Wine"], random, 0.3)],
+  ])("a blamed tag takes no credit from the pollen, with %s ticked", (_, others) => {
     const analysis = analysed(
       grassSeason(1, (severity, random) => [...(severity >= 3 ? ["Cat"] : []), ...others(random)]),
     );
     expect(findingOn(analysis, "grass").evidence).toBe("strong");
-    expect(findingOn(analysis, "Cat")).toMatchObject({ evidence: "hint", whyHint, detail: { nextStep: "test" } });
+    expect(findingOn(analysis, "Cat")).toMatchObject({ evidence: "hint", verdict: "worthATest" });
   });
 
   const withGym = (days) => days.map((day, n) => ({ ...day, tags: [...(day.tags ?? []), ...(n % 3 ? [] : ["Gym"])] }));
 
-  test("someone who ticks on good days too gets as far as likely", () => {
+  test("ticks alone never back a tag, however honestly other tags are ticked", () => {
     const days = withGym(times(200, (n) => (n % 5 ? { severity: n % 2 } : { severity: 4, tags: ["Cat"] })));
-    expect(findingOn(analysed(days), "Cat")).toMatchObject({ evidence: "likely", tested: false });
+    expect(findingOn(analysed(days), "Cat")).toMatchObject({ evidence: "hint", verdict: "worthATest", tested: false });
   });
 
   test.each([
-    ["Cat", { tags: ["Cat"] }],
-    ["Cat", { answers: { Cat: true } }],
-    ["grass", { grass: 9 }],
-  ])("one run of four days with %s is a hint", (subject, present) => {
+    ["Cat", { tags: ["Cat"] }, "untested"],
+    ["Cat", { answers: { Cat: true } }, "testUnclear"],
+    ["grass", { grass: 9 }, "oneRun"],
+  ])("one run of four days with %s is a hint", (subject, present, whyHint) => {
     const absent = { severity: 0, grass: 0, answers: present.answers && { Cat: false } };
     const days = withGym(times(60, (n) => (n >= 30 && n < 34 ? { severity: 5, grass: 0, ...present } : absent)));
-    expect(findingOn(analysed(days), subject)).toMatchObject({ evidence: "hint", whyHint: "oneRun" });
+    expect(findingOn(analysed(days), subject)).toMatchObject({ evidence: "hint", whyHint });
   });
 });
 
@@ -137,7 +137,9 @@ describe("the second allergy", () => {
     ]);
     const quiet = times(20, (n) => ({ severity: n % 3, grass: 1 }));
     for (const short of [quiet, quiet.slice(0, 4)])
-      expect(analysed(short).sensitivities).toMatchObject([{ sensitivity: "grass", status: "tooFewDays" }]);
+      expect(analysed(short).sensitivities).toMatchObject([{ sensitivity: "grass", status: "neverHigh" }]);
+    const seldom = times(1000, (n) => ({ severity: n % 3, grass: n % 250 ? 1 : 5 }));
+    expect(analysed(seldom).sensitivities).toMatchObject([{ verdict: "unclear", days: 1000, daysRaised: 4 }]);
   });
 });
 
@@ -159,6 +161,18 @@ describe("which days count", () => {
   test("a hidden tag is named nowhere, and the rest stay backed", () => {
     expect(named({ hiddenTagIds: ["Own"] })).toBe(false);
     expect(analyse(diary, dayAt(80), { hiddenTagIds: ["Own"] }).findings.filter(isBacked)).toHaveLength(1);
+  });
+
+  test("colds join no finding or test, but count towards the unlock", () => {
+    const cold = { severity: 5, grass: 9, answers: { Cat: true }, ill: true };
+    const days = times(40, (n) => (n % 8 < 2 ? cold : { severity: n % 2, grass: 1, answers: { Cat: false } }));
+    expect(analysed(days)).toMatchObject({
+      findings: [],
+      coldDays: 10,
+      span: { days: 30 },
+      tagTests: [{ daysYes: 0 }],
+    });
+    expect(analysed(times(14, cold))).toMatchObject({ unlocked: true, span: null, findings: [], seasons: [] });
   });
 
   test("misdated entries count nowhere", () => {

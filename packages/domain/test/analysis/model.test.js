@@ -1,7 +1,7 @@
 import { seededRandom } from "../../../../tools/src/simulation";
 import { describe, expect, test } from "vitest";
 import { analyse, isBacked } from "../../src/analysis";
-import { analysed, dayAt, diaryOf, entryOn, times, toSeverity, wander } from "./diaries";
+import { analysed, conditionsOn, dayAt, diaryOf, entryOn, HOME, times, toSeverity, wander } from "./diaries";
 
 const grades = ({ findings }) =>
   Object.fromEntries(findings.map(({ factor, evidence }) => [factor.split(">")[0], evidence]));
@@ -45,7 +45,7 @@ describe("grades", () => {
     };
     const run = analysed(diary((n) => n >= 34));
     expect(grades(run)).toEqual({ Cat: "hint" });
-    expect(run.findings[0].whyHint).toBe("oneRun");
+    expect(run.findings[0].whyHint).toBe("testUnclear");
     expect(grades(analysed(diary((n) => n % 7 === 3)))).toEqual({ Cat: "strong" });
   });
 
@@ -57,12 +57,13 @@ describe("grades", () => {
     expect(grades(analysed(days, ["grass"]))).toEqual({ tree: "hint", grass: "likely" });
   });
 
-  test("several real triggers are all found among many tags", () => {
+  test("several real triggers are all found among many tested tags", () => {
     const random = seededRandom(4);
     const days = times(300, () => {
       const tags = times(20, (n) => `tag ${n}`).filter(() => random() < 0.12);
       const real = tags.filter((tag) => /^tag [0-4]$/.test(tag));
-      return { tags, severity: toSeverity(1.7 * real.length + 1.5 * random()) };
+      const answers = Object.fromEntries(times(20, (n) => [`tag ${n}`, tags.includes(`tag ${n}`)]));
+      return { answers, severity: toSeverity(1.7 * real.length + 1.5 * random()) };
     });
     const { findings, maskedFindings } = analysed(days);
     const backed = [...findings, ...maskedFindings].filter(isBacked).map(({ factor }) => factor);
@@ -121,6 +122,23 @@ describe("the outlook", () => {
     const diary = diaryOf(times(20, { severity: 1 }));
     diary.entries.push(entryOn(20, 5));
     expect(analyse(diary, dayAt(20)).outlook[0].severity).toBe(5);
+    diary.entries.at(-1).ill = true;
+    expect(analyse(diary, dayAt(20)).outlook[0].severity).toBe(1);
+  });
+
+  test.each([
+    ["nothing logged yet", []],
+    ["an entry at home this morning", [entryOn(90, 1, HOME)]],
+    ["an entry without a place", [entryOn(90, 1)]],
+  ])("on a travel day is for the place of the days ahead, with %s", (_, entries) => {
+    const diary = diaryOf([...times(90, (n) => ({ grass: grassOn(n), severity: grassOn(n) ? 4 : 1 })), { grass: 1 }]);
+    diary.entries.push(...entries);
+    const atHome = analyse(diary, dayAt(90));
+    diary.conditions.push(...times(5, (n) => conditionsOn(90 + n, { grass: 9, lat: 41.9, lon: 12.5 })));
+    const away = analyse(diary, dayAt(90));
+    expect(atHome.outlook[0].severity).toBeLessThan(2);
+    expect(away.outlook[0].severity).toBeGreaterThan(3);
+    expect(away.findings).toEqual(atHome.findings);
   });
 });
 

@@ -21,7 +21,7 @@ export function TreatmentList({ treatments }: { treatments: TreatmentResult[] })
 
   function figures({ reason, before, during, likeDays }: TreatmentResult) {
     const [earlier, later] = likeDays ? [likeDays.earlier, likeDays.later] : [before, during];
-    if (!earlier || !later || reason === "fewBefore" || reason === "fewDuring")
+    if (!earlier || !later || reason === "fewBefore" || reason === "fewDuring" || reason === "seasonAhead")
       return t("row.logged", { before: before?.days ?? 0, during: during?.days ?? 0 });
     const means = { before: words.mean(earlier.mean), during: words.mean(later.mean) };
     return `${t(likeDays ? "row.yearBefore" : "row.before", means)} · ${words.days(later.days)}`;
