@@ -28,3 +28,10 @@ export function twoAllergies() {
     ],
   };
 }
+
+/** March to mid-September of someone with a grass allergy, who used a spray for the second half of the season. */
+export function oneSummer() {
+  const courses = [{ from: "2026-06-12", until: "2026-07-31" }];
+  const medicines = [{ id: "spray", name: "Nasal spray", kind: "nasalSteroid", courses }];
+  return { diary: { ...simulateDiary({ days: 190, today: "2026-09-15" }), medicines }, now: "2026-09-15T12:00:00+02:00" };
+}

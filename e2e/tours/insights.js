@@ -1,33 +1,39 @@
-import { twoAllergies } from "../support/insight-diaries.js";
-import { emptyDiary, fullDiary } from "../support/tour-diary.js";
+import { simulateDiary } from "@allergy-diary/tools/simulation";
+import { oneSummer, twoAllergies } from "../support/insight-diaries.js";
+import { emptyDiary } from "../support/tour-diary.js";
 
 const inLanguage = (diary) => (language) => ({ ...diary, profile: { ...diary.profile, language } });
 
-const scrollTo =
-  (key) =>
-  ({ app, words }) =>
-    app.control("heading", words[key]).evaluate((heading) => heading.scrollIntoView());
+const shown =
+  (name) =>
+  ({ app }) =>
+    app.control("button", name).waitFor();
+
+const summer = oneSummer();
 
 export const tours = {
   "insights-empty": {
     diary: emptyDiary,
+    stops: { insights: ["/insights"], suspect: ["/suspect", "insights.test.start"] },
+  },
+  "insights-fortnight": { diary: inLanguage(simulateDiary({ days: 14, tags: 0 })), stops: { insights: ["/insights"] } },
+  "insights-summer": {
+    diary: inLanguage(summer.diary),
+    now: summer.now,
     stops: {
       insights: ["/insights"],
-      suspect: ["/suspect", "insights.test.start"],
-      remedy: ["/remedy", ({ app, words }) => app.tap(words["remedies.form.ended"], "switch"), "common.actions.save"],
+      tag: [null, /^Cat,/],
+      ended: ["/", shown(/^Your season has ended/)],
+      season: [null, /^Your season has ended/],
     },
   },
-  insights: { diary: fullDiary, stops: { insights: ["/insights"], finding: [null, /^Cat/] } },
-  "insights-habits": {
+  "insights-years": {
     diary: inLanguage(twoAllergies()),
     stops: {
-      masked: ["/insights", scrollTo("insights.sections.masked")],
-      hints: [null, scrollTo("insights.sections.hints")],
-      sensitivities: [null, scrollTo("insights.sections.sensitivities")],
-      tests: [null, scrollTo("insights.test.title")],
-      remedies: ["/remedies"],
-      remedy: [null, /Mite-proof bedding$/],
-      suspect: ["/suspect"],
+      folded: ["/insights", /^Hints and the rest/],
+      treatment: [null, /^Mite-proof bedding/],
+      test: [null, "common.actions.close", /^Gym,/],
+      seasons: ["/season"],
     },
   },
 };

@@ -37,22 +37,31 @@ function* smooth({ numbers, untreated }: History): Steps<number[]> {
   return levels;
 }
 
-function spellsAbove(edge: number, levels: readonly number[], { numbers, untreated }: History) {
-  const spells: Spell[] = [];
-  let [open, hadLull] = [undefined as Spell | undefined, false];
+/** The runs of days above the edge, each without a lull. */
+function runsAbove(edge: number, levels: readonly number[], { numbers, untreated }: History) {
+  const runs: Spell[] = [];
+  let open: Spell | undefined;
   for (let place = 0; place < levels.length; place++) {
-    if ((levels[place] ?? 0) < edge) hadLull = true;
+    if ((levels[place] ?? 0) < edge) open = undefined;
     else if ((untreated[place] ?? 0) >= edge) {
-      const away = (numbers[place] ?? 0) - (numbers[open?.last ?? place] ?? 0) - 1;
-      if (open && away <= (hadLull ? SEASON.lull : SEASON.gap)) open.last = place;
-      else spells.push((open = { first: place, last: place }));
-      hadLull = false;
+      if (open && (numbers[place] ?? 0) - (numbers[open.last] ?? 0) - 1 <= SEASON.gap) open.last = place;
+      else runs.push((open = { first: place, last: place }));
     }
   }
-  return spells.filter(
-    ({ first, last }) =>
-      last - first + 1 >= SEASON.fewestDays && (numbers[last] ?? 0) - (numbers[first] ?? 0) + 1 >= SEASON.shortest,
-  );
+  return runs;
+}
+
+/** Runs are joined across short lulls. A few bad days on their own neither begin a spell nor prolong one. */
+function spellsAbove(edge: number, levels: readonly number[], history: History) {
+  const daysFrom = (first: number, last: number) => (history.numbers[last] ?? 0) - (history.numbers[first] ?? 0) + 1;
+  const spells: Spell[] = [];
+  for (const run of runsAbove(edge, levels, history)) {
+    const open = spells.at(-1);
+    if (daysFrom(run.first, run.last) < SEASON.shortestRun) continue;
+    if (open && daysFrom(open.last, run.first) - 2 <= SEASON.lull) open.last = run.last;
+    else spells.push(run);
+  }
+  return spells.filter(({ first, last }) => last - first + 1 >= SEASON.fewestDays && daysFrom(first, last) >= SEASON.shortest);
 }
 
 /** The places of the logged days that lie in none of the spells. */

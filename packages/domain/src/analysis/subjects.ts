@@ -20,7 +20,7 @@ export interface Subject {
   line?: SensitivityLine;
 }
 
-const MOST_SHOWN = 5;
+const MOST_SHOWN = 4;
 
 /** What lines up with worse days, masked or not, best backed first. */
 export const worseFindings = ({ findings, maskedFindings }: Analysis) =>
@@ -42,7 +42,7 @@ export function subjectsOf(analysis: Analysis): Subject[] {
 }
 
 /**
- * In view are what is backed, the running test or else one tag to test, and the stated allergens that could be checked.
+ * In view are what is backed, the stated allergens that could be checked, and the running test or else one tag to test.
  * Hints, better days and the rest fold away.
  */
 export function foldSubjects(all: readonly Subject[]) {
@@ -51,9 +51,7 @@ export function foldSubjects(all: readonly Subject[]) {
   const stated = all.filter(
     ({ line, finding }) => !finding && (line?.status === "unclear" || line?.status === "noSign"),
   );
-  const shown = [...new Set([...backed.slice(0, MOST_SHOWN - 1), ...(next ? [next] : []), ...stated])].slice(
-    0,
-    MOST_SHOWN,
-  );
+  const others = [...backed, ...stated].filter((subject) => subject !== next).slice(0, MOST_SHOWN);
+  const shown = next ? [...others, next] : others;
   return { shown, folded: all.filter((subject) => !shown.includes(subject)) };
 }

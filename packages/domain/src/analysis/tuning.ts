@@ -200,6 +200,7 @@ export const SEASON = {
   /** A season goes on through a lull, or a gap in the diary, of up to this many days. */
   lull: 14,
   gap: 28,
+  shortestRun: 7,
   shortest: 21,
   longest: 240,
   fewestDays: 10,

@@ -17,7 +17,7 @@ import { useFindingWords } from "./use-finding-words";
 const NOTABLE_CHANGE = 0.3;
 
 function useSentence(today: string) {
-  const { t } = useTranslation(["insights", "season", "common"]);
+  const { t, i18n } = useTranslation(["insights", "season", "common"]);
   const formats = useFormats();
   const words = useFindingWords();
   const day = (date: string) => formats.day(date, date.startsWith(today.slice(0, 4)) ? "short" : "medium");
@@ -62,7 +62,9 @@ function useSentence(today: string) {
       case "lately": {
         const { from, days, badDays, mean, symptoms } = statement.lately;
         const figures = { from: day(from), days: words.days(days), bad: badDays, mean: words.mean(mean) };
-        const noted = list(symptoms.map((symptom) => t(`common:symptom.${symptom}`)));
+        // German keeps its nouns' capitals within a sentence.
+        const names = symptoms.map((symptom) => t(`common:symptom.${symptom}`));
+        const noted = list(i18n.language === "de" ? names : names.map((name) => name.toLowerCase()));
         return noted ? t("opening.latelyWith", { ...figures, symptoms: noted }) : t("opening.lately", figures);
       }
       case "years":

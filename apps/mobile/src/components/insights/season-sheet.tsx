@@ -50,10 +50,17 @@ function SeasonSummary({ analysis }: { analysis: Analysis }) {
   const [likeDays, next] = [analysis.yearOnYear.at(-1), analysis.comingSeasons[0]];
   return (
     <View className="gap-5 pb-2">
-      <View className="gap-3">
-        {season ? <Text variant="strong">{datesOf(season)}</Text> : <Text>{t("none")}</Text>}
-        {season && <TallyBars groups={[[t("peak", { day: formats.day(season.peak, "short") }), season]]} />}
-      </View>
+      {season ? (
+        <View className="gap-3">
+          <View>
+            <Text variant="strong">{datesOf(season)}</Text>
+            <Note>{t("peak", { day: formats.day(season.peak, "short") })}</Note>
+          </View>
+          <TallyBars groups={[[t("mean"), season]]} />
+        </View>
+      ) : (
+        <Text>{t("none")}</Text>
+      )}
       <View className="gap-1">
         <YearChart years={analysis.years} seasons={analysis.seasons} />
         <Text variant="caption" tone="faint">

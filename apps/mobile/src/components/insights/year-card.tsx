@@ -19,17 +19,14 @@ export function YearCard({ analysis: { span, years, seasons } }: { analysis: Ana
   const title = t(seasons.length > 0 ? "title" : "year");
   return (
     <Section label={title}>
-      <Card flush>
-        <Touchable
-          aria-label={`${title}: ${t("chart")}`}
-          onPress={() => router.navigate("/season")}
-          className="flex-row items-center gap-2 pb-2 pl-4 pr-3 pt-3"
-        >
-          <View className="flex-1">
-            <YearChart years={years.slice(0, 2)} seasons={seasons} />
-          </View>
-          <Icon of={ChevronRight} colour="faint" />
-        </Touchable>
+      <Card flush className="pb-2 pl-4 pr-10 pt-3">
+        <YearChart years={years.slice(0, 2)} seasons={seasons} />
+        {/* It lies over the chart, whose axes are no part of its name. */}
+        <View className="absolute inset-0">
+          <Touchable fill aria-label={`${title}: ${t("chart")}`} onPress={() => router.navigate("/season")} className="items-end justify-center pr-3">
+            <Icon of={ChevronRight} colour="faint" />
+          </Touchable>
+        </View>
       </Card>
     </Section>
   );
