@@ -33,5 +33,8 @@ export function twoAllergies() {
 export function oneSummer() {
   const courses = [{ from: "2026-06-12", until: "2026-07-31" }];
   const medicines = [{ id: "spray", name: "Nasal spray", kind: "nasalSteroid", courses }];
-  return { diary: { ...simulateDiary({ days: 190, today: "2026-09-15" }), medicines }, now: "2026-09-15T12:00:00+02:00" };
+  return {
+    diary: { ...simulateDiary({ days: 190, today: "2026-09-15" }), medicines },
+    now: "2026-09-15T12:00:00+02:00",
+  };
 }

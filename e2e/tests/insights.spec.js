@@ -13,7 +13,9 @@ const FOLD = /^(Hints and the rest|What was checked)/;
 test("a finding states its figures and its grade, and opens the days behind it", async ({ app, page }) => {
   await app.open("/insights", { diary: simulateDiary({ days: 150 }) });
   await expect(page.getByText("Your worse days line up with raised grass pollen.")).toBeVisible();
-  await expect(app.control("button", /^Raised grass pollen, Strong\. \+\d\.\d points · \d+ days with, \d+ without/)).toBeVisible();
+  await expect(
+    app.control("button", /^Raised grass pollen, Strong\. \+\d\.\d points · \d+ days with, \d+ without/),
+  ).toBeVisible();
   await expect(app.control("button", /^Cat, Worth a test/)).toBeVisible();
   await expect(app.control("button", /^Heat, Hint/)).toBeHidden();
   await app.tap(FOLD);
@@ -132,7 +134,10 @@ test("each allergen, tag and treatment appears once, with one verdict", async ({
   await expect(page.getByRole("dialog")).toContainText(/Season against season.*Before.*With it.*not a trial/);
 });
 
-test("a summer with a finding, two hints and a treatment fits a screen and a half, with one disclaimer", async ({ app, page }) => {
+test("a summer with a finding, two hints and a treatment fits a screen and a half, with one disclaimer", async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 390, height: 844 });
   const { diary, now } = oneSummer();
   await app.open("/insights", { diary, now });

@@ -41,7 +41,8 @@ export function openingOf(analysis: Analysis): Statement[] {
   else if (lately) course.push({ kind: "lately", lately });
   if (likeDays && isRecent(likeDays.later) && likeDays.later.to >= (season?.from ?? ""))
     course.push({ kind: "years", likeDays });
-  else if (lately?.weeks && !coverage.allDaysAlike && (course[0]?.kind === "lately" || season?.ongoing)) course.push({ kind: "weeks", weeks: lately.weeks });
+  else if (lately?.weeks && !coverage.allDaysAlike && (course[0]?.kind === "lately" || season?.ongoing))
+    course.push({ kind: "weeks", weeks: lately.weeks });
   const found = cause(analysis, coverage);
   return found.kind === "triggers" ? [found, ...course] : [...course, found];
 }

@@ -61,7 +61,9 @@ function spellsAbove(edge: number, levels: readonly number[], history: History) 
     if (open && daysFrom(open.last, run.first) - 2 <= SEASON.lull) open.last = run.last;
     else spells.push(run);
   }
-  return spells.filter(({ first, last }) => last - first + 1 >= SEASON.fewestDays && daysFrom(first, last) >= SEASON.shortest);
+  return spells.filter(
+    ({ first, last }) => last - first + 1 >= SEASON.fewestDays && daysFrom(first, last) >= SEASON.shortest,
+  );
 }
 
 /** The places of the logged days that lie in none of the spells. */

@@ -105,6 +105,11 @@ function likeliestChange(
 const fallOf = (earlier: Tally, later: Tally) =>
   shownFigures({ meanWith: earlier.mean, meanWithout: later.mean }).effect;
 
+/** Whether the other treatment had much the same days. */
+const isTwin = (other: Treatment, { from }: Treatment, during: Tally) =>
+  Math.abs(daysBetween(other.from, from)) <= VERDICT.twinDays &&
+  (other.until === null || daysBetween(other.until, during.to) <= VERDICT.twinDays);
+
 function* judge(
   treatment: Treatment,
   { before, during, likeDays }: Pick<TreatmentResult, "before" | "during" | "likeDays">,
@@ -119,7 +124,10 @@ function* judge(
   const logOdds = yield* treatmentLogOdds(treatment, model);
   const plainFall = fallOf(before, during);
   const shownFall = likeDays ? fallOf(likeDays.earlier, likeDays.later) : plainFall;
-  if (logOdds >= Math.log(VERDICT.helped))
+  const twin = treatments.find((other) => other !== treatment && isTwin(other, treatment, during));
+  if (twin && shownFall >= VERDICT.clearFall)
+    return { verdict: "unclear", reason: "otherChange", otherChange: { kind: "treatment", label: twin.label } };
+  if (!twin && logOdds >= Math.log(VERDICT.helped))
     return { verdict: "helped", reason: shownFall > 0 ? "better" : "betterThanExpected" };
   const lastSeason = seasons.at(-1);
   if (

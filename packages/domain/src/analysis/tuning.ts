@@ -184,6 +184,8 @@ export const VERDICT = {
   clearFall: 0.5,
   /** Something else is named when it accounts for this much of a fall. */
   otherFall: 0.15,
+  /** Two treatments whose first and last logged days lie this close cannot be told apart. */
+  twinDays: 7,
   /** After this many days, a treatment with few logged days is no longer "too early". */
   newForDays: 60,
 };
@@ -200,7 +202,8 @@ export const SEASON = {
   /** A season goes on through a lull, or a gap in the diary, of up to this many days. */
   lull: 14,
   gap: 28,
-  shortestRun: 7,
+  /** A shorter run of bad days is no part of a season, unless it lies within one. */
+  shortestRun: 5,
   shortest: 21,
   longest: 240,
   fewestDays: 10,

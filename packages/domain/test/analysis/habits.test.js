@@ -64,13 +64,14 @@ describe("medicine", () => {
   const treated = (fields) => {
     const diary = diaryOf(days);
     diary.medicines = [{ id: "spray", name: "Spray", kind: "nasalSteroid", courses: [{ from: null, until: null }] }];
+    diary.medicines.push({ id: "tablet", name: "Tablet", kind: "antihistamine", courses: [] });
     diary.entries.forEach((entry, n) => n % 10 < 3 && Object.assign(entry, fields));
     return analyse(diary, dayAt(300));
   };
 
   test("a link that treatment hides is found, with the figures as they were logged", () => {
     expect(treated({}).maskedFindings).toEqual([]);
-    const analysis = treated({ medication: true, impact: ["sleep"] });
+    const analysis = treated({ medication: true, medicines: ["tablet"], impact: ["sleep"] });
     expect(analysis.findings).toEqual([]);
     expect(analysis.maskedFindings).toMatchObject([
       { factor: "grass>3", mask: { days: "all" }, daysWith: 90, detail: { medicineDays: { with: 90, without: 0 } } },

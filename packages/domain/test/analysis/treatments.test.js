@@ -84,6 +84,8 @@ describe("what else changed", () => {
       { verdict: "unclear", otherChange: { label: "Filter" } },
       { verdict: "unclear", otherChange: { label: "Covers" } },
     ]);
+    remedies[1].from = dayAt(90);
+    expect(analyse({ ...diary, remedies }, dayAt(120)).treatments[0].verdict).toBe("helped");
   });
 
   test("covers begun as the tree season ends seldom make that pollen likely", () => {

@@ -23,7 +23,12 @@ export function YearCard({ analysis: { span, years, seasons } }: { analysis: Ana
         <YearChart years={years.slice(0, 2)} seasons={seasons} />
         {/* It lies over the chart, whose axes are no part of its name. */}
         <View className="absolute inset-0">
-          <Touchable fill aria-label={`${title}: ${t("chart")}`} onPress={() => router.navigate("/season")} className="items-end justify-center pr-3">
+          <Touchable
+            fill
+            aria-label={`${title}: ${t("chart")}`}
+            onPress={() => router.navigate("/season")}
+            className="items-end justify-center pr-3"
+          >
             <Icon of={ChevronRight} colour="faint" />
           </Touchable>
         </View>
