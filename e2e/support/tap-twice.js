@@ -1,5 +1,8 @@
-/** Taps the control, and after `gap` ms of the app's time the same spot, a few pixels off, whatever is there by then. */
-export async function tapTwice(page, control, gap) {
+/**
+ * Taps the control, and after `gap` ms of the app's time the same spot, a few pixels off, whatever is there by then. For a
+ * deliberate tap, `seen` is what the person has seen come up.
+ */
+export async function tapTwice(page, control, gap, seen) {
   await control.hover();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
   // Measured only now, since a sheet may still have been sliding in.
@@ -11,6 +14,9 @@ export async function tapTwice(page, control, gap) {
   for (let step = 0; step < 10; step++) {
     await page.clock.runFor(gap / 10);
     await page.waitForTimeout(60);
+    // The app's clock all but stands still meanwhile, however slow the machine.
+    while (step === 0 && seen && !(await seen.isVisible()))
+      await page.clock.runFor(1).then(() => page.waitForTimeout(60));
   }
   await page.touchscreen.tap(spot[0] + 6, spot[1] - 5);
   await page.clock.resume();

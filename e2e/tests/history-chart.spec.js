@@ -138,7 +138,7 @@ test("filters combine, look past the period when asked, and end when closed", as
   await app.tap("Loratadine", "checkbox");
   await expect(rows(app)).toHaveText([/Mild.*Loratadine/]);
   await app.tap("Loratadine", "checkbox");
-  await app.control("searchbox", "Search notes").fill("übel");
+  await app.control("searchbox", "Search notes and tags").fill("übel");
   await app.tap("Search the whole diary");
   await expect(rows(app)).toHaveText([/Severe/]);
   await app.tap("Stop filtering");

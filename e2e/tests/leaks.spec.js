@@ -65,6 +65,8 @@ const toursOf = (app, page) => ({
       .first()
       .click();
     await page.getByRole("dialog").waitFor();
+    for (const name of ["Close", /^Your (season|year): /]) await app.tap(name);
+    await app.control("dialog", /^Your (season|year)/).waitFor();
   },
   async map() {
     await Promise.all([page.waitForResponse(/\/cells/), app.tap("Map")]);

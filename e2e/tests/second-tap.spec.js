@@ -74,7 +74,7 @@ test.describe("a deliberate tap on the same spot after 400 ms", () => {
   test("goes back twice", async ({ app, page }) => {
     await app.open();
     for (const name of ["Settings", "Trigger tags"]) await app.tap(name);
-    await tapTwice(page, app.control("button", "Back"), 400);
+    await tapTwice(page, app.control("button", "Back"), 400, app.control("heading", "Settings"));
     await expect(app.control("button", "Log now")).toBeVisible();
   });
 
@@ -86,7 +86,7 @@ test.describe("a deliberate tap on the same spot after 400 ms", () => {
     });
     await app.open("/", { diary: { profile } });
     await app.tap(/Log severity 3/);
-    await tapTwice(page, app.control("button", "Yes"), 400);
+    await tapTwice(page, app.control("button", "Yes"), 400, app.control("group", "“Dust” today?"));
     await expect(page.getByText("“Dust” today? Yes")).toBeVisible();
   });
 
@@ -97,7 +97,7 @@ test.describe("a deliberate tap on the same spot after 400 ms", () => {
       kind: "other",
     }));
     await app.open("/log", { diary: { medicines } });
-    await tapTwice(page, app.control("button", "More medicines"), 400);
+    await tapTwice(page, app.control("button", "More medicines"), 400, app.control("button", "Done"));
     await expect(app.control("checkbox", /^Medicine/).and(page.locator("[aria-checked=true]"))).toHaveCount(1);
   });
 });

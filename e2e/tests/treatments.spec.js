@@ -24,10 +24,10 @@ test("an upgraded version 2 diary logs a treatment and a cold", async ({ app, pa
   await app.tap("Cold or flu", "checkbox");
   for (const name of ["Save", "Cold on earlier days too"]) await app.tap(name);
   await page.getByLabel("First day").fill("2026-06-29");
-  await page.getByText("3 days logged in this time").waitFor();
+  await page.getByText("3 days logged", { exact: true }).waitFor();
   for (const name of ["Mark as a cold or flu", "Skip this question"]) await app.tap(name);
   await app.control("group", "Usual medicines?").getByLabel("Yes").click();
-  await page.getByText("Usual medicines? Yes").waitFor();
+  await page.getByText("Took Cetirizine").waitFor();
 
   await page.goto(`${backend.url}/history`);
   await expect(app.control("button", /Cold or flu · Worst/)).toHaveCount(3);

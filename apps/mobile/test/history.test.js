@@ -40,10 +40,10 @@ test("the list is filtered by a word in any case, and by a medicine", async () =
   ];
   await openApp("/history", { diary: { entries, medicines } });
   await tap("Search and filter");
-  await type("Search notes", "кошка");
+  await type("Search notes and tags", "кошка");
   await screen.findByText("1 entry · 1 day");
   expect(rows()).toEqual([await find("button", /Кошка у друзей$/)]);
-  await type("Search notes", "");
+  await type("Search notes and tags", "");
   await tap("Loratadine", "checkbox");
   await waitFor(() => expect(screen.queryByText("Кошка у друзей")).toBeNull());
   expect(await find("button", /Loratadine, Affected: Sleep$/)).toBeOnTheScreen();

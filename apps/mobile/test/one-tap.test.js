@@ -122,10 +122,10 @@ test("each day that is caught up is asked about, and a skipped question stays sk
   await openApp("/", { diary: { profile } });
   for (const day of ["Mon", "Tue", "Wed"]) await catchUp(day, 1);
   await answer("“Pets” today?", "Skip this question");
-  await screen.findByText("Yesterday · For your test");
-  await tap("Yes");
-  await screen.findByText(/29 Jun · For your test/);
+  await within(await screen.findByLabelText("“Pets” that day?")).findByText(/29 Jun/);
   await tap("No");
+  await screen.findByText("Yesterday");
+  await tap("Yes");
   await expectStored([{ tagAnswers: { pets: false } }, { tagAnswers: { pets: true } }, {}]);
 
   await quit();

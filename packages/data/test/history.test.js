@@ -56,6 +56,17 @@ test.each([
   expect((await matches(db, { words })).map(({ note }) => note)).toEqual(found === null ? [] : [NOTES[found]]);
 });
 
+test("a word also finds the entries with a tag or a medicine of that name", async () => {
+  const named = [
+    { id: "t", name: "Red wine" },
+    { id: "m", name: "Cétirizine" },
+  ];
+  const entries = [{ triggerTags: ["t"], note: "Party" }, { medicines: ["m"] }, { note: "No wine" }];
+  const db = await diaryOf(entries.map((details, id) => entryOn(10 + id, { id: String(id), ...details })));
+  const found = async (words) => (await matches(db, { words, named })).map(({ id }) => id).join();
+  expect([await found("WINE"), await found("wine party"), await found("cetiri")]).toEqual(["2,0", "0", "1"]);
+});
+
 test("filters combine, page through every match, and agree with their count", async () => {
   const diary = simulateDiary({ days: 800, entries: 2400, habits: "real" });
   const db = await databaseWith(diary);

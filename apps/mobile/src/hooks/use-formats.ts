@@ -1,5 +1,6 @@
 import { addDays, type Day, type Language } from "@allergy-diary/domain";
 import { formatsFor, localeFor, measuresFor } from "@allergy-diary/locales/formats";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useConventionsStore } from "~/stores/conventions-store";
 import { useToday } from "./use-clock";
@@ -27,9 +28,12 @@ export function useDayName() {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
-  return (day: Day) => {
-    if (day === today) return t("today");
-    if (day === addDays(today, -1)) return t("yesterday");
-    return formats.day(day, day.startsWith(today.slice(0, 4)) ? "withWeekday" : "full");
-  };
+  return useCallback(
+    (day: Day) => {
+      if (day === today) return t("today");
+      if (day === addDays(today, -1)) return t("yesterday");
+      return formats.day(day, day.startsWith(today.slice(0, 4)) ? "withWeekday" : "full");
+    },
+    [t, formats, today],
+  );
 }

@@ -7,8 +7,10 @@ export interface EntryFilter {
   tagId: string | null;
   /** A medicine's id, or `ANY_MEDICINE`. */
   medicineId: string | null;
-  /** Each word must be somewhere in the note. */
+  /** Each word must be somewhere in the note, or in the name of one of the entry's tags or medicines. */
   words: string;
+  /** The tags and medicines, as they are named on screen. */
+  named?: { id: string; name: string }[];
 }
 
 export const NO_FILTER: EntryFilter = { tagId: null, medicineId: null, words: "" };
@@ -42,6 +44,8 @@ function anyFormOf(character: string) {
   return forms.length > 1 ? `[${forms.join("")}]` : character;
 }
 
+const plainText = (text: string) => [...spelledOut(text)].map(plainForm).join("");
+
 const wordsOf = ({ words }: EntryFilter) => spelledOut(words.normalize("NFC")).split(/\s+/).filter(Boolean);
 
 export const isFiltering = (filter: EntryFilter) =>
@@ -54,11 +58,18 @@ export function conditionOf(filter: EntryFilter) {
     tests.push(`AND ${test}`);
     params.push(...values);
   }
-  const lists = (field: string) => `EXISTS (SELECT 1 FROM json_each(record, '$.${field}') WHERE value = ?)`;
+  const listsAny = (field: string) =>
+    `EXISTS (SELECT 1 FROM json_each(record, '$.${field}') WHERE value IN (SELECT value FROM json_each(?)))`;
 
-  if (filter.tagId !== null) demand(lists("triggerTags"), filter.tagId);
+  if (filter.tagId !== null) demand(listsAny("triggerTags"), JSON.stringify([filter.tagId]));
   if (filter.medicineId === ANY_MEDICINE) demand(TOOK_MEDICINE);
-  else if (filter.medicineId !== null) demand(lists("medicines"), filter.medicineId);
-  for (const word of wordsOf(filter)) demand(`${NOTE} GLOB ?`, `*${[...word].map(anyFormOf).join("")}*`);
+  else if (filter.medicineId !== null) demand(listsAny("medicines"), JSON.stringify([filter.medicineId]));
+  for (const word of wordsOf(filter)) {
+    const inNote = `*${[...word].map(anyFormOf).join("")}*`;
+    const ids = filter.named?.filter(({ name }) => plainText(name).includes(plainText(word))).map(({ id }) => id) ?? [];
+    const list = JSON.stringify(ids);
+    if (ids.length === 0) demand(`${NOTE} GLOB ?`, inNote);
+    else demand(`(${listsAny("triggerTags")} OR ${listsAny("medicines")} OR ${NOTE} GLOB ?)`, list, list, inNote);
+  }
   return { condition: tests.join(" "), params };
 }

@@ -19,6 +19,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DayQuestions } from "~/components/log/day-questions";
 import { SeverityPicker } from "~/components/log/severity-picker";
+import { useEntryDeleter } from "~/components/log/use-entry-actions";
 import { useSeverityLogger } from "~/components/log/use-severity-logger";
 import { Button } from "~/components/ui/button";
 import { Icon } from "~/components/ui/icon";
@@ -47,11 +48,19 @@ function DayPicker({ day }: { day: Day }) {
 function LoggedDay({ day, entries }: { day: Day; entries: Entry[] }) {
   const dayName = useDayName();
   const wordsOf = useEntryWords();
+  const deleteEntry = useEntryDeleter();
   return (
     <>
       <View className="gap-2">
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} dayName={dayName(day)} wordsOf={wordsOf} showsWholeNote />
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            dayName={dayName(day)}
+            wordsOf={wordsOf}
+            showsWholeNote
+            onDelete={deleteEntry}
+          />
         ))}
       </View>
       <DayQuestions day={day} entries={entries} />

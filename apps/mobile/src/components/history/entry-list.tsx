@@ -1,8 +1,9 @@
 import { type Day, dayOf, type Entry } from "@allergy-diary/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, memo, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useEntryDeleter } from "~/components/log/use-entry-actions";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useDayName } from "~/hooks/use-formats";
@@ -68,7 +69,10 @@ export function EntryList(props: EntryListProps) {
   const dayName = useDayName();
   const wordsOf = useEntryWords();
   const items = useMemo(() => groupByDay(pages.flat()), [pages]);
-  const isOpening = useIsOpening();
+  const deleteEntry = useEntryDeleter();
+  // The rest waits until the first rows are on screen.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const isOpening = useIsOpening(hasLoaded || items.length === 0);
   const list = useRef<FlashListRef<Day | Entry>>(null);
   useEffect(() => list.current?.scrollToTop(), [subject]);
 
@@ -76,6 +80,7 @@ export function EntryList(props: EntryListProps) {
     <FlashList
       ref={list}
       data={isOpening ? items.slice(0, FIRST_ITEMS) : items}
+      onLoad={() => setHasLoaded(true)}
       overrideProps={FIRST_BATCH}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
@@ -99,6 +104,7 @@ export function EntryList(props: EntryListProps) {
               dayName={dayName(dayOf(item.loggedAt))}
               wordsOf={wordsOf}
               showsWholeNote={showsWholeNotes}
+              onDelete={deleteEntry}
             />
           </View>
         )

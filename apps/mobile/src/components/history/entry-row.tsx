@@ -1,15 +1,12 @@
-import { clockTimeOf, type Entry } from "@allergy-diary/domain";
+import type { Entry } from "@allergy-diary/domain";
 import Pill from "lucide-react-native/icons/pill";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useEntryDeleter } from "~/components/log/use-entry-actions";
 import { Icon } from "~/components/ui/icon";
 import { SeverityMark } from "~/components/ui/severity-mark";
 import { SwipeToDelete } from "~/components/ui/swipe-to-delete";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
-import { useFormats } from "~/hooks/use-formats";
 import { openRecord } from "~/lib/navigation";
 import type { EntryWords } from "./use-entry-words";
 
@@ -18,19 +15,15 @@ interface EntryRowProps {
   dayName: string;
   wordsOf: EntryWords;
   showsWholeNote?: boolean;
+  onDelete: (id: string) => Promise<unknown>;
 }
 
-export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf, showsWholeNote }: EntryRowProps) {
-  const { t } = useTranslation(["common", "log"]);
-  const deleteEntry = useEntryDeleter();
-  const time = useFormats().time(clockTimeOf(entry.loggedAt));
-  const word = t(`severity.${entry.severity}`);
-  const { symptomsAndTags, medicines, impact } = wordsOf(entry);
-  const severity = t("log:severity.option", { severity: entry.severity, word });
+export const EntryRow = memo(function EntryRow({ entry, dayName, wordsOf, showsWholeNote, onDelete }: EntryRowProps) {
+  const { word, severity, time, symptomsAndTags, medicines, impact } = wordsOf(entry);
   const spoken = [dayName, severity, time, ...symptomsAndTags, medicines, impact, entry.note];
 
   return (
-    <SwipeToDelete onDelete={() => deleteEntry(entry.id)}>
+    <SwipeToDelete onDelete={() => onDelete(entry.id)}>
       <Touchable
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => openRecord("/log", entry.id)}

@@ -16,6 +16,8 @@ import { Button } from "~/components/ui/button";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
+import { useMedicines } from "~/hooks/use-medicines";
+import { useTags } from "~/hooks/use-tags";
 import { EntryList } from "./entry-list";
 import { MatchCount } from "./match-count";
 import { chartedDays, type HistoryRange, listedDays } from "./period";
@@ -32,10 +34,18 @@ interface PeriodEntriesProps {
   children: ReactNode;
 }
 
-export function PeriodEntries({ period, onWiden, filter, firstDay, children }: PeriodEntriesProps) {
+/** With the names that its words can match. */
+function useNamedFilter(filter: EntryFilter | null) {
+  const [tags, medicines] = [useTags().byId, useMedicines().byId];
+  if (!filter?.words) return filter;
+  return { ...filter, named: [...tags.values(), ...medicines.values()].map(({ id, name }) => ({ id, name })) };
+}
+
+export function PeriodEntries({ period, onWiden, filter: chosen, firstDay, children }: PeriodEntriesProps) {
   const { t } = useTranslation("history");
   const db = useDatabase();
   const today = useToday();
+  const filter = useNamedFilter(chosen);
   const span = listedDays(period, today);
   const daily = useQuery(dailySeverityQuery(db, span));
   const colds = useQuery(coldDaysQuery(db, span));
@@ -56,7 +66,7 @@ export function PeriodEntries({ period, onWiden, filter, firstDay, children }: P
   const widen = period === "all" ? undefined : onWiden;
   return (
     <EntryList
-      subject={JSON.stringify([span, filter])}
+      subject={JSON.stringify([span, chosen])}
       pages={entries.data.pages}
       severityByDay={severityByDay}
       coldDays={coldDays}

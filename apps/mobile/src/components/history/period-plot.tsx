@@ -79,7 +79,7 @@ function useSummary(severityByDay: ReadonlyMap<Day, number>, coldDays: ReadonlyS
 
 /** One period's bars, with what is laid over them. A tap opens the day under the finger, logged or not. */
 export function PeriodPlot({ title, span, severityByDay, coldDays, allergen }: PeriodPlotProps) {
-  const { t } = useTranslation("history");
+  const { t } = useTranslation(["history", "common"]);
   const formats = useFormats();
   const summary = useSummary(severityByDay, coldDays);
   const slots = useMemo(() => slotsOf(span), [span]);
@@ -111,6 +111,11 @@ export function PeriodPlot({ title, span, severityByDay, coldDays, allergen }: P
         <Text variant="caption" tone="soft">
           {summary}
         </Text>
+        {coldDays.size > 0 && (
+          <Text variant="caption" tone="faint">
+            {t("chart.colds", { days: t("common:days", { count: coldDays.size }) })}
+          </Text>
+        )}
       </View>
       <View className="-mt-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Bars coldDays={coldDays} slots={slots} severityByDay={severityByDay} description={`${heading}. ${summary}`} />
@@ -129,7 +134,7 @@ export function PeriodPlot({ title, span, severityByDay, coldDays, allergen }: P
       </View>
       <PlotLegend
         slots={slots}
-        coldDays={coldDays.size}
+
         hasMedicineDays={medicineDays.length > 0}
         allergen={allergen}
         levels={levels}

@@ -26,27 +26,21 @@ const Line = ({ dashes }: { dashes?: number[] }) => (
 
 interface PlotLegendProps {
   slots: Slots;
-  coldDays: number;
   hasMedicineDays: boolean;
   allergen: Sensitivity | null;
   levels?: Levels;
 }
 
 /** A lane for each treatment of the period, and what the marks on the plot mean. */
-export function PlotLegend({ slots, coldDays, hasMedicineDays, allergen, levels }: PlotLegendProps) {
+export function PlotLegend({ slots, hasMedicineDays, allergen, levels }: PlotLegendProps) {
   const { t } = useTranslation(["history", "common", "forecast", "log"]);
   const name = allergen && t(`common:allergen.${allergen}`);
   const hasLevels = levels?.some(Boolean);
   return (
     <>
       <TreatmentLanes slots={slots} />
-      {(coldDays > 0 || hasMedicineDays || levels) && (
+      {(hasMedicineDays || levels) && (
         <View className="flex-row flex-wrap gap-x-4 gap-y-1" style={{ marginLeft: PLOT_MARGIN.left }}>
-          {coldDays > 0 && (
-            <Key mark={<View className="h-2.5 w-1.5 bg-faint" />}>
-              {t("chart.colds", { days: t("common:days", { count: coldDays }) })}
-            </Key>
-          )}
           {hasMedicineDays && (
             <Key mark={<View className="h-1.5 w-1.5 rounded-full bg-chalk" />}>{t("log:medication")}</Key>
           )}

@@ -8,6 +8,7 @@ import {
   yearBefore,
 } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import { type ComponentProps, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "~/components/ui/card";
@@ -50,6 +51,7 @@ export function SeverityChart({ span: { from, to }, firstDay, ...plot }: Severit
         {(sensitivities.length > 0 ? sensitivities : SENSITIVITIES).map((type) => (
           <Chip
             key={type}
+            icon={ChartLine}
             label={t(`common:allergen.${type}`)}
             selected={type === allergen}
             onPress={() => setAllergen(type === allergen ? null : type)}

@@ -1,5 +1,5 @@
 import { remediesQuery } from "@allergy-diary/data";
-import type { Course, Day, Slots } from "@allergy-diary/domain";
+import type { Course, Day, DaySpan, Slots } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,48 +13,56 @@ import { PLOT_MARGIN } from "./plot-frame";
 
 const LANES_AT_FIRST = 3;
 
-interface Lane extends Course {
-  key: string;
+type Dated = Course & { from: Day };
+
+interface Lane {
+  id: string;
   label: string;
-  from: Day;
+  /** Those of the period, oldest first. */
+  courses: Dated[];
+  latest: Dated;
 }
 
-/** A band under the chart for each remedy and each dated course of the period. The latest starts come first. */
+/** A band under the chart for each treatment of the period. The latest starts come first. */
 export function TreatmentLanes({ slots: { slots } }: { slots: Slots }) {
-  const { t } = useTranslation(["history", "log"]);
+  const { t } = useTranslation("history");
   const { day, span } = useFormats();
   const { data: remedies = [] } = useQuery(remediesQuery(useDatabase()));
   const medicines = useMedicines().query.data ?? [];
   const [showsAll, setShowsAll] = useState(false);
 
-  const all: Lane[] = [
-    ...remedies.map(({ id, label, from, until }) => ({ key: id, label, from, until })),
-    ...medicines.flatMap(({ id, name, courses }) =>
-      courses.flatMap(({ from, until }) => (from ? { key: `${id} ${from}`, label: name, from, until } : [])),
-    ),
-  ];
   const [first = "", last = ""] = [slots[0]?.from, slots.at(-1)?.to];
-  const lanes = all
-    .filter(({ from, until }) => from <= last && (until ?? last) >= first)
-    .sort((a, b) => b.from.localeCompare(a.from));
+  const isInPeriod = (course: Course): course is Dated =>
+    course.from !== null && course.from <= last && (course.until ?? last) >= first;
+  const lanes = [
+    ...remedies.map((remedy) => ({ id: remedy.id, label: remedy.label, all: [remedy] as Course[] })),
+    ...medicines.map(({ id, name, courses }) => ({ id, label: name, all: courses })),
+  ]
+    .flatMap(({ all, ...lane }): Lane[] => {
+      const courses = all.filter(isInPeriod);
+      const latest = courses.at(-1);
+      return latest ? [{ ...lane, courses, latest }] : [];
+    })
+    .sort((a, b) => b.latest.from.localeCompare(a.latest.from));
   const shown = showsAll ? lanes : lanes.slice(0, LANES_AT_FIRST);
 
-  function lane({ key, label, from, until }: Lane) {
-    const before = slots.filter(({ to }) => to < from).length;
-    const after = slots.filter((slot) => until !== null && slot.from > until).length;
-    return (
-      <View key={key} className="gap-1" style={{ marginLeft: PLOT_MARGIN.left, marginRight: PLOT_MARGIN.right }}>
-        <View aria-hidden className="h-1 flex-row rounded-full bg-line">
-          <View style={{ flex: before }} />
-          <View testID="remedy" className="rounded-full bg-soft" style={{ flex: slots.length - before - after }} />
-          <View style={{ flex: after }} />
-        </View>
-        <Text variant="caption" tone="soft">
-          {`${label} · ${until ? span({ from, to: until }) : t("chart.since", { day: day(from) })}`}
-        </Text>
-      </View>
-    );
+  function band({ from, until }: Dated) {
+    const share = (isOutside: (slot: DaySpan) => boolean) =>
+      `${(100 * slots.filter(isOutside).length) / slots.length}%` as const;
+    const style = { left: share(({ to }) => to < from), right: share((slot) => until !== null && slot.from > until) };
+    return <View key={from} testID="remedy" className="absolute h-1 rounded-full bg-soft" style={style} />;
   }
+
+  const lane = ({ id, label, courses, latest: { from, until } }: Lane) => (
+    <View key={id} className="gap-1" style={{ marginLeft: PLOT_MARGIN.left, marginRight: PLOT_MARGIN.right }}>
+      <View aria-hidden className="h-1 rounded-full bg-line">
+        {courses.map(band)}
+      </View>
+      <Text variant="caption" tone="soft">
+        {`${label} · ${until ? span({ from, to: until }) : t("chart.since", { day: day(from) })}`}
+      </Text>
+    </View>
+  );
 
   return (
     <>

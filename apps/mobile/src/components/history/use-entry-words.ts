@@ -1,6 +1,7 @@
-import { type Entry, IMPACTS, SYMPTOMS } from "@allergy-diary/domain";
+import { clockTimeOf, type Entry, IMPACTS, SYMPTOMS } from "@allergy-diary/domain";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormats } from "~/hooks/use-formats";
 import { useMedicines } from "~/hooks/use-medicines";
 import { useTags } from "~/hooks/use-tags";
 
@@ -11,6 +12,7 @@ export function useEntryWords() {
   const { t } = useTranslation(["common", "history", "log"]);
   const tags = useTags().byId;
   const medicines = useMedicines().byId;
+  const formats = useFormats();
   return useCallback(
     (entry: Entry) => {
       const rated = SYMPTOMS.filter((symptom) => entry.symptoms[symptom]);
@@ -19,7 +21,11 @@ export function useEntryWords() {
         t(`impact.${impact}`),
       );
       const unnamed = entry.medication !== null && t(entry.medication ? "log:medication" : "history:entry.noMedicine");
+      const word = t(`severity.${entry.severity}`);
       return {
+        word,
+        severity: t("log:severity.option", { severity: entry.severity, word }),
+        time: formats.time(clockTimeOf(entry.loggedAt)),
         symptomsAndTags: [
           ...rated.map((symptom) => `${t(`symptom.${symptom}`)}\u00a0${entry.symptoms[symptom]}`),
           ...entry.triggerTags.flatMap((id) => tags.get(id)?.name ?? []),
@@ -32,6 +38,6 @@ export function useEntryWords() {
             : t("history:entry.unaffected")),
       };
     },
-    [t, tags, medicines],
+    [t, formats, tags, medicines],
   );
 }

@@ -31,7 +31,7 @@ function TodaySoFar() {
   );
 }
 
-/** The button is 32 px high, at the foot of a 44 px target, so that its caption makes the footer no taller. */
+/** Quiet, since the numbers beside it are the quick way. */
 function FormButton() {
   const { t } = useTranslation("log");
   const db = useDatabase();
@@ -39,24 +39,22 @@ function FormButton() {
   useQuery({ ...lastDetailedEntryQuery(db), notifyOnChangeProps: [] });
   useQuery({ ...usesQuery(db), notifyOnChangeProps: [] });
   return (
-    <View className="-mt-3 items-center">
-      <Touchable
-        aria-label={t("quick.logNow")}
-        accessibilityHint={t("quick.withDetails")}
-        onPress={() => router.navigate("/log")}
-        className="justify-end"
-      >
-        <View className="min-h-8 flex-row items-center gap-1.5 rounded-md border border-line px-3">
-          <Icon of={ListPlus} />
-          <Text variant="control" tone="soft">
-            {t("quick.logNow")}
-          </Text>
-        </View>
-      </Touchable>
-      <Text aria-hidden variant="caption" tone="faint">
-        {t("quick.withDetails")}
-      </Text>
-    </View>
+    <Touchable
+      aria-label={t("quick.logNow")}
+      accessibilityHint={t("quick.withDetails")}
+      onPress={() => router.navigate("/log")}
+      className="flex-row items-center gap-2 rounded-md border border-line px-3"
+    >
+      <Icon of={ListPlus} />
+      <View className="shrink">
+        <Text variant="control" tone="soft">
+          {t("quick.logNow")}
+        </Text>
+        <Text variant="caption" tone="faint">
+          {t("quick.withDetails")}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
@@ -67,7 +65,7 @@ export function QuickLog() {
   return (
     <>
       <FollowUp />
-      <View className="flex-row items-end justify-between gap-x-3">
+      <View className="-mt-1 flex-row items-center justify-between gap-x-3">
         <View className="shrink">
           <Heading variant="strong">{t("quick.question")}</Heading>
           <TodaySoFar />

@@ -1,5 +1,13 @@
 import { changeEntries, spanEntriesQuery } from "@allergy-diary/data";
-import { coldChanges, type Day, daysBetween, hasGoodDates, isTimestamp, summariseDays } from "@allergy-diary/domain";
+import {
+  addDays,
+  coldChanges,
+  type Day,
+  daysBetween,
+  hasGoodDates,
+  isTimestamp,
+  summariseDays,
+} from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import { useState } from "react";
@@ -23,7 +31,7 @@ function ColdForm({ day }: { day: Day }) {
   const { t } = useTranslation(["log", "common"]);
   const db = useDatabase();
   const formats = useFormats();
-  const [span, setSpan] = useState({ from: day, to: day });
+  const [span, setSpan] = useState({ from: addDays(day, -1), to: day });
   const dates = { from: span.from, until: span.to };
   const isValid = hasGoodDates(dates, useToday());
   const isTooLong = isValid && daysBetween(span.from, span.to) >= MOST_DAYS;
@@ -36,6 +44,7 @@ function ColdForm({ day }: { day: Day }) {
       const undo = await changeEntries(db, coldChanges(entries, ill), new Date());
       showToast(`${t(ill ? "cold.name" : "cold.no")} · ${formats.span(span)}`, {
         topic: "answer",
+        isLocal: true,
         actions: [undoAction(() => changeEntries(db, undo, new Date()))],
       });
     });
@@ -72,7 +81,7 @@ function ColdForm({ day }: { day: Day }) {
   );
 }
 
-/** Marks a run of logged days at once, around the one that it opens on. */
+/** Marks a run of logged days at once, at first the one that it opens on and the day before. */
 export function ColdSheet() {
   const day = useRecordKey() ?? "";
   return isTimestamp(`${day}T00:00:00Z`) ? <ColdForm key={day} day={day} /> : <Redirect href="/" />;

@@ -19,6 +19,7 @@ import { Section } from "~/components/ui/section";
 import { Sheet, SLIDE } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useToday } from "~/hooks/use-clock";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { useProfile } from "~/hooks/use-profile";
 import { useTextScale } from "~/lib/text-scale";
 import type { Choice } from "./choice-rows";
@@ -70,6 +71,8 @@ export function EntryForm({ initial, original, lastEntry, offeredTags, medicineU
   const { draft, change, problems, undoRepeat } = form;
   useEffect(dismissOffersOnceOpen, []);
 
+  // The sheet slides in top first, so its lower half can be drawn a frame later.
+  const isOpening = useIsOpening();
   const [over, setOver] = useState<"tags" | "medicines" | "time">();
   const open = (list?: typeof over) => () => {
     Keyboard.dismiss();
@@ -92,7 +95,7 @@ export function EntryForm({ initial, original, lastEntry, offeredTags, medicineU
   const noteError =
     problems.note && t("note.tooLong", { length: characterCount(draft.note.trim()), limit: LIMITS.noteLength });
   const scroller = useScrollToEnd(
-    Boolean(isMending || timeError || noteError) && [form.refusals, problems.time, problems.note].join(),
+    !isOpening && Boolean(isMending || timeError || noteError) && [form.refusals, problems.time, problems.note].join(),
   );
 
   const secondAction = original ? (
@@ -145,13 +148,17 @@ export function EntryForm({ initial, original, lastEntry, offeredTags, medicineU
         <View className={rows.isRoomy ? "gap-3.5 pt-2" : "gap-1.5"}>
           {isTextLarge && <View className="flex-row">{secondAction}</View>}
           <SymptomPicker offered={symptoms} felt={draft} onChange={change} />
-          <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
-          <TagPicker choice={tags} rows={rows.tags} onMore={open("tags")} />
-          <MedicinePicker medicines={medicines} rows={rows.medicines} onMore={open("medicines")} />
-          <View className="flex-row flex-wrap items-start gap-x-1.5">
-            <TimeChip loggedAt={draft.loggedAt} onPress={open("time")} />
-            <NoteField note={draft.note} isRefused={Boolean(noteError)} onChange={(note) => change({ note })} />
-          </View>
+          {!isOpening && (
+            <>
+              <ImpactPicker affected={draft.impact} onChange={(impact) => change({ impact })} />
+              <TagPicker choice={tags} rows={rows.tags} onMore={open("tags")} />
+              <MedicinePicker medicines={medicines} rows={rows.medicines} onMore={open("medicines")} />
+              <View className="flex-row flex-wrap items-start gap-x-1.5">
+                <TimeChip loggedAt={draft.loggedAt} onPress={open("time")} />
+                <NoteField note={draft.note} isRefused={Boolean(noteError)} onChange={(note) => change({ note })} />
+              </View>
+            </>
+          )}
         </View>
         {isMending && !timeError && <Text variant="detail">{t("time.mend")}</Text>}
         <FieldError message={over !== "time" && timeError} />

@@ -30,25 +30,25 @@ function OpenQuestion({ asked: { day, entries }, question }: { asked: AskedDay; 
   async function store(said: string, changes: EntryChange[]) {
     const undo = await changeEntries(db, changes, new Date());
     const actions = [undoAction(() => changeEntries(db, undo, new Date()))];
-    showDayToast(day, `${text} ${said}`, { topic: "answer", actions });
+    showDayToast(day, said, { topic: "answer", isLocal: true, actions });
   }
-  const answer = (label: string, changes: () => EntryChange[], said = label) => (
+  const answer = (label: string, changes: () => EntryChange[], said = `${text} ${label}`) => (
     <Chip role="button" writes label={label} onPress={() => void store(said, changes()).catch(showWriteFailure)} />
   );
-  const yes = answer(t("yes"), () => changesFor(question, entries, true));
-  const no = answer(words.noOf(question), () => changesFor(question, entries, false));
+  const took = (ids: string[]) =>
+    ids.length > 0 ? t("treatments:usual.took", { names: names(ids) }) : t("treatments:usual.tookNone");
+  const yes = answer(t("yes"), () => changesFor(question, entries, true), usual.length > 0 ? took(usual) : undefined);
+  const no = answer(
+    words.noOf(question),
+    () => changesFor(question, entries, false),
+    usual.length > 0 ? took([]) : undefined,
+  );
   const about = question.kind === "tag" ? t("followUp.test") : !taken && names(usual);
 
   return (
     <View className="-mr-2.5 -mt-1.5">
-      <QuestionRow text={text} detail={[day !== today && dayName(day), about].filter(Boolean).join(" · ")}>
-        {taken
-          ? answer(
-              t("common:actions.save"),
-              () => usualChanges(entries, usual, taken),
-              names(taken) || words.noOf(question),
-            )
-          : yes}
+      <QuestionRow day={day !== today && dayName(day)} text={text} detail={about || undefined}>
+        {taken ? answer(t("common:actions.save"), () => usualChanges(entries, usual, taken), took(taken)) : yes}
         {usual.length < 2 && no}
         {usual.length > 1 && !taken && (
           <Chip role="button" label={t("treatments:usual.notAll")} onPress={() => setTaken(usual)} />
@@ -80,7 +80,8 @@ export function FollowUp() {
   const today = useToday();
   const questions = useQuestions();
   const logged = useQuickLogStore();
-  const days = [...new Set([...(logged.on === today ? logged.days : []), today])];
+  // Today, then the others in their order, so that the question stays put while more days are filled in.
+  const days = [...new Set([today, ...(logged.on === today ? logged.days : [])])];
   const { data: askedDays = [] } = useQuery({ ...askedDaysQuery(db, days), placeholderData: keepPreviousData });
   const { data: skipped } = useQuery(skippedQuestionsQuery(db));
   for (const asked of skipped ? askedDays : []) {

@@ -35,21 +35,16 @@ export function useMedicineChoice(
     onChange: (selected) => onChange(withMedicines(selected)),
   };
 
-  // Whoever adds a medicine from the form has taken it.
-  const knownBeforeAdding = useRef<string[]>(null);
+  // Whoever adds a first medicine in answer to "Medicines taken" has taken it.
+  const isAddingFirst = useRef(false);
   useEffect(() => {
-    const added = current.find(({ id }) => knownBeforeAdding.current?.includes(id) === false);
-    if (!added) return;
-    knownBeforeAdding.current = null;
-    choice.onChange([...new Set([...medicines, added.id])]);
+    if (!isAddingFirst.current || !current[0]) return;
+    isAddingFirst.current = false;
+    choice.onChange([current[0].id]);
   });
-  function add() {
-    knownBeforeAdding.current = current.map(({ id }) => id);
+  function addFirst() {
+    isAddingFirst.current = true;
     router.navigate("/medicine");
-  }
-  function openList() {
-    knownBeforeAdding.current = null;
-    router.navigate("/treatments");
   }
 
   // An entry can say yes without naming a medicine, also for someone who has some now.
@@ -71,7 +66,7 @@ export function useMedicineChoice(
     ...answers.map(({ label }) => label),
     t("log:more"),
   ];
-  return { choice, answers, labels, hasNames, add, openList };
+  return { choice, answers, labels, hasNames, addFirst };
 }
 
 type Medicines = ReturnType<typeof useMedicineChoice>;
@@ -85,7 +80,11 @@ interface MedicinePickerProps {
   onMore: () => void;
 }
 
-export function MedicinePicker({ medicines: { choice, answers, hasNames, add }, rows, onMore }: MedicinePickerProps) {
+export function MedicinePicker({
+  medicines: { choice, answers, hasNames, addFirst },
+  rows,
+  onMore,
+}: MedicinePickerProps) {
   const { t } = useTranslation("treatments");
   const label = t("form.label");
   return (
@@ -103,7 +102,7 @@ export function MedicinePicker({ medicines: { choice, answers, hasNames, add }, 
       ) : (
         <ChipRow label={label}>
           <Answers answers={answers} />
-          <Chip role="button" icon={Plus} label={t("medicine.add")} onPress={add} />
+          <Chip role="button" icon={Plus} label={t("medicine.add")} onPress={addFirst} />
         </ChipRow>
       )}
     </Section>
@@ -112,7 +111,7 @@ export function MedicinePicker({ medicines: { choice, answers, hasNames, add }, 
 
 export function AllMedicines({ medicines, onClose }: { medicines: Medicines; onClose: () => void }) {
   const { t } = useTranslation("treatments");
-  const { choice, answers, add, openList } = medicines;
+  const { choice, answers } = medicines;
   return (
     <OverForm title={t("form.label")} onClose={onClose}>
       <ChipRow label={t("form.label")}>
@@ -120,9 +119,9 @@ export function AllMedicines({ medicines, onClose }: { medicines: Medicines; onC
         <Answers answers={answers} />
       </ChipRow>
       <Card flush>
-        <Row icon={Plus} title={t("medicine.add")} onPress={add} />
+        <Row icon={Plus} title={t("medicine.add")} onPress={() => router.navigate("/medicine")} />
         <Divider />
-        <Row icon={Pill} title={t("title")} onPress={openList} />
+        <Row icon={Pill} title={t("title")} onPress={() => router.navigate("/treatments")} />
       </Card>
     </OverForm>
   );

@@ -67,7 +67,7 @@ export function SymptomPicker({ offered, felt: { symptoms: ratings, ill }, onCha
   }
 
   return (
-    <Section dense label={t("symptoms.label")} aside={hint}>
+    <Section dense label={t("symptoms.label")} aside={t("symptoms.tapAgain")}>
       <ChipRow label={t("symptoms.label")}>
         {offered.map(chip)}
         <Chip

@@ -41,18 +41,18 @@ export function useRowCounter() {
 }
 
 /**
- * The rows that tags and medicines get beside the symptoms', so that the form does not scroll. Where it scrolls anyway,
- * they get their most. `isRoomy` says that there is a row to spare.
+ * The rows that tags and medicines get beside the symptoms', so that the form does not scroll. With large text it scrolls
+ * anyway, and they get their most. `isRoomy` says that there is a row to spare.
  */
 export function useListRows(symptomRows: number, medicineLabels: string[]) {
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - Math.max(0, bottom - 12);
   const left = Math.floor((height - REST_OF_FORM) / ROW_HEIGHT) - symptomRows;
-  const isScrolling = useTextScale() > 1.1 || left < 2;
-  const spare = isScrolling ? 2 * MOST_ROWS : left;
+  const isTextLarge = useTextScale() > 1.1;
+  const spare = isTextLarge ? 2 * MOST_ROWS : Math.max(2, left);
   const medicines = Math.min(useRowCounter()(medicineLabels), MOST_ROWS, Math.ceil(spare / 2));
   const tags = Math.min(MOST_ROWS, spare - medicines);
-  return { medicines, tags, isRoomy: isScrolling || spare > medicines + tags };
+  return { medicines, tags, isRoomy: isTextLarge || spare > medicines + tags };
 }
 
 export interface Offer {

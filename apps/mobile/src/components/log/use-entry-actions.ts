@@ -1,5 +1,6 @@
 import { addEntry, attachLocation, changeEntries, deleteEntry, reinstateEntry, saveEntry } from "@allergy-diary/data";
 import { clockTimeOf, type CompleteDraft, dayBeforeTime, dayOf, localDay, type Tag } from "@allergy-diary/domain";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { showWriteFailure, type ToastAction, undoAction } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
@@ -34,16 +35,23 @@ export function useEntryDeleter() {
   const dayName = useDayName();
   const formats = useFormats();
   const showDayToast = useDayToast();
-  return async (id: string) => {
-    const entry = await deleteEntry(db, id);
-    if (!entry) return;
-    const { loggedAt, severity } = entry;
-    showDayToast(dayOf(loggedAt), t("deleted"), {
-      namesDay: true,
-      detail: t("deletedWhich", { day: dayName(dayOf(loggedAt)), time: formats.time(clockTimeOf(loggedAt)), severity }),
-      actions: [undoAction(() => reinstateEntry(db, entry))],
-    });
-  };
+  return useCallback(
+    async (id: string) => {
+      const entry = await deleteEntry(db, id);
+      if (!entry) return;
+      const { loggedAt, severity } = entry;
+      showDayToast(dayOf(loggedAt), t("deleted"), {
+        namesDay: true,
+        detail: t("deletedWhich", {
+          day: dayName(dayOf(loggedAt)),
+          time: formats.time(clockTimeOf(loggedAt)),
+          severity,
+        }),
+        actions: [undoAction(() => reinstateEntry(db, entry))],
+      });
+    },
+    [db, t, dayName, formats, showDayToast],
+  );
 }
 
 /** For an entry logged just after midnight, the toast's offer to count it for the day before. Otherwise none. */

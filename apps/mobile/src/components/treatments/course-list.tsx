@@ -8,6 +8,7 @@ import { DateFields } from "~/components/log/date-fields";
 import { IconButton } from "~/components/ui/button";
 import { Chip, ChipRow } from "~/components/ui/chip";
 import { SwitchRow } from "~/components/ui/row";
+import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { useToday } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
@@ -27,11 +28,13 @@ export function CourseList({ courses, stored, firstRecorded, onChange }: CourseL
   const { day, span } = useFormats();
   const [opened, setOpened] = useState<Course>();
 
+  const isDaily = openCourseOf(courses) !== undefined;
+
   // Switching straight back takes the switch back, where it would otherwise leave a course of one day.
   const [lastSwitch, setLastSwitch] = useState<{ before: Course[]; after: Course[] }>();
-  function switchTo(isDaily: boolean) {
+  function switchTo(starts: boolean) {
     const after =
-      lastSwitch?.after === courses ? lastSwitch.before : (isDaily ? startedOn : stoppedAfter)(courses, today);
+      lastSwitch?.after === courses ? lastSwitch.before : (starts ? startedOn : stoppedAfter)(courses, today);
     setLastSwitch({ before: courses, after });
     onChange(after);
   }
@@ -81,16 +84,20 @@ export function CourseList({ courses, stored, firstRecorded, onChange }: CourseL
     );
   }
 
+  const rows = courses.map(row).reverse();
+  // The one that goes on, or was stopped just now.
+  const current = isDaily || (openCourseOf(stored) && courses.length === stored.length) ? 1 : 0;
   return (
     <View className="gap-3">
       <SwitchRow
         bare
         title={t("course.daily")}
-        detail={t("course.otherwise")}
-        value={openCourseOf(courses) !== undefined}
+        detail={t(stored.length === 0 ? "course.otherwise" : isDaily ? "course.toStop" : "course.toRestart")}
+        value={isDaily}
         onChange={switchTo}
       />
-      {courses.map(row).reverse()}
+      {rows.slice(0, current)}
+      {rows.length > current && <Section label={t("course.earlier")}>{rows.slice(current)}</Section>}
     </View>
   );
 }

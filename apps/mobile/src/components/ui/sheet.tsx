@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import { TOAST_MARGIN, useToastsHeight } from "~/stores/toast-room-store";
 import { Body, type BodyProps } from "./body";
 import { IconButton } from "./button";
 import { Heading } from "./text";
+import { dismissLocalToasts } from "./toast";
 
 interface SheetProps extends BodyProps {
   title: string;
@@ -46,6 +47,7 @@ export function Sheet({ title, action, pinned, full, isCovered, onClose = goBack
   const { top } = useSafeAreaInsets();
   const [available, setAvailable] = useState(useWindowDimensions().height);
   useAndroidBack(onClose);
+  useEffect(dismissLocalToasts, []);
   const room = available - top - TOP_GAP - HANDLE_HEIGHT;
   // Toasts stand above a short sheet. A tall one clears room for them, so that they cover nothing of it.
   const [height, setHeight] = useState(0);

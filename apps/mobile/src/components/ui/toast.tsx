@@ -22,6 +22,8 @@ export interface ToastOptions {
   tone?: "chalk" | "danger";
   /** A toast takes the place of the last one on its topic. */
   topic?: string;
+  /** It goes when a sheet opens, since what it offers can be done elsewhere too. */
+  isLocal?: boolean;
   /** However it ends, also when another takes its place. */
   onClose?: () => void;
 }
@@ -39,7 +41,7 @@ const MOST_AT_ONCE = 12;
 export const TOAST_MS = 8000;
 
 // The library's own timer stands still while a toast is touched, which would let a toast outlive what it offers.
-const shown = new Map<string, { endsAt: number; timer: ReturnType<typeof setTimeout>; onClose?: () => void }>();
+const shown = new Map<string, ToastOptions & { endsAt: number; timer: ReturnType<typeof setTimeout> }>();
 
 function forget(id: string) {
   const { timer, onClose } = shown.get(id) ?? {};
@@ -55,6 +57,8 @@ export function dismissToast(topic: string) {
 }
 
 export const dismissToasts = () => [...shown.keys()].forEach(dismissToast);
+
+export const dismissLocalToasts = () => shown.forEach(({ isLocal }, id) => isLocal && dismissToast(id));
 
 /** Timers stand still while a phone sleeps. */
 const dismissOverdue = () => shown.forEach(({ endsAt }, id) => endsAt <= Date.now() && dismissToast(id));
@@ -94,13 +98,18 @@ function ToastCard({ id, message, detail, actions = [], tone }: ToastOptions & {
 }
 
 /** A plain notice gives way to the next toast. One with actions stays its full time, so no Undo is lost to another. */
-export function showToast(message: string, { topic, onClose, ...options }: ToastOptions = {}) {
+export function showToast(message: string, { topic, isLocal, onClose, ...options }: ToastOptions = {}) {
   const { actions, detail, tone } = options;
   const id = topic ?? (actions ? newId() : NOTICE);
   if (id !== NOTICE) dismissToast(NOTICE);
   forget(id);
   const duration = actions || detail || tone ? TOAST_MS : NOTICE_MS;
-  shown.set(id, { endsAt: Date.now() + duration, timer: setTimeout(() => dismissToast(id), duration), onClose });
+  shown.set(id, {
+    endsAt: Date.now() + duration,
+    timer: setTimeout(() => dismissToast(id), duration),
+    isLocal,
+    onClose,
+  });
   toast.custom(<ToastCard id={id} message={message} {...options} />, {
     id,
     duration: Infinity,
