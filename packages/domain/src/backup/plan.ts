@@ -135,6 +135,10 @@ export function* planRestore(diary: Holdings, file: Incoming, options: RestoreOp
       ? yield* stillRight(diary.conditions, listed, profile, keptFrom)
       : diary.conditions;
 
+  // Until a day is over, the latest answer stands, so that a withdrawn forecast does not come back.
+  const betterConditions = (held: Conditions, offered: Conditions) =>
+    held.date < today ? mergeConditions(offered, held) : held;
+
   const places = yield* mergeByKey("places", here.places, file.places, (held) => held);
   const deletedHere = {
     entries: entries.deletedHere,
@@ -151,7 +155,7 @@ export function* planRestore(diary: Holdings, file: Incoming, options: RestoreOp
     medicines: medicines.records,
     remedies: without(remedies.records, deletedHere.remedies),
     entries: entries.records,
-    conditions: yield* mergeByKey("conditions", known, listed, (held, offered) => mergeConditions(offered, held)),
+    conditions: yield* mergeByKey("conditions", known, listed, betterConditions),
     places: wanted.slice(0, room),
     briefs: yield* mergeByKey(
       "briefs",

@@ -169,6 +169,11 @@ test("conditions merge by day and place, and the better source wins", () => {
   ).toEqual([]);
 });
 
+test("a forecast that has been withdrawn does not come back while its day lasts", () => {
+  const here = { conditions: [conditions({ source: { pollen: "estimate" } })] };
+  expect(plan(here, { conditions: [conditions()] }, { today: "2026-06-19" }).isIdle).toBe(true);
+});
+
 test("saved places that do not fit are named", () => {
   const here = { places: [..."ABCDEFGHI"].map(place) };
   const { writes, placesLeftOut } = plan(here, { places: ["A", "Oslo", "Lima", "Perth"].map(place) });
