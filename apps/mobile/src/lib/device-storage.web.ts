@@ -11,18 +11,24 @@ const OTHER_TAB_WAIT_MS = 1500;
 
 let isOurs = false;
 
-/** A browser lets one tab use the database file. The lock is held until this tab closes. */
-function claimForThisTab() {
-  return new Promise<void>((resolve, reject) => {
-    const hold = () => {
-      isOurs = true;
-      resolve();
-      return new Promise(() => undefined);
+/** Resolves to whether the lock was granted. It is then held until this tab closes. */
+const holdLock = (options: LockOptions) =>
+  new Promise<boolean>((resolve) => {
+    const hold = (lock: Lock | null) => {
+      resolve(lock !== null);
+      return lock && new Promise(() => undefined);
     };
-    navigator.locks
-      .request(DATABASE_NAME, { signal: AbortSignal.timeout(OTHER_TAB_WAIT_MS) }, hold)
-      .catch((cause: unknown) => reject(new OpenError("otherTab", cause)));
+    navigator.locks.request(DATABASE_NAME, options, hold).catch(() => resolve(false));
   });
+
+/** A browser lets one tab use the database file. A free lock has no time limit, which a stalled start could miss. */
+async function claimForThisTab() {
+  const takeIfFree = () => holdLock({ ifAvailable: true });
+  isOurs =
+    (await takeIfFree()) ||
+    (await holdLock({ signal: AbortSignal.timeout(OTHER_TAB_WAIT_MS) })) ||
+    (await takeIfFree());
+  if (!isOurs) throw new OpenError("otherTab");
 }
 
 const POOL = "expo-sqlite";
