@@ -15,14 +15,15 @@ export interface Slots {
   slots: DaySpan[];
 }
 
-const MOST_BARS = 100;
+/** Beyond these, a bar would be too thin to tap. */
+const MOST_DAYS = { day: 100, week: 366 };
 const STEP_START = { day: (day: Day) => day, week: weekStart, month: monthStart };
 const LONGEST_STEP = { day: 1, week: 7, month: 31 };
 
 /** Days; over a long period, weeks or months. */
 export function slotsOf({ from, to }: DaySpan): Slots {
   const length = daysBetween(from, to) + 1;
-  const step = length <= MOST_BARS ? "day" : length <= 7 * MOST_BARS ? "week" : "month";
+  const step = length <= MOST_DAYS.day ? "day" : length <= MOST_DAYS.week ? "week" : "month";
   const startOf = STEP_START[step];
   const slots: DaySpan[] = [];
   for (let start = from; start <= to;) {

@@ -16,8 +16,8 @@ test.each([
   [1, "day"],
   [100, "day"],
   [101, "week"],
-  [700, "week"],
-  [701, "month"],
+  [366, "week"],
+  [367, "month"],
 ])("the slots of %d days are %ss that hold each day once", (length, step) => {
   const span = { from: "2024-01-31", to: addDays("2024-01-31", length - 1) };
   const cut = slotsOf(span);

@@ -8,6 +8,8 @@ interface Tick {
 
 const CHARACTER_WIDTH = 6.4;
 const LABEL_GAP = 6;
+/** A longer chart names only its years. */
+const MONTHS_NAMED = 23;
 
 export const labelWidth = (label: string) => label.length * CHARACTER_WIDTH;
 
@@ -16,6 +18,7 @@ function candidatesOf({ step, slots }: Slots, { day }: Formats): Tick[] {
   return slots.flatMap(({ from, to }, index) => {
     if (step === "day" && last < 8) return { index, label: day(from, "weekday") };
     if (step === "day") return (last - index) % 7 === 0 ? { index, label: day(from, "short") } : [];
+    if (step === "month" && last < MONTHS_NAMED) return { index, label: day(from, "monthYear") };
     if (step === "month") return from.endsWith("-01-01") ? { index, label: day(from, "year") } : [];
     const beginsMonth = from.endsWith("-01") || from.slice(0, 7) !== to.slice(0, 7);
     return beginsMonth ? { index, label: day(to, "monthShort") } : [];

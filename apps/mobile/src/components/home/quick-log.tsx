@@ -1,17 +1,17 @@
 import { dayEntriesQuery, lastDetailedEntryQuery, usesQuery } from "@allergy-diary/data";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import ListPlus from "lucide-react-native/icons/list-plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FollowUp } from "~/components/log/follow-up";
 import { SeverityPicker } from "~/components/log/severity-picker";
 import { useSeverityLogger } from "~/components/log/use-severity-logger";
-import { Icon } from "~/components/ui/icon";
 import { Heading, Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
+import { useTextScale } from "~/lib/text-scale";
+import { textSizes } from "~/styles/tokens";
 
 function TodaySoFar() {
   const { t } = useTranslation(["log", "common"]);
@@ -35,26 +35,33 @@ function TodaySoFar() {
 function FormButton() {
   const { t } = useTranslation("log");
   const db = useDatabase();
+  const captionHeight = textSizes.caption[1] * useTextScale() + 4;
   // What a new form needs is kept read, so that it opens in one drawing.
   useQuery({ ...lastDetailedEntryQuery(db), notifyOnChangeProps: [] });
   useQuery({ ...usesQuery(db), notifyOnChangeProps: [] });
   return (
-    <Touchable
-      aria-label={t("quick.logNow")}
-      accessibilityHint={t("quick.withDetails")}
-      onPress={() => router.navigate("/log")}
-      className="flex-row items-center gap-2 rounded-md border border-line px-3"
-    >
-      <Icon of={ListPlus} />
-      <View className="shrink">
-        <Text variant="control" tone="soft">
-          {t("quick.logNow")}
-        </Text>
+    <View>
+      <Touchable
+        aria-label={t("quick.logNow")}
+        accessibilityHint={t("quick.withDetails")}
+        onPress={() => router.navigate("/log")}
+        className="items-center rounded-md border border-line px-4 pt-1"
+        style={{ paddingBottom: captionHeight }}
+      >
+        <Text variant="control">{t("quick.logNow")}</Text>
+      </Touchable>
+      {/* It lies on the button as its hint, and is no part of its name. */}
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="items-center px-3"
+        style={{ height: captionHeight, marginTop: -captionHeight }}
+      >
         <Text variant="caption" tone="faint">
           {t("quick.withDetails")}
         </Text>
       </View>
-    </Touchable>
+    </View>
   );
 }
 

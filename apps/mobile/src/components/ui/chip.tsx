@@ -2,6 +2,8 @@ import clsx from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useTextScale } from "~/lib/text-scale";
+import { textSizes } from "~/styles/tokens";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -31,6 +33,29 @@ export interface ChipProps extends Pick<
 
 export const selectableBox = (selected: boolean) => (selected ? "border-soft bg-chalk/15" : "border-line bg-raised");
 
+/** It grows less than other text, so that it stays clear of the chip's label. */
+function CornerNumber({ number }: { number: number }) {
+  const scale = Math.min(1.25, useTextScale());
+  const [fontSize, lineHeight] = textSizes.caption.map((size) => size * scale);
+  return (
+    <View
+      className={clsx(
+        "absolute -right-0.5 top-0 min-w-4.5 items-center rounded-full px-1 py-[1px]",
+        number > 0 ? "bg-chalk" : "bg-edge",
+      )}
+    >
+      <Text
+        variant="caption"
+        tone={number > 0 ? "page" : "chalk"}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight }}
+      >
+        {number}
+      </Text>
+    </View>
+  );
+}
+
 /** The pill is 36 px high, inside a 44 px target. */
 export function Chip({ label, role = "checkbox", selected = false, icon, badge, tight, ...props }: ChipProps) {
   const tone = selected ? "chalk" : "soft";
@@ -56,18 +81,7 @@ export function Chip({ label, role = "checkbox", selected = false, icon, badge, 
           </Text>
         ) : null}
       </View>
-      {badge !== undefined && (
-        <View
-          className={clsx(
-            "absolute -right-0.5 top-0 min-w-4.5 items-center rounded-full px-1 py-[1px]",
-            badge > 0 ? "bg-chalk" : "bg-edge",
-          )}
-        >
-          <Text variant="caption" tone={badge > 0 ? "page" : "chalk"} maxFontSizeMultiplier={1.3}>
-            {badge}
-          </Text>
-        </View>
-      )}
+      {badge !== undefined && <CornerNumber number={badge} />}
     </Touchable>
   );
 }
