@@ -66,7 +66,7 @@ test("the preview follows the question and a tag left out, and page one alone is
   await expect(preview).toContainText("Days answered");
   await app.tap("Tags: 5 of 5");
   await app.tap("Cat", "checkbox");
-  await expect(preview).toContainText("Some tags were left out");
+  await expect(preview).not.toContainText("Days answered");
   await app.tap("Add a question");
   await page.keyboard.type("Could it be the <b>dog?");
   await expect(preview).toContainText("Could it be the <b>dog?");

@@ -90,7 +90,7 @@ describe("with a private tag on September's bad days", () => {
     await tap("Therapy", "checkbox");
     await find("button", "Tags: 0 of 1");
     const { text } = await share("Share PDF");
-    expect(text).toContain("Some tags were left out");
+    expect(text).not.toContain("tags were left out");
     expect(text).not.toContain("Therapy");
 
     await quit();

@@ -5,6 +5,7 @@ import type { LikeSides, Side } from "./comparison";
 import { daysInShort } from "./counts";
 import type { Count, Figures } from "./figures";
 import { meanLevel } from "./levels";
+import { someOf } from "./lists";
 import type { Report } from "./model";
 import { labelled, ownWords, type Wording } from "./wording";
 
@@ -23,6 +24,8 @@ const COUNTS: [label: string, countOf: (figures: Figures) => Count][] = [
   ["asNeededDays", ({ asNeeded }) => asNeeded],
   ["affectedDays", ({ affected }) => affected],
   ["wheezeDays", ({ wheeze }) => wheeze],
+  ["relieverDays", ({ rescue }) => rescue.reliever],
+  ["oralSteroidDays", ({ rescue }) => rescue.oralSteroid],
 ];
 
 const sidesOf = (comparisons: readonly LikeSides[]) => comparisons.flatMap(({ earlier, later }) => [earlier, later]);
@@ -33,7 +36,7 @@ function countRows(sides: readonly Side[], { t }: Wording) {
     if (index > 0 && counts.every(({ days }) => days === 0)) return [];
     const cells = counts.map((count): ComparedCell => {
       if (count.days > 0 || count.said === count.of) return { text: daysInShort(count), share: count.days / count.of };
-      return { text: t(count.said > 0 ? "noneNoted" : "notRecorded") };
+      return { text: t("noneNoted") };
     });
     return { label: t(label), cells };
   });
@@ -62,10 +65,7 @@ function changeRow({ comparisons, treatments }: Report, { t }: Wording) {
     return inUse(side).flatMap((treatment) => (others.includes(treatment) ? [] : ownWords(treatment.name)));
   };
   const lists = comparisons.flatMap(({ earlier, later }) => [only(earlier, later), only(later, earlier)]);
-  const cells = lists.map((names): ComparedCell => {
-    const shown = [...names.slice(0, MOST_NAMES), ...(names.length > MOST_NAMES ? ["…"] : [])];
-    return { text: shown.join(", ") || "–" };
-  });
+  const cells = lists.map((names): ComparedCell => ({ text: someOf(names, MOST_NAMES).join(", ") || "–" }));
   return lists.some(({ length }) => length > 0) ? [{ label: t("compared.change"), cells }] : [];
 }
 

@@ -1,5 +1,5 @@
 import type { Count } from "./figures";
-import type { Wording } from "./wording";
+import { countOfDays, type Wording } from "./wording";
 
 export const STRESS = "**";
 
@@ -23,6 +23,10 @@ export const ofAllDays = (wording: Wording, count: Count, length: number) =>
 
 /** "≥ 31", in a table or a list. "At least none" says nothing, so it is a dash. */
 export function daysInShort(count: Count) {
-  if (!isMinimum(count)) return String(count.days);
+  if (!isMinimum(count) && count.of > 0) return String(count.days);
   return count.days > 0 ? `≥\u00a0${count.days}` : "–";
 }
+
+/** "≥ 31 days", beside a name that a bare number would give a score or a dose. */
+export const daysWithUnit = (wording: Wording, count: Count) =>
+  `${isMinimum(count) ? "≥\u00a0" : ""}${countOfDays(wording, count.days)}`;

@@ -2,7 +2,7 @@ import { type Day, dayOf } from "../calendar";
 import { tookAsNeeded } from "../courses";
 import { type DiaryDay, summariseDays } from "../diary-days";
 import type { Entry, Medicine } from "../records";
-import type { MedicineKind, Symptom } from "../vocabulary";
+import { isOneOf, type MedicineKind, type Symptom } from "../vocabulary";
 
 export interface ReportDay extends DiaryDay {
   /** An entry says that medicine was taken, but not which. */
@@ -70,3 +70,5 @@ export const tookKind = (kind: MedicineKind) => took((medicine) => medicine.kind
 
 /** They are taken for an attack, so they stand with wheeze. */
 export const RESCUE_KINDS = ["reliever", "oralSteroid"] as const;
+
+export const isRescue = ({ kind }: Medicine) => isOneOf(RESCUE_KINDS, kind);

@@ -10,18 +10,27 @@ export function rankedFindings({ analysis: { findings, maskedFindings, betterDay
   return [...[...findings, ...maskedFindings].sort((a, b) => gradeOf(b) - gradeOf(a)), ...betterDays];
 }
 
-/** With its threshold and a star where it rests on estimates, or with whether the tag was tested. */
+/** With its threshold, or a star where it rests on estimates, or with whether the tag was tested. */
 export function nameOfFinding(wording: Wording, finding: Finding) {
   const name = analysisWords(wording).title(finding);
-  if (finding.kind === "tag")
-    return wording.t(finding.tested ? "findings.testedTag" : "findings.tag", { name: ownWords(name) });
+  if (finding.kind === "tag") {
+    const state = finding.tested ? "testedTag" : finding.verdict === "unclear" ? "openTag" : "tag";
+    return wording.t(`findings.${state}`, { name: ownWords(name) });
+  }
+  if (finding.estimated) return `${name}*`;
   const { family, sign, limit } = parseFactor(finding.factor);
   const threshold =
     family === "temp" || family === "wind" || family === "rain"
       ? wording.measure(family, limit)
       : `${limit}${family === "aqi" ? "\u00a0AQI" : family === "humidity" ? "\u00a0%" : ""}`;
-  return `${name} (${sign}\u00a0${threshold})${finding.estimated ? "*" : ""}`;
+  return `${name} (${sign}\u00a0${threshold})`;
 }
+
+/** Insights' word, except that to a doctor "worth a test" means a skin prick or a blood test. */
+export const gradeOfFinding = (wording: Wording, finding: Finding) =>
+  finding.verdict === "worthATest"
+    ? wording.t("insights:evidence.hint")
+    : analysisWords(wording).findingVerdict(finding);
 
 /** The stretch of diary that the findings rest on. */
 export function basisOf({ analysis: { span }, ofWholeDiary }: Report, wording: Wording) {
@@ -41,12 +50,10 @@ export function whyNoFindings({ analysis }: Report, { t }: Wording) {
   return coverage.compared === 0 ? t("findings.notCompared") : t("findings.none", { factors: coverage.compared });
 }
 
-export const caveatsOf = ({ leavesOutTags }: Report, { t }: Wording, findings: readonly Finding[]) =>
+export const caveatsOf = ({ t }: Wording, findings: readonly Finding[]) =>
   sentences([
     findings.length > 0 && t("findings.method"),
-    findings.some((finding) => finding.kind !== "tag" && !isBacked(finding)) &&
-      t("findings.hints", { hint: t("insights:evidence.hint") }),
+    !findings.every(isBacked) && t("findings.hints", { hint: t("insights:evidence.hint") }),
     findings.some(({ kind, tested }) => kind === "tag" && !tested) && t("findings.tagBias"),
     findings.some(({ estimated }) => estimated) && t("findings.estimated"),
-    leavesOutTags && t("tagsLeftOut"),
   ]);

@@ -1,10 +1,11 @@
 import { IMPACTS, SYMPTOMS } from "../vocabulary";
-import { amount, daysInShort, daysInWords, ofAllDays, ofLoggedDays, stressed } from "./counts";
-import { RESCUE_KINDS } from "./days";
+import { amount, daysInWords, daysWithUnit, ofAllDays, ofLoggedDays, stressed } from "./counts";
+import { isRescue, RESCUE_KINDS } from "./days";
 import type { Count } from "./figures";
+import { someOf } from "./lists";
 import type { Report } from "./model";
 import { lengthOf } from "./period";
-import { countOfDays, labelled, sentences, type Wording } from "./wording";
+import { countOfDays, labelled, ownWords, sentences, type Wording } from "./wording";
 
 /** One of the lines that sum the period up, on the page and in the text. */
 export interface Headline {
@@ -20,6 +21,7 @@ export interface Headline {
 type Line = (report: Report, wording: Wording) => Headline | null;
 
 const LATEST_COURSES = 3;
+const MOST_NAMES = 2;
 
 const howOften: Line = ({ period, figures: { symptomDays: count }, pattern: { longestRun, mayBeLonger } }, wording) => {
   const { t } = wording;
@@ -27,21 +29,23 @@ const howOften: Line = ({ period, figures: { symptomDays: count }, pattern: { lo
   if (count.days === 0 && count.said < length)
     return count.said > 0 ? { label: t("often.label"), answer: t("often.none", { days: count.said }) } : null;
 
+  const hasWeeks = length >= 14;
   const isLeast = count.said < length;
   const exact = (7 * count.days) / length;
   // A minimum is rounded down, so that it stays one.
   const perWeek = isLeast ? Math.floor(exact * 10 + 1e-9) / 10 : exact;
   const days = ofAllDays(wording, count, length);
   const answer = [
-    length < 7 || (isLeast && perWeek === 0)
+    !hasWeeks || (isLeast && perWeek === 0)
       ? t("often.days", { days })
       : t("often.perWeek", { days, perWeek: stressed(amount(wording, wording.number(perWeek, 1), isLeast)) }),
-    !longestRun && !mayBeLonger && length >= 7 && count.days > 0 && t("often.noRun"),
+    !longestRun && !mayBeLonger && hasWeeks && count.days > 0 && t("often.noRun"),
   ];
-  const run = longestRun && {
-    weeks: stressed(amount(wording, longestRun.weeks, mayBeLonger)),
-    span: wording.span(longestRun),
-  };
+  const run = hasWeeks &&
+    longestRun && {
+      weeks: stressed(amount(wording, longestRun.weeks, mayBeLonger)),
+      span: wording.span(longestRun),
+    };
   return { label: t("often.label"), answer: sentences([...answer, run && t("often.run", run)]) };
 };
 
@@ -55,7 +59,7 @@ const howBad: Line = ({ period, figures, comparisons }, wording) => {
   const answer = [
     !isCompared &&
       meanSeverity.value !== null &&
-      t("bad.mean", { mean: `${stressed(number(meanSeverity.value, 1))} (${countOfDays(wording, meanSeverity.of)})` }),
+      t("bad.mean", { mean: `${number(meanSeverity.value, 1)} (${countOfDays(wording, meanSeverity.of)})` }),
     !isCompared && badDays.days > 0 && t("bad.days", { days: ofAllDays(wording, badDays, lengthOf(period)) }),
     t("bad.worst", { worst: stressed(String(worst)) }),
     csms.value !== null &&
@@ -79,11 +83,18 @@ const dailyLife: Line = ({ figures: { affected, impact } }, wording) => {
   return { label: t("affected"), answer };
 };
 
-const onTreatment: Line = ({ treatments: { badDespite: count } }, wording) => {
+const onTreatment: Line = ({ treatments: { badDespite: count, regular } }, wording) => {
   if (count.days === 0) return null;
   const { t } = wording;
   const days = `${daysInWords(wording, count)} ${t("ofLoggedDue", { count: count.of })}`;
-  return { label: t("despite.label"), answer: t("despite.days", { days }) };
+  const names = regular.flatMap(({ name, medicine, daysDue }) =>
+    medicine && !isRescue(medicine) && daysDue > 0 ? ownWords(name) : [],
+  );
+  return {
+    label: t("despite.label"),
+    answer: t("despite.days", { days }),
+    basis: someOf(names, MOST_NAMES).join(", "),
+  };
 };
 
 /** Wheeze can mean asthma, so it and what is taken for it are never left to be found in a table. */
@@ -114,12 +125,16 @@ const wheezeAndRescue: Line = ({ figures: { wheeze, rescue, colds }, treatments:
   return { label: first.name, answer: sentences(answer), basis: sentences(basis), tone: "alert" };
 };
 
-const coldDays: Line = ({ figures: { colds } }, wording) => {
+const coldDays: Line = ({ figures: { colds, daysLogged } }, wording) => {
   if (colds.of === 0) return null;
   const { t } = wording;
   const mean = colds.value !== null && t("bad.mean", { mean: wording.number(colds.value, 1) });
   const days = stressed(countOfDays(wording, colds.of));
-  return { label: t("csv.ill"), answer: sentences([t("colds", { days }), mean]), tone: "minor" };
+  return {
+    label: t("csv.ill"),
+    answer: sentences([t("colds", { days }), mean, t("coldsLeave", { days: daysLogged - colds.of })]),
+    tone: "minor",
+  };
 };
 
 const symptoms: Line = ({ figures }, wording) => {
@@ -133,11 +148,15 @@ const symptoms: Line = ({ figures }, wording) => {
   const present = rated
     .filter(({ days }) => days > 0)
     .map(({ name, mean, ...count }) =>
-      sentences([name, stressed(daysInShort(count)), mean.value !== null && `(${wording.number(mean.value, 1)})`]),
+      sentences([
+        name,
+        stressed(daysWithUnit(wording, count)),
+        mean.value !== null && `(${wording.number(mean.value, 1)})`,
+      ]),
     );
   const absent = rated.flatMap(({ name, days, said }) => (days === 0 ? `${name} (${countOfDays(wording, said)})` : []));
   const basis = [
-    present.length > 0 && t("symptoms.key", { of: t("ofLogged", { count: figures.badDays.of }) }),
+    rated.some(({ mean }) => mean.value !== null) && t("symptoms.key"),
     absent.length > 0 && t("symptoms.absent", { names: absent.join(", ") }),
   ];
   const [answer, ...small] = [present.join(" · "), sentences(basis)].filter(Boolean);

@@ -29,3 +29,7 @@ export function runsOf<Item>(items: readonly Item[], continues: (before: Item, i
   }
   return runs;
 }
+
+/** The first few, and an ellipsis for the rest. */
+export const someOf = (names: readonly string[], most: number) =>
+  names.length > most ? [...names.slice(0, most), "…"] : names;

@@ -38,6 +38,9 @@ export function* mentionsOf(report: Report, format: ReportFormat, wordings: read
   const labels = [...treatments.regular, ...treatments.asNeeded.map(({ medicine }) => medicine)].map(
     ({ name }) => name,
   );
+  // A verdict's reason can name another treatment.
+  for (const { result } of treatments.regular)
+    if (result?.otherChange?.kind === "treatment") labels.push(result.otherChange.label);
   const namers = wordings.map((wording) => tagNamer(wording, leftOutTags));
   const mentions = yield* mapInSteps(leftOutTags, (tag): Mention => {
     const [shown = tag.label, ...others] = namers.map((nameOf) => nameOf(tag));

@@ -44,8 +44,6 @@ export interface Report extends Pick<Analysed, "period" | "today" | "analysis" |
   /** All the diary's, but for those left out. */
   includedTags: Tag[];
   leftOutTags: Tag[];
-  /** The report would otherwise have named one of them. */
-  leavesOutTags: boolean;
   /** Those that were ticked, most often first. */
   tags: { tag: Tag; days: number }[];
 }
@@ -113,7 +111,6 @@ export function* buildReport(analysed: Analysed, withNotes: boolean, onProgress?
     },
     includedTags,
     leftOutTags: diary.tags.filter(isLeftOut),
-    leavesOutTags: analysed.tagsInScope.some(isLeftOut),
     tags: tickedTags(days, includedTags),
   };
 }

@@ -2,7 +2,7 @@ import { analysisWords, type Finding } from "../analysis";
 import { comparisonTable } from "./comparison-words";
 import { STRESS } from "./counts";
 import { notedEntries, scalesSentence, sourcesSentence, tagCounts } from "./facts";
-import { basisOf, caveatsOf, isBetter, nameOfFinding, rankedFindings, whyNoFindings } from "./findings";
+import { basisOf, caveatsOf, gradeOfFinding, isBetter, nameOfFinding, rankedFindings, whyNoFindings } from "./findings";
 import { headlinesOf } from "./headlines";
 import { chunksOf } from "./lists";
 import type { Report } from "./model";
@@ -56,7 +56,7 @@ function findingLines(report: Report, wording: Wording) {
       ...words.figures(finding),
       daysWith: countOfDays(wording, finding.daysWith),
       daysWithout: countOfDays(wording, finding.daysWithout),
-      evidence: words.findingVerdict(finding),
+      evidence: gradeOfFinding(wording, finding),
     });
     return sentences([labelled(wording, nameOfFinding(wording, finding), value), words.mask(finding)]);
   }
@@ -65,7 +65,7 @@ function findingLines(report: Report, wording: Wording) {
     whyNoFindings(report, wording),
     ...findings.filter((finding) => !isBetter(finding)).map((finding) => bullet(line(finding))),
     ...list(t("findings.better"), findings.filter(isBetter).map(line)),
-    caveatsOf(report, wording, findings),
+    caveatsOf(wording, findings),
   ];
 }
 

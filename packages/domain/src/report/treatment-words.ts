@@ -1,5 +1,5 @@
 import { analysisWords } from "../analysis";
-import { daysInShort, isMinimum, ofLoggedDays, STRESS } from "./counts";
+import { daysInShort, daysWithUnit, isMinimum, ofLoggedDays, STRESS } from "./counts";
 import type { Report } from "./model";
 import type { Treatment } from "./treatments";
 import { countOfDays, ownWords, sentences, type Wording } from "./wording";
@@ -47,12 +47,16 @@ function accountOf({ taken, daysDue, longestBreak, result }: Treatment, wording:
   ]);
 }
 
+/** Under seasons that plainly differ, "not clear" would read as a contradiction without its reason. */
+const doubtOf = ({ result }: Treatment, wording: Wording) =>
+  result?.verdict === "unclear" && analysisWords(wording).treatmentReason(result);
+
 export const treatmentLines = ({ treatments }: Report, wording: Wording) =>
   treatments.regular.map((treatment): TreatmentLine => ({
     name: ownWords(treatment.name),
     kind: wording.t(treatment.medicine ? `common:medicineKind.${treatment.medicine.kind}` : "remedies.one"),
     when: whenOf(treatment, wording),
-    account: accountOf(treatment, wording),
+    account: sentences([accountOf(treatment, wording), doubtOf(treatment, wording)]),
     verdict: treatment.result ? analysisWords(wording).treatmentVerdict(treatment.result) : "",
   }));
 
@@ -68,11 +72,11 @@ export function asNeededDays({ figures: { asNeeded } }: Report, wording: Wording
 }
 
 /** Each medicine that was taken as needed, with its days. */
-export const asNeededNames = ({ treatments }: Report, { t }: Wording) =>
+export const asNeededNames = ({ treatments }: Report, wording: Wording) =>
   treatments.asNeeded.map(({ medicine: { name, kind }, count, coldDays }) =>
     sentences([
-      `${ownWords(name)} (${t(`common:medicineKind.${kind}`)})`,
-      count.days > 0 && daysInShort(count),
-      coldDays > 0 && t("withCold", { days: count.days > 0 ? `+${coldDays}` : coldDays }),
+      `${ownWords(name)} (${wording.t(`common:medicineKind.${kind}`)})`,
+      count.days > 0 && daysWithUnit(wording, count),
+      coldDays > 0 && wording.t("withCold", { days: count.days > 0 ? `+${coldDays}` : countOfDays(wording, coldDays) }),
     ]),
   );

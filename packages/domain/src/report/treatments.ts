@@ -3,9 +3,8 @@ import { type Day, daysBetween, eachDay } from "../calendar";
 import { isAsNeeded, isInCourse } from "../courses";
 import type { Course, Medicine, Remedy } from "../records";
 import type { DaySpan } from "../severity-series";
-import { isOneOf } from "../vocabulary";
 import type { Analysed } from "./analysed";
-import { type ReportDay, RESCUE_KINDS, took, tookKind } from "./days";
+import { isRescue, type ReportDay, took, tookKind } from "./days";
 import { type Count, countOf, isBad, withoutColds } from "./figures";
 import { runsOf } from "./lists";
 import { isWithin, lengthOf, overlap } from "./period";
@@ -39,8 +38,6 @@ export interface Treatments {
 
 /** Steroid tablets this many days apart are one course with days left blank. */
 const SAME_COURSE_DAYS = 7;
-
-const isRescue = ({ kind }: Medicine) => isOneOf(RESCUE_KINDS, kind);
 
 const spansOf = (courses: readonly Course[], period: DaySpan) =>
   courses

@@ -38,11 +38,13 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     ];
     const words = wordsFor({ entries, medicines: [medicine("m", "antihistamine", "Cetirizine")] });
     expect(words).toContain(
-      "How often Symptoms on 21 of 28 days, or 5.3 a week. Weeks running with 4 or more 2 (3 Jun – 16 Jun 2026). " +
+      "How often Symptoms on 21 of 28 days, or 5.3 a week. Weeks running with 4+ symptom days 2 (3 Jun – 16 Jun 2026). " +
         "How bad Mean severity 2.0 (28 days). Severity 3 or more on 10 of 28 days. Worst 4 of 5. " +
         "Daily life affected Sleep at least 14 of 28 logged days. Work or school at least 10. ",
     );
-    expect(words).toMatch(/As-needed medicine On at least 14 of 28 logged days\W+Cetirizine \(Antihistamine\) ≥ 10/);
+    expect(words).toMatch(
+      /As-needed medicine On at least 14 of 28 logged days\W+Cetirizine \(Antihistamine\) ≥ 10 days/,
+    );
   });
 
   test.each([
@@ -66,7 +68,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     ];
     const words = wordsFor({ entries });
     expect(words).toMatch(
-      /Sleep at least 4 of 61 logged days\. Wheeze On at least 4 of 61 logged days.*Sneezing ≥ 4 \(2\.0\)/,
+      /Sleep at least 4 of 61 logged days\. Wheeze On at least 4 of 61 logged days.*Sneezing ≥ 4 days \(2\.0\)/,
     );
     expect(words).toContain("Absent whenever rated Cough (4 days).");
     expect(words).not.toMatch(/4 of 4|Skin itch/);
@@ -81,7 +83,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const before = [...day("2026-06-10", "spray"), ...day("2026-06-21", "tablet"), entry("2026-06-22")];
     expect(wordsFor({ entries: before, medicines })).not.toContain("On daily medicine");
     expect(wordsFor({ entries: [...before, ...day("2026-06-23", "spray")], medicines })).toContain(
-      "Taken, and still severity 3 or more, on 1 of 3 logged days in its course.",
+      "Severity 3 or more despite it on 1 of 3 logged days in its course.",
     );
   });
 
@@ -97,7 +99,8 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const words = wordsFor({ entries, medicines });
     expect(words).toMatch(/Spray\W+Steroid nasal spray\W+since 11 Jun 2026/);
     expect(words).toContain("Taken on 10 days, missed on 5; not noted on 5. Longest known break 3 days.");
-    expect(words).toMatch(/Not clear|Too early to say/);
+    expect(words).toMatch(/Not clear/);
+    expect(words).toContain("A verdict takes 14 logged days before its start.");
     expect(words).toContain("As-needed medicine On at least 4 of 18 logged days.");
   });
 
@@ -112,8 +115,10 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
       "Wheeze On at least 5 of 25 logged days. Reliever inhaler at least 5. Steroid tablets at least 5. " +
         "Steroid courses 1 (21 Jun – 25 Jun 2026).",
     );
-    expect(words).toContain("Cold or flu 5 days, left out of the other figures and the findings. Mean severity 5.0.");
-    expect(words).toContain("(Reliever inhaler) 5 with a cold");
+    expect(words).toContain(
+      "Cold or flu 5 days, left out of the symptom figures and the findings. Mean severity 5.0. Logged days without 20.",
+    );
+    expect(words).toContain("(Reliever inhaler) 5 days with a cold");
   });
 
   test("names CSMS only for three days that hold all of it, with their number", () => {
@@ -129,6 +134,15 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     expect(wordsFor({ entries, days: 30, wholeDiary: true })).toMatch(
       /7 Jun – 21 Jun 2025\W+7 Jun – 21 Jun 2026\W+Mean severity \(0–5\) 4\.0\W+2\.0\W+Days at severity 3 or more 15\W+0.*How often/,
     );
+  });
+
+  test("sets last year's reliever days beside this year's, where none was noted", () => {
+    const entries = [
+      ...logged("2025-06-01", TODAY.replace("2026", "2025"), { medicines: ["r"] }),
+      ...logged("2026-06-01", TODAY),
+    ];
+    const words = wordsFor({ entries, medicines: [medicine("r", "reliever")], days: 30, wholeDiary: true });
+    expect(words).toMatch(/Reliever inhaler days 30\W+none noted/);
   });
 
   test("keeps a right-to-left name apart from its count", () => {
@@ -148,7 +162,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
       betterDays: [finding("rain>1", { effect: -1, meanWith: 1, meanWithout: 2 })],
     };
     const words = wordsFor({ entries: [entry(TODAY)], analysis });
-    expect(words).toMatch(/The usual grass season \(> 6\)\* \+2\.6\D+3\.9\D+9 days\D+1\.3\D+22 days\W+Hint/);
+    expect(words).toMatch(/The usual grass season\* \+2\.6\D+3\.9\D+9 days\D+1\.3\D+22 days\W+Hint/);
     expect(words).toMatch(
       /Raised tree pollen \(> 3\).*Likely\W+Leaves out the days with raised grass pollen\..*usual grass/,
     );
@@ -161,7 +175,7 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     const entries = days.map((day, n) => entry(day, { severity: 1 + (n % 2) }));
     const grass = days.map((day, n) => conditions(day, { pollen: { grass: n % 4 < 2 ? 8 : 1 } }));
     expect(wordsFor({ entries, days: 7 })).toContain("Too short to compare");
-    expect(wordsFor({ entries, days: 14 })).toContain("findings need 15 days");
+    expect(wordsFor({ entries, days: 14 })).toContain("findings need more than 14 days");
     expect(wordsFor({ entries, days: 15 })).not.toContain("findings need");
     expect(wordsFor({ entries: [entries[0], entries[59]] })).toContain("Too few entries to compare");
     expect(wordsFor({ entries })).toMatch(/Nothing could be compared.*Grass No data.*Dust mite No data/);
@@ -230,7 +244,7 @@ describe.each(REPORT_FORMATS)("a private tag in %s", (format) => {
     const written = write(reportOf({ ...autumn, leftOutTags: [id] }), format);
     expect(written).not.toContain(label);
     expect(written).toContain(other);
-    expect(written.includes("Some tags were left out")).toBe(format !== "csv");
+    expect(written).not.toMatch(/tags were|left out/);
   });
 });
 

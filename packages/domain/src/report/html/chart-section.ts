@@ -36,5 +36,5 @@ export function periodChart(report: Report, wording: Wording) {
       draw: () => markup`${chart(report, wording, { axis, lanes, title, room })}${key.draw()}`,
     };
   }
-  return { title, aside: wording.t("chart.totals"), layOut };
+  return { title, layOut };
 }

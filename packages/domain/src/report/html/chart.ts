@@ -9,22 +9,22 @@ import type { Lane } from "./lane";
 import { levelLane } from "./level-lane";
 import { answerLane, treatmentLane } from "./mark-lanes";
 import { markup } from "./markup";
-import { severityLane, yearBeforeLane } from "./severity-lanes";
+import { severityLane } from "./severity-lanes";
 import { CONTENT_WIDTH, LABEL_WIDTH } from "./styles";
 import { ticksOf, type TimeAxis, timeAxis } from "./time-axis";
 
-const TOTALS_WIDTH = 28;
+/** For the last tick's label. */
+const RIGHT_MARGIN = 20;
 const AXIS_HEIGHT = 13;
 
 /** Past this, a day is thinner than a printer's line: page one then shows weeks, and each year gets a daily chart. */
 export const isDrawnByWeek = (period: DaySpan) => lengthOf(period) > 400;
 
-export const axisOf = (period: DaySpan) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - TOTALS_WIDTH);
+export const axisOf = (period: DaySpan) => timeAxis(period, LABEL_WIDTH, CONTENT_WIDTH - RIGHT_MARGIN);
 
-/** Every lane that has something to show on `axis`. Only a chart over the report's own period gives totals. */
+/** Every lane that has something to show on `axis`. */
 export function lanesOf(report: Report, wording: Wording, axis: TimeAxis) {
   const { t } = wording;
-  const totals = axis.period === report.period ? report.figures.daysAtSeverity : undefined;
   const weeks = isDrawnByWeek(axis.period) ? report.pattern.weeks : undefined;
   const days = slotsOf(report.days, ({ day }) => day, axis, weeks);
   const conditions = slotsOf([...report.conditions.values()], ({ date }) => date, axis, weeks);
@@ -35,8 +35,8 @@ export function lanesOf(report: Report, wording: Wording, axis: TimeAxis) {
       .filter((type) => report.sensitivities.includes(type) === stated)
       .flatMap((type) => levelLane(type, stated, conditions, axis, wording).map((lane) => ({ ...lane, type })));
   return {
-    severity: severityLane(days, axis, wording, totals),
-    yearBefore: daysBefore.length > 0 ? [yearBeforeLane(daysBefore, axis, wording)] : [],
+    severity: severityLane(`${t("severity")} 0–5`, "ink", days, axis),
+    yearBefore: daysBefore.length > 0 ? [severityLane(t("yearBefore"), "measured", daysBefore, axis)] : [],
     marks: [
       ...answerLane(t("csv.ill"), ({ ill }) => ill, days, axis),
       ...answerLane(t("common:symptom.wheeze"), had("wheeze"), days, axis),

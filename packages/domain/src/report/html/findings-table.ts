@@ -1,5 +1,5 @@
 import { analysisWords, EVIDENCE, type Finding } from "../../analysis";
-import { isBetter, nameOfFinding } from "../findings";
+import { gradeOfFinding, isBetter, nameOfFinding } from "../findings";
 import { countOfDays, type Wording } from "../wording";
 import { type Content, markup } from "./markup";
 import { type Row, table, textHeight } from "./parts";
@@ -16,7 +16,7 @@ function findingRow(wording: Wording, finding: Finding, opensBetter: boolean): R
     const grade = EVIDENCE.indexOf(finding.evidence);
     const dots = EVIDENCE.map((_, step) => markup`<i class="dot ${step <= grade && "on"}"></i>`);
     const stress = grade > 0 && "strong";
-    return markup`${opensBetter && markup`<tr><th colspan="5"><i>${t("findings.better")}</i></th></tr>`}<tr class="${mask && "joined"}"><td class="clipped ${stress}">${nameOfFinding(wording, finding)}</td><td class="${stress}">${shown.effect}</td>${group(shown.with, finding.daysWith)}${group(shown.without, finding.daysWithout)}<td>${dots} ${words.findingVerdict(finding)}</td></tr>${mask && markup`<tr><td class="fine quiet" colspan="5">${mask}</td></tr>`}`;
+    return markup`${opensBetter && markup`<tr><th colspan="5"><i>${t("findings.better")}</i></th></tr>`}<tr class="${mask && "joined"}"><td class="clipped ${stress}">${nameOfFinding(wording, finding)}</td><td class="${stress}">${shown.effect}</td>${group(shown.with, finding.daysWith)}${group(shown.without, finding.daysWithout)}<td>${dots} ${gradeOfFinding(wording, finding)}</td></tr>${mask && markup`<tr><td class="fine quiet" colspan="5">${mask}</td></tr>`}`;
   }
   return { height: FINDING_HEIGHT * (opensBetter ? 2 : 1) + (mask ? 1 + textHeight(mask, FINE) : 0), draw };
 }

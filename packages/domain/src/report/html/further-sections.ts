@@ -15,7 +15,7 @@ import { labelledRows, plainRow, verdictRow } from "./verdict-lines";
 
 export function furtherFindings(report: Report, wording: Wording, shown: Shown): Section {
   const further = rankedFindings(report).slice(shown.findings);
-  const caveats = remark(caveatsOf(report, wording, further));
+  const caveats = remark(caveatsOf(wording, further));
   return {
     title: wording.t("findings.more"),
     aside: basisOf(report, wording),
@@ -31,7 +31,7 @@ export function furtherChart(report: Report, wording: Wording, shown: Shown): Se
   const chart = shown.chart ? null : periodChart(report, wording);
   return {
     title: chart?.title ?? "",
-    aside: chart?.aside ?? "",
+    aside: "",
     rows: chart ? [{ height: CHART_HEIGHT, draw: chart.layOut(MOST, CHART_HEIGHT).draw }] : [],
     frame: (rows) => markup`${rows}`,
     frameHeight: 0,

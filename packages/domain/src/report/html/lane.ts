@@ -10,7 +10,6 @@ export interface Lane {
 }
 
 export const MARK_HEIGHTS = [12, 15] as const;
-const TOTAL_OFFSET = 28;
 
 export const path = (style: string, data: string) => data && markup`<path class="${style}" d="${data}"/>`;
 
@@ -19,7 +18,3 @@ export const label = (text: string, height: number, strong = false) =>
 
 export const guide = ({ left, right }: TimeAxis, y: number, text: string | number) =>
   markup`<path class="grid" d="M${left} ${y}H${right}"/><text class="tick end" x="${left - 3}" y="${y + 3}">${text}</text>`;
-
-/** In the column of days at the chart's right. */
-export const total = ({ right }: TimeAxis, y: number, text: string | number) =>
-  markup`<text class="end" x="${right + TOTAL_OFFSET}" y="${y + 3}">${text}</text>`;

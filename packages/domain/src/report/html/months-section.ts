@@ -22,7 +22,7 @@ const COUNTS: Column[] = [
   ["affectedDays", ({ affected }) => affected],
   ["asNeededDays", ({ asNeeded }) => asNeeded],
   ["wheezeDays", ({ wheeze }) => wheeze],
-  ["csv.ill", ({ colds, daysLogged }) => ({ days: colds.of, said: colds.of, of: daysLogged })],
+  ["csv.ill", ({ colds }) => ({ days: colds.of, said: colds.of, of: colds.of })],
 ];
 
 function levelCell({ number }: Wording, level: Level | null) {

@@ -1,10 +1,8 @@
-import { SEVERITIES } from "../../vocabulary";
 import type { ReportDay } from "../days";
-import { type Figures, withoutColds } from "../figures";
+import { withoutColds } from "../figures";
 import { meanOf } from "../lists";
-import type { Wording } from "../wording";
 import { bar, type Slot, THIN } from "./chart-slots";
-import { guide, label, type Lane, path, total } from "./lane";
+import { guide, label, type Lane, path } from "./lane";
 import type { TimeAxis } from "./time-axis";
 
 /** A cold joins no mean, so its bar is pale from top to bottom. */
@@ -23,31 +21,19 @@ function severityBars(slots: Slot<ReportDay>[], axis: TimeAxis, step: number, st
 }
 
 /** The year before has the same heights, or it would look the milder one. */
-const HEIGHTS = [54, 120] as const;
-const stepOf = (height: number) => (height - 6) / 5;
-
 export const severityLane = (
+  name: string,
+  style: "ink" | "measured",
   slots: Slot<ReportDay>[],
   axis: TimeAxis,
-  { t }: Wording,
-  totals?: Figures["daysAtSeverity"],
 ): Lane => ({
-  heights: HEIGHTS,
-  draw: (height) => [
-    label(`${t("severity")} 0–5`, height, true),
-    SEVERITIES.map((level) => [
-      guide(axis, -level * stepOf(height), level || ""),
-      totals && total(axis, -level * stepOf(height), totals[level]),
-    ]),
-    severityBars(slots, axis, stepOf(height), "ink"),
-  ],
-});
-
-export const yearBeforeLane = (slots: Slot<ReportDay>[], axis: TimeAxis, { t }: Wording): Lane => ({
-  heights: HEIGHTS,
-  draw: (height) => [
-    label(t("yearBefore"), height),
-    [1, 3, 5].map((level) => guide(axis, -level * stepOf(height), level)),
-    severityBars(slots, axis, stepOf(height), "measured"),
-  ],
+  heights: [44, 110],
+  draw(height) {
+    const step = (height - 8) / 5;
+    return [
+      label(name, height, style === "ink"),
+      [1, 3, 5].map((level) => guide(axis, -level * step, level)),
+      severityBars(slots, axis, step, style),
+    ];
+  },
 });

@@ -54,7 +54,7 @@ function analysisSection(report: Report, wording: Wording, shown: Shown): Row[] 
     ...(rows.length > 0
       ? [{ height: FINDING_HEIGHT + heightOf(rows), draw: () => findingsTable(wording, drawAll(rows)) }]
       : []),
-    remark(caveatsOf(report, wording, findings)),
+    remark(caveatsOf(wording, findings)),
     ...labelledRows(t("stated"), sensitivityRows(report, wording)),
     ...labelledRows(
       t("tests.title"),
@@ -79,7 +79,7 @@ export function* summaryPage(report: Report, wording: Wording): Steps<{ shown: S
     const room = CONTENT_HEIGHT - heightOf([...above, ...below]);
     const drawn = shown.chart && chart.layOut(shown, room - SECTION_GAP - HEADING_HEIGHT);
     const draw = () =>
-      markup`${drawAll(above)}${drawn && markup`<section>${heading(chart.title, chart.aside)}${drawn.draw()}</section>`}${drawAll(below)}`;
+      markup`${drawAll(above)}${drawn && markup`<section>${heading(chart.title)}${drawn.draw()}</section>`}${drawAll(below)}`;
     return { shown, draw, growth: drawn ? drawn.growth : Math.min(0, room) };
   }
   return yield* fitPage(

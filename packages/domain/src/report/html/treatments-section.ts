@@ -1,4 +1,5 @@
 import type { Medicine } from "../../records";
+import { someOf } from "../lists";
 import type { Report } from "../model";
 import { asNeededDays, asNeededNames, type TreatmentLine, treatmentLines, verdictCaveat } from "../treatment-words";
 import { ownWords, sentences, type Wording } from "../wording";
@@ -34,8 +35,10 @@ function otherNames({ treatments: { regular, asNeeded } }: Report, shown: Shown)
     lines.flatMap(({ medicine }) => medicine ?? []);
   const named = medicinesOf([...regular.slice(0, shown.treatments), ...asNeeded.slice(0, shown.asNeeded)]);
   const others = [...new Set(medicinesOf([...regular, ...asNeeded]))].filter((medicine) => !named.includes(medicine));
-  const names = others.slice(0, MOST_OTHERS).map(({ name }) => ownWords(name));
-  return [...names, ...(others.length > names.length ? ["…"] : [])].join(" · ");
+  return someOf(
+    others.map(({ name }) => ownWords(name)),
+    MOST_OTHERS,
+  ).join(" · ");
 }
 
 /** A line for each regular treatment and, apart from them, what was taken as needed. */
