@@ -1,4 +1,4 @@
-import { sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
+import { sampleEntry, sampleProfile, simulateDiary } from "@allergy-diary/tools/simulation";
 import { expect, test } from "../support/fixtures.js";
 import { expectAccessible } from "../support/look.js";
 
@@ -76,6 +76,35 @@ test.describe("on a phone in the United States", () => {
   test("a brief is asked for in its units", async ({ app, backend }) => {
     await app.open();
     await expect.poll(() => sentBriefs(backend)).toMatchObject([{ status: 200, body: { units: "us" } }]);
+  });
+});
+
+test.describe("in Madrid, after a morning at home", () => {
+  test.use({ permissions: ["geolocation"], geolocation: { latitude: 40.4, longitude: -3.7 } });
+
+  test("the outlook is that of the place on the card, and last week's cold stays on the phone", async ({
+    app,
+    backend,
+    page,
+  }) => {
+    backend.setConditions({ pollen: { grass: 0 } }, { from: "2026-07-01", lat: 49.6, lon: 6.1 });
+    backend.setConditions({ pollen: { grass: 10 } }, { lat: 40.4, lon: -3.7 });
+    const diary = simulateDiary({ days: 150 });
+    diary.conditions.at(-1).pollen.grass = 0;
+    diary.entries.push(
+      sampleEntry("2026-06-23T07:00:00+02:00", 5, { ill: true }),
+      sampleEntry("2026-07-01T07:00:00+02:00", 0, { lat: 49.6, lon: 6.1 }),
+    );
+    // The diary's own conditions stand, since the stand-in's past would be the same on every day.
+    await page.route(/conditions\?.*start=/, (route) => route.abort());
+    await app.open("/", { diary });
+    const last = (kind) => sentBriefs(backend).findLast(({ body }) => body.kind === kind)?.body;
+    await expect.poll(() => last("morning")?.days.find(({ offset }) => offset === 0).conditions.pollen.grass).toBe(10);
+    expect(last("morning").outlook).toBeGreaterThan(2.5);
+
+    await app.tap("Insights");
+    await expect(page.getByText("1 day with a cold or flu is left out.")).toBeVisible();
+    expect(last("weekly").days.find(({ offset }) => offset === -6)).toMatchObject({ severity: null, tags: [] });
   });
 });
 
