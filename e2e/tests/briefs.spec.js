@@ -93,13 +93,14 @@ test.describe("in Madrid, after a morning at home", () => {
     diary.conditions.at(-1).pollen.grass = 0;
     diary.entries.push(
       sampleEntry("2026-06-23T07:00:00+02:00", 5, { ill: true }),
-      sampleEntry("2026-07-01T07:00:00+02:00", 0, { lat: 49.6, lon: 6.1 }),
+      sampleEntry("2026-07-01T07:00:00+02:00", 2, { lat: 49.6, lon: 6.1 }),
     );
     // The diary's own conditions stand, since the stand-in's past would be the same on every day.
     await page.route(/conditions\?.*start=/, (route) => route.abort());
     await app.open("/", { diary });
     const last = (kind) => sentBriefs(backend).findLast(({ body }) => body.kind === kind)?.body;
     await expect.poll(() => last("morning")?.days.find(({ offset }) => offset === 0).conditions.pollen.grass).toBe(10);
+    // At home it would be the 2 that is logged.
     expect(last("morning").outlook).toBeGreaterThan(2.5);
 
     await app.tap("Insights");

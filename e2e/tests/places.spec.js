@@ -155,7 +155,7 @@ test("the refresh button renews a place's season too", async ({ app, page }) => 
   const measured = (_, at) => ({
     month: at + 1,
     tree: 0,
-    grass: at,
+    grass: Math.min(at, 10),
     weed: 0,
     mould: 0,
     dustMite: null,
