@@ -20,7 +20,7 @@ import { showWriteFailure } from "~/components/ui/toast";
 import { useDatabase } from "~/hooks/use-database";
 import { useUnits } from "~/hooks/use-formats";
 import { useHasFailed, useRunner } from "~/hooks/use-jobs";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { useProfile } from "~/hooks/use-profile";
 import { setBriefOnScreen } from "~/stores/shown-briefs-store";
 

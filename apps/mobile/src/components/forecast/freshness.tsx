@@ -9,7 +9,7 @@ import { IconButton } from "~/components/ui/button";
 import { Text } from "~/components/ui/text";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { palette } from "~/styles/tokens";
 
 /** When an answer came, whether it is stale, and whether the last try failed. */

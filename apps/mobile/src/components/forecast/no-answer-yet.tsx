@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "~/components/ui/button";
 import { LoadingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 
 interface NoAnswerYetProps {
   queries: UseQueryResult[];

@@ -12,7 +12,7 @@ import { Row } from "~/components/ui/row";
 import { Screen } from "~/components/ui/screen";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { api } from "~/session/api";
 import { palette } from "~/styles/tokens";
 import { centreOf, drawnBox, keyOf, pointAt } from "./camera";

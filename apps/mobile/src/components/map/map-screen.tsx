@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { EmptyView, LoadingView } from "~/components/ui/states";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { CellMap } from "./cell-map";
 import { MapUnavailable } from "./map-unavailable";
 import { useWhereabouts } from "./use-whereabouts";

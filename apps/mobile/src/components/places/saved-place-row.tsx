@@ -14,7 +14,7 @@ import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { useNow } from "~/hooks/use-clock";
 import { useFormats } from "~/hooks/use-formats";
-import { useOnline } from "~/hooks/use-online";
+import { useOnline } from "~/lib/online";
 import { useProfile } from "~/hooks/use-profile";
 import { api } from "~/session/api";
 import { useTextScale } from "~/lib/text-scale";
