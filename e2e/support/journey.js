@@ -56,6 +56,14 @@ function journeyOn({ app, page, backend }) {
     await expect(app.control("group", question)).toHaveCount(0);
   }
 
+  /** From the treatment's form, through their list and Settings, to Home. */
+  async function saveTreatment(name) {
+    await app.tap("Save");
+    await app.control("dialog", "Treatments").getByLabel(name).waitFor();
+    await app.control("dialog", "Treatments").getByLabel("Close").click();
+    await app.tap("Back");
+  }
+
   async function checkWeekStrip(today) {
     for (const [index, day] of eachDay(addDays(today, -6), today).entries())
       await expect(week.nth(index)).toHaveAccessibleName(
@@ -102,6 +110,7 @@ function journeyOn({ app, page, backend }) {
     exported,
     logInOneTap,
     answer,
+    saveTreatment,
     checkWeekStrip,
     checkWeeklyBrief,
     backUp,

@@ -7,7 +7,7 @@ export const TREATED_FROM = "2026-01-12";
 export function severityOn(day) {
   const inSeason = day.slice(5) >= "05-20" && day.slice(5) <= "07-20";
   const wobble = Number(dayNumber(day) % 5 < 2);
-  if (!inSeason) return Number(dayNumber(day) % 5 === 0);
+  if (!inSeason) return Number(day.endsWith("-07"));
   return day < TREATED_FROM ? 4 + wobble : 2 + wobble;
 }
 

@@ -43,6 +43,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
   async function checkEverything(...onInsights) {
     const yesterday = daysWhere(() => true).at(-1);
     const today = addDays(yesterday, 1);
+    await app.control("group", "Last seven days").waitFor();
     await wakeAt(`${today}T07:30:00Z`);
     await journey.checkWeekStrip(today);
     await app.tap("Insights");
@@ -117,7 +118,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     await app.tap(/^Every day/, "switch");
     await page.getByLabel("First day").fill(TREATED_FROM);
     await app.tap(/^Immunotherapy/, "radio");
-    await tapAll("Save", "Close", "Back");
+    await journey.saveTreatment("Grass tablet");
     await live(every(3, "2026-03-30", "2026-04-26"));
     expect(await checkEverything("Too early to say")).toMatch(
       /Grass tablet \(Immunotherapy, since 12 Jan 2026\): Too early/,
