@@ -48,7 +48,8 @@ test("a season with the app, from a version 1 diary to a restored backup", async
     const risk = await app.control("group", /^Your risk/).getAttribute("aria-label");
     const [, score, band] = risk.match(/(\d+\.\d) out of 10, ([^,]+)/);
     // Away from the station there is only an estimate, whose brief gives no score.
-    if (AWAY.includes(today)) await expect(shown(/^At this time of year/)).toContainText(`usually ${band.toLowerCase()}`);
+    if (AWAY.includes(today))
+      await expect(shown(/^At this time of year/)).toContainText(`usually ${band.toLowerCase()}`);
     else await expect(shown(/^Your allergy risk/)).toContainText(`${score} out of 10`);
   }
 
