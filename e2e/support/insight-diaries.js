@@ -29,12 +29,13 @@ export function twoAllergies() {
   };
 }
 
-/** March to mid-September of someone with a grass allergy, who used a spray for the second half of the season. */
+/** March to mid-September of someone with a grass allergy, who used a spray. Heat and smog came with the season's peak. */
 export function oneSummer() {
+  const diary = simulateDiary({ days: 190, today: "2026-09-15" });
+  const conditions = diary.conditions.map((day) => {
+    return { ...day, tempMaxC: day.pollen.grass > 5 ? 27 : 18, aqi: day.pollen.grass > 6 ? 70 : 30 };
+  });
   const courses = [{ from: "2026-06-12", until: "2026-07-31" }];
   const medicines = [{ id: "spray", name: "Nasal spray", kind: "nasalSteroid", courses }];
-  return {
-    diary: { ...simulateDiary({ days: 190, today: "2026-09-15" }), medicines },
-    now: "2026-09-15T12:00:00+02:00",
-  };
+  return { diary: { ...diary, conditions, medicines }, now: "2026-09-15T12:00:00+02:00" };
 }

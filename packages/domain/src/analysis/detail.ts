@@ -55,10 +55,12 @@ function* symptomChanges(days: readonly DiaryDay[], { presence, comparison }: Sp
 function overlap(own: Presence, other: Presence) {
   let [both, ownOnly, otherOnly, neither] = [0, 0, 0, 0];
   for (let at = 0, count = own.length; at < count; at++) {
-    if (own[at] === null || other[at] === null) continue;
-    if (own[at] && other[at]) both++;
-    else if (own[at]) ownOnly++;
-    else if (other[at]) otherOnly++;
+    const hasOwn = own[at];
+    const hasOther = other[at];
+    if (hasOwn === null || hasOther === null) continue;
+    if (hasOwn && hasOther) both++;
+    else if (hasOwn) ownOnly++;
+    else if (hasOther) otherOnly++;
     else neither++;
   }
   const scale = Math.sqrt((both + ownOnly) * (otherOnly + neither) * (both + otherOnly) * (ownOnly + neither));
@@ -68,11 +70,12 @@ function overlap(own: Presence, other: Presence) {
 function* companionsOf(own: Split, splits: readonly Split[], evidence: Evidence): Steps<Companion[]> {
   const close: (ReturnType<typeof overlap> & { other: Split })[] = [];
   for (const other of splits) {
+    if (subjectOf(other.factor) === subjectOf(own.factor)) continue;
     const shared = overlap(own.presence, other.presence);
     if (shared.correlation >= COMPANION.correlation) close.push({ other, ...shared });
     yield;
   }
-  const named = new Set([subjectOf(own.factor)]);
+  const named = new Set<string>();
   const companions: Companion[] = [];
   for (const { other, both, ownOnly } of close.sort((a, b) => b.correlation - a.correlation)) {
     if (named.has(subjectOf(other.factor))) continue;

@@ -69,14 +69,14 @@ export function* regression<T extends Term>(timeline: Timeline, terms: readonly 
 
   // Few terms ever join a fit, so only their products with the others are worked out.
   const products = new Map<Surprises, number[]>();
-  function* productsWith(one: Surprises): Steps<number[]> {
+  function* productsWith(one: Surprises, place: number): Steps<number[]> {
     const known = products.get(one);
     if (known) return known;
     const row: number[] = [];
     let [previous, product] = [null as Surprises | null, 0];
     for (const { surprises } of candidates) {
       if (surprises !== previous) {
-        product = dot(one.logged, surprises.logged);
+        product = products.get(surprises)?.[place] ?? dot(one.logged, surprises.logged);
         previous = surprises;
         yield;
       }
@@ -99,7 +99,7 @@ export function* regression<T extends Term>(timeline: Timeline, terms: readonly 
   function* extend(fit: Fit<T>, place: number): Steps<Fit<T>> {
     const joining = fit.candidates[place];
     if (!joining) return fit;
-    const overlap = (yield* productsWith(joining.surprises)).map((product, other) => {
+    const overlap = (yield* productsWith(joining.surprises, place)).map((product, other) => {
       for (const { overlap, precision } of fit.members)
         product -= (overlap[place] ?? 0) * (overlap[other] ?? 0) * precision;
       return product / joining.precision;

@@ -21,7 +21,9 @@ function shortlist({ shares }: Model, treatment: Treatment) {
 /** The log of how many times better the diary fits if the treatment takes a share off the symptoms than if it does nothing. */
 export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<number> {
   const { window, worstDays } = TREATMENT;
-  const [first, last] = [addDays(treatment.from, -window.before), addDays(treatment.from, window.after)];
+  const first = addDays(treatment.from, -window.around);
+  const latest = addDays(treatment.from, window.longest);
+  const [last = latest] = [latest, addDays(treatment.until ?? latest, window.around)].sort();
   const worstFrom = addDays(treatment.from, -worstDays);
   const all = model.timeline.rows;
   const start = all.findIndex(({ day }) => day >= first);
@@ -31,14 +33,19 @@ export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<num
     .map((row) => (row.day >= worstFrom && row.day < treatment.from ? { ...row, logged: undefined } : row));
   const loggedDays = rows.filter(({ logged }) => logged).length;
   const timeline: Timeline = { ...model.timeline, rows, loggedDays, outlook: { start: 0, end: 0 } };
-  const inUse = rows.map(({ day }) => isInUse(treatment, day));
+  const rowsInUse = [...rows.keys()].filter((row) => isInUse(treatment, rows[row]?.day ?? ""));
   const suspects = shortlist(model, treatment);
 
   function* scoreWith(relief: Relief): Steps<number> {
+    function ease({ dose: whole }: Suspect, share: number) {
+      const dose = whole.slice(start, start + rows.length);
+      for (const row of rowsInUse) dose[row] = (dose[row] ?? 0) * (1 - share);
+      return dose;
+    }
+    // The baselines share one dose, which the regression then works through once.
+    let level: Float64Array | undefined;
     const eased = suspects.map((suspect): Suspect => {
-      const dose = suspect.dose.slice(start, start + rows.length);
-      const left = 1 - (suspect.subject === BASELINE ? relief.baseline : relief.reactions);
-      for (let row = 0; row < dose.length; row++) if (inUse[row]) dose[row] = (dose[row] ?? 0) * left;
+      const dose = suspect.subject === BASELINE ? (level ??= ease(suspect, relief.baseline)) : ease(suspect, relief.reactions);
       return { ...suspect, dose };
     });
     const regressions: Regression<Suspect>[] = [];

@@ -162,8 +162,8 @@ export const SEARCH = {
 export const TREATMENT = {
   /** People start things at their worst, and would have got better anyway. These days before the start are left out. */
   worstDays: 7,
-  /** The days before the start that are compared, and the most after it. */
-  window: { before: 365, after: 3 * 365 },
+  /** The days before its start and after its end that are compared, and the most from its start on. */
+  window: { around: 365, longest: 3 * 365 },
   /** How many of the model's terms are allowed for. */
   shortlist: 10,
   /** The probability from which the person is taken to have reactions that a treatment could ease. */
