@@ -19,12 +19,11 @@ async function choose({ app, page }, buffer) {
   await chooser.setFiles({ name: "backup.json", mimeType: "application/octet-stream", buffer: Buffer.from(buffer) });
 }
 
-async function unlockAndRestore({ app, page }) {
+async function unlock({ app, page }) {
   await page.getByLabel("Passphrase").fill(PASSPHRASE);
   await app.tap("Unlock");
   await expect(page.getByText("In this backup")).toBeVisible();
   await expectAccessible(page);
-  await app.tap("Restore");
 }
 
 test("back up, delete all, restore, and restore again: the same diary", async ({ app, page }) => {
@@ -41,15 +40,16 @@ test("back up, delete all, restore, and restore again: the same diary", async ({
   await expect(app.control("button", "I understand and accept")).toBeVisible();
   await app.tap("Restore a backup");
   await choose({ app, page }, locked);
-  await unlockAndRestore({ app, page });
+  await unlock({ app, page });
+  await app.tap("Restore");
   await expect(page.getByText("Entries added: 60.")).toBeVisible();
   await app.tap("Done");
 
   await app.tap("Settings");
   await app.tap("Restore a backup");
   await choose({ app, page }, locked);
-  await unlockAndRestore({ app, page });
-  await expect(page.getByText("Your diary already had everything in this file.")).toBeVisible();
+  await unlock({ app, page });
+  await expect(page.getByText("This file has nothing new for your diary.")).toBeVisible();
   await app.tap("Done");
 
   await app.tap("Settings");

@@ -223,7 +223,7 @@ describe("what is in no backup", () => {
     const db = await databaseWith({ profile: sampleProfile() });
     await addEntries(db, 5, "old-");
     await fileOf(db);
-    expect(await readBackupStatus(db)).toMatchObject({ entriesSince: 0, hasChanged: false });
+    expect(await readBackupStatus(db)).toMatchObject({ entriesSince: 0, hasOtherChanges: false });
     return db;
   }
 
@@ -239,7 +239,7 @@ describe("what is in no backup", () => {
     await changeEntries(edited, [{ id: "old-0", severity: 5 }], new Date(0));
     expect((await readBackupStatus(edited)).entriesSince).toBe(1);
     await putTag(tagged, { id: "t", label: "Hay", isDefault: false });
-    expect(await readBackupStatus(tagged)).toMatchObject({ entriesSince: 0, hasChanged: true });
+    expect(await readBackupStatus(tagged)).toMatchObject({ entriesSince: 0, hasOtherChanges: true });
   });
 
   test("is what came from a table, or from the locked copy that Delete all removes", async () => {

@@ -17,7 +17,7 @@ export async function noteBackup(sql: Sql, lastAt: string, mark: number) {
 export async function readBackupStatus(sql: Sql) {
   const { lastAt, dismissedThrough } = await marks.read(sql);
   const [row] = await sql.all<{ entries: number; unseen: number; changes: number }>(
-    `SELECT count(*) AS entries, total(number > ?) AS unseen, EXISTS (SELECT 1 FROM unsaved) AS changes
+    `SELECT count(*) AS entries, total(number > ?) AS unseen, EXISTS (SELECT 1 FROM unsaved WHERE source <> 'entries') AS changes
      FROM unsaved WHERE source = 'entries' AND id IN (SELECT id FROM entries)`,
     [dismissedThrough],
   );
@@ -25,7 +25,7 @@ export async function readBackupStatus(sql: Sql) {
     lastAt,
     /** Those logged or edited since. */
     entriesSince: row?.entries ?? 0,
-    hasChanged: Boolean(row?.changes),
+    hasOtherChanges: Boolean(row?.changes),
     isReminderDue: (row?.unseen ?? 0) >= ENTRIES_BEFORE_REMINDER,
   };
 }

@@ -13,6 +13,9 @@ const NAMES_FORMAT = new RegExp(`"format"\\s*:\\s*"${BACKUP_HEADER.format}"`);
 /** Whether a file starts as the app's backups do. */
 export const isBackupFile = (bytes: Uint8Array) => NAMES_FORMAT.test(String.fromCharCode(...bytes.subarray(0, 200)));
 
+/** In any encoding that an editor might have saved it in. */
+const startsAsObject = (bytes: Uint8Array) => /^[\0\s\x80-\xff]*\{/.test(String.fromCharCode(...bytes.subarray(0, 16)));
+
 function* decode(bytes: Uint8Array): Steps<string> {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const parts: string[] = [];
@@ -21,7 +24,7 @@ function* decode(bytes: Uint8Array): Steps<string> {
       // Never flushed, so a file that ends in the middle of a character is found to be cut off, not badly encoded.
       parts.push(decoder.decode(bytes.subarray(start, end), { stream: true }));
     } catch {
-      throw new BackupError("encoding");
+      throw new BackupError(startsAsObject(bytes) ? "encoding" : "foreign");
     }
     yield;
   }

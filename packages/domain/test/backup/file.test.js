@@ -110,6 +110,7 @@ describe("reading", () => {
 
   test("another encoding is refused, not misread", () => {
     expect(failureOf(() => readBackup(Buffer.from(JSON.stringify(diary), "latin1"))).reason).toBe("encoding");
+    expect(failureOf(() => readBackup(Buffer.from("\x89PNG\r\n", "latin1"))).reason).toBe("foreign");
   });
 
   test("a file over 50 MB is neither read nor written", async () => {

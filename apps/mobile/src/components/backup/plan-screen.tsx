@@ -1,5 +1,5 @@
 import { OutdatedPlanError } from "@allergy-diary/data/backup";
-import type { RestorePlan } from "@allergy-diary/domain/backup";
+import { changesNothing, type RestorePlan } from "@allergy-diary/domain/backup";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,19 +25,21 @@ export function PlanScreen({ title, confirm, state, onBack, children }: PlanScre
   const { t } = useTranslation(["backup", "common"]);
   const { plan, restored, isUndone, choices, running, failed, share } = state;
   const progress = running && <WorkProgress label={t(`work.${running}`)} share={share} />;
+  const doneWith = ({ profile }: RestorePlan["after"]) => (
+    <Button
+      writes={false}
+      label={t("common:actions.done")}
+      disabled={Boolean(running)}
+      onPress={() => router.dismissTo(profile ? "/" : "/welcome")}
+    />
+  );
 
   if (restored) {
-    const { profile } = isUndone ? restored.before : restored.after;
     const footer = (
       <>
         <FieldError message={failed?.name === "undo" && t("common:writeFailed")} />
         {progress}
-        <Button
-          writes={false}
-          label={t("common:actions.done")}
-          disabled={Boolean(running)}
-          onPress={() => router.dismissTo(profile ? "/" : "/welcome")}
-        />
+        {doneWith(isUndone ? restored.before : restored.after)}
       </>
     );
     return (
@@ -59,18 +61,24 @@ export function PlanScreen({ title, confirm, state, onBack, children }: PlanScre
       </Screen>
     );
 
+  // Restoring the locked copy also takes it over, so it is never idle.
+  const isIdle = changesNothing(plan.changes) && !choices.isLockedCopy;
   const footer = (
     <>
       <FieldError
         message={failed && t(failed.error instanceof OutdatedPlanError ? "refused.outdated" : "refused.write")}
       />
       {progress}
-      <Button
-        look={choices.mode === "replace" ? "danger" : "primary"}
-        label={confirm}
-        busy={Boolean(running)}
-        onPress={() => state.apply(plan)}
-      />
+      {isIdle ? (
+        doneWith(plan.before)
+      ) : (
+        <Button
+          look={choices.mode === "replace" ? "danger" : "primary"}
+          label={confirm}
+          busy={Boolean(running)}
+          onPress={() => state.apply(plan)}
+        />
+      )}
     </>
   );
   return (

@@ -1,8 +1,8 @@
-import { LIMITS, LIST_NAMES, type ListName, type RecordOf } from "@allergy-diary/domain";
+import { LIMITS, type RecordOf } from "@allergy-diary/domain";
 import {
-  changedSettings,
   changesNothing,
   DELETABLE,
+  isEmpty,
   type ListChanges,
   type RestorePlan,
   visibleChanges,
@@ -16,31 +16,30 @@ import { Section } from "~/components/ui/section";
 import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { Fact } from "./fact";
-import { withholdsNothing } from "./restore-outcome";
 import { ShortList } from "./short-list";
-import { describeUpdate, useChangeWords } from "./use-change-words";
+import { describeUpdate, FETCHED, OWN_KINDS, type OwnKind, useChangeWords, useSettingLines } from "./use-change-words";
 import type { RestoreState } from "./use-restore-plan";
 
 type Way = keyof ListChanges<unknown>;
 
-/** The most harmful first. */
-const WAYS: Way[] = ["removed", "updated", "added"];
-const KINDS = [...LIST_NAMES].sort((a, b) => Number(b === "entries") - Number(a === "entries"));
+const WAYS: Way[] = ["removed", "added", "updated"];
+/** More new entries than these are only counted. */
+const FEW = 3;
 
-function KindLine<Name extends ListName>(props: { name: Name; way: Way; changes: ListChanges<RecordOf<Name>> }) {
+function KindLine<Name extends OwnKind>(props: { name: Name; way: Way; changes: ListChanges<RecordOf<Name>> }) {
   const { name, way, changes } = props;
   const { t } = useTranslation("backup");
   const { number } = useFormats();
   const words = useChangeWords()[name];
   const isEntries = name === "entries";
+  const isListed = !isEntries || way !== "added" || changes.added.length <= FEW;
   return (
     <View className="gap-0.5">
-      <Fact label={t(`kinds.${name as ListName}`)} value={number(changes[way].length)} />
-      {words && way === "updated" && (
+      <Fact label={t(`kinds.${name as OwnKind}`)} value={number(changes[way].length)} />
+      {way === "updated" ? (
         <ShortList items={changes.updated} nameOf={(pair) => describeUpdate(words, pair)} />
-      )}
-      {words && way !== "updated" && !(isEntries && way === "added") && (
-        <ShortList items={changes[way]} nameOf={words.name} inline={!isEntries} />
+      ) : (
+        isListed && <ShortList items={changes[way]} nameOf={words.name} inline={!isEntries} />
       )}
     </View>
   );
@@ -57,18 +56,19 @@ export function RestoreChanges({ plan, state }: { plan: RestorePlan; state: Rest
   const { t } = useTranslation("backup");
   const { changes, deletedHere, placesLeftOut } = plan;
   const lists = useMemo(
-    () => KINDS.map((name) => ({ name, changes: visibleChanges<RecordOf<ListName>>(changes[name]) })),
+    () => OWN_KINDS.map((name) => ({ name, changes: visibleChanges<RecordOf<OwnKind>>(changes[name]) })),
     [changes],
   );
-  const settings = changedSettings(changes.profile).map((setting) =>
-    t(`settings.${setting}`, { place: changes.profile.after?.homeName ?? "–" }),
-  );
+  const settings = useSettingLines(changes.profile);
+  const fetched = FETCHED.filter((name) => !isEmpty(changes[name])).map((name) => t(`kinds.${name}`));
   const deleted = DELETABLE.filter((name) => deletedHere[name].length > 0);
 
   return (
     <>
       {changesNothing(changes) && (
-        <Text variant="strong">{t(withholdsNothing(plan) ? "changes.hasEverything" : "changes.none")}</Text>
+        <Text variant="strong">
+          {t(deleted.length + placesLeftOut.length === 0 ? "changes.hasEverything" : "changes.none")}
+        </Text>
       )}
       {WAYS.map((way) => {
         const shown = lists.filter((list) => list.changes[way].length > 0);
@@ -79,7 +79,11 @@ export function RestoreChanges({ plan, state }: { plan: RestorePlan; state: Rest
             {hasSettings && (
               <View className="gap-0.5">
                 <Text tone="soft">{t("kinds.settings")}</Text>
-                <Text variant="detail">{settings.join(", ")}</Text>
+                {settings.map((line) => (
+                  <Text key={line} variant="detail">
+                    {line}
+                  </Text>
+                ))}
               </View>
             )}
             {shown.map((list) => (
@@ -106,6 +110,11 @@ export function RestoreChanges({ plan, state }: { plan: RestorePlan; state: Rest
             disabled={Boolean(state.running)}
           />
         </Group>
+      )}
+      {fetched.length > 0 && (
+        <Text variant="detail" tone="soft">
+          {t("changes.alongside", { kinds: fetched.join(", ") })}
+        </Text>
       )}
       {placesLeftOut.length > 0 && (
         <Text tone="soft">

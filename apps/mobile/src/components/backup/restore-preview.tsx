@@ -77,7 +77,8 @@ export function RestorePreview({
       {(plan) => (
         <>
           {damaged.length > 0 && <DamagedRecords records={damaged} />}
-          {!isBlank(plan) && <ModeChoice state={state} />}
+          {/* Replacing with a damaged file would delete the intact records here. */}
+          {!isBlank(plan) && damaged.length === 0 && <ModeChoice state={state} />}
           {!isBlank(plan) && <RestoreChanges plan={plan} state={state} />}
           {isBlank(plan) && backup.profile && <Text tone="soft">{t("restore.effect.fresh")}</Text>}
           <BackupContents backup={backup} />

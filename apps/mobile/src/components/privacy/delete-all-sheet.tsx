@@ -36,7 +36,7 @@ export function DeleteAllSheet() {
         <View>
           <Text variant="strong">{lastBackup}</Text>
           {status.entriesSince > 0 && <Text>{t("backup:reminder.text", { count: status.entriesSince })}</Text>}
-          {status.entriesSince === 0 && status.lastAt && status.hasChanged && <Text>{t("erase.changedSince")}</Text>}
+          {status.lastAt && status.hasOtherChanges && <Text>{t("erase.changedSince")}</Text>}
         </View>
       )}
       <Text tone="soft">{t("erase.elsewhere")}</Text>
