@@ -25,6 +25,9 @@ interface Treatment extends TreatmentKey {
   course?: Course;
 }
 
+/** About a screenful. Left to itself, the list draws its first rows two at a time. */
+const FIRST_BATCH = { initialDrawBatchSize: 10 };
+
 const rankOf = ({ course }: Treatment) => (!course ? 1 : course.until === null ? 0 : 2);
 
 /** What goes on, then what is taken as needed, then what has ended. */
@@ -56,6 +59,8 @@ function TreatmentList({ treatments }: { treatments: Treatment[] }) {
     <FlashList
       data={treatments.map((treatment) => ({ ...treatment, detail: [stateOf(treatment), verdictOf(treatment)] }))}
       keyExtractor={({ kind, id }) => `${kind} ${id}`}
+      overrideProps={FIRST_BATCH}
+      drawDistance={120}
       ItemSeparatorComponent={Divider}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 4 }}

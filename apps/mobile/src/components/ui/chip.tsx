@@ -1,6 +1,6 @@
 import clsx from "clsx";
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useTextScale } from "~/lib/text-scale";
 import { textSizes } from "~/styles/tokens";
@@ -57,7 +57,15 @@ function CornerNumber({ number }: { number: number }) {
 }
 
 /** The pill is 36 px high, inside a 44 px target. */
-export function Chip({ label, role = "checkbox", selected = false, icon, badge, tight, ...props }: ChipProps) {
+const Pill = memo(function Pill({
+  label,
+  role = "checkbox",
+  selected = false,
+  icon,
+  badge,
+  tight,
+  ...props
+}: ChipProps) {
   const tone = selected ? "chalk" : "soft";
   return (
     <Touchable
@@ -84,6 +92,19 @@ export function Chip({ label, role = "checkbox", selected = false, icon, badge, 
       {badge !== undefined && <CornerNumber number={badge} />}
     </Touchable>
   );
+});
+
+/** A tap on one of a form's thirty chips draws that one again, and not all that were handed a new function. */
+export function Chip({ onPress, onLongPress, ...props }: ChipProps) {
+  const latest = useRef({ onPress, onLongPress });
+  useLayoutEffect(() => {
+    latest.current = { onPress, onLongPress };
+  });
+  const [handlers] = useState<Pick<ChipProps, "onPress" | "onLongPress">>(() => ({
+    onPress: () => latest.current.onPress(),
+    onLongPress: (event) => latest.current.onLongPress?.(event),
+  }));
+  return <Pill {...props} onPress={handlers.onPress} onLongPress={onLongPress && handlers.onLongPress} />;
 }
 
 export function ChipRow({
