@@ -24,7 +24,7 @@ test("a table is mapped, previewed, added and taken back, and the profile stays 
   await screen.findByText("Choose a severity for “rad”, or leave it out.");
   await answer("rad", "0");
   await tap("Continue");
-  await screen.findByText("Row 4 (6/8/2023): no severity");
+  for (const text of ["Row 4 (6/8/2023): no severity", "5 Extreme", "How"]) await screen.findByText(text);
 
   await tap("Add to my diary");
   await find("button", "Undo");

@@ -1,3 +1,4 @@
+import { dayFromNumber } from "@allergy-diary/domain";
 import { type CellDay, type Part, rankOf, WITHDRAWN } from "../store";
 import { QUANTITIES } from "./quantities";
 import { partOf, type Reading } from "./readings";
@@ -25,7 +26,8 @@ export function layoutOf(readings: readonly Reading[]) {
   const parts: Part[] = [...new Set(readings.flatMap(partsOf))];
   const columns = new Map(readings.map((reading) => [reading.id, partsOf(reading).map((part) => parts.indexOf(part))]));
   const pollutants = parts.flatMap((part, at) => (part.startsWith("aqi:") ? [at] : []));
-  return { parts, columns, aqi: parts.indexOf("aqi"), pollutants };
+  const at = (part: Part) => parts.indexOf(part);
+  return { parts, columns, pollutants, aqi: at("aqi"), high: at("tempMaxC"), low: at("tempMinC") };
 }
 
 /** The order in which readings must be added: a final one comes after those that it replaces. */
@@ -83,7 +85,7 @@ export class DayTable {
 
   /** One place's days, for one of the cells that it serves. */
   *rows(place: number, cell: number, { measured, distanceKm, station, run }: Origin): Generator<CellDay> {
-    const { parts, aqi, pollutants } = this.layout;
+    const { parts, aqi, pollutants, high, low } = this.layout;
     const whole = rankOf({ measured, distanceKm, wholeDay: true });
     const short = rankOf({ measured, distanceKm, wholeDay: false });
     for (let step = 0; step < this.dayCount; step++) {
@@ -92,6 +94,10 @@ export class DayTable {
       if (values.every(Number.isNaN)) continue;
       // A file's own index stands, whatever its pollutants would give.
       if (Number.isFinite(values[aqi])) for (const at of pollutants) values[at] = NaN;
+      if ((values[low] ?? NaN) > (values[high] ?? NaN) && Number.isFinite(values[high])) {
+        this.notes.add(`Left out: a lowest temperature above the highest, on ${dayFromNumber(this.firstDay + step)}.`);
+        values[low] = values[high] = NaN;
+      }
       const ranks = values.map((_, at) => (this.short[start + at] ? short : whole));
       yield { cell, day: this.firstDay + step, values, ranks, station, run };
     }

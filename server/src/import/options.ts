@@ -12,10 +12,8 @@ export const ROLES = [...TIME_ROLES, "lat", "lon", "station", "source", "taxon",
 export const STATION_RADIUS_KM = 25;
 
 const number = (from: number, to: number) => z.string().min(1).pipe(z.coerce.number<string>().min(from).max(to));
-const date = z.union(
-  [z.iso.date(), z.iso.datetime({ offset: true })],
-  "write it as 2026-05-13 or 2026-05-13T12:00:00Z",
-);
+const MOMENT_USAGE = "write it as 2026-05-13 or 2026-05-13T12:00:00Z";
+const date = z.union([z.iso.date(), z.iso.datetime({ offset: true })], MOMENT_USAGE);
 const moment = date.pipe(z.coerce.date<string>().min(new Date(0)).max(new Date("2100-01-01")));
 const isEncoding = (label: string) => /^(utf|windows|iso-8859|koi8|mac|ibm)/.test(normalizeEncoding(label) ?? "");
 

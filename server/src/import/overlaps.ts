@@ -1,5 +1,5 @@
 import { POLLEN_TYPES } from "@allergy-diary/domain";
-import { wordsOf } from "@allergy-diary/domain/spellings";
+import { fold } from "@allergy-diary/domain/spellings";
 import type { Reading } from "./readings";
 import { listed, quoted, Refusal } from "./refusal";
 import { KINDS } from "./taxa";
@@ -22,7 +22,7 @@ type Named = Reading & { name: string };
 
 /** Gives "Pecan" an id of its own where "Hickory" stands beside it, so that the two are added up. */
 export function distinguishKinds<Item extends Named>(readings: Item[]) {
-  const kindOf = ({ name }: Named) => wordsOf(name).find((word) => KINDS.includes(word));
+  const kindOf = ({ name }: Named) => KINDS.find((kind) => fold(name).includes(kind));
   return readings.map((reading) => {
     const kind = kindOf(reading);
     const hasKin = readings.some((other) => other.id === reading.id && kindOf(other) !== kind);

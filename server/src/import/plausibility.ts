@@ -23,10 +23,8 @@ export class UnitCheck {
     this.seen.set(reading, seen);
     seen.highest = Math.max(seen.highest, value);
     if (!place || reading.unit || !reading.quantity.startsWith("temp") || seen.excess.has(day)) return;
-    const { tempMaxC, tempMinC } = typicalWeather(
-      climateAt({ ...place, lon: ((place.lon + 180) % 360) - 180 }, 0),
-      day,
-    );
+    const climate = climateAt({ lat: place.lat, lon: ((place.lon + 180) % 360) - 180 }, 0);
+    const { tempMaxC, tempMinC } = typicalWeather(climate, day);
     const typical: Partial<Record<Quantity, number>> = { tempMaxC, tempMinC };
     seen.excess.set(day, value - (typical[reading.quantity] ?? (tempMaxC + tempMinC) / 2));
   }

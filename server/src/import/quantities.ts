@@ -82,11 +82,8 @@ export function isPlaceholder(written: number, converted: number, quantity: Quan
   if (written > -9 && written < 99) return false;
   if (written >= 1e19 || written <= -99) return Number.isFinite(written);
   const [least, most] = QUANTITIES[quantity].range;
-  const nines =
-    /^-?(9+)\.?(9*)$/
-      .exec(String(Number(written.toPrecision(7))))
-      ?.slice(1)
-      .join("").length ?? 0;
+  const digits = String(Math.abs(Number(written.toPrecision(7)))).replace(".", "");
+  const nines = /^9+$/.test(digits) ? digits.length : 0;
   if (converted < least || converted > most) return nines >= (written < 0 ? 1 : 3);
   // Counts, and carbon monoxide, really reach the thousands.
   if (isPollen(quantity) || quantity === "co") return written >= 9999 && nines >= (quantity === "mould" ? 6 : 5);

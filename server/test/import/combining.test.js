@@ -61,6 +61,7 @@ test.each([
 describe("a sum", () => {
   test.each([
     ["Poa,Lolium perenne,Other grasses", { grass: 111 }],
+    ["Maple,Box Elder,Oak", { tree: 111 }],
     ["GRAM,SECA,Corn", { grass: 111 }],
     ["CORY,Fraxinus (Esche),Birke", { tree: 111 }],
     ["Ambrosia spp.,Chenop.,Weed (other)", { weed: 111 }],

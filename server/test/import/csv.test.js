@@ -133,6 +133,27 @@ describe("an impossible row", () => {
   });
 });
 
+test("a long file's day whose lowest is above its highest is named and left out", async () => {
+  const file = "date,parameter,value_c\n2026-05-13,tmax,1\n2026-05-13,tmin,4\n2026-05-14,tmax,5";
+  expect((await loadText(file, ...AT)).notes).toContainEqual(expect.stringMatching(/^Left out: .* 2026-05-13/));
+  expect([await may(), (await may(14)).tempMaxC]).toEqual([undefined, 5]);
+});
+
+test.each(["Lon (°W)", "Lon (positive west)", "Longitude [degrees West]"])("%s is west", async (name) => {
+  await loadText(`West Roxbury\ndate,lat,${name},tree\n2026-05-13,42.4,71.1,9`);
+  expect((await may()).counts.tree).toBe(9);
+});
+
+test.each([
+  "Longitudes are degrees west\ndate,lat,lon,tree\n2026-05-13,42.4,71.1,9",
+  "date,lat,lon,lon_dir,tree\n2026-05-13,42.4,71.1,W,9",
+])("%j is not taken for east", (file) => expect(loadText(file)).rejects.toThrow(/"Lon \(W\)"/));
+
+test("the size of a gauge is no unit", async () => {
+  await loadText("An eight inch gauge\ndate,RR 5 inch\n2026-05-13,12", ...AT, "--column=RR 5 inch=rain");
+  expect((await may()).precipMm).toBe(12);
+});
+
 test("another encoding is asked for, and then read", async () => {
   const file = Buffer.from("Datum;Gräser;Birke\n13.05.2026;20;5\n", "latin1");
   await expect(loadText(file, ...AT)).rejects.toThrow(/--encoding windows-1252/);
@@ -142,6 +163,7 @@ test("another encoding is asked for, and then read", async () => {
 
 test.each([
   ["date,taxon,name,count\n2026-05-13,tree,a,50\n2026-05-13,tree,b,50", /^Line 3: line 2 gives "tree" another/],
+  ["date,taxon,count,grains per m3\n2026-05-13,oak,1,9", /could each be the value/],
   ["date,timestamp,tree\n2026-05-13,2026-05-14,1", /"date", "timestamp" could each be the date/],
   ["date,tree\n2026-05-13,1\n\ndate,grass\n2026-05-14,1", /^Line 4: a second table/],
   ["date,tree,grass\n2026-05-11,1,2\n2026-05-12,1,2\n2026-05-13,1,2\n2026-05-14,1", /cut off/],

@@ -30,7 +30,9 @@ type Options = Partial<Record<keyof typeof OPTIONS, string>>;
 const FAULTS: Record<RowFault, string> = {
   date: "its date is not a real one",
   time: "its time cannot be read",
-  misdated: "its date lies in the future, or before 1971",
+  noYear: "its date has no year",
+  future: "its date lies in the future",
+  different: "the diary has another severity for it",
   noSeverity: "it has no severity",
   severity: "its severity stands for none of 0 to 5",
   details: "a symptom or an answer cannot be read",
@@ -110,7 +112,7 @@ async function importFile(path: string, options: Options) {
   for (const { row, text, fault } of leftOut)
     console.error(`Row ${row} (${listed([text])}) is left out: ${FAULTS[fault]}.`);
   for (const row of shortened) console.error(`Row ${row}: its note is cut to 280 characters.`);
-  if (lists.entries.length === 0) throw new Error("No row has both a date and a severity.");
+  if (lists.entries.length === 0) throw new Error("No row gives an entry.");
 
   const exportedAt = localTimestamp(now);
   const profile = {

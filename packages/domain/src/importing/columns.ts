@@ -1,6 +1,7 @@
 import { isDate, readClock } from "../spellings";
 import { meaningOf } from "./headings";
 import { ImportError } from "./import-error";
+import { plainNote } from "./plain-note";
 import { shorten } from "./shorten";
 import { cellOf, dateReader, SAMPLE_ROWS, type Table } from "./table";
 
@@ -9,6 +10,9 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
 /** The place of each column in the table, or null where there is none or it is not clear which. */
 export type Columns = Record<ColumnRole, number | null>;
+
+/** Notes and tags may be rare. */
+const ROWS_FOR_EXAMPLES = 500;
 
 const theOnly = ([column, other]: number[]) => (column !== undefined && other === undefined ? column : null);
 
@@ -46,6 +50,16 @@ export function withColumn(columns: Columns, role: ColumnRole, column: number | 
 
 /** A column's first few values, each on one short line. */
 export function examplesOf({ rows }: Table, column: number) {
-  const cells = rows.slice(0, SAMPLE_ROWS).map((row) => shorten(cellOf(row, column).replace(/\s+/g, " "), 24));
-  return [...new Set(cells)].filter(Boolean).slice(0, 3);
+  const cells = rows.slice(0, ROWS_FOR_EXAMPLES).map((row) => cellOf(row, column));
+  const first = [...new Set(cells)].filter(Boolean).slice(0, 3);
+  return first.map((cell) => shorten(plainNote(cell).replace(/\s+/g, " "), 24));
+}
+
+/** The headings of the columns that hold something and give nothing to an entry. */
+export function unusedHeadings(table: Table, columns: Columns) {
+  const used = Object.values(columns);
+  const isDatePart = (heading: string) => ["date", "year", "month", "day"].includes(meaningOf(heading) ?? "");
+  return table.headings.filter(
+    (heading, column) => heading && !used.includes(column) && !isDatePart(heading) && examplesOf(table, column)[0],
+  );
 }

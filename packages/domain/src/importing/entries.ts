@@ -7,13 +7,15 @@ import type { Entry } from "../records";
 import { isBlank } from "../spellings";
 import { labelKey } from "../tags";
 import { LIMITS, type Severity } from "../vocabulary";
+import { matchRows, minuteOf } from "./held-rows";
 import { momentReader } from "./moments";
 import { medicineRegister, remediesOf, tagRegister } from "./named-records";
 import type { Reading, RowDetails } from "./reading";
 import { shorten } from "./shorten";
 import { cellOf, eachRow, type Row, type Table } from "./table";
 
-export type RowFault = "date" | "time" | "misdated" | "noSeverity" | "severity" | "details" | "cells";
+export type RowFault =
+  "date" | "noYear" | "time" | "future" | "different" | "noSeverity" | "severity" | "details" | "cells";
 
 export interface LeftOutRow {
   row: number;
@@ -27,7 +29,7 @@ export type ImportedLists = Pick<Lists, "entries" | "tags" | "medicines" | "reme
 export interface Imported {
   /** What is new to the diary, with the tags and medicines that it names. */
   lists: ImportedLists;
-  /** The rows for whose minute the diary has an entry. */
+  /** The rows that the diary has already. */
   alreadyHere: number;
   leftOut: LeftOutRow[];
   /** The rows whose note was longer than an entry's may be. */
@@ -35,13 +37,18 @@ export interface Imported {
 }
 
 interface ReadRow extends RowDetails {
-  number: number;
+  source: Row;
+  hasTime: boolean;
   id: string;
   loggedAt: string;
   severity: Severity;
 }
 
-const minuteOf = ({ loggedAt }: { loggedAt: string }) => loggedAt.slice(0, 16);
+const named = (row: Row, { date }: Reading, fault: RowFault): LeftOutRow => ({
+  row: row.number,
+  text: shorten(cellOf(row, date), 30),
+  fault,
+});
 
 function* readRows({ headings, rows }: Table, reading: Reading, today: Day, onProgress: OnProgress) {
   const momentOf = momentReader(headings, reading);
@@ -50,7 +57,8 @@ function* readRows({ headings, rows }: Table, reading: Reading, today: Day, onPr
   function read(row: Row): ReadRow | RowFault {
     const moment = momentOf(row);
     if (typeof moment === "string") return moment;
-    if (isMisdated(dayOf(moment.loggedAt), today)) return "misdated";
+    const day = dayOf(moment.loggedAt);
+    if (isMisdated(day, today)) return day > today ? "future" : "date";
     // A separator inside a cell has moved the others.
     if (row.cells.slice(headings.length).some((cell) => cell.trim())) return "cells";
     const cell = cellOf(row, reading.severity);
@@ -63,39 +71,17 @@ function* readRows({ headings, rows }: Table, reading: Reading, today: Day, onPr
     inMinute.set(minute, place + 1);
     // Ids order the entries of one moment, and stay the same when the file is imported again.
     const id = `csv-${minute}-${String(place).padStart(3, "0")}`;
-    return Object.assign(details, moment, { id, severity, number: row.number });
+    return Object.assign(details, moment, { id, severity, source: row });
   }
 
   const [kept, leftOut]: [ReadRow[], LeftOutRow[]] = [[], []];
   function sort(row: Row) {
     const result = read(row);
     if (typeof result !== "string") kept.push(result);
-    else leftOut.push({ row: row.number, text: shorten(cellOf(row, reading.date), 30), fault: result });
+    else leftOut.push(named(row, reading, result));
   }
   yield* eachRow(rows, sort, onProgress);
   return { kept, leftOut };
-}
-
-/** Each entry here stands for one row: that which it came from, or one of its minute, by preference of its severity. */
-function* withoutHeld(rows: ReadRow[], here: readonly Entry[]) {
-  const keys: ((item: ReadRow | Entry) => string)[] = [
-    ({ id }) => id,
-    (item) => minuteOf(item) + item.severity,
-    minuteOf,
-  ];
-  let [fresh, unmatched] = [rows, here];
-  for (const keyOf of keys) {
-    const held = new Map<string, Entry[]>();
-    yield* eachRow(unmatched, (entry) => {
-      const key = keyOf(entry);
-      if (!held.get(key)?.push(entry)) held.set(key, [entry]);
-    });
-    if (held.size === 0) break;
-    const left: ReadRow[] = [];
-    yield* eachRow(fresh, (row) => held.get(keyOf(row))?.pop() ?? left.push(row));
-    [fresh, unmatched] = [left, [...held.values()].flat()];
-  }
-  return fresh;
 }
 
 const distinct = (ids: string[]) => (ids.length > 1 ? [...new Set(ids)] : ids);
@@ -109,7 +95,8 @@ export function* importRows(
   onProgress?: OnProgress,
 ): Steps<Imported> {
   const { kept, leftOut } = yield* readRows(table, reading, today, partOf(onProgress, 0, 0.7));
-  const fresh = yield* withoutHeld(kept, here.entries);
+  const { fresh, same, different } = yield* matchRows(kept, here.entries);
+  yield* eachRow(different, ({ source }) => leftOut.push(named(source, reading, "different")));
   const names = new Set<string>();
   yield* eachRow(fresh, ({ tags, answers = [] }) => {
     for (const tag of tags) names.add(tag);
@@ -121,7 +108,7 @@ export function* importRows(
   function add(row: ReadRow) {
     const { id, loggedAt, severity, symptoms = {}, medication = null, impact = null, ill = null, answers = [] } = row;
     const note = shorten(row.note, LIMITS.noteLength);
-    if (note !== row.note) shortened.push(row.number);
+    if (note !== row.note) shortened.push(row.source.number);
     entries.push({
       ...NO_DETAILS,
       ...{ id, loggedAt, severity, symptoms, medication, impact, ill, note, createdAt: loggedAt, updatedAt: loggedAt },
@@ -140,8 +127,8 @@ export function* importRows(
   );
   return {
     lists: { entries, tags: [...tags.used], medicines: [...medicines.used], remedies },
-    alreadyHere: kept.length - fresh.length,
-    leftOut,
+    alreadyHere: same.length,
+    leftOut: leftOut.sort((a, b) => a.row - b.row),
     shortened,
   };
 }

@@ -1,4 +1,12 @@
-export { COLUMN_ROLES, type ColumnRole, type Columns, examplesOf, suggestColumns, withColumn } from "./columns";
+export {
+  COLUMN_ROLES,
+  type ColumnRole,
+  type Columns,
+  examplesOf,
+  suggestColumns,
+  unusedHeadings,
+  withColumn,
+} from "./columns";
 export { type Imported, type ImportedLists, importRows, type LeftOutRow, type RowFault } from "./entries";
 export { ImportError, type ImportFailure } from "./import-error";
 export { mappedReading, type Mapping } from "./mapped-table";

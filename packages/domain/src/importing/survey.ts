@@ -34,6 +34,8 @@ export interface Survey {
   /** Whether the column is on the app's own scale, but for a few stray values. */
   isPlain: boolean;
   suggested: Scale;
+  /** The top of the scale that the numbers are suggested by, or null for words. */
+  top: number | null;
 }
 
 function suggestScale(heading: string, counts: Map<string, { rows: number }>) {
@@ -45,14 +47,15 @@ function suggestScale(heading: string, counts: Map<string, { rows: number }>) {
   const rowsOf = (some: string[]) => some.reduce((sum, key) => sum + (counts.get(key)?.rows ?? 0), 0);
   const exact = keys.filter((key) => severityIn(key) !== undefined);
   const suggested = new Map<string, Severity>();
-  if (!top || numbers.some((number) => number < 0)) return { isPlain: false, suggested };
+  if (!top || numbers.length === 0 || numbers.some((number) => number < 0))
+    return { isPlain: false, suggested, top: null };
   for (const number of numbers) {
     // A half on the app's own scale lies between two steps. On a finer one, anything above 0 is still a symptom.
     const step = top === 5 ? number : Math.max(Math.sign(number), Math.round((5 * number) / top));
     const severity = severityIn(String(step));
     if (severity !== undefined) suggested.set(String(number), severity);
   }
-  return { isPlain: top === 5 && 2 * rowsOf(exact) >= rowsOf(keys), suggested };
+  return { isPlain: top === 5 && 2 * rowsOf(exact) >= rowsOf(keys), suggested, top };
 }
 
 /** What the date and severity columns hold, and so what is left to ask. */

@@ -71,7 +71,7 @@ test("rows keep their numbers past many slices and notes of several lines", () =
   const rows = Array.from({ length: 3000 }, (_, at) => `${44_000 + (at >> 1)},2,"one\ntwo"${at % 7 ? "" : "\n"}`);
   const imported = importFile(`Date,Severity,Note\n${rows.join("\n")}\n2099-01-01,1,`);
   expect(new Set(imported.lists.entries.map(({ id }) => id)).size).toBe(3000);
-  expect(faults(imported)).toEqual([[3000 + 429 + 2, "misdated"]]);
+  expect(faults(imported)).toEqual([[3000 + 429 + 2, "future"]]);
 });
 
 test("a long note or tag is cut to fit, and a note's row is named", () => {
@@ -93,6 +93,19 @@ test("a second import adds nothing, also where an entry was edited, and another 
   expect(briefly(importFile(file, { here: { ...EMPTY, entries } }))).toEqual([
     "2025-06-02T08:00 3",
     "2025-06-04T08:00 2",
+  ]);
+});
+
+test("a row without a time leaves a logged day alone, and is named if it says otherwise", () => {
+  const [held] = importFile("Date,Severity\n2025-06-01,4").lists.entries;
+  const entries = [held, ...["02", "03"].map((day) => entry(`2025-06-${day}T20:00:00+02:00`, { severity: 2 }))];
+  const file = "Date,Severity\n2025-06-01,2\n2025-06-02,2\n2025-06-03,5\n2025-06-04,1\n5 Jun,1";
+  const imported = importFile(file, { here: { ...EMPTY, entries } });
+  expect([briefly(imported), imported.alreadyHere]).toEqual([["2025-06-04T12:00 1"], 1]);
+  expect(faults(imported)).toEqual([
+    [2, "different"],
+    [4, "different"],
+    [6, "noYear"],
   ]);
 });
 

@@ -25,13 +25,19 @@ const ROLE_NAMES = bySpelling<Role>({
 /** As opposed to a remark, such as a taxon's name in another language. */
 const looksLikeUnit = (text: string) =>
   isUnit(text) || /[/%°\d]|index|level|scale|risk|class|categor|log\b/i.test(text);
-export const unitInBrackets = (name: string) => bracketsIn(name).find(looksLikeUnit);
+const unitInBrackets = (name: string) => bracketsIn(name).find(looksLikeUnit);
+export const unitOfValues = (name: string) => unitInBrackets(name) ?? [wordsOf(name).slice(1).join("")].find(isUnit);
 
+/** As in "5 inch gauge", which is no unit of the values. */
+const A_LENGTH = /(\d) (inch|in|cm|mm)\b/gi;
 const JOINED_UNIT = /(?<=[a-z])(?=(mph|kph|kmh|knots|ppb|ppm|pct|mm|inch|inches)$)|(?<=temp|max|min)(?=[cf]$)/i;
 
 /** Each way to take a word out of a name as its unit, the last first. */
 function unitsWithin(name: string) {
-  const spaced = name.replace(/([a-z])([A-Z])/g, "$1 $2").replace(JOINED_UNIT, " ");
+  const spaced = name
+    .replace(/([a-z])([A-Z])/g, "$1 $2")
+    .replace(JOINED_UNIT, " ")
+    .replace(A_LENGTH, "$1$2");
   const words = spaced.replace(/ in (?=\S)/i, " ").split(/[\s_,:()[\]]+(?!h$|s$|m3$)|(?=[°º%℃℉])/);
   const splits = words.map((unit, at) => ({ bare: words.toSpliced(at, 1).join(" "), unit }));
   return splits.filter(({ unit }) => /\D/.test(unit)).reverse();
@@ -58,6 +64,7 @@ function roleNamed(name: string) {
   const words = wordsOf(withoutBrackets(name).replace(/([a-z])(UTC|GMT|Utc|Local)/, "$1 $2"));
   const clock = ROLE_NAMES.get(words.filter((word) => !/^(utc|gmt|local|lst|\d+)$/.test(word)).join(""));
   if (clock === "date" || clock === "time") return clock;
+  if (ROLE_NAMES.get(words[0] ?? "") === "value" && unitOfValues(name)) return "value";
   return ROLE_NAMES.get(words.join("")) ?? (/^units?$/.test(words.at(-1) ?? "") ? "unit" : undefined);
 }
 

@@ -64,7 +64,7 @@ function taxonReader(names: Set<string>, options: ImportOptions) {
 
 export function readTable(table: Table, columns: Columns, openMeteo: OpenMeteo, options: ImportOptions) {
   const valueColumns = columns.long ? [columns.value ?? -1] : columns.wide.map(({ column }) => column);
-  const placeOf = placeReader(table.header, columns, openMeteo, options);
+  const placeOf = placeReader(table, columns, openMeteo, options.position);
   const { times, numbers, count, filled, counting, taxa } = survey(table, columns, valueColumns, options);
   const [taxonOf, unitOf] = [taxonReader(taxa, options), unitReader(table, columns, options)];
   const valueOf = valueReader(table, columns, numbers);

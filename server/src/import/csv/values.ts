@@ -3,20 +3,20 @@ import type { ImportOptions } from "../options";
 import { impossible, isPlaceholder, isPollen, QUANTITIES } from "../quantities";
 import { BadRow, quoted, Refusal } from "../refusal";
 import { askForUnit, converted, type Converted, knowsUnit } from "../units";
-import { type NamedReading, unitInBrackets } from "./column-names";
+import { type NamedReading, unitOfValues } from "./column-names";
 import type { Columns } from "./columns";
 import { type numberReader, plainNumber } from "./numbers";
 import type { Table } from "./table";
 
 /** Units that no sentence holds by chance. After a number, as in "a 5 inch gauge", one measures something else. */
-const UNIT_IN_PROSE = /(?<!\d[ -]?)(?:°\s?F\b|\b(?:fahrenheit|kelvin|inch(?:es)?|cm|pp[bm]|mg\/m[3³]))/giu;
+const UNIT_IN_PROSE = /(?<!\d[ -]?)(?:°\s?F\b|\b(?:fahrenheit|kelvin|inches|(?<=\()inch|cm|pp[bm]|mg\/m[3³]))/giu;
 const UNITS_LINE = /^\W*units?[ \t]*[:=,;\t](?!\W*(metric|si)\b)/im;
 
 /** Finds each value's unit: the operator's, then its row's, then its column's. None is taken from prose. */
 export function unitReader({ header, units, above }: Table, columns: Columns, options: ImportOptions) {
   const ownsUnitColumn = columns.units.length === 1 && columns.wide.length <= 1;
   const unitColumn = ownsUnitColumn ? (columns.units[0] ?? -1) : -1;
-  const valuesUnit = columns.long ? unitInBrackets(header[columns.value ?? -1] ?? "") : undefined;
+  const valuesUnit = columns.long ? unitOfValues(header[columns.value ?? -1] ?? "") : undefined;
   const inProse = above.match(UNIT_IN_PROSE) ?? [];
 
   const known = new Map<string, Converted>();

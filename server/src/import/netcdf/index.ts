@@ -29,11 +29,8 @@ export function readNetcdf(variables: Variable[], options: ImportOptions): Sourc
   const size = `The file would fill ${Math.ceil(cellDays / 1e6)} million cell-days`;
   if (cellDays > MAX_CELL_DAYS) throw new Refusal(`${size}, and the limit is 40. Split it by area or time.`);
   const hourly = inputs.find(({ first }) => textAttribute(first.variable, "GRIB_stepType") === "accum");
-  if (
-    hourly &&
-    options.accumulated === "no" &&
-    times.some((time, at) => time - (times[at - 1] ?? time) > MS_PER_HOUR)
-  ) {
+  const skipsHours = times.some((time, at) => time - (times[at - 1] ?? time) > MS_PER_HOUR);
+  if (hourly && skipsHours && options.accumulated === "no") {
     throw new Refusal(`${quoted(hourly.name)} holds single hours' rain, and the file skips hours. Download them all.`);
   }
 

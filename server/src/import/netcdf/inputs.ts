@@ -29,6 +29,7 @@ function identify(variable: Variable, given: string | undefined) {
 
 /** Magnus's formula. */
 const vapourPressure = (celsius: number) => Math.exp((17.625 * celsius) / (243.04 + celsius));
+const relativeHumidity = (air: number, dew: number) => (100 * vapourPressure(dew)) / vapourPressure(air);
 
 export function findInputs(gridded: Variable[], options: ImportOptions) {
   const variables = gridded.filter(({ name }) => options.meanings.get(fold(name)) !== "ignore");
@@ -48,25 +49,13 @@ export function findInputs(gridded: Variable[], options: ImportOptions) {
     const found = variables.find((one) => pattern.test(one.name) || pattern.test(textAttribute(one, "standard_name")));
     return found && sourceOf(found, readingOf(quantity));
   }
-  function derive(
-    quantity: Quantity,
-    first: Source | undefined,
-    second: Source | undefined,
-    combine: Input["combine"],
-  ) {
+  function derive(quantity: Quantity, [first, second]: (Source | undefined)[], combine: Input["combine"]) {
     if (first && second) inputs.push({ ...readingOf(quantity), name: second.name, first, second, combine });
   }
-  if (!directly("windKph")) {
-    const [east, north] = [/^(u10|(eastward|x)_wind)$/, /^(v10|(northward|y)_wind)$/].map((by) => find(by, "windKph"));
-    derive("windKph", east, north, (u, v) => Math.sqrt(u * u + v * v));
-  }
-  const dewPoint = directly("humidityPct") ? undefined : find(/^(d2m|dew_point_temperature)$/, "temperature");
-  derive(
-    "humidityPct",
-    directly("temperature"),
-    dewPoint,
-    (air, dew) => (100 * vapourPressure(dew)) / vapourPressure(air),
-  );
+  const components = () => [/^(u10|(eastward|x)_wind)$/, /^(v10|(northward|y)_wind)$/].map((by) => find(by, "windKph"));
+  if (!directly("windKph")) derive("windKph", components(), (u, v) => Math.sqrt(u * u + v * v));
+  const dewPoint = () => find(/^(d2m|dew_point_temperature)$/, "temperature");
+  if (!directly("humidityPct")) derive("humidityPct", [directly("temperature"), dewPoint()], relativeHumidity);
 
   const used = inputs.flatMap(({ first, second }) => [first.variable, second?.variable]);
   const unknown = variables.filter((variable) => !used.includes(variable));

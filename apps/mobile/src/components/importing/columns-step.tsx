@@ -18,6 +18,9 @@ export function ColumnsStep({ draft, state }: StepProps) {
   const nameOf = (column: number) => table.headings[column] || t("columns.numbered", { number: column + 1 });
   const valuesOf = (column: number) => examplesOf(table, column).join(" · ");
 
+  const describe = (column: number, values = valuesOf(column)) =>
+    values ? t("columns.chosen", { name: nameOf(column), values }) : nameOf(column);
+
   function pick(role: ColumnRole, column: number | null) {
     state.setDraft({ ...draft, columns: withColumn(columns, role, column) });
     setAsked(null);
@@ -39,9 +42,7 @@ export function ColumnsStep({ draft, state }: StepProps) {
                     {at > 0 && <Divider />}
                     <Row
                       title={t(`role.${role}`)}
-                      detail={
-                        column === null ? none : t("columns.chosen", { name: nameOf(column), values: valuesOf(column) })
-                      }
+                      detail={column === null ? none : describe(column)}
                       onPress={() => setAsked(role)}
                     />
                   </Fragment>

@@ -1,7 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Sheet from "lucide-react-native/icons/sheet";
 import { useTranslation } from "react-i18next";
-import { ImportPreview } from "~/components/backup/import-preview";
 import { WorkProgress } from "~/components/backup/work-progress";
 import { Button } from "~/components/ui/button";
 import { Card } from "~/components/ui/card";
@@ -10,7 +9,7 @@ import { Screen } from "~/components/ui/screen";
 import { EmptyView } from "~/components/ui/states";
 import { ColumnsStep } from "./columns-step";
 import { MeaningsStep } from "./meanings-step";
-import { RowsLeftOut } from "./rows-left-out";
+import { PreviewStep } from "./preview-step";
 import { useImport } from "./use-import";
 
 export function ImportScreen() {
@@ -21,23 +20,7 @@ export function ImportScreen() {
   if (draft?.step === "columns") return <ColumnsStep draft={draft} state={state} />;
   if (draft?.step === "meanings" && draft.surveyed)
     return <MeaningsStep draft={draft} surveyed={draft.surveyed} state={state} />;
-  if (draft?.imported) {
-    const { lists, alreadyHere } = draft.imported;
-    const [title, back] = [t("title"), () => state.back(draft)];
-    const rows = <RowsLeftOut imported={draft.imported} />;
-    if (lists.entries.length + alreadyHere > 0)
-      return (
-        <ImportPreview title={title} imported={lists} onBack={back}>
-          {rows}
-        </ImportPreview>
-      );
-    return (
-      <Screen title={title} onBack={back}>
-        <FieldError message={t("noEntries")} />
-        {rows}
-      </Screen>
-    );
-  }
+  if (draft?.imported) return <PreviewStep draft={draft} imported={draft.imported} state={state} />;
 
   const footer = (
     <>

@@ -37,7 +37,7 @@ function OrderQuestion({ doubt, answers, onAnswer }: QuestionProps & Pick<Survey
 }
 
 function ValueQuestion({ value, answers, onAnswer }: QuestionProps & { value: Survey["values"][number] }) {
-  const { t } = useTranslation("importing");
+  const { t } = useTranslation(["importing", "common"]);
   const answer = answers.values.get(value.key);
   const set = (step: typeof answer) => onAnswer({ values: new Map(answers.values).set(value.key, step) });
   return (
@@ -45,6 +45,7 @@ function ValueQuestion({ value, answers, onAnswer }: QuestionProps & { value: Su
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="strong" className="shrink">
           {t("values.quoted", { value: value.text })}
+          {typeof answer === "number" && <Text tone="soft">{` · ${t(`common:severity.${answer}`)}`}</Text>}
         </Text>
         <Chip
           label={t("values.leaveOut")}
@@ -74,6 +75,9 @@ export function MeaningsStep({ draft, surveyed, state }: StepProps & { surveyed:
     return open ? t("values.needed", { value: open.text }) : null;
   }
 
+  const hint = survey.top
+    ? t("values.suggested", { top: survey.top })
+    : `0 ${t("common:severity.0")} – 5 ${t("common:severity.5")}`;
   const header = (
     <View className="gap-6 py-2">
       {!survey.order && <OrderQuestion doubt={survey.doubt} answers={answers} onAnswer={onAnswer} />}
@@ -81,7 +85,7 @@ export function MeaningsStep({ draft, surveyed, state }: StepProps & { surveyed:
         <View className="gap-1">
           <Heading variant="lead">{t("values.question")}</Heading>
           <Text variant="detail" tone="soft">
-            {isScale ? `0 ${t("common:severity.0")} – 5 ${t("common:severity.5")}` : t("values.noScale")}
+            {isScale ? hint : t("values.noScale")}
           </Text>
         </View>
       )}

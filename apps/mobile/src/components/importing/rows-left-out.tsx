@@ -7,11 +7,12 @@ import { Card } from "~/components/ui/card";
 import { Section } from "~/components/ui/section";
 import { useFormats } from "~/hooks/use-formats";
 
-/** Names every row that does not come in as it stands. */
-export function RowsLeftOut({ imported: { leftOut, shortened, alreadyHere } }: { imported: Imported }) {
+/** Names every row and column that does not come in as it stands. */
+export function RowsLeftOut({ imported, columns }: { imported: Imported; columns: string[] }) {
   const { t } = useTranslation("importing");
   const { number } = useFormats();
-  if (leftOut.length + shortened.length + alreadyHere === 0) return null;
+  const { leftOut, shortened, alreadyHere } = imported;
+  if (leftOut.length + columns.length + shortened.length + alreadyHere === 0) return null;
   return (
     <Section label={t("rows.title")}>
       <Card>
@@ -29,6 +30,12 @@ export function RowsLeftOut({ imported: { leftOut, shortened, alreadyHere } }: {
           <>
             <Fact label={t("rows.shortened", { limit: LIMITS.noteLength })} value={number(shortened.length)} />
             <ShortList inline items={shortened} nameOf={(row) => t("rows.numbered", { row })} />
+          </>
+        )}
+        {columns.length > 0 && (
+          <>
+            <Fact label={t("rows.columns")} value={number(columns.length)} />
+            <ShortList inline items={columns} nameOf={String} />
           </>
         )}
       </Card>

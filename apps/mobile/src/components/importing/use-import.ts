@@ -1,5 +1,5 @@
 import { readHoldings } from "@allergy-diary/data/backup";
-import { LANGUAGES, localDay } from "@allergy-diary/domain";
+import { LANGUAGES, localDay, SEVERITIES, type Severity } from "@allergy-diary/domain";
 import { BackupError, isBackupFile, type OnProgress, partOf } from "@allergy-diary/domain/backup";
 import {
   type Columns,
@@ -9,14 +9,15 @@ import {
   mappedReading,
   ownExport,
   readTable,
-  type Scale,
   suggestColumns,
   type Survey,
   surveyColumns,
   type Table,
+  valueKey,
 } from "@allergy-diary/domain/importing";
 import type { DateOrder } from "@allergy-diary/domain/spellings";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { useDatabase } from "~/hooks/use-database";
 import { useLanguage } from "~/hooks/use-formats";
 import { useTask } from "~/hooks/use-task";
@@ -28,7 +29,7 @@ import { loadWording } from "./load-wording";
 /** What the person has said of the dates and the values. A value that is null is left out, and an absent one is open. */
 export interface Answers {
   order: DateOrder | null;
-  values: ReadonlyMap<string, ReturnType<Scale["get"]> | null>;
+  values: ReadonlyMap<string, Severity | null | undefined>;
 }
 
 export interface Draft {
@@ -42,15 +43,15 @@ export interface Draft {
   imported?: Imported;
 }
 
-function firstAnswers({ order, values, isPlain, suggested }: Survey): Answers {
-  const strays = isPlain ? values.map(({ key }) => [key, null] as const) : [];
-  return { order, values: new Map([...strays, ...suggested]) };
-}
-
-async function withSurvey(draft: Draft, date: number, severity: number, onProgress: OnProgress): Promise<Draft> {
-  if (draft.surveyed?.date === date && draft.surveyed.severity === severity) return { ...draft, step: "meanings" };
-  const survey = await inSlices(surveyColumns(draft.table, date, severity, onProgress));
-  return { ...draft, step: "meanings", surveyed: { date, severity, survey, answers: firstAnswers(survey) } };
+/** Suggests the app's own words too, and lists them in their order. `words` names each severity. */
+function withWords(survey: Survey, words: string[]): Survey {
+  const named = survey.values.flatMap(({ key }) => {
+    const severity = SEVERITIES.find((step) => valueKey(words[step] ?? "") === key);
+    return severity === undefined ? [] : [[key, severity] as const];
+  });
+  const suggested = new Map([...survey.suggested, ...named]);
+  const rank = ({ key }: { key: string }) => suggested.get(key) ?? SEVERITIES.length;
+  return { ...survey, suggested, values: [...survey.values].sort((a, b) => rank(a) - rank(b)) };
 }
 
 function causeOf(error: unknown) {
@@ -60,10 +61,19 @@ function causeOf(error: unknown) {
 
 /** From choosing a file to having its entries. Nothing is written here. */
 export function useImport() {
+  const { t } = useTranslation();
   const db = useDatabase();
   const language = useLanguage();
   const [draft, setDraft] = useState<Draft | null>(null);
   const { running, failed, share, run } = useTask<"choose" | "read">();
+
+  async function withSurvey(from: Draft, date: number, severity: number, onProgress: OnProgress): Promise<Draft> {
+    if (from.surveyed?.date === date && from.surveyed.severity === severity) return { ...from, step: "meanings" };
+    const words = SEVERITIES.map((step) => t(`severity.${step}`));
+    const survey = withWords(await inSlices(surveyColumns(from.table, date, severity, onProgress)), words);
+    const answers = { order: survey.order, values: survey.suggested };
+    return { ...from, step: "meanings", surveyed: { date, severity, survey, answers } };
+  }
 
   async function withEntries(from: Draft, onProgress: OnProgress): Promise<Draft> {
     const { table, own, columns, surveyed } = from;
