@@ -60,12 +60,11 @@ export function startInbox({ folder, env, log, interval = 2000 }: InboxSettings)
 
   async function load(file: InboxFile, looks: number) {
     const unended = await mayBeCutOff(file);
-    if ((unended && looks < LOOKS_AT_UNENDED) || (await isOpenForWriting(file.path))) return;
     const held = `${file.record}.loading`;
-    if (!(await claim(held))) return;
-    // Another copy may have finished the file since the folder was listed.
-    if ((await modifiedAt(`${file.record}.loaded.txt`)) ?? (await modifiedAt(`${file.record}.refused.txt`)))
-      return rm(held);
+    if ((unended && looks < LOOKS_AT_UNENDED) || (await isOpenForWriting(file.path)) || !(await claim(held))) return;
+    // Since the folder was listed, another copy may have finished the file, or the file may have changed.
+    const report = (await modifiedAt(`${file.record}.loaded.txt`)) ?? (await modifiedAt(`${file.record}.refused.txt`));
+    if (report || (await modifiedAt(file.path)) !== file.modifiedAt) return rm(held);
 
     const heartbeat = setInterval(() => utimes(held, new Date(), new Date()).catch(() => {}), interval);
     const { status, output } = await runImport(file, unended).finally(() => clearInterval(heartbeat));

@@ -24,7 +24,7 @@ const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 50 
 
 function start(log, dataDir = scratch.folder) {
   mkdirSync(path("inbox/station"), { recursive: true });
-  const inbox = startInbox({ folder: path("inbox"), env: { DATA_DIR: dataDir }, log, interval: 50 });
+  const inbox = startInbox({ folder: path("inbox"), env: { DATA_DIR: dataDir }, log, interval: 100 });
   onTestFinished(inbox.stop);
   return inbox;
 }
