@@ -136,6 +136,7 @@ test("a damaged profile leads on to setting the app up", async () => {
   await tap("Restore the rest");
   await screen.findByText("Entries added: 40. Next, set up the app.");
   await tap("Done");
+  await screen.findByText("In your diary: 40 entries");
   await onboard();
   expect((await ownRecords()).entries).toEqual(diary.entries);
 });

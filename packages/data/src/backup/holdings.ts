@@ -1,6 +1,7 @@
 import { LIST_NAMES, type ListName, type Lists, mapLists } from "@allergy-diary/domain";
 import { type Holdings, type OnProgress, slicesOf } from "@allergy-diary/domain/backup";
 import type { Sql } from "../database/connection";
+import { localQuery } from "../database/queries";
 import { readRecords } from "../database/records";
 import { readProfile } from "../profile";
 
@@ -15,6 +16,12 @@ export async function readRevision(sql: Sql) {
   const [row] = await sql.all<{ number: number }>("SELECT number FROM revision");
   return row?.number ?? 0;
 }
+
+export const entryCountQuery = (sql: Sql) =>
+  localQuery(["entries"], ["entryCount"], async () => {
+    const [row] = await sql.all<{ count: number }>("SELECT count(*) AS count FROM entries");
+    return row?.count ?? 0;
+  });
 
 async function readLastRow(sql: Sql, table: ListName) {
   const [row] = await sql.all<{ last: number | null }>(`SELECT max(rowid) AS last FROM ${table}`);

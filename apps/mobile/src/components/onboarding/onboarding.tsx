@@ -49,8 +49,8 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
         <>
           <FoundCopyNotice />
           <Disclaimer />
-          <LanguageChoice onChange={(chosen) => answer({ language: chosen })} />
           <RestoreLinks />
+          <LanguageChoice onChange={(chosen) => answer({ language: chosen })} />
         </>
       ),
       footer: <Button label={t("welcome.accept")} onPress={accept} />,
