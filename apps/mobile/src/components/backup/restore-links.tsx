@@ -1,8 +1,6 @@
 import { entryCountQuery } from "@allergy-diary/data/backup";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/ui/button";
@@ -31,13 +29,8 @@ export function RestoreLinks() {
         </Text>
       ) : null}
       <View className={isStacked ? undefined : "flex-row gap-2"}>
-        <Button
-          {...link}
-          icon={ArchiveRestore}
-          label={t("restore.title")}
-          onPress={() => router.navigate("/restore")}
-        />
-        <Button {...link} icon={FileSpreadsheet} label={t("import.link")} onPress={() => router.navigate("/import")} />
+        <Button {...link} label={t("restore.title")} onPress={() => router.navigate("/restore")} />
+        <Button {...link} label={t("import.link")} onPress={() => router.navigate("/import")} />
       </View>
     </View>
   );
