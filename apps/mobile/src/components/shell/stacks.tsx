@@ -1,12 +1,12 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { AppLock } from "~/components/privacy/app-lock";
-import { useNoticeTaps } from "~/components/reminder/use-notice-taps";
 import { useJobs } from "~/hooks/use-jobs";
 import { useProfileIfAny } from "~/hooks/use-profile";
 import { i18n } from "~/lib/i18n";
 import { useLogShortcut } from "~/lib/quick-actions";
 import { palette } from "~/styles/tokens";
+import { useNoticeTaps } from "./use-notice-taps";
 
 const PAGE = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
 const OVERLAY = {
