@@ -51,7 +51,7 @@ export function ExportSheet() {
   const footer = (
     <>
       <Mentions mentions={mentions} />
-      <ShareButton choices={choices} document={preview && document} />
+      <ShareButton choices={choices} document={document} />
     </>
   );
 
@@ -68,7 +68,7 @@ export function ExportSheet() {
       <ExportOptions choices={choices} onChange={change} />
       {keptRead.isSuccess && <ExportContents choices={choices} onChange={change} tags={tags} />}
       {misdated > 0 && <Misdated entries={misdated} />}
-      {document !== null && !preview && <Preparing reads={[keptRead, ...reads]} progress={progress} />}
+      {document === undefined && <Preparing reads={[keptRead, ...reads]} progress={progress} />}
       {document === null && <NothingToExport choices={choices} onChooseAll={() => change({ period: "all" })} />}
       {preview && <ShortPreview preview={preview} onSeeAll={() => setShowsAll(true)} />}
     </Sheet>

@@ -68,21 +68,22 @@ export function useExportDocument(choices: ExportChoices, ready: boolean) {
     () => report && code?.documentOf({ ...report, pages }, { format, language, appLanguage, units }),
     [code, report, pages, format, language, appLanguage, units],
   );
+  const asked = JSON.stringify({ ...choices, question: null });
   const drawn = useSteps(
     useMemo(
       () =>
         document &&
         function* (onProgress: OnProgress) {
           const preview = yield* document.preview(question, false, onProgress);
-          return { document, preview, mentions: yield* document.mentions(question) };
+          return { asked, document, preview, mentions: yield* document.mentions(question) };
         },
-      [document, question],
+      [asked, document, question],
     ),
   );
-  // While a question is typed, the page from before the last letters stays. After any other change, nothing does.
-  const shown = drawn.latest?.document === document ? drawn.latest : undefined;
+  // While a question is typed or conditions arrive, the page from before stays. After any other choice, nothing does.
+  const shown = document !== null && drawn.latest?.asked === asked ? drawn.latest : undefined;
   return {
-    document,
+    document: document === null ? null : shown?.document,
     preview: shown?.preview,
     mentions: shown?.mentions ?? [],
     tags: analysedRead.data?.analysed.tagsInScope ?? [],
