@@ -76,6 +76,8 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
 
     await tapAll("Settings", "Import a CSV diary");
     await journey.choose("hay-fever.csv", Buffer.from(SPREADSHEET));
+    await app.tap("Continue");
+    await shown("How bad is each value?").waitFor();
     await tapAll("Continue", "Add to my diary");
     await expect(shown(`Entries added: ${IN_SPREADSHEET.length}.`)).toBeVisible();
     await app.tap("Done");

@@ -46,6 +46,8 @@ for (const [name, action] of [
 for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
 delete Array.prototype.toSorted;
 delete globalThis.crypto;
+// Hermes has no Buffer either. Marked as a polyfill, it does not make libraries take Expo's TextDecoder for Node's.
+Buffer.TYPED_ARRAY_SUPPORT = true;
 require("~/lib/polyfills");
 
 // Each declares its part of the phone's state, which a test may set before the app first uses it.
