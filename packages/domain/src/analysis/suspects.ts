@@ -80,9 +80,11 @@ function summerSuspects({ rows, lived }: Timeline, homeLat: number | null): Susp
 }
 
 export function* listSuspects(timeline: Timeline, diary: Diary, testedIds: readonly string[]): Steps<Suspect[]> {
+  const treatments = treatmentsOf(diary);
   const everyDay = new Float64Array(timeline.rows.length).fill(1);
-  const suspects: Suspect[] = BASELINES.map(({ effect, chance }) => {
-    return { subject: BASELINE, rising: true, dose: everyDay, effect, logOdds: Math.log(chance) };
+  const suspects: Suspect[] = BASELINES.map(({ effect, chance, ifTreated }) => {
+    const logOdds = Math.log(treatments.length > 0 ? ifTreated : chance);
+    return { subject: BASELINE, rising: true, dose: everyDay, effect, logOdds };
   });
   for (const family of FAMILIES) {
     suspects.push(...(yield* familySuspects(timeline, family, isOneOf(diary.profile.sensitivities, family))));
@@ -95,7 +97,6 @@ export function* listSuspects(timeline: Timeline, diary: Diary, testedIds: reado
     suspects.push({ subject: tagSubject(tagId), dose, rising: true, effect: EFFECTS.tag, logOdds });
     yield;
   }
-  const treatments = treatmentsOf(diary);
   for (const treatment of treatments) {
     const dose = Float64Array.from(timeline.rows, ({ day }) => Number(isInUse(treatment, day)));
     const logOdds = Math.log(oddsAmong(treatments.length, ODDS.treatment));

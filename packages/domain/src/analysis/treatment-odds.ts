@@ -45,7 +45,8 @@ export function* treatmentLogOdds(treatment: Treatment, model: Model): Steps<num
     // The baselines share one dose, which the regression then works through once.
     let level: Float64Array | undefined;
     const eased = suspects.map((suspect): Suspect => {
-      const dose = suspect.subject === BASELINE ? (level ??= ease(suspect, relief.baseline)) : ease(suspect, relief.reactions);
+      const dose =
+        suspect.subject === BASELINE ? (level ??= ease(suspect, relief.baseline)) : ease(suspect, relief.reactions);
       return { ...suspect, dose };
     });
     const regressions: Regression<Suspect>[] = [];

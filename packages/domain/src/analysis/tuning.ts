@@ -48,7 +48,7 @@ export const ODDS = {
   rain: 0.025,
   summer: 0.15,
   tested: 0.7,
-  treatment: 1,
+  treatment: 2,
   relief: 0.02,
   /** With more tests or treatments than this, each is less likely to matter. */
   fullUpTo: 3,
@@ -58,15 +58,15 @@ export const ODDS = {
 export const EFFECTS = {
   condition: { mean: 1.9, spread: 0.55 },
   season: { mean: 2.1, spread: 0.55 },
-  treatment: { mean: -1, spread: 0.6 },
+  treatment: { mean: -1.1, spread: 0.6 },
   tag: { mean: 1.5, spread: 0.55 },
   relief: { mean: -1.4, spread: 0.55 },
 };
 
-/** The severity of a day with no trigger: slight for most people, but some are never free of symptoms. */
+/** The severity of a day with no trigger: slight for most, but high for some, above all among those who seek treatment. */
 export const BASELINES = [
-  { effect: { mean: 1, spread: 0.5 }, chance: 0.9 },
-  { effect: { mean: 2.6, spread: 0.9 }, chance: 0.1 },
+  { effect: { mean: 1, spread: 0.5 }, chance: 0.9, ifTreated: 0.7 },
+  { effect: { mean: 2.6, spread: 0.9 }, chance: 0.1, ifTreated: 0.3 },
 ];
 
 /** The points that a medicine takes off a day. A diary cannot show this: as a factor it would seem to cause bad days. */
