@@ -67,7 +67,9 @@ test("the page reminds in the evening, but not on a day that is logged", async (
   await app.travelTo("2026-07-02T19:00:00+02:00");
   expect(await page.evaluate(() => window.notices)).toEqual([]);
   await app.travelTo("2026-07-02T20:05:00+02:00");
-  await expect.poll(() => page.evaluate(() => window.notices)).toEqual([["How was today?", "One tap is enough."]]);
+  await expect
+    .poll(() => page.evaluate(() => window.notices))
+    .toEqual([["How was today?", expect.stringMatching(/^Thu,? 2 Jul · One tap is enough\.$/)]]);
 });
 
 test.describe("on a phone in the United States", () => {

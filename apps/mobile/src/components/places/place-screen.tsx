@@ -1,12 +1,12 @@
 import { forecastQuery, renewSeasons } from "@allergy-diary/data/forecast";
-import { type Place, whereIs } from "@allergy-diary/domain/places";
+import { whereIs } from "@allergy-diary/domain/places";
 import { useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 import { Forecast } from "~/components/forecast/forecast";
-import { Button } from "~/components/ui/button";
+import { Button, IconButton } from "~/components/ui/button";
 import { Screen } from "~/components/ui/screen";
 import { Text } from "~/components/ui/text";
 import { showWriteFailure } from "~/components/ui/toast";
@@ -15,26 +15,14 @@ import { useOpenedPlace } from "./open-place";
 import { PlaceSeason } from "./place-season";
 import { usePlaceActions, useSavedPlaces } from "./use-saved-places";
 
-function SaveOrDelete({ place }: { place: Place }) {
-  const { t } = useTranslation("places");
-  const { save, remove } = usePlaceActions();
-  const saved = useSavedPlaces().data?.find(({ providerId }) => providerId === place.providerId);
-  return saved ? (
-    <Button
-      look="secondary"
-      icon={Trash}
-      label={t("saved.delete")}
-      onPress={() => void remove(saved).catch(showWriteFailure)}
-    />
-  ) : (
-    <Button icon={Bookmark} label={t("saved.add")} onPress={() => void save(place).catch(showWriteFailure)} />
-  );
-}
-
 export function PlaceScreen() {
+  const { t } = useTranslation("places");
   const client = useQueryClient();
+  const { save, remove } = usePlaceActions();
+  const places = useSavedPlaces().data;
   const place = useOpenedPlace();
   if (!place) return <Redirect href="/places" />;
+  const saved = places?.find(({ providerId }) => providerId === place.providerId);
   const refresh = () => Promise.all([client.refetchQueries(forecastQuery(api, place)), renewSeasons(client)]);
   const header = (
     <Text variant="control" tone="soft" className="shrink py-3 pl-4">
@@ -42,7 +30,26 @@ export function PlaceScreen() {
     </Text>
   );
   return (
-    <Screen title={place.name} footer={<SaveOrDelete place={place} />}>
+    // Delete stands far from Save, so that a second tap cannot undo the first.
+    <Screen
+      title={place.name}
+      action={
+        saved && (
+          <IconButton
+            writes
+            icon={Trash}
+            tone="soft"
+            label={t("saved.delete")}
+            onPress={() => void remove(saved).catch(showWriteFailure)}
+          />
+        )
+      }
+      footer={
+        !saved && (
+          <Button icon={Bookmark} label={t("saved.add")} onPress={() => void save(place).catch(showWriteFailure)} />
+        )
+      }
+    >
       <Forecast point={place} header={header} onRefresh={refresh} />
       <PlaceSeason place={place} />
     </Screen>
