@@ -117,7 +117,11 @@ test("a question is shared as it was typed a moment ago, on page one alone, and 
 
 test("it opens on the last 12 months with season against season; a season can be chosen, and dates keep to themselves", async () => {
   const lived = twoSeasons();
-  const diary = { ...lived, entries: lived.entries.filter(({ loggedAt }) => loggedAt < "2026-07-01") };
+  const diary = {
+    ...lived,
+    entries: lived.entries.filter(({ loggedAt }) => loggedAt < "2026-07-01"),
+    conditions: lived.conditions.filter(({ date }) => date <= "2026-07-01"),
+  };
   await openApp("/export", { diary });
   await tap("Text", "radio");
   const report = reportOf(diary, { days: "year", today: "2026-07-01", wholeDiary: true }, false);
