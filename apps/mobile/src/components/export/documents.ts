@@ -14,7 +14,7 @@ import {
   type ReportFormat,
   writesDecimalComma,
 } from "@allergy-diary/domain/report";
-import { reportWording } from "@allergy-diary/locales/report";
+import type { reportWording as ReportWording } from "@allergy-diary/locales/report";
 import { getLocales } from "expo-localization";
 import { shareFile } from "~/lib/files";
 import { localeOf } from "~/lib/i18n";
@@ -48,9 +48,14 @@ interface Style {
   language: Language;
   appLanguage: Language;
   units: UnitSystem;
+  /** Loaded apart: a module that two late chunks share would be moved into the one that the app starts with. */
+  reportWording: typeof ReportWording;
 }
 
-export function documentOf(report: Report, { format, language, appLanguage, units }: Style): ExportDocument {
+export function documentOf(
+  report: Report,
+  { format, language, appLanguage, units, reportWording }: Style,
+): ExportDocument {
   const wording = reportWording(language, localeOf(language), units);
   // Commas open as one column in a spreadsheet that reads decimal commas: the phone's own, or a reader's in their language.
   const decimalComma =

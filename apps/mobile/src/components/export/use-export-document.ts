@@ -4,6 +4,7 @@ import { reportQuery } from "@allergy-diary/data/report";
 import type { OnProgress, Scope } from "@allergy-diary/domain/report";
 import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { loadWording } from "~/components/importing/load-wording";
 import { useAfterPause } from "~/hooks/use-after-pause";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
@@ -13,7 +14,12 @@ import { loadDocuments } from "./load-documents";
 import { seasonNear } from "./seasons";
 import { aheadOfJobs, useSteps } from "./use-steps";
 
-const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadDocuments };
+async function loadCode() {
+  const [documents, { reportWording }] = await Promise.all([loadDocuments(), loadWording()]);
+  return { ...documents, reportWording };
+}
+
+const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadCode };
 
 /** Reads as much of the diary as the choices need, and analyses it unless Insights already has. */
 function useAnalysed(choices: ExportChoices, ready: boolean) {
@@ -65,7 +71,12 @@ export function useExportDocument(choices: ExportChoices, ready: boolean) {
   );
   const report = built.read.data;
   const document = useMemo(
-    () => report && code?.documentOf({ ...report, pages }, { format, language, appLanguage, units }),
+    () =>
+      report &&
+      code?.documentOf(
+        { ...report, pages },
+        { format, language, appLanguage, units, reportWording: code.reportWording },
+      ),
     [code, report, pages, format, language, appLanguage, units],
   );
   const asked = JSON.stringify({ ...choices, question: null });
