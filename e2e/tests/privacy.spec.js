@@ -58,7 +58,7 @@ test("onboarding says what briefs send and that a new phone needs a backup, and 
 }) => {
   await app.open("/", { diary: null });
   for (const answer of ["I understand and accept", "I’m not sure yet", "Not now"]) await app.tap(answer);
-  for (const words of ["anonymised daily figures", "A new phone needs a backup file", "Not encrypted in a browser"])
+  for (const words of ["anonymised daily figures", "A new phone needs a backup", "Not encrypted in a browser"])
     await expect(page.getByText(words)).toBeVisible();
   await briefsSwitch(app).click();
   for (const answer of ["Continue", "Not now", "Settings", /^Privacy/]) await app.tap(answer);

@@ -64,9 +64,9 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
       ),
       footer:
         sensitivities.length > 0 ? (
-          <Button writes={false} label={t("common:actions.continue")} onPress={next} />
+          <Button label={t("common:actions.continue")} onPress={next} />
         ) : (
-          <Button writes={false} look="secondary" label={t("sensitivities.unsure")} onPress={next} />
+          <Button look="secondary" label={t("sensitivities.unsure")} onPress={next} />
         ),
     },
     place: {
@@ -76,12 +76,7 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
         />
       ),
       footer: (
-        <Button
-          writes={false}
-          look="secondary"
-          label={home ? t("place.keep", { name: homeName }) : t("later")}
-          onPress={next}
-        />
+        <Button look="secondary" label={home ? t("place.keep", { name: homeName }) : t("later")} onPress={next} />
       ),
     },
     privacy: {
@@ -91,7 +86,7 @@ function Steps({ saved }: { saved: OnboardingAnswers }) {
           onDiaryInBriefsChange={(chosen) => answer({ diaryInBriefs: chosen })}
         />
       ),
-      footer: <Button writes={false} label={t("common:actions.continue")} onPress={next} />,
+      footer: <Button label={t("common:actions.continue")} onPress={next} />,
     },
     notifications: {
       content: (
