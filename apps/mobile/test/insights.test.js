@@ -75,10 +75,11 @@ test("after a few logs, Home offers a daily question that suits the profile", as
 });
 
 test("an ended season is summed up once and offers a rest, and its notice waits with the system", async () => {
-  await openApp("/insights", {
+  await openApp("/", {
     diary: simulateDiary({ days: 200, today: "2026-09-15" }),
     now: "2026-09-15T12:00:00+02:00",
   });
+  await tap("Your insights are ready");
   await screen.findByText(/^Your last season ran from/);
   await tap("Back");
   await tap(/^Your season has ended/);
