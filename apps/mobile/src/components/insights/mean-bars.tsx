@@ -17,7 +17,7 @@ export function MeanBars({ groups }: { groups: { label: string; mean: number; no
             <Text variant="detail" className="shrink">
               {label}
             </Text>
-            <Text variant="control">
+            <Text variant="control" className="shrink-0">
               {words.mean(mean)}
               <Text variant="caption" tone="faint">
                 /5
