@@ -12,11 +12,10 @@ function watchLanguageModules() {
   });
 
   globalThis.switchLanguage = async (language) => {
+    if (language === found.i18n.i18n.language) return;
     locale = language === "en" ? "en-GB" : language;
     found.rereadConventions.rereadConventions();
     await found.i18n.i18n.changeLanguage(language);
-    // What is laid out from measurements takes a second frame.
-    for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
   };
 }
 

@@ -24,6 +24,9 @@ const TOURS = files.flatMap(({ tours }) => Object.entries(tours));
 const CHECKED = process.env.LANGUAGES?.split(",") ?? LANGUAGES;
 
 async function inspect(page, name, { language, size, textSize }) {
+  await page.setViewportSize(size);
+  // What is laid out from measurements takes a second frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)));
   const faults = () => page.evaluate(findLayoutFaults, { wordsMayBreak: textSize > 100 });
   const message = `${name} in ${language} at ${size.width}`;
   await expect
@@ -68,12 +71,11 @@ function walk([tour, { diary, now, stops }], { textSize, language, shownIn }) {
           await page.setViewportSize({ ...SMALL, height: 2600 });
           await expectAccessible(page);
         }
-        for (const size of sizes) {
-          await page.setViewportSize(size);
-          for (const shown of shownIn) {
-            await switchTo(shown);
+        for (const [turn, shown] of shownIn.entries()) {
+          await switchTo(shown);
+          // Each language starts at the size that the last one ended at.
+          for (const size of turn % 2 ? sizes.toReversed() : sizes)
             await inspect(page, `${tour}-${stop}`, { language: shown, size, textSize });
-          }
         }
         await switchTo(language);
       }
