@@ -45,6 +45,9 @@ export async function storedAnalysis(sql: Sql, today: Day) {
   return last?.basis === (await readBasis(sql, today)) ? last.analysis : null;
 }
 
+/** The databases for which a screen waits with no earlier result to show. Their analysis gives way to nothing. */
+const awaited = new WeakSet<Database>();
+
 /**
  * The analysis of the diary as it is now: the stored one if nothing has changed, else a new one, which is stored. Each
  * read and each slice of a new one first waits for `giveWay`.
@@ -55,7 +58,7 @@ export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Pro
   const reader: Sql = {
     write: db.write,
     async all(statement, params) {
-      await giveWay?.();
+      if (!awaited.has(db)) await giveWay?.();
       return db.all(statement, params);
     },
   };
@@ -68,8 +71,15 @@ export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Pro
   return analysis;
 });
 
+async function analysisForScreen(db: Database, today: Day) {
+  const last = await readStored(db);
+  if (last?.basis === (await readBasis(db, today))) return last.analysis;
+  if (!last) awaited.add(db);
+  return currentAnalysis(db, today).finally(() => awaited.delete(db));
+}
+
 export const analysisQuery = (db: Database, today: Day) =>
-  localQuery(DIARY_TABLES, ["analysis", today], () => currentAnalysis(db, today));
+  localQuery(DIARY_TABLES, ["analysis", today], () => analysisForScreen(db, today));
 
 /** The last result, to show while a new one is worked out. */
 export const lastAnalysisQuery = (db: Database) =>

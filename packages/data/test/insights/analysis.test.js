@@ -6,6 +6,7 @@ import { databaseWith } from "../../../../tools/src/sqlite";
 import { changeProfile, deleteEntry, putRecords, putTag } from "../../src";
 import { readDiary } from "../../src/diary";
 import {
+  analysisQuery,
   currentAnalysis,
   dismissUnlockNews,
   noteRestore,
@@ -56,6 +57,17 @@ describe("the stored analysis", () => {
     db.onChange(writes);
     expect(await currentAnalysis(db, TODAY)).toEqual(analyse(await readDiary(db), TODAY));
     expect(writes).toHaveBeenCalledTimes(1);
+  });
+
+  test("stops giving way once a screen waits with nothing to show, and only then", async () => {
+    const db = await databaseWith(simulateDiary({ days: 40 }));
+    async function waitsOn(day) {
+      const giveWay = vi.fn(() => new Promise((resolve) => setTimeout(resolve)));
+      await Promise.all([currentAnalysis(db, day, giveWay), analysisQuery(db, day).queryFn()]);
+      return giveWay.mock.calls.length;
+    }
+    expect(await waitsOn(TODAY)).toBeLessThanOrEqual(1);
+    expect(await waitsOn("2026-07-02")).toBeGreaterThan(5);
   });
 
   test("stops when the diary is wiped", async () => {

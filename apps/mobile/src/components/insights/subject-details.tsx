@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { FindingDetails } from "./finding-details";
 import { MeanBars } from "./mean-bars";
 import { Note } from "./note";
@@ -35,6 +36,7 @@ function FindingFigures({ finding }: { finding: Finding }) {
 export function SubjectDetails({ subject }: { subject: Subject }) {
   const words = useFindingWords();
   const { title } = useSubjectWords();
+  const isOpening = useIsOpening();
   const { verdict, finding, test, line } = subject;
   const tagId = test?.tagId ?? (verdict === "worthATest" ? finding?.tagId : null);
   return (
@@ -50,7 +52,7 @@ export function SubjectDetails({ subject }: { subject: Subject }) {
           {line?.estimated && !finding && <Note>{words.estimated}</Note>}
           {tagId ? <TestAction tagId={tagId} test={test} /> : finding && <ProfileOffer finding={finding} />}
         </View>
-        {finding && <FindingDetails finding={finding} hasTest={test !== undefined} />}
+        {finding && !isOpening && <FindingDetails finding={finding} hasTest={test !== undefined} />}
       </View>
     </Sheet>
   );
