@@ -19,26 +19,23 @@ async function readAsList<Item>(sql: Sql, item: string, rows: string, { from, to
   return JSON.parse(row?.list ?? "[]") as Item[];
 }
 
-/** Each logged day's highest severity, oldest first. */
-export function dailySeverityQuery(db: Database, span: DaySpan) {
-  const rows = "SELECT day, max(severity) AS worst FROM entries WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day";
-  return localQuery(
-    ["entries"],
-    ["dailySeverity", span],
-    async () => new Map(await readAsList<[Day, Severity]>(db, "json_array(day, worst)", rows, span)),
-  );
+/** Each logged day's highest severity, oldest first, and the days that are marked as a cold or flu. */
+export function loggedDaysQuery(db: Database, span: DaySpan) {
+  const rows = `SELECT day, max(severity) AS worst, max(record ->> 'ill') AS ill FROM entries
+    WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day`;
+  return localQuery(["entries"], ["loggedDays", span], async () => {
+    const days = await readAsList<[Day, Severity, number | null]>(db, "json_array(day, worst, ill)", rows, span);
+    return {
+      severityByDay: new Map(days.map(([day, worst]) => [day, worst])),
+      coldDays: new Set(days.flatMap(([day, , ill]) => (ill ? day : []))),
+    };
+  });
 }
 
 /** The days on which a medicine was recorded as taken. */
 export function medicineDaysQuery(db: Database, span: DaySpan) {
   const rows = `SELECT DISTINCT day FROM entries WHERE day BETWEEN ? AND ? AND ${TOOK_MEDICINE}`;
   return localQuery(["entries"], ["medicineDays", span], () => readAsList<Day>(db, "day", rows, span));
-}
-
-/** The days that are marked as a cold or flu. */
-export function coldDaysQuery(db: Database, span: DaySpan) {
-  const rows = "SELECT DISTINCT day FROM entries WHERE day BETWEEN ? AND ? AND record ->> 'ill'";
-  return localQuery(["entries"], ["coldDays", span], async () => new Set(await readAsList<Day>(db, "day", rows, span)));
 }
 
 /** Each day's stored conditions, for where the person was. */

@@ -28,7 +28,7 @@ interface EntryListProps {
 }
 
 /** What fits under the chart. Left to itself, the list first draws a whole screen of rows, two at a time. */
-const FIRST_ITEMS = 4;
+const FIRST_ITEMS = 3;
 const FIRST_BATCH = { initialDrawBatchSize: FIRST_ITEMS };
 const CONTENT = { paddingHorizontal: 20, paddingBottom: 16 };
 

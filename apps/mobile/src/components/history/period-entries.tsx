@@ -1,11 +1,4 @@
-import {
-  coldDaysQuery,
-  dailySeverityQuery,
-  type EntryFilter,
-  entryPagesQuery,
-  isFiltering,
-  NO_FILTER,
-} from "@allergy-diary/data";
+import { type EntryFilter, entryPagesQuery, isFiltering, loggedDaysQuery, NO_FILTER } from "@allergy-diary/data";
 import type { Day } from "@allergy-diary/domain";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -47,21 +40,18 @@ export function PeriodEntries({ period, onWiden, filter: chosen, firstDay, child
   const today = useToday();
   const filter = useNamedFilter(chosen);
   const span = listedDays(period, today);
-  const daily = useQuery(dailySeverityQuery(db, span));
-  const colds = useQuery(coldDaysQuery(db, span));
+  const daily = useQuery(loggedDaysQuery(db, span));
   const entries = useInfiniteQuery({
     ...entryPagesQuery(db, span, filter ?? NO_FILTER),
     placeholderData: keepPreviousData,
   });
   // The chart of the last period stays until the next one is read.
-  const read = daily.data && colds.data && { period, severityByDay: daily.data, coldDays: colds.data };
-  const [charted, setCharted] = useState(read);
-  if (read && (daily.data !== charted?.severityByDay || colds.data !== charted.coldDays || period !== charted.period))
-    setCharted(read);
-  if (!charted || !entries.data || daily.isError || colds.isError)
-    return <PendingView reads={[daily, colds, entries]} />;
+  const [charted, setCharted] = useState(daily.data && { period, days: daily.data });
+  if (daily.data && (daily.data !== charted?.days || period !== charted.period))
+    setCharted({ period, days: daily.data });
+  if (!charted || !entries.data || daily.isError) return <PendingView reads={[daily, entries]} />;
 
-  const { severityByDay, coldDays } = charted;
+  const { severityByDay, coldDays } = charted.days;
   const isFiltered = filter !== null && isFiltering(filter);
   const widen = period === "all" ? undefined : onWiden;
   return (

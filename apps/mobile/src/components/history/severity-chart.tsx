@@ -1,4 +1,4 @@
-import { coldDaysQuery, dailySeverityQuery } from "@allergy-diary/data";
+import { loggedDaysQuery } from "@allergy-diary/data";
 import {
   type Day,
   type DaySpan,
@@ -22,11 +22,8 @@ import { PeriodPlot } from "./period-plot";
 type PlotProps = ComponentProps<typeof PeriodPlot>;
 
 function EarlierPlot(plot: Omit<PlotProps, "severityByDay" | "coldDays">) {
-  const db = useDatabase();
-  const daily = useQuery(dailySeverityQuery(db, plot.span));
-  const colds = useQuery(coldDaysQuery(db, plot.span));
-  if (!daily.data || !colds.data) return <PendingView reads={[daily, colds]} />;
-  return <PeriodPlot {...plot} severityByDay={daily.data} coldDays={colds.data} />;
+  const daily = useQuery(loggedDaysQuery(useDatabase(), plot.span));
+  return daily.data ? <PeriodPlot {...plot} {...daily.data} /> : <PendingView reads={[daily]} />;
 }
 
 interface SeverityChartProps extends Pick<PlotProps, "severityByDay" | "coldDays"> {

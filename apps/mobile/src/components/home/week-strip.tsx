@@ -1,4 +1,4 @@
-import { coldDaysQuery, dailySeverityQuery } from "@allergy-diary/data";
+import { loggedDaysQuery } from "@allergy-diary/data";
 import { type Day, eachDay, periodStart, type Severity, severityBand } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import clsx from "clsx";
@@ -70,9 +70,7 @@ export function WeekStrip() {
   const { t } = useTranslation("today");
   const today = useToday();
   const week = { from: periodStart(today, 7), to: today };
-  const db = useDatabase();
-  const { data: severities } = useQuery(dailySeverityQuery(db, week));
-  const { data: coldDays } = useQuery(coldDaysQuery(db, week));
+  const { severityByDay: severities, coldDays } = useQuery(loggedDaysQuery(useDatabase(), week)).data ?? {};
   const perRow = useTextScale() > 1.4 ? 4 : 7;
   return (
     <View role="group" aria-label={t("week.label")} className="-mx-2 flex-row flex-wrap gap-y-2">
