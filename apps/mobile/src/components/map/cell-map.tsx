@@ -2,7 +2,7 @@ import { cellsQuery } from "@allergy-diary/data/cells";
 import type { Point } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
 import Crosshair from "lucide-react-native/icons/crosshair";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,6 +30,21 @@ import type { Whereabouts } from "./use-whereabouts";
 const NO_CELLS: Cell[] = [];
 /** Further from any town than this, a place is named by its coordinates. */
 const NEAR_KM = 100;
+
+const LayerChoice = memo(function LayerChoice({ layer, onChange }: { layer: Layer; onChange: (layer: Layer) => void }) {
+  const { t } = useTranslation("map");
+  return (
+    <View className="px-5 pb-1.5">
+      <ChipChoice
+        label={t("layers")}
+        options={LAYERS}
+        value={layer}
+        nameOf={(name) => t(`layer.${name}`)}
+        onChange={onChange}
+      />
+    </View>
+  );
+});
 
 export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whereabouts }) {
   const { t } = useTranslation(["map", "places", "common"]);
@@ -81,15 +96,7 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
           isWaiting && <ActivityIndicator aria-label={t("common:loading")} color={palette.soft} className="px-2.5" />
         }
       >
-        <View className="px-5 pb-1.5">
-          <ChipChoice
-            label={t("layers")}
-            options={LAYERS}
-            value={layer}
-            nameOf={(name) => t(`layer.${name}`)}
-            onChange={setLayer}
-          />
-        </View>
+        <LayerChoice layer={layer} onChange={setLayer} />
         <View className="min-h-[160px] flex-1 overflow-hidden border-y border-line">
           <GestureSurface
             label={t("picture", { layer: t(`layer.${layer}`) })}

@@ -1,7 +1,7 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/ui/button";
@@ -15,7 +15,11 @@ interface MapButtonsProps {
   locate: Whereabouts["locate"];
 }
 
-export function MapButtons({ control: { camera, live, jumpTo }, screen, locate }: MapButtonsProps) {
+export const MapButtons = memo(function MapButtons({
+  control: { camera, live, jumpTo },
+  screen,
+  locate,
+}: MapButtonsProps) {
   const { t } = useTranslation("map");
   const [locating, setLocating] = useState(false);
   const limits = zoomLimits(screen);
@@ -47,4 +51,4 @@ export function MapButtons({ control: { camera, live, jumpTo }, screen, locate }
       <IconButton icon={LocateFixed} label={t("locate")} disabled={locating} onPress={() => void recentre()} />
     </View>
   );
-}
+});

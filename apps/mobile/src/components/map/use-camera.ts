@@ -1,5 +1,5 @@
 import type { Point } from "@allergy-diary/domain";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
 import { type Camera, cameraOn, keyOf } from "./camera";
 
@@ -22,7 +22,7 @@ export function useCamera({ lat, lon }: Point) {
     if (keyOf(live.get()) === keyOf(opening.current) && keyOf(next) !== keyOf(opening.current)) jumpTo(next);
   }, [lat, lon, live, jumpTo]);
 
-  return { camera, live, settle, jumpTo };
+  return useMemo(() => ({ camera, live, settle, jumpTo }), [camera, live, jumpTo]);
 }
 
 export type CameraControl = ReturnType<typeof useCamera>;

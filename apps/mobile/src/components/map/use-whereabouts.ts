@@ -1,7 +1,7 @@
 import { savedPlacesQuery } from "@allergy-diary/data/places";
 import type { Point } from "@allergy-diary/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useHomePlace } from "~/components/places/use-home-place";
 import { showToast } from "~/components/ui/toast";
@@ -26,12 +26,12 @@ export function useWhereabouts() {
   }, [home, saved, location]);
 
   /** Asks for permission if need be, and falls back on home. */
-  async function locate() {
+  const locate = useCallback(async () => {
     const found = (await requestLocationPermission().catch(() => false)) ? await currentLocation() : null;
     setLocation(found);
     if (!found) showToast(t(home ? "noLocationSoHome" : "noLocation"));
     return found ?? home;
-  }
+  }, [home, t]);
 
   return { location, home, marks, locate };
 }

@@ -13,9 +13,10 @@ import { Screen } from "~/components/ui/screen";
 import { Section } from "~/components/ui/section";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { Text } from "~/components/ui/text";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { useOpenPlace } from "./open-place";
 import { SearchField, SearchResults } from "./place-search";
-import { SavedPlaceRow } from "./saved-place-row";
+import { PlaceLink, SavedPlaceRow } from "./saved-place-row";
 import { useHomePlace } from "./use-home-place";
 import { useSavedPlaces } from "./use-saved-places";
 import { useSeasonOf } from "./use-season-of";
@@ -24,6 +25,7 @@ const SavedPlaces = memo(function SavedPlaces({ canCompare }: { canCompare: bool
   const { t } = useTranslation("places");
   const query = useSavedPlaces();
   const places = query.data;
+  const isOpening = useIsOpening();
   if (!places) return <PendingView reads={[query]} />;
   if (places.length === 0) return <EmptyView icon={MapPin} title={t("empty.title")} body={t("empty.body")} />;
   return (
@@ -39,7 +41,7 @@ const SavedPlaces = memo(function SavedPlaces({ canCompare }: { canCompare: bool
         {places.map((place, at) => (
           <Fragment key={place.providerId}>
             {at > 0 && <Divider />}
-            <SavedPlaceRow place={place} />
+            {isOpening ? <PlaceLink place={place} /> : <SavedPlaceRow place={place} />}
           </Fragment>
         ))}
       </Card>

@@ -39,42 +39,52 @@ function useTodayAt(place: SavedPlace) {
   };
 }
 
-export function SavedPlaceRow({ place }: { place: SavedPlace }) {
-  const { remove } = usePlaceActions();
+/** The row before its score and its swipe, which cost most of the time that the list takes to draw. */
+export function PlaceLink({ place, today }: { place: SavedPlace; today?: ReturnType<typeof useTodayAt> }) {
   const openPlace = useOpenPlace();
-  const today = useTodayAt(place);
+  return (
+    <Touchable
+      aria-label={[place.name, whereIs(place), today?.score, today?.caution].filter(Boolean).join(", ")}
+      onPress={() => openPlace(place)}
+      className="min-h-16 flex-row items-center gap-2 bg-card px-4 py-2.5"
+    >
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className={useTextScale() > 1.15 ? "w-full" : "flex-1"}>
+          <Text variant="strong">{place.name}</Text>
+          <Text variant="detail" tone="soft">
+            {whereIs(place)}
+          </Text>
+        </View>
+        {today && (
+          <View className="max-w-full items-center gap-0.5">
+            <View>
+              <Badge tone={today.band} label={today.score} />
+            </View>
+            {today.caution && (
+              <Text variant="caption" tone="faint">
+                {today.caution}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+      <Icon of={ChevronRight} colour="faint" />
+    </Touchable>
+  );
+}
+
+/** Apart from the swipe, so that an answer from the backend does not set its gestures up again. */
+function ScoredLink({ place }: { place: SavedPlace }) {
   // So that a place which came with a backup opens offline too.
   useQuery({ ...seasonQuery(api, place.providerId), notifyOnChangeProps: [] });
+  return <PlaceLink place={place} today={useTodayAt(place)} />;
+}
 
+export function SavedPlaceRow({ place }: { place: SavedPlace }) {
+  const { remove } = usePlaceActions();
   return (
     <SwipeToDelete onDelete={() => remove(place)}>
-      <Touchable
-        aria-label={[place.name, whereIs(place), today?.score, today?.caution].filter(Boolean).join(", ")}
-        onPress={() => openPlace(place)}
-        className="min-h-16 flex-row items-center gap-2 bg-card px-4 py-2.5"
-      >
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-          <View className={useTextScale() > 1.15 ? "w-full" : "flex-1"}>
-            <Text variant="strong">{place.name}</Text>
-            <Text variant="detail" tone="soft">
-              {whereIs(place)}
-            </Text>
-          </View>
-          {today && (
-            <View className="max-w-full items-center gap-0.5">
-              <View>
-                <Badge tone={today.band} label={today.score} />
-              </View>
-              {today.caution && (
-                <Text variant="caption" tone="faint">
-                  {today.caution}
-                </Text>
-              )}
-            </View>
-          )}
-        </View>
-        <Icon of={ChevronRight} colour="faint" />
-      </Touchable>
+      <ScoredLink place={place} />
     </SwipeToDelete>
   );
 }
