@@ -30,7 +30,7 @@ function cause(analysis: Analysis, { allDaysAlike, compared, closest }: Coverage
   return { kind: "nothing", why: allDaysAlike ? "allDaysAlike" : compared === 0 ? "fewCompared" : "tooSmall" };
 }
 
-/** How the days went, how that changed, and what lines up with them. What is backed comes first. */
+/** How the days went, how that changed, and what lines up with them. A change between years leads, else what is backed. */
 export function openingOf(analysis: Analysis): Statement[] {
   const { coverage, lately, today } = analysis;
   if (!coverage) return [];
@@ -40,9 +40,9 @@ export function openingOf(analysis: Analysis): Statement[] {
   if (season && isRecent(season)) course.push({ kind: "season", season });
   else if (lately) course.push({ kind: "lately", lately });
   if (likeDays && isRecent(likeDays.later) && likeDays.later.to >= (season?.from ?? ""))
-    course.push({ kind: "years", likeDays });
+    course.unshift({ kind: "years", likeDays });
   else if (lately?.weeks && !coverage.allDaysAlike && (course[0]?.kind === "lately" || season?.ongoing))
     course.push({ kind: "weeks", weeks: lately.weeks });
   const found = cause(analysis, coverage);
-  return found.kind === "triggers" ? [found, ...course] : [...course, found];
+  return found.kind === "triggers" && course[0]?.kind !== "years" ? [found, ...course] : [...course, found];
 }

@@ -30,6 +30,7 @@ export type TreatmentReason =
   | "noBetter"
   | "otherChange"
   | "spellPassed"
+  | "milderSeason"
   | "cannotTell"
   | "fewBefore"
   | "fewDuring"
@@ -117,8 +118,13 @@ function* judge(
 ): Steps<Judgement> {
   const goesOn = treatment.until === null || treatment.until > today;
   const age = daysBetween(treatment.from, today);
-  if (!during || during.days < COMPARED_DAYS)
+  const lastEnd = seasons.at(-1)?.to;
+  const beganAfter = lastEnd && daysBetween(lastEnd, treatment.from) > SEASON.gap && today < yearsOn(lastEnd, 1);
+  const awaitsSeason = goesOn && beganAfter && !likeDays?.ofSeason;
+  if (!during || during.days < COMPARED_DAYS) {
+    if (awaitsSeason) return { verdict: "tooEarly", reason: "seasonAhead" };
     return { verdict: goesOn && age < VERDICT.newForDays ? "tooEarly" : "unclear", reason: "fewDuring" };
+  }
   if (!before || before.days < COMPARED_DAYS || !model) return { verdict: "unclear", reason: "fewBefore" };
 
   const logOdds = yield* treatmentLogOdds(treatment, model);
@@ -129,15 +135,8 @@ function* judge(
     return { verdict: "unclear", reason: "otherChange", otherChange: { kind: "treatment", label: twin.label } };
   if (!twin && logOdds >= Math.log(VERDICT.helped))
     return { verdict: "helped", reason: shownFall > 0 ? "better" : "betterThanExpected" };
-  const lastSeason = seasons.at(-1);
-  if (
-    goesOn &&
-    lastSeason &&
-    daysBetween(lastSeason.to, treatment.from) > SEASON.gap &&
-    today < yearsOn(lastSeason.to, 1) &&
-    !likeDays?.ofSeason
-  )
-    return { verdict: "tooEarly", reason: "seasonAhead" };
+  if (awaitsSeason) return { verdict: "tooEarly", reason: "seasonAhead" };
+  if (shownFall >= VERDICT.clearFall && likeDays?.ofSeason) return { verdict: "unclear", reason: "milderSeason" };
   if (shownFall >= VERDICT.clearFall) {
     const otherChange = likeliestChange(treatment, model, treatments);
     return { verdict: "unclear", reason: otherChange ? "otherChange" : "spellPassed", otherChange };

@@ -56,7 +56,7 @@ describe.each(KINDS)("over simulated %s diaries", (kind) => {
     )) {
       if (reason.startsWith("few")) continue;
       const shown = likeDays ? fall(likeDays.earlier, likeDays.later) : fall(before, during);
-      if (["better", "otherChange", "spellPassed"].includes(reason)) expect(shown).toBeGreaterThan(0);
+      if (["better", "otherChange", "spellPassed", "milderSeason"].includes(reason)) expect(shown).toBeGreaterThan(0);
       if (verdict === "noSign") expect([kind, Math.max(shown, fall(before, during)) < 0.5]).toEqual(["remedy", true]);
     }
   });

@@ -146,4 +146,11 @@ describe("a treatment", () => {
   ])("with %j reads %s", (setting, verdict) => {
     expect(verdictOf(setting)).toBe(verdict);
   });
+
+  test("whose season was milder, but not beyond doubt, is not put down to a passing spell", () => {
+    forced.odds = 3;
+    const days = times(550, (n) => ({ severity: n % 365 >= 60 && n % 365 < 120 ? (n < 365 ? 4 : 2) : 0 }));
+    const remedies = [{ id: "r", label: "Filter", from: dayAt(250), until: null }];
+    expect(analyse({ ...diaryOf(days), remedies }, dayAt(550)).treatments).toMatchObject([{ reason: "milderSeason" }]);
+  });
 });

@@ -124,6 +124,8 @@ describe("a medicine", () => {
 
   test("is too early until its season has come", () => {
     expect(judgeCourses([[220]], 1.7, 330)).toMatchObject({ verdict: "tooEarly", reason: "seasonAhead" });
+    const lapsed = judgeCourses([[220]], 1.7, 330, (n) => n > 225);
+    expect(lapsed).toMatchObject({ verdict: "tooEarly", reason: "seasonAhead", during: { days: 6 } });
   });
 
   test("is not blamed for colds", () => {

@@ -33,7 +33,7 @@ function BelowTheFold({ analysis }: { analysis: Analysis | null }) {
   return (
     <>
       {analysis && <TreatmentList treatments={analysis.treatments} />}
-      {analysis && <OutlookStrip outlook={analysis.outlook} />}
+      {analysis && !analysis.coverage?.allDaysAlike && <OutlookStrip outlook={analysis.outlook} />}
       <WeeklyBriefCard />
       <Text variant="caption" tone="faint" className="-mt-3">
         {t("disclaimer.short")}

@@ -14,9 +14,9 @@ import { useFormats } from "~/hooks/use-formats";
 import { useFindingWords } from "./use-finding-words";
 
 /** A smaller change between two means is called none. */
-const NOTABLE_CHANGE = 0.3;
+const NOTABLE_CHANGE = 0.5;
 
-function useSentence(today: string) {
+function useSentence({ today, coldDays }: Analysis) {
   const { t, i18n } = useTranslation(["insights", "season", "common"]);
   const formats = useFormats();
   const words = useFindingWords();
@@ -65,7 +65,8 @@ function useSentence(today: string) {
         // German keeps its nouns' capitals within a sentence.
         const names = symptoms.map((symptom) => t(`common:symptom.${symptom}`));
         const noted = list(i18n.language === "de" ? names : names.map((name) => name.toLowerCase()));
-        return noted ? t("opening.latelyWith", { ...figures, symptoms: noted }) : t("opening.lately", figures);
+        const said = noted ? t("opening.latelyWith", { ...figures, symptoms: noted }) : t("opening.lately", figures);
+        return coldDays > 0 ? `${said} ${t("opening.withoutColds")}` : said;
       }
       case "years":
         return change("years", statement.likeDays.later.mean, statement.likeDays.earlier.mean);
@@ -77,7 +78,7 @@ function useSentence(today: string) {
 
 /** What the diary says, in two or three sentences. */
 export function Opening({ analysis }: { analysis: Analysis }) {
-  const [first, ...rest] = openingOf(analysis).map(useSentence(analysis.today));
+  const [first, ...rest] = openingOf(analysis).map(useSentence(analysis));
   return (
     <View className="gap-1.5">
       <Text variant="lead">{first}</Text>

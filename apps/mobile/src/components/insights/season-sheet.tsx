@@ -17,6 +17,7 @@ import { SeasonRest } from "./season-rest";
 import { useAnalysis } from "./use-analysis";
 import { useSeasonDates } from "./use-season-dates";
 import { YearChart } from "./year-chart";
+import { YearTable } from "./year-table";
 
 const MOST_EARLIER = 6;
 
@@ -30,11 +31,7 @@ function EarlierSeasons({ seasons }: { seasons: Season[] }) {
         {seasons.map((season, index) => (
           <Fragment key={season.from}>
             {index > 0 && <Divider />}
-            <Row
-              title={datesOf(season)}
-              detail={t("badOf", { bad: season.badDays, days: season.days })}
-              onPress={() => openReportOf(season)}
-            />
+            <Row title={datesOf(season)} onPress={() => openReportOf(season)} />
           </Fragment>
         ))}
       </Card>
@@ -47,7 +44,8 @@ function SeasonSummary({ analysis }: { analysis: Analysis }) {
   const formats = useFormats();
   const datesOf = useSeasonDates();
   const [season, ...earlier] = [...analysis.seasons].reverse();
-  const [likeDays, next] = [analysis.yearOnYear.at(-1), analysis.comingSeasons[0]];
+  const likeDays = analysis.yearOnYear.filter(({ later }) => season && later.to >= season.from).at(-1);
+  const [next] = analysis.comingSeasons;
   return (
     <View className="gap-5 pb-2">
       {season ? (
@@ -56,7 +54,7 @@ function SeasonSummary({ analysis }: { analysis: Analysis }) {
             <Text variant="strong">{datesOf(season)}</Text>
             <Note>{t("peak", { day: formats.day(season.peak, "short") })}</Note>
           </View>
-          <TallyBars groups={[[t("mean"), season]]} />
+          {likeDays ? <YearTable {...likeDays} /> : <TallyBars groups={[[t("mean"), season]]} />}
         </View>
       ) : (
         <Text>{t("none")}</Text>
@@ -67,11 +65,6 @@ function SeasonSummary({ analysis }: { analysis: Analysis }) {
           {t("legend")}
         </Text>
       </View>
-      {likeDays && (
-        <Section label={t("sameDates")}>
-          <TallyBars groups={[likeDays.earlier, likeDays.later].map((tally) => [formats.span(tally), tally])} />
-        </Section>
-      )}
       {next && (
         <View className="gap-3">
           <Note>{t("next", { day: formats.day(next.due) })}</Note>

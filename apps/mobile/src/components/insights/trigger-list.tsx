@@ -1,4 +1,11 @@
-import { type Analysis, foldSubjects, type Subject, subjectsOf } from "@allergy-diary/domain/analysis";
+import {
+  type Analysis,
+  foldSubjects,
+  openingOf,
+  type Subject,
+  subjectsOf,
+  worseFindings,
+} from "@allergy-diary/domain/analysis";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
@@ -14,6 +21,7 @@ import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
 import { CoverageNotes } from "./coverage-notes";
 import { useOpenSubject } from "./opened-subject";
+import { useFindingWords } from "./use-finding-words";
 import { useSubjectWords } from "./use-subject-words";
 import { useTagTest } from "./use-tag-test";
 import { VerdictRow } from "./verdict-row";
@@ -37,14 +45,15 @@ function SubjectRows({ subjects }: { subjects: Subject[] }) {
   ));
 }
 
-/** One tap tests the tag that stands out. Where none does, a question that suits the profile is offered. */
-function TestRow({ shown }: { shown: Subject[] }) {
+/** One tap tests the tag that stands out, or comes closest. Where none does, a question that suits the profile is offered. */
+function TestRow({ analysis }: { analysis: Analysis }) {
   const { t } = useTranslation("insights");
   const open = useOpenSubject();
   const { running, suggested, isOffered, start } = useTagTest();
-  const words = useSubjectWords();
-  const subject = shown.find(({ verdict }) => verdict === "worthATest");
-  const tagId = subject?.finding?.tagId;
+  const words = useFindingWords();
+  const [closest] = openingOf(analysis).flatMap((said) => (said.kind === "closest" ? said.closest : []));
+  const suspect = worseFindings(analysis).find(({ verdict }) => verdict === "worthATest") ?? closest;
+  const tagId = suspect?.tagId;
   if (running) return null;
   return (
     <>
@@ -52,7 +61,7 @@ function TestRow({ shown }: { shown: Subject[] }) {
         <Row
           writes
           icon={FlaskConical}
-          title={t("test.startOf", { tag: words.title(subject) })}
+          title={t("test.startOf", { tag: words.title(suspect) })}
           detail={t("test.pitch")}
           onPress={() => void start(tagId)}
         />
@@ -110,7 +119,7 @@ export function TriggerList({ analysis }: { analysis: Analysis }) {
         {/* Without the fold, the last row's divider lies under the card's own edge. */}
         <View className={analysis.unlocked || folded.length > 0 ? "" : "-mb-px"}>
           <SubjectRows subjects={shown} />
-          <TestRow shown={shown} />
+          <TestRow analysis={analysis} />
         </View>
         {(analysis.unlocked || folded.length > 0) && <Fold subjects={folded} analysis={analysis} />}
       </Card>

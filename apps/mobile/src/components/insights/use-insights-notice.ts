@@ -39,8 +39,9 @@ function useSeasonNotice(): NoticeProps | null {
   const shared = { icon: CalendarRange, dismiss: { label: t("notice.dismiss"), onPress: settle } };
   if (news.kind === "coming") {
     const { last } = news.coming;
-    const title = t(last.startSeen ? "notice.began" : "notice.loggedFrom", { day: formats.day(last.from, "short") });
-    return { ...shared, title, detail: t("report"), onPress: () => openReportOf(last) };
+    const day = formats.day(last.from, "short").replaceAll(" ", "\u00a0");
+    const title = t(last.startSeen ? "notice.began" : "notice.loggedFrom", { day });
+    return { ...shared, title, detail: t("notice.near"), onPress: () => openReportOf(last) };
   }
   return {
     ...shared,

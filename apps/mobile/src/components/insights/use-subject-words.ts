@@ -19,10 +19,13 @@ export function useSubjectWords() {
       return factor ? words.title(factor) : line ? t(`common:allergen.${line.sensitivity}`) : "";
     },
     figures({ finding, test, line }: Subject) {
+      if (test?.running && test.result === "unclear" && !test.oneSided)
+        return `${t("row.running")} · ${answers(test)}. ${t("test.needed", { count: test.answersNeeded })}`;
       if (test) return test.running ? `${t("row.running")} · ${answers(test)}` : answers(test);
       if (finding) {
         const figures = `${words.strength(finding)} · ${words.sampleSizes(finding)}`;
-        return finding.effect < 0 ? `${t("row.better")} · ${figures}` : figures;
+        if (finding.effect < 0) return `${t("row.better")} · ${figures}`;
+        return finding.estimated && finding.factor.endsWith(">6") ? `${t("row.peak")} · ${figures}` : figures;
       }
       if (!line || line.status === "noData") return t("row.noData");
       return t(line.estimated ? "row.inSeason" : "row.raised", { raised: line.daysRaised, days: line.days });
