@@ -13,7 +13,7 @@ import { Text } from "~/components/ui/text";
 import { useFormats } from "~/hooks/use-formats";
 import { useFindingWords } from "./use-finding-words";
 
-/** A smaller change between two means is called none. */
+/** A smaller change between two means is called none, as in the weekly brief. */
 const NOTABLE_CHANGE = 0.5;
 
 function useSentence({ today, coldDays }: Analysis) {

@@ -2,6 +2,7 @@ import type { LikeDays, Tally } from "@allergy-diary/domain/analysis";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "~/components/ui/text";
+import { useFormats } from "~/hooks/use-formats";
 import { useFindingWords } from "./use-finding-words";
 
 const CELL = "w-1/4 text-right";
@@ -9,6 +10,7 @@ const CELL = "w-1/4 text-right";
 /** A season beside the year before, on the dates that both years logged. */
 export function YearTable({ earlier, later }: LikeDays) {
   const { t } = useTranslation("season");
+  const formats = useFormats();
   const words = useFindingWords();
   const yearOf = ({ to }: Tally) => to.slice(0, 4);
   const rows: [string, (tally: Tally) => string | number][] = [
@@ -45,7 +47,11 @@ export function YearTable({ earlier, later }: LikeDays) {
         </View>
       ))}
       <Text variant="caption" tone="faint">
-        {t("table.basis", { days: later.days })}
+        {t("table.basis", {
+          days: later.days,
+          from: formats.day(later.from, "short"),
+          to: formats.day(later.to, "short"),
+        })}
       </Text>
     </View>
   );
