@@ -34,7 +34,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
       await wakeAt(`${day}T19:00:00Z`);
       await journey.logInOneTap(day, severityOn(day));
       if (day < TREATED_FROM) continue;
-      await answer(/Usual medicines/, day === MISSED_DOSE ? "No" : "Yes");
+      await answer(/Usual medicines/, day === MISSED_DOSE ? "None taken" : "Yes");
       told.get(day).tookUsual = day !== MISSED_DOSE;
     }
   }
@@ -91,7 +91,8 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     await checkEverything(firstSeason);
     await app.tap(/^Your season has ended/);
     await app.tap(/^Rest daily notifications/, "switch");
-    await app.tap("Back");
+    await expect(app.control("switch", /^Rest daily notifications/)).toBeChecked();
+    await app.tap("Close");
     await expect(app.control("button", /^Your season has ended/)).toBeHidden();
   });
 
@@ -125,7 +126,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     await page.getByLabel("First day").fill(TREATED_FROM);
     await app.tap(/^Immunotherapy/, "radio");
     await journey.saveTreatment("Grass tablet");
-    await live(every(3, "2026-03-30", "2026-04-26"));
+    await live(every(3, "2026-03-30", "2026-04-17"));
     expect(await checkEverything("Too early to say")).toMatch(
       /Grass tablet \(Immunotherapy, since 12 Jan 2026\): Too early/,
     );
@@ -133,7 +134,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
 
   const notice = app.control("button", /^Last time, your season began on 20 May/);
 
-  await test.step("the notice in spring, three weeks ahead", async () => {
+  await test.step("the notice in spring", async () => {
     await expect(notice).toBeHidden();
     await live(every(2, "2026-04-29", "2026-05-03"));
     await expect(notice).toBeVisible();
