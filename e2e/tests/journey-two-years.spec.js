@@ -132,7 +132,7 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     );
   });
 
-  const notice = app.control("button", /^Last time, your season began on 20 May/);
+  const notice = app.control("button", /^Last time, your season began on 20\sMay/);
 
   await test.step("the notice in spring", async () => {
     await expect(notice).toBeHidden();
@@ -158,7 +158,10 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
       ...every(2, "2026-05-20", "2026-07-20"),
       ...every(3, "2026-07-22", "2026-08-16"),
     ]);
-    const report = await checkEverything(/^Your season’s dates were milder than the year before/, "Helped");
+    const report = await checkEverything(
+      /^Your season was milder than the year before: 2.4 of 5, against 4.4/,
+      "Helped",
+    );
 
     const compared = daysWhere((_, day) => day >= "2026-05-20" && day <= "2026-07-20");
     const yearBefore = compared.map((day) => day.replace("2026", "2025"));

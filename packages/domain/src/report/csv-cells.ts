@@ -10,7 +10,8 @@ const LIKE_A_VALUE =
 export const asText = (text: string) => (FORMULA_START.test(text) || LIKE_A_VALUE.test(text) ? `'${text}` : text);
 
 /** Takes off what `asText` put on. */
-export const fromText = (cell: string) => (cell.startsWith("'") && asText(cell.slice(1)) === cell ? cell.slice(1) : cell);
+export const fromText = (cell: string) =>
+  cell.startsWith("'") && asText(cell.slice(1)) === cell ? cell.slice(1) : cell;
 
 export const LIST_SEPARATOR = " | ";
 
