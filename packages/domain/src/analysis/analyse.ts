@@ -24,7 +24,7 @@ import { unlockState } from "./unlock";
 import { compareYears, latestYears } from "./years";
 
 /** Raise it when a result would differ, so that stored results are worked out again. */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
 
 /** The part of a diary to analyse; by default, all of it. */
 export interface Scope {

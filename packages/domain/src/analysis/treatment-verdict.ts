@@ -111,6 +111,14 @@ const isTwin = (other: Treatment, { from }: Treatment, during: Tally) =>
   Math.abs(daysBetween(other.from, from)) <= VERDICT.twinDays &&
   (other.until === null || daysBetween(other.until, during.to) <= VERDICT.twinDays);
 
+/** The typical season fits one person's loosely, so the odds can miss a fall that a mild year seldom brings. */
+function isPlainlyMilder(likeDays: TreatmentResult["likeDays"]) {
+  if (!likeDays?.ofSeason) return false;
+  const { days, points, share } = VERDICT.plainly;
+  const fall = likeDays.earlier.mean - likeDays.later.mean;
+  return likeDays.later.days >= days && fall >= points && fall >= share * likeDays.earlier.mean;
+}
+
 function* judge(
   treatment: Treatment,
   { before, during, likeDays }: Pick<TreatmentResult, "before" | "during" | "likeDays">,
@@ -133,7 +141,7 @@ function* judge(
   const twin = treatments.find((other) => other !== treatment && isTwin(other, treatment, during));
   if (twin && shownFall >= VERDICT.clearFall)
     return { verdict: "unclear", reason: "otherChange", otherChange: { kind: "treatment", label: twin.label } };
-  if (!twin && logOdds >= Math.log(VERDICT.helped))
+  if (!twin && (logOdds >= Math.log(VERDICT.helped) || (model.timeline.unmeasured && isPlainlyMilder(likeDays))))
     return { verdict: "helped", reason: shownFall > 0 ? "better" : "betterThanExpected" };
   if (awaitsSeason) return { verdict: "tooEarly", reason: "seasonAhead" };
   if (shownFall >= VERDICT.clearFall && likeDays?.ofSeason) return { verdict: "unclear", reason: "milderSeason" };

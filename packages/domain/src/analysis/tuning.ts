@@ -182,6 +182,8 @@ export const VERDICT = {
   noSign: 1 / 6,
   /** Where the plain means fell by this much, the verdict is never "no sign". */
   clearFall: 0.5,
+  /** Without readings, a season this much milder over this many like days helped, whatever the odds. */
+  plainly: { days: 21, points: 1.5, share: 0.4 },
   /** Something else is named when it accounts for this much of a fall. */
   otherFall: 0.15,
   /** Two treatments whose first and last logged days lie this close cannot be told apart. */

@@ -147,6 +147,25 @@ describe("a treatment", () => {
     expect(verdictOf(setting)).toBe(verdict);
   });
 
+  test.each([
+    [{ first: [3], second: [2, 1] }, "helped"],
+    [{ first: [3], second: [2, 1, 2, 1, 2] }, "unclear"],
+    [{ first: [5], second: [3] }, "helped"],
+    [{ first: [4], second: [3, 2] }, "unclear"],
+    [{ first: [4], second: [2], length: 21 }, "helped"],
+    [{ first: [4], second: [2], length: 20 }, "unclear"],
+    [{ first: [4], second: [2], source: "measured" }, "unclear"],
+  ])("with even odds and the seasons %j reads %s", ({ first, second, length = 60, source = "estimate" }, verdict) => {
+    forced.odds = 1;
+    function day(n) {
+      const [at, pattern] = [(n % 365) - 60, n < 365 ? first : second];
+      if (at < 0 || at >= 60) return { source, severity: 0 };
+      return { source, severity: n < 365 || at < length ? pattern[at % pattern.length] : undefined };
+    }
+    const remedies = [{ id: "r", label: "Filter", from: dayAt(250), until: null }];
+    expect(analyse({ ...diaryOf(times(550, day)), remedies }, dayAt(550)).treatments).toMatchObject([{ verdict }]);
+  });
+
   test("whose season was milder, but not beyond doubt, is not put down to a passing spell", () => {
     forced.odds = 3;
     const days = times(550, (n) => ({ severity: n % 365 >= 60 && n % 365 < 120 ? (n < 365 ? 4 : 2) : 0 }));
