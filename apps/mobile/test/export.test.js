@@ -171,6 +171,8 @@ test("the text that is shown is the text that is copied and shared, with Russian
   const diary = { ...simulateDiary({ days: 22, entries: 22 }), profile: sampleProfile({ language: "ru" }) };
   await openApp("/export?period=all", { diary });
   await tap("Текст", "radio");
+  // Today's forecast changes the text as it arrives.
+  await screen.findByText(/прогноз \(1 день\)/);
   await tap("Копировать");
   const { text } = await share("Отправить текст");
   expect(text).toMatch(/Весь дневник, .*, 22 дня/);

@@ -1,8 +1,8 @@
 import { localRead, readDiary } from "@allergy-diary/data";
-import { analysisQuery, runInSlices } from "@allergy-diary/data/insights";
+import { currentAnalysis, runInSlices } from "@allergy-diary/data/insights";
 import { reportQuery } from "@allergy-diary/data/report";
 import type { OnProgress, Scope } from "@allergy-diary/domain/report";
-import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { loadWording } from "~/components/importing/load-wording";
 import { useAfterPause } from "~/hooks/use-after-pause";
@@ -23,11 +23,12 @@ const codeQuery = { ...localRead([]), queryKey: ["exportCode"], queryFn: loadCod
 
 /** Reads as much of the diary as the choices need, and analyses it unless Insights already has. */
 function useAnalysed(choices: ExportChoices, ready: boolean) {
-  const [db, client, today] = [useDatabase(), useQueryClient(), useToday()];
+  const [db, today] = [useDatabase(), useToday()];
   const { leftOutTags } = choices;
   const period = choices.period === "dates" ? { dates: choices.dates } : choices.period;
   const wholeDiary = usesWholeDiary(choices);
-  const ofInsights = () => client.fetchQuery(analysisQuery(db, today));
+  // Not through its query, which a write can cancel without a word and so leave this one waiting for good.
+  const ofInsights = () => currentAnalysis(db, today);
 
   async function chosenDays(): Promise<Scope["days"]> {
     if (typeof period !== "object") return period;
