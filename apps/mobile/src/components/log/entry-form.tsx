@@ -16,7 +16,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { Button } from "~/components/ui/button";
 import { FieldError } from "~/components/ui/field";
 import { Section } from "~/components/ui/section";
-import { Sheet, SLIDE } from "~/components/ui/sheet";
+import { Sheet } from "~/components/ui/sheet";
 import { Text } from "~/components/ui/text";
 import { useToday } from "~/hooks/use-clock";
 import { useIsOpening } from "~/hooks/use-is-opening";
@@ -31,7 +31,6 @@ import { SymptomPicker, useSymptomRows } from "./symptom-picker";
 import { AllTags, TagPicker } from "./tag-picker";
 import { TimeChip, TimePicker } from "./time-picker";
 import { useListRows } from "./use-chip-layout";
-import { dismissOffers } from "./use-day-toast";
 import { useEntryForm } from "./use-entry-form";
 
 export interface EntryFormProps {
@@ -56,11 +55,6 @@ function useScrollToEnd(reason: string | false) {
   return scroller;
 }
 
-function dismissOffersOnceOpen() {
-  const timer = setTimeout(dismissOffers, SLIDE.duration);
-  return () => clearTimeout(timer);
-}
-
 export function EntryForm({ initial, original, lastEntry, offeredTags, medicineUses }: EntryFormProps) {
   const { t } = useTranslation(["log", "common"]);
   const { extraSymptoms } = useProfile();
@@ -69,7 +63,6 @@ export function EntryForm({ initial, original, lastEntry, offeredTags, medicineU
   const isTextLarge = useTextScale() > 1.4;
   const form = useEntryForm(initial, original);
   const { draft, change, problems, undoRepeat } = form;
-  useEffect(dismissOffersOnceOpen, []);
 
   // The sheet slides in top first, so its lower half can be drawn a frame later.
   const isOpening = useIsOpening();

@@ -1,8 +1,10 @@
 import { type Day, dayOf, type Entry, type EntryDraft, isMisdated, localDay } from "@allergy-diary/domain";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { SLIDE } from "~/components/ui/sheet";
 import { openRecord, useRecordKey } from "~/lib/navigation";
 import { type FormContent, useDraftStore } from "~/stores/draft-store";
-import { topicOf, useDayToast } from "./use-day-toast";
+import { dismissOffers, topicOf, useDayToast } from "./use-day-toast";
 import { useDayBeforeOffer } from "./use-entry-actions";
 
 const dayOfDraft = ({ loggedAt }: EntryDraft): Day => (loggedAt ? dayOf(loggedAt) : localDay(new Date()));
@@ -14,7 +16,15 @@ export function useFormToasts(id: string, original: Entry | undefined) {
   const showDayToast = useDayToast();
   const dayBeforeOffer = useDayBeforeOffer();
 
+  const dismissal = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    dismissal.current = setTimeout(dismissOffers, SLIDE.duration);
+    return () => clearTimeout(dismissal.current);
+  }, []);
+
   function saved(draft: EntryDraft) {
+    // On a busy phone that timer can still be waiting, and would take this toast with the earlier ones.
+    clearTimeout(dismissal.current);
     const day = dayOfDraft(draft);
     const isWheezing = draft.symptoms.wheeze === 3 && original?.symptoms.wheeze !== 3;
     const isTimeChosen = draft.loggedAt !== null && draft.loggedAt !== original?.loggedAt;
