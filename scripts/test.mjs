@@ -10,10 +10,16 @@ if (!chromiumPath && process.env.CI) {
 
 installIfNeeded();
 
-// The longest come first. Each preset has one process, since every further one would compile the same files again.
+// One worker for each preset, since more would compile the same files again. It is renewed before it grows slow.
+const jest = (preset) => [
+  `jest --selectProjects ${preset} --maxWorkers 1 --workerIdleMemoryLimit 1GB`,
+  { cwd: mobile },
+];
+
+// The longest come first.
 await runInLanes([
-  ["jest --selectProjects ios --runInBand", { cwd: mobile }],
-  ["jest --selectProjects android --runInBand", { cwd: mobile }],
+  jest("ios"),
+  jest("android"),
   ["vitest run --maxWorkers 2"],
   ...(chromiumPath ? [["node scripts/build-web.mjs"]] : []),
   ["tsc -p apps/mobile"],
