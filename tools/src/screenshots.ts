@@ -5,15 +5,15 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium } from "playwright-core";
 import { PHONE_SCREEN, storeDiary, WEB_ROOT } from "./browser";
-import { simulateDiary } from "./simulation";
+import { twoSeasons } from "./two-seasons";
 
-const NOW = new Date("2026-06-18T06:40:00+02:00");
+const NOW = new Date("2026-10-12T07:40:00+02:00");
 const SHOTS: (string | RegExp)[][] = [
   [],
   ["Log now", /^Severity 3/, /^Sneezing/, /^Sneezing/, /^Itchy eyes/, "Cat"],
-  ["History", "90 days"],
+  ["History", "All"],
   ["Insights"],
-  ["History", "90 days", "Export for doctor"],
+  ["History", "Export for doctor"],
 ];
 
 const dataDir = mkdtempSync(join(tmpdir(), "screenshots-"));
@@ -26,7 +26,7 @@ const page = await browser.newPage({
   deviceScaleFactor: 2,
 });
 await page.clock.install({ time: NOW });
-await storeDiary(page, server.url, simulateDiary({ days: 100, today: "2026-06-18", seed: 4, habits: "real" }));
+await storeDiary(page, server.url, twoSeasons());
 
 const pictures: string[] = [];
 for (const taps of SHOTS) {
