@@ -10,11 +10,8 @@ if (!chromiumPath && process.env.CI) {
 
 installIfNeeded();
 
-// One worker for each preset, since more would compile the same files again. It is renewed before it grows slow.
-const jest = (preset) => [
-  `jest --selectProjects ${preset} --maxWorkers 1 --workerIdleMemoryLimit 1GB`,
-  { cwd: mobile },
-];
+// One worker for each preset, since more would compile the same files again.
+const jest = (preset) => [`jest --selectProjects ${preset} --maxWorkers 1`, { cwd: mobile }];
 
 // The longest come first.
 await runInLanes([

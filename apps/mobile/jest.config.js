@@ -29,4 +29,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };
+// A worker that has loaded the app for several files grows slow, so it is renewed.
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000, workerIdleMemoryLimit: "1GB" };
