@@ -5,8 +5,9 @@ import { expect, test } from "../support/fixtures.js";
 import { doubleTextSize } from "../support/look.js";
 import { texts } from "../support/texts.js";
 
+// On the document: Playwright stops a click at the window, and aims again, if the sliding sheet has moved under it.
 const countTaps = (page) =>
-  page.evaluate(() => addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
+  page.evaluate(() => document.addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
 const tapsSoFar = (page) => page.evaluate(() => window.taps);
 
 test("a full entry takes seven taps from Home", async ({ app, page }) => {
