@@ -21,7 +21,8 @@ export const tours = {
     diary: inLanguage(summer.diary),
     now: summer.now,
     stops: {
-      insights: ["/insights"],
+      // By way of the unlock's notice, which would otherwise come later and stand before the season's.
+      insights: ["/", "insights.notice.title", shown(/^Cat,/)],
       tag: [null, /^Cat,/],
       ended: ["/", shown(/^Your season has ended/)],
       season: [null, /^Your season has ended/],
