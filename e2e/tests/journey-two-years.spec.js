@@ -46,13 +46,15 @@ test("two years, from a version 2 diary and a spreadsheet to the second season's
     await app.control("group", "Last seven days").waitFor();
     await wakeAt(`${today}T07:30:00Z`);
     await journey.checkWeekStrip(today);
-    await app.tap("Insights");
-    // Both settle once the days' conditions have come. Home lies under Insights.
+    // Both settle once the days' conditions have come, and a brief is written again only while it is in view.
     await expect(async () => {
+      await app.tap("Insights");
       const outlook = await page.getByLabel(/^Today: about/).getAttribute("aria-label");
-      const brief = await page.getByText(/^At this time of year/).textContent();
-      expect(brief).toContain(`around ${outlook.match(/\d\.\d/)[0]} out of 5 today`);
-    }).toPass({ timeout: 20_000 });
+      await app.tap("Back");
+      const expected = `around ${outlook.match(/\d\.\d/)[0]} out of 5 today`;
+      await expect(shown(/^At this time of year/)).toContainText(expected, { timeout: 4000 });
+    }).toPass({ timeout: 30_000 });
+    await app.tap("Insights");
     await journey.checkWeeklyBrief(today);
     for (const text of onInsights) await expect(shown(text).first()).toBeVisible();
     await app.tap(/^(Hints and the rest|What was checked)/);
