@@ -16,8 +16,11 @@ export default defineConfig({
     ...PHONE_SCREEN,
     locale: "en-GB",
     timezoneId: "Europe/Luxembourg",
+    // Under the tests' clock, Playwright can take a sliding sheet for one at rest, and click where a control just was.
+    reducedMotion: "reduce",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromiumPath },
+    // A page lives for seconds, too short for the costliest compilers to pay.
+    launchOptions: { executablePath: chromiumPath, args: ["--js-flags=--no-turbofan --liftoff-only"] },
   },
 });

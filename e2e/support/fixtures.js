@@ -9,11 +9,19 @@ export { expect };
 export const NOW = "2026-07-01T12:00:00+02:00";
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async backend({}, use) {
-    const standIn = await startStandIn({ webRoot: WEB_ROOT });
-    await use(standIn);
-    await standIn.close();
+  standIn: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const standIn = await startStandIn({ webRoot: WEB_ROOT });
+      await use(standIn);
+      await standIn.close();
+    },
+    { scope: "worker" },
+  ],
+
+  backend({ standIn }, use) {
+    standIn.reset();
+    return use(standIn);
   },
 
   async app({ page, backend }, use) {

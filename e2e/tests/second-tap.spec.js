@@ -3,6 +3,9 @@ import { fileURLToPath } from "node:url";
 import { expect, test } from "../support/fixtures.js";
 import { tapTwice } from "../support/tap-twice.js";
 
+// A second tap can land while a sheet still slides.
+test.use({ reducedMotion: "no-preference" });
+
 const entries = [sampleEntry("2026-06-30T09:00:00+02:00", 2)];
 
 for (const gap of [150, 800]) {
