@@ -12,6 +12,10 @@ const deviceModules = readdirSync(`${__dirname}/test/device`).map((file) => [
 const UNCOMPILED =
   "react-native|expo|nativewind|sonner|navigation|gorhom|shopify|nanoid|exodus|noble|scure|formatjs|d3-|internmap";
 
+// Reading a global in Jest's sandbox is slow, so these are handed to each module instead.
+const BUSY_GLOBALS =
+  "Array Error Float64Array JSON Map Math Number Object Reflect Set String Symbol Uint8Array WeakMap";
+
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -19,6 +23,7 @@ function project(platform) {
     displayName: platform,
     testMatch: ["<rootDir>/test/**/*.test.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    sandboxInjectedGlobals: BUSY_GLOBALS.split(" "),
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [`/node_modules/\\.pnpm/(?![^/]*(${UNCOMPILED}))`],
     moduleNameMapper: {

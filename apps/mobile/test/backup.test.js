@@ -286,7 +286,7 @@ describe("the automatic copy", () => {
     await openApp("/", { diary: simulateDiary({ days: 10 }) });
     await screen.findByText(OFFER);
     await tap("Dismiss the backup reminder");
-    await waitFor(() => expect(screen.queryByText(OFFER)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(OFFER)).not.toBeOnTheScreen());
     const carried = await moveToNewPhone();
     expect(carried.filter(({ path }) => Platform.OS === "android" || path.includes("copy"))).toEqual([]);
   });

@@ -12,7 +12,7 @@ const check = async (...names) => {
 };
 async function save() {
   await tap("Save");
-  await waitFor(() => expect(screen.queryByRole("radio", { name: /^Severity 0/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("radio", { name: /^Severity 0/ })).not.toBeOnTheScreen());
 }
 async function addTag(name) {
   await tap("More tags");
@@ -123,7 +123,7 @@ test("a remedy needs a name that is no medicine's, and can be removed and brough
   await tap(/^Mattress covers, Since 1 Jul 2026 · Too early/);
   expect(await readRemedies(await database())).toMatchObject([{ label: "Mattress covers", from: "2026-07-01" }]);
   await tap("Remove");
-  await waitFor(() => expect(screen.queryByRole("button", { name: /^Mattress covers/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("button", { name: /^Mattress covers/ })).not.toBeOnTheScreen());
   await tap("Undo");
   await find("button", /^Mattress covers/);
 });

@@ -45,7 +45,7 @@ test("the list is filtered by a word in any case, and by a medicine", async () =
   expect(rows()).toEqual([await find("button", /Кошка у друзей$/)]);
   await type("Search notes and tags", "");
   await tap("Loratadine", "checkbox");
-  await waitFor(() => expect(screen.queryByText("Кошка у друзей")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Кошка у друзей")).not.toBeOnTheScreen());
   expect(await find("button", /Loratadine, Affected: Sleep$/)).toBeOnTheScreen();
 });
 

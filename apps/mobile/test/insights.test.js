@@ -70,7 +70,7 @@ test("after a few logs, Home offers a daily question that suits the profile", as
   await openApp("/", { diary: { profile, entries: onDays([28, 29, 30]) } });
   await tap(/^Does “Cleaning” matter\?/);
   await tap("Start the test");
-  await waitFor(() => expect(screen.queryByText(/^Does “Cleaning”/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Does “Cleaning”/)).not.toBeOnTheScreen());
   expect((await readProfile(await database())).tagTest.tagId).toBe("cleaning");
 });
 

@@ -177,7 +177,7 @@ test("conditions that could not be fetched are said on the brief and on Insights
   await screen.findByText(/could not be fetched/);
   backend.recover();
   await tap("Try again");
-  await waitFor(() => expect(screen.queryByText(/could not be fetched/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/could not be fetched/)).not.toBeOnTheScreen());
   await tap("Back");
   await screen.findByText(MORNING);
 });

@@ -54,7 +54,7 @@ test("the next day, offline, Home shows that day from the cache and marks it sta
   expect(screen.getByText("Stale")).toBeTruthy();
   backend.recover();
   act(() => phone.setOnline(true));
-  await waitFor(() => expect(screen.queryByText("Stale")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Stale")).not.toBeOnTheScreen());
 });
 
 test("two places are saved and compared, and a deletion is undone", async () => {

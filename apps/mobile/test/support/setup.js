@@ -42,6 +42,9 @@ for (const [name, action] of [
   }
 }
 
+// React takes a stack for every element that it makes, and Jest asks for a hundred frames of each.
+Error.stackTraceLimit = 12;
+
 // Hermes lacks these, so code that needs them must fail here too.
 for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
 delete Array.prototype.toSorted;
