@@ -45,8 +45,10 @@ export async function storedAnalysis(sql: Sql, today: Day) {
   return last?.basis === (await readBasis(sql, today)) ? last.analysis : null;
 }
 
-/** The databases for which a screen waits with no earlier result to show. Their analysis gives way to nothing. */
+/** The databases for which a screen waits with nothing to show. Their analysis gives way to nothing. */
 const awaited = new WeakSet<Database>();
+/** Ends the wait of an analysis that is giving way. */
+const wakers = new WeakMap<Database, () => void>();
 
 /**
  * The analysis of the diary as it is now: the stored one if nothing has changed, else a new one, which is stored. Each
@@ -58,7 +60,8 @@ export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Pro
   const reader: Sql = {
     write: db.write,
     async all(statement, params) {
-      if (!awaited.has(db)) await giveWay?.();
+      if (giveWay && !awaited.has(db))
+        await Promise.race([giveWay(), new Promise<void>((wake) => wakers.set(db, wake))]);
       return db.all(statement, params);
     },
   };
@@ -71,11 +74,17 @@ export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Pro
   return analysis;
 });
 
+/** The current analysis, for a screen that can show nothing without it. One that is under way stops giving way. */
+export function urgentAnalysis(db: Database, today: Day) {
+  awaited.add(db);
+  wakers.get(db)?.();
+  return currentAnalysis(db, today).finally(() => awaited.delete(db));
+}
+
 async function analysisForScreen(db: Database, today: Day) {
   const last = await readStored(db);
   if (last?.basis === (await readBasis(db, today))) return last.analysis;
-  if (!last) awaited.add(db);
-  return currentAnalysis(db, today).finally(() => awaited.delete(db));
+  return last ? currentAnalysis(db, today) : urgentAnalysis(db, today);
 }
 
 export const analysisQuery = (db: Database, today: Day) =>

@@ -8,6 +8,7 @@ import { readDiary } from "../../src/diary";
 import {
   analysisQuery,
   currentAnalysis,
+  urgentAnalysis,
   dismissUnlockNews,
   noteRestore,
   settleUnlockNotice,
@@ -68,6 +69,16 @@ describe("the stored analysis", () => {
     }
     expect(await waitsOn(TODAY)).toBeLessThanOrEqual(1);
     expect(await waitsOn("2026-07-02")).toBeGreaterThan(5);
+  });
+
+  test("that is giving way goes on at once when the report needs it", async () => {
+    const diary = simulateDiary({ days: 40 });
+    const db = await databaseWith(diary);
+    const neverEnds = vi.fn(() => new Promise(() => {}));
+    const ofJob = currentAnalysis(db, TODAY, neverEnds);
+    await vi.waitFor(() => expect(neverEnds).toHaveBeenCalled());
+    expect(await urgentAnalysis(db, TODAY)).toEqual(analyse(diary, TODAY));
+    expect(await ofJob).toEqual(analyse(diary, TODAY));
   });
 
   test("stops when the diary is wiped", async () => {

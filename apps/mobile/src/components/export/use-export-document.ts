@@ -1,5 +1,5 @@
 import { localRead, readDiary } from "@allergy-diary/data";
-import { currentAnalysis, runInSlices } from "@allergy-diary/data/insights";
+import { runInSlices, urgentAnalysis } from "@allergy-diary/data/insights";
 import { reportQuery } from "@allergy-diary/data/report";
 import type { OnProgress, Scope } from "@allergy-diary/domain/report";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
@@ -28,7 +28,7 @@ function useAnalysed(choices: ExportChoices, ready: boolean) {
   const period = choices.period === "dates" ? { dates: choices.dates } : choices.period;
   const wholeDiary = usesWholeDiary(choices);
   // Not through its query, which a write can cancel without a word and so leave this one waiting for good.
-  const ofInsights = () => currentAnalysis(db, today);
+  const ofInsights = () => urgentAnalysis(db, today);
 
   async function chosenDays(): Promise<Scope["days"]> {
     if (typeof period !== "object") return period;
