@@ -14,6 +14,20 @@ async function matches(db, filter, span = JUNE) {
   return (await new QueryClient().fetchInfiniteQuery({ ...query, pages: 99 })).pages.flat();
 }
 
+test("the chart's days come from the indexes, so ten years of entries are not read for it", async () => {
+  const db = await diaryOf([entryOn("02", { ill: true }), entryOn("03", { ill: false }), entryOn("04")]);
+  const plans = [];
+  async function all(statement, params) {
+    plans.push(...(await db.all(`EXPLAIN QUERY PLAN ${statement}`, params)).map(({ detail }) => detail));
+    return db.all(statement, params);
+  }
+  expect((await read(data.loggedDaysQuery({ all }, JUNE))).coldDays).toEqual(new Set(["2026-06-02"]));
+  expect(plans.filter((step) => step.includes("entries"))).toEqual([
+    expect.stringContaining("entries_in_order"),
+    expect.stringContaining("entries_with_cold"),
+  ]);
+});
+
 const NOTES = [
   "Кошка у Алёны",
   "Übel nach dem Mähen",

@@ -85,6 +85,7 @@ async function toVersion3(driver: SqlDriver) {
       OR julianday(record ->> '$.updatedAt') > julianday(value ->> '$.lastAt');
     UPDATE app_state SET value = json_object('lastAt', value ->> '$.lastAt', 'dismissedThrough', 0) WHERE key = 'backup';
     ${["profile", "entries", "tags", "medicines", "remedies", "places"].map(notesUnsaved).join("\n")}
+    CREATE INDEX entries_with_cold ON entries (day) WHERE record ->> 'ill';
     CREATE TRIGGER places_deleted AFTER DELETE ON places
     BEGIN INSERT INTO deletions VALUES ('places', old.provider_id); END;
     CREATE TRIGGER places_returned AFTER INSERT ON places

@@ -21,10 +21,11 @@ async function readAsList<Item>(sql: Sql, item: string, rows: string, { from, to
 
 /** Each logged day's highest severity, oldest first, and the days that are marked as a cold or flu. */
 export function loggedDaysQuery(db: Database, span: DaySpan) {
-  const rows = `SELECT day, max(severity) AS worst, max(record ->> 'ill') AS ill FROM entries
-    WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day`;
+  // Two indexes answer it, so that no entry has to be read.
+  const rows = `SELECT day, max(severity) AS worst, day IN (SELECT day FROM entries WHERE record ->> 'ill') AS ill
+    FROM entries WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day`;
   return localQuery(["entries"], ["loggedDays", span], async () => {
-    const days = await readAsList<[Day, Severity, number | null]>(db, "json_array(day, worst, ill)", rows, span);
+    const days = await readAsList<[Day, Severity, 0 | 1]>(db, "json_array(day, worst, ill)", rows, span);
     return {
       severityByDay: new Map(days.map(([day, worst]) => [day, worst])),
       coldDays: new Set(days.flatMap(([day, , ill]) => (ill ? day : []))),
