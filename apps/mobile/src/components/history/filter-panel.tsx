@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Chip } from "~/components/ui/chip";
 import { Field } from "~/components/ui/field";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { useMedicines } from "~/hooks/use-medicines";
 import { useTags } from "~/hooks/use-tags";
 
@@ -18,22 +19,28 @@ interface ChoiceLineProps {
   onChange: (id: string | null) => void;
 }
 
+/** As many as a phone's width can hold. The rest are drawn a frame later. */
+const FIRST_CHIPS = 7;
+
 /** At most one of a line of chips. */
-const ChoiceLine = ({ label, options, icon, chosen, onChange }: ChoiceLineProps) => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-5">
-    <View role="group" aria-label={label} className="flex-row gap-1.5 px-5">
-      {options.map(({ id, name }) => (
-        <Chip
-          key={id}
-          label={name}
-          icon={icon}
-          selected={id === chosen}
-          onPress={() => onChange(id === chosen ? null : id)}
-        />
-      ))}
-    </View>
-  </ScrollView>
-);
+function ChoiceLine({ label, options, icon, chosen, onChange }: ChoiceLineProps) {
+  const drawn = useIsOpening() ? options.slice(0, FIRST_CHIPS) : options;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-5">
+      <View role="group" aria-label={label} className="flex-row gap-1.5 px-5">
+        {drawn.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            icon={icon}
+            selected={id === chosen}
+            onPress={() => onChange(id === chosen ? null : id)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
 
 type OnChange = (change: Partial<EntryFilter>) => void;
 

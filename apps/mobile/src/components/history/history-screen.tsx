@@ -18,7 +18,7 @@ import { useFormats } from "~/hooks/use-formats";
 import { useRecordKey } from "~/lib/navigation";
 import { FilterPanel } from "./filter-panel";
 import { MisdatedNotice } from "./misdated-notice";
-import { type HistoryRange, PERIODS, spanInKey } from "./period";
+import { FIRST_PERIOD, type HistoryRange, PERIODS, spanInKey } from "./period";
 import { PeriodEntries } from "./period-entries";
 
 export function HistoryScreen() {
@@ -26,7 +26,7 @@ export function HistoryScreen() {
   const formats = useFormats();
   const [tapped] = useState(spanInKey(useRecordKey()));
   const [chosen, setChosen] = useState<HistoryRange | null>(tapped);
-  const period = chosen ?? 30;
+  const period = chosen ?? FIRST_PERIOD;
   const [filter, setFilter] = useState<EntryFilter | null>(null);
   const changeFilter = useCallback(
     (change: Partial<EntryFilter>) => setFilter((current) => current && { ...current, ...change }),

@@ -9,6 +9,7 @@ import { Button } from "~/components/ui/button";
 import { EmptyView, PendingView } from "~/components/ui/states";
 import { useToday } from "~/hooks/use-clock";
 import { useDatabase } from "~/hooks/use-database";
+import { useIsOpening } from "~/hooks/use-is-opening";
 import { useMedicines } from "~/hooks/use-medicines";
 import { useTags } from "~/hooks/use-tags";
 import { EntryList } from "./entry-list";
@@ -45,6 +46,8 @@ export function PeriodEntries({ period, onWiden, filter: chosen, firstDay, child
     ...entryPagesQuery(db, span, filter ?? NO_FILTER),
     placeholderData: keepPreviousData,
   });
+  // The whole diary's days take longest to read, so they are read before they are asked for.
+  useQuery({ ...loggedDaysQuery(db, listedDays("all", today)), enabled: !useIsOpening(), notifyOnChangeProps: [] });
   // The chart of the last period stays until the next one is read.
   const [charted, setCharted] = useState(daily.data && { period, days: daily.data });
   if (daily.data && (daily.data !== charted?.days || period !== charted.period))

@@ -3,6 +3,8 @@ import { router } from "expo-router";
 
 export const PERIODS = [7, 30, 90, "all"] as const;
 
+export const FIRST_PERIOD = 30;
+
 /** One of the choices, or a week or month that was tapped in the chart. */
 export type HistoryRange = (typeof PERIODS)[number] | DaySpan;
 

@@ -5,6 +5,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useHistoryAtHand } from "~/components/history/use-history-at-hand";
 import { Icon } from "~/components/ui/icon";
 import { Text } from "~/components/ui/text";
 import { Touchable } from "~/components/ui/touchable";
@@ -20,6 +21,7 @@ const LINKS = [
 export function HubLinks() {
   const { t } = useTranslation();
   const width = useTextScale() > 1.15 ? "50%" : "25%";
+  useHistoryAtHand();
   return (
     <View role="navigation" className="-m-1 flex-row flex-wrap">
       {LINKS.map(([screen, icon]) => (

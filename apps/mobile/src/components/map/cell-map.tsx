@@ -46,7 +46,11 @@ const LayerChoice = memo(function LayerChoice({ layer, onChange }: { layer: Laye
   );
 });
 
-export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whereabouts }) {
+interface CellMapProps extends Pick<Whereabouts, "marks" | "locate"> {
+  start: Point;
+}
+
+export const CellMap = memo(function CellMap({ start, marks, locate }: CellMapProps) {
   const { t } = useTranslation(["map", "places", "common"]);
   const formats = useFormats();
   const levelText = useLevelText();
@@ -111,10 +115,10 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
               outlined={opened ? selected : centreCell}
               basemap={basemap.data}
               cells={shown}
-              marks={whereabouts.marks}
+              marks={marks}
             />
           </GestureSurface>
-          <MapButtons control={control} screen={screen} locate={whereabouts.locate} />
+          <MapButtons control={control} screen={screen} locate={locate} />
         </View>
         <ScrollView
           tabIndex={0}
@@ -137,4 +141,4 @@ export function CellMap({ start, whereabouts }: { start: Point; whereabouts: Whe
       {opened && <CellSheet title={nameOf(selected ?? opened)} cell={selected} onClose={() => setOpened(null)} />}
     </>
   );
-}
+});

@@ -12,22 +12,22 @@ import { useWhereabouts } from "./use-whereabouts";
 export function MapScreen() {
   const { t } = useTranslation(["map", "common"]);
   const isOnline = useOnline();
-  const whereabouts = useWhereabouts();
-  const start = whereabouts.location ?? whereabouts.home;
-  if (start) return <CellMap start={start} whereabouts={whereabouts} />;
+  const { location, isLocating, home, marks, locate } = useWhereabouts();
+  const start = location ?? home;
+  if (start) return <CellMap start={start} marks={marks} locate={locate} />;
 
   return (
     <Screen title={t("common:screens.map")}>
       {!isOnline ? (
         <MapUnavailable />
-      ) : whereabouts.location === undefined ? (
+      ) : isLocating ? (
         <LoadingView />
       ) : (
         <EmptyView
           icon={MapPinOff}
           title={t("nowhere.title")}
           body={t("nowhere.body")}
-          action={{ label: t("locate"), onPress: () => void whereabouts.locate() }}
+          action={{ label: t("locate"), onPress: () => void locate() }}
         >
           <Button look="secondary" label={t("nowhere.setHome")} onPress={() => router.navigate("/home-place")} />
         </EmptyView>

@@ -14,8 +14,8 @@ export function useWhereabouts() {
   const { t } = useTranslation("map");
   const home = useHomePlace();
   const saved = useQuery(savedPlacesQuery(useDatabase())).data;
-  /** Undefined until the phone has answered. */
-  const [location, setLocation] = useState<Point | null>();
+  const [answer, setLocation] = useState<Point | null>();
+  const location = answer ?? null;
   useEffect(() => void currentLocation().then(setLocation), []);
 
   const marks = useMemo(() => {
@@ -33,7 +33,7 @@ export function useWhereabouts() {
     return found ?? home;
   }, [home, t]);
 
-  return { location, home, marks, locate };
+  return { location, isLocating: answer === undefined, home, marks, locate };
 }
 
 export type Whereabouts = ReturnType<typeof useWhereabouts>;

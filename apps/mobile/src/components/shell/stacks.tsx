@@ -7,6 +7,7 @@ import { i18n } from "~/lib/i18n";
 import { useLogShortcut } from "~/lib/quick-actions";
 import { palette } from "~/styles/tokens";
 import { useNoticeTaps } from "./use-notice-taps";
+import { useWarmLibraries } from "./use-warm-libraries";
 
 const PAGE = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
 const OVERLAY = {
@@ -45,6 +46,7 @@ export function MainStack() {
   useLogShortcut();
   useJobs();
   useNoticeTaps();
+  useWarmLibraries();
   return <Stack screenOptions={PAGE} />;
 }
 

@@ -6,10 +6,9 @@ import { Icon } from "./icon";
 import { showWriteFailure } from "./toast";
 import { DragContext } from "./touchable";
 
-const DeleteHint = () => (
-  <View className="w-28 items-center justify-center">
-    <Icon of={Trash} size={22} colour="danger" />
-  </View>
+/** Its room is measured beforehand, and its icon is drawn only for the row that is swiped. */
+const DeleteHint = ({ isShown }: { isShown: boolean }) => (
+  <View className="w-28 items-center justify-center">{isShown && <Icon of={Trash} size={22} colour="danger" />}</View>
 );
 
 /** A shortcut only: whatever can be swiped away also has a Delete button. Its child needs an opaque background. */
@@ -26,7 +25,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => Promise<
   return (
     <Swipeable
       ref={row}
-      renderRightActions={DeleteHint}
+      renderRightActions={() => <DeleteHint isShown={isDragged} />}
       rightThreshold={80}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsDragged(true)}
