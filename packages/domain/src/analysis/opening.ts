@@ -1,3 +1,4 @@
+import { daysBetween } from "../calendar";
 import type { Lately } from "./lately";
 import { type Analysis, type Coverage, type Finding, isBacked } from "./results";
 import type { Season } from "./seasons";
@@ -5,6 +6,8 @@ import { worseFindings } from "./subjects";
 import { type LikeDays, yearsOn } from "./tally";
 
 const MOST_NAMED = 3;
+/** Dates that are this close to a season's ends pass for the season's. */
+const SEASON_MARGIN_DAYS = 14;
 
 /** One of the sentences that Insights opens with. */
 export type Statement =
@@ -14,7 +17,8 @@ export type Statement =
   | { kind: "nothing"; why: "onlyHints" | "onlyColds" | "allDaysAlike" | "fewCompared" | "tooSmall" }
   | { kind: "season"; season: Season }
   | { kind: "lately"; lately: Lately }
-  | { kind: "years"; likeDays: LikeDays }
+  /** The earlier year's season can have had other dates, so the days compared can reach well beyond this one's. */
+  | { kind: "years"; likeDays: LikeDays; isBeyondSeason: boolean }
   | { kind: "weeks"; weeks: NonNullable<Lately["weeks"]> };
 
 function cause(analysis: Analysis, { allDaysAlike, compared, closest }: Coverage): Statement {
@@ -30,6 +34,9 @@ function cause(analysis: Analysis, { allDaysAlike, compared, closest }: Coverage
   return { kind: "nothing", why: allDaysAlike ? "allDaysAlike" : compared === 0 ? "fewCompared" : "tooSmall" };
 }
 
+const reachesBeyond = (season: Season | undefined, { later }: LikeDays) =>
+  !season || Math.max(daysBetween(later.from, season.from), daysBetween(season.to, later.to)) > SEASON_MARGIN_DAYS;
+
 /** How the days went, how that changed, and what lines up with them. A change between years leads, else what is backed. */
 export function openingOf(analysis: Analysis): Statement[] {
   const { coverage, lately, today } = analysis;
@@ -40,7 +47,7 @@ export function openingOf(analysis: Analysis): Statement[] {
   if (season && isRecent(season)) course.push({ kind: "season", season });
   else if (lately) course.push({ kind: "lately", lately });
   if (likeDays && isRecent(likeDays.later) && likeDays.later.to >= (season?.from ?? ""))
-    course.unshift({ kind: "years", likeDays });
+    course.unshift({ kind: "years", likeDays, isBeyondSeason: reachesBeyond(season, likeDays) });
   else if (lately?.weeks && !coverage.allDaysAlike && (course[0]?.kind === "lately" || season?.ongoing))
     course.push({ kind: "weeks", weeks: lately.weeks });
   const found = cause(analysis, coverage);

@@ -74,3 +74,18 @@ test("day 14 with no finding still says how the days went, how they changed, and
     { kind: "nothing", why: "fewCompared" },
   ]);
 });
+
+test.each([
+  ["2026-03-15", "2026-04-15", false],
+  ["2026-03-01", "2026-04-29", false],
+  ["2026-02-28", "2026-04-15", true],
+  ["2026-04-07", "2026-04-30", true],
+])("days compared from %s to %s lie beyond a season of 15 March to 15 April: %s", (from, to, isBeyondSeason) => {
+  const analysis = {
+    ...analysed(times(20, () => ({ severity: 1 }))),
+    today: "2026-07-01",
+    seasons: [{ from: "2026-03-15", to: "2026-04-15" }],
+    yearOnYear: [{ later: { from, to } }],
+  };
+  expect(openingOf(analysis)[0]).toMatchObject({ kind: "years", isBeyondSeason });
+});

@@ -56,6 +56,7 @@ export function PeriodEntries({ period, onWiden, filter: chosen, firstDay, child
 
   const { severityByDay, coldDays } = charted.days;
   const isFiltered = filter !== null && isFiltering(filter);
+  const hasEntries = entries.data.pages.some((page) => page.length > 0);
   const widen = period === "all" ? undefined : onWiden;
   return (
     <EntryList
@@ -75,7 +76,7 @@ export function PeriodEntries({ period, onWiden, filter: chosen, firstDay, child
               coldDays={coldDays}
             />
           )}
-          {isFiltered && <MatchCount span={span} filter={filter} isListed={!entries.isPlaceholderData} />}
+          {isFiltered && hasEntries && <MatchCount span={span} filter={filter} isListed={!entries.isPlaceholderData} />}
         </View>
       }
       empty={

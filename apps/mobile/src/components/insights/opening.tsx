@@ -34,10 +34,10 @@ function useSentence({ today, coldDays }: Analysis) {
     return t("opening.triggers", { factors: list(more ? [...names, t("opening.more")] : names) });
   }
 
-  function change(kind: "years" | "weeks", now: number, before: number) {
+  function change(kind: "years" | "dates" | "weeks", now: number, before: number, dates = "") {
     const { effect } = shownFigures({ meanWith: now, meanWithout: before });
     const way = Math.abs(effect) < NOTABLE_CHANGE ? "same" : effect < 0 ? "better" : "worse";
-    return t(`opening.${kind}.${way}`, { now: words.mean(now), before: words.mean(before) });
+    return t(`opening.${kind}.${way}`, { now: words.mean(now), before: words.mean(before), dates });
   }
 
   return (statement: Statement) => {
@@ -68,8 +68,11 @@ function useSentence({ today, coldDays }: Analysis) {
         const said = noted ? t("opening.latelyWith", { ...figures, symptoms: noted }) : t("opening.lately", figures);
         return coldDays > 0 ? `${said} ${t("opening.withoutColds")}` : said;
       }
-      case "years":
-        return change("years", statement.likeDays.later.mean, statement.likeDays.earlier.mean);
+      case "years": {
+        const { earlier, later } = statement.likeDays;
+        const dates = `${day(later.from)} – ${day(later.to)}`;
+        return change(statement.isBeyondSeason ? "dates" : "years", later.mean, earlier.mean, dates);
+      }
       case "weeks":
         return change("weeks", statement.weeks.last, statement.weeks.before);
     }

@@ -20,6 +20,13 @@ export function YearTable({ earlier, later }: LikeDays) {
   if (earlier.asNeededDays + later.asNeededDays > 0) rows.push([t("table.asNeeded"), (tally) => tally.asNeededDays]);
   return (
     <View className="gap-1.5">
+      <Text variant="detail" tone="soft">
+        {t("table.basis", {
+          days: later.days,
+          from: formats.day(later.from, "short"),
+          to: formats.day(later.to, "short"),
+        })}
+      </Text>
       <View aria-hidden className="flex-row justify-end">
         {[earlier, later].map((tally) => (
           <Text key={tally.to} variant="caption" tone="soft" className={CELL}>
@@ -46,13 +53,6 @@ export function YearTable({ earlier, later }: LikeDays) {
           </Text>
         </View>
       ))}
-      <Text variant="caption" tone="faint">
-        {t("table.basis", {
-          days: later.days,
-          from: formats.day(later.from, "short"),
-          to: formats.day(later.to, "short"),
-        })}
-      </Text>
     </View>
   );
 }
