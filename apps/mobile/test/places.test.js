@@ -2,7 +2,20 @@ import { readProfile } from "@allergy-diary/data";
 import { readSavedPlaces } from "@allergy-diary/data/places";
 import { sampleProfile } from "@allergy-diary/tools/simulation";
 import { act, fireEvent, waitFor } from "@testing-library/react-native";
-import { backend, database, find, launch, openApp, phone, quit, screen, setClock, tap, type } from "./support/app";
+import {
+  backend,
+  database,
+  find,
+  launch,
+  openApp,
+  passTime,
+  phone,
+  quit,
+  screen,
+  setClock,
+  tap,
+  type,
+} from "./support/app";
 
 const MADRID = { latitude: 40.41678, longitude: -3.70379 };
 const homeless = { diary: { profile: sampleProfile({ homeLat: null, homeLon: null, homeName: null }) } };
@@ -43,7 +56,7 @@ test("the next day, offline, Home shows that day from the cache and marks it sta
   await openApp();
   await screen.findByLabelText(/^Your risk today, 9.0/);
   // The cache is written at most once a second.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 2500)));
+  await passTime(2500);
   await quit();
 
   backend.fail("/");

@@ -17,6 +17,7 @@ import {
   launch,
   onboard,
   openApp,
+  passTime,
   phone,
   quit,
   screen,
@@ -98,6 +99,8 @@ describe("encryption", () => {
 });
 
 describe("a secure store that fails", () => {
+  const outlastRetries = () => passTime(1600);
+
   test("briefly is tried again", async () => {
     await useAndQuit();
     phone.secureStoreFailures = 8;
@@ -111,6 +114,7 @@ describe("a secure store that fails", () => {
     const keys = storedKeys();
     phone.secureStoreFailures = Infinity;
     launch();
+    await outlastRetries();
     await find("button", "Try again");
     expect([storedKeys(), phone.files()]).toEqual([keys, files]);
     phone.secureStoreFailures = 0;
@@ -142,10 +146,13 @@ describe("a secure store that fails", () => {
       const files = await useAndQuit();
       phone.brokenServices = new Set(["key_v1", "diary-keys-2"]);
       launch();
+      await outlastRetries();
       await tap("Try again");
+      await outlastRetries();
       await screen.findByRole("button", { name: "Try again", disabled: false });
       expect(screen.queryByText("Start again")).toBeNull();
       await tap("Try again");
+      await outlastRetries();
       await screen.findByText("The diary still does not open");
       expect(phone.files()).toEqual(files);
     }
