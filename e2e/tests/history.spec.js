@@ -14,6 +14,27 @@ test("the filters count today and the days before it", async ({ app }) => {
   }
 });
 
+test("History never opens on the entries from before a tap", async ({ app, page }) => {
+  await app.open();
+  await app.tap(/Log severity 4/);
+  await app.tap("History");
+  await expect(rows(app)).toHaveText([/Severe/]);
+  await app.tap("Back");
+  await page.evaluate(() => {
+    const named = (start) => document.querySelector(`[aria-label^="${start}"]`);
+    let hasTapped = false;
+    new MutationObserver(() => {
+      globalThis.showedOldRow ||= named("Today, Severity 4") !== null;
+      if (hasTapped || !document.body.textContent.includes("Logged 1")) return;
+      hasTapped = true;
+      named("History").click();
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  });
+  await app.tap(/Log severity 1/);
+  await expect(rows(app)).toHaveText([/Slight/]);
+  expect(await page.evaluate(() => globalThis.showedOldRow)).toBe(false);
+});
+
 test("a swipe deletes an entry, and Undo brings it back", async ({ app, page }) => {
   const entries = [sampleEntry("2026-06-30T09:00:00+02:00", 2), sampleEntry("2026-06-29T09:00:00+02:00", 3)];
   await app.open("/history", { diary: { entries } });
