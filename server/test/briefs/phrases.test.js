@@ -32,7 +32,9 @@ describe("the morning brief", () => {
 
   test("says how old the last rating is", () => {
     const days = [day(-3, { severity: 2 }), day(0, { conditions: conditions() })];
-    expect(written(morning({}, { days }))).toContain("Your last allergy rating, 3 days ago, was 2 out of 5.");
+    expect(written(morning({}, { days }))).toContain(
+      "Your last allergy rating before today, 3 days ago, was 2 out of 5.",
+    );
     expect(written(morning({}, { days, language: "ru" }))).toContain("3 дня назад");
   });
 

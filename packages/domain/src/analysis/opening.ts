@@ -7,7 +7,7 @@ import { type LikeDays, yearsOn } from "./tally";
 
 const MOST_NAMED = 3;
 /** Dates that are this close to a season's ends pass for the season's. */
-const SEASON_MARGIN_DAYS = 14;
+const SEASON_MARGIN_DAYS = 7;
 
 /** One of the sentences that Insights opens with. */
 export type Statement =

@@ -1,13 +1,22 @@
-import { analysisWords, EVIDENCE, type Finding, isBacked, parseFactor } from "../analysis";
+import { analysisWords, EVIDENCE, type Finding, isBacked, parseFactor, type TagTest } from "../analysis";
 import type { Report } from "./model";
 import { countOfDays, ownWords, sentences, type Wording } from "./wording";
 
 export const isBetter = ({ effect }: Finding) => effect < 0;
 
+/** A tag that its test backs has the figures of the answered days, as in Insights. Ticks on bad days would swell them. */
+function onAnsweredDays(finding: Finding, tests: readonly TagTest[]): Finding {
+  const { comparison } = tests.find(({ tagId, result }) => tagId === finding.tagId && result === "backed") ?? {};
+  if (!comparison || comparison.effect <= 0) return finding;
+  const isSame = comparison.daysWith === finding.daysWith && comparison.daysWithout === finding.daysWithout;
+  return isSame ? finding : { ...finding, ...comparison, mask: { days: "answered" } };
+}
+
 /** Worse days before better days, each best backed first. */
-export function rankedFindings({ analysis: { findings, maskedFindings, betterDays } }: Report) {
+export function rankedFindings({ analysis: { findings, maskedFindings, betterDays, tagTests } }: Report) {
   const gradeOf = ({ evidence }: Finding) => EVIDENCE.indexOf(evidence);
-  return [...[...findings, ...maskedFindings].sort((a, b) => gradeOf(b) - gradeOf(a)), ...betterDays];
+  const worse = [...findings, ...maskedFindings].map((finding) => onAnsweredDays(finding, tagTests));
+  return [...worse.sort((a, b) => gradeOf(b) - gradeOf(a)), ...betterDays];
 }
 
 /** With its threshold, or a star where it rests on estimates, or with whether the tag was tested. */

@@ -32,7 +32,8 @@ function accountOf({ taken, daysDue, longestBreak, result }: Treatment, wording:
     const [before, during] = [result?.likeDays?.earlier ?? result?.before, result?.likeDays?.later ?? result?.during];
     if (!before || !during || result?.verdict === "tooEarly") return "";
     const { mean } = analysisWords(wording);
-    return t("treatments.means", { before: mean(before.mean), after: mean(during.mean) });
+    const means = { before: mean(before.mean), after: mean(during.mean), days: countOfDays(wording, during.days) };
+    return t(result?.likeDays ? "treatments.likeMeans" : "treatments.means", means);
   }
   if (daysDue === 0) return t("treatments.noted", { days: daysInShort(taken) });
   if (taken.said === 0) return t("treatments.unknown");

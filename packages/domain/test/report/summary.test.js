@@ -196,6 +196,29 @@ describe.each(["html", "text"])("the summary as %s", (format) => {
     expect(wordsFor({ ...autumn, leftOutTags: ["cat"] })).not.toMatch(/\btested/);
   });
 
+  test("gives a tag that its test backs the figures of the answered days, not those of ticks on bad days", () => {
+    const ticked = eachDay("2026-01-01", "2026-03-31").map((day, n) =>
+      entry(day, n % 3 ? { severity: 1 } : { severity: 5, triggerTags: ["cat"] }),
+    );
+    const answered = eachDay("2026-04-02", "2026-06-30").map((day, n) => {
+      const cat = n % 3 === 0;
+      return entry(day, { severity: cat ? 3 : 1, triggerTags: cat ? ["cat"] : [], tagAnswers: { cat } });
+    });
+    expect(wordsFor({ entries: [...ticked, ...answered], tags: autumn.tags, days: "all" })).toMatch(
+      /Cat \(tested tag\)\D+2\.0\D+3\.0\D+30 days\D+1\.0\D+60 days/,
+    );
+  });
+
+  test("says so where a remedy's means are those of the same dates in two years", () => {
+    const remedies = [{ id: "a", label: "Covers", from: "2026-01-10", until: null }];
+    const entries = eachDay("2025-01-01", TODAY).map((day) =>
+      entry(day, { severity: /-0[45]-/.test(day) ? (day < "2026" ? 5 : 3) : 0 }),
+    );
+    expect(wordsFor({ entries, remedies, days: "all" })).toMatch(
+      /Mean severity 5\.0 before, 3\.0 with it, on the same dates \(61 days\)/,
+    );
+  });
+
   test("judges a remedy only with the whole diary, and names none that was not in use during the period", () => {
     const remedies = [
       { id: "a", label: "Covers", from: "2026-04-01", until: null },
