@@ -1,4 +1,4 @@
-import type { Day } from "@allergy-diary/domain";
+import type { Day, Diary } from "@allergy-diary/domain";
 import { type Analysis, ANALYSIS_VERSION, analyseInSteps, type Steps } from "@allergy-diary/domain/analysis";
 import { appState } from "../app-state";
 import type { Database, Sql } from "../database/connection";
@@ -46,7 +46,7 @@ export async function storedAnalysis(sql: Sql, today: Day) {
 }
 
 /** The databases for which a screen waits with nothing to show. Their analysis gives way to nothing. */
-const awaited = new WeakSet<Database>();
+const awaited = new WeakMap<Database, { diary?: Diary; basis?: string }>();
 /** Ends the wait of an analysis that is giving way. */
 const wakers = new WeakMap<Database, () => void>();
 
@@ -68,23 +68,31 @@ export const currentAnalysis = inTurn(async (db, today: Day, giveWay?: () => Pro
   const basis = await readBasis(reader, today);
   const diary = await readDiary(reader);
   if (!diary) throw new Error("There is no diary to analyse");
+  const waiter = awaited.get(db);
+  if (waiter) Object.assign(waiter, { diary, basis });
   const analysis = await runInSlices(reader, analyseInSteps(diary, today));
   // On a full disk the result is still good; it is only worked out again next time.
   await stored.write(db, { version: ANALYSIS_VERSION, basis, analysis }).catch(() => undefined);
   return analysis;
 });
 
-/** The current analysis, for a screen that can show nothing without it. One that is under way stops giving way. */
-export function urgentAnalysis(db: Database, today: Day) {
-  awaited.add(db);
+/**
+ * The current analysis, for a screen that can show nothing without it. One that is under way stops giving way. If the
+ * diary had to be read for it, that comes too.
+ */
+export async function urgentAnalysis(db: Database, today: Day) {
+  const waiter = awaited.get(db) ?? {};
+  awaited.set(db, waiter);
   wakers.get(db)?.();
-  return currentAnalysis(db, today).finally(() => awaited.delete(db));
+  const analysis = await currentAnalysis(db, today).finally(() => awaited.delete(db));
+  const isCurrent = waiter.basis === (await readBasis(db, today));
+  return { analysis, diary: isCurrent ? waiter.diary : undefined };
 }
 
 async function analysisForScreen(db: Database, today: Day) {
   const last = await readStored(db);
   if (last?.basis === (await readBasis(db, today))) return last.analysis;
-  return last ? currentAnalysis(db, today) : urgentAnalysis(db, today);
+  return last ? currentAnalysis(db, today) : (await urgentAnalysis(db, today)).analysis;
 }
 
 export const analysisQuery = (db: Database, today: Day) =>

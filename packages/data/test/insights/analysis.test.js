@@ -77,8 +77,20 @@ describe("the stored analysis", () => {
     const neverEnds = vi.fn(() => new Promise(() => {}));
     const ofJob = currentAnalysis(db, TODAY, neverEnds);
     await vi.waitFor(() => expect(neverEnds).toHaveBeenCalled());
-    expect(await urgentAnalysis(db, TODAY)).toEqual(analyse(diary, TODAY));
+    expect(await urgentAnalysis(db, TODAY)).toEqual({ analysis: analyse(diary, TODAY), diary: await readDiary(db) });
     expect(await ofJob).toEqual(analyse(diary, TODAY));
+  });
+
+  test("hands the report no diary that has changed since it was read", async () => {
+    const db = await databaseWith(simulateDiary({ days: 40 }));
+    let saving;
+    function all(statement, params) {
+      if (statement.includes("FROM conditions"))
+        saving ??= putRecords(db, "entries", [sampleEntry(`${TODAY}T09:00:00+02:00`, 5)]);
+      return db.all(statement, params);
+    }
+    expect((await urgentAnalysis({ ...db, all }, TODAY)).diary).toBeUndefined();
+    await saving;
   });
 
   test("stops when the diary is wiped", async () => {

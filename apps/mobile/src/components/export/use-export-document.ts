@@ -33,7 +33,7 @@ function useAnalysed(choices: ExportChoices, ready: boolean) {
   async function chosenDays(): Promise<Scope["days"]> {
     if (typeof period !== "object") return period;
     if ("dates" in period) return period.dates;
-    const season = seasonNear((await ofInsights()).seasons, period.season);
+    const season = seasonNear((await ofInsights()).analysis.seasons, period.season);
     return season ? { from: season.from, to: season.ongoing ? today : season.to } : "year";
   }
 
@@ -41,8 +41,9 @@ function useAnalysed(choices: ExportChoices, ready: boolean) {
     ...reportQuery(aheadOfJobs(db), ["analysed", period, wholeDiary, today, leftOutTags], async (sql) => {
       const code = await loadDocuments();
       const scope = { days: await chosenDays(), today, wholeDiary };
-      const analysis = code.usesWholeDiary(scope) && leftOutTags.length === 0 ? await ofInsights() : null;
-      const stored = await readDiary(sql, code.daysToRead(scope, analysis));
+      const known = code.usesWholeDiary(scope) && leftOutTags.length === 0 ? await ofInsights() : null;
+      const analysis = known?.analysis ?? null;
+      const stored = (scope.days === "all" && known?.diary) || (await readDiary(sql, code.daysToRead(scope, analysis)));
       if (!stored) throw new Error("There is no diary to report on");
       // A tag is left out from the tap on, whether or not that could be stored.
       const diary = { ...stored, profile: { ...stored.profile, leftOutTags } };
