@@ -7,6 +7,8 @@ import { dirname, join } from "node:path";
 import { root } from "./run.mjs";
 
 const ADDRESS = "https://backend.invalid";
+// It runs beside the tests, and each further worker would warm Babel up again.
+const ONE_WORKER = ["--max-workers", "1"];
 
 const scratch = mkdtempSync(join(tmpdir(), "native-"));
 process.on("exit", () => rmSync(scratch, { recursive: true, force: true }));
@@ -61,7 +63,7 @@ function bundleLikeGradle() {
     ...expoCli(),
     ...["export:embed", "--platform", "android", "--dev", "false", "--reset-cache", "--entry-file", entry],
     ...["--bundle-output", file, "--assets-dest", join(output, "res"), "--sourcemap-output", `${file}.map`],
-    ...["--minify", "false", "--verbose"],
+    ...["--minify", "false", "--verbose", ...ONE_WORKER],
   ]);
   const hermes = hermesCompiler();
   if (!result.succeeded || !hermes) return { ...result, file };
@@ -78,6 +80,7 @@ function bundleLikeXcode() {
   const extraEnv = {
     CONFIGURATION: "Release",
     PLATFORM_NAME: "iphoneos",
+    EXTRA_PACKAGER_ARGS: ONE_WORKER.join(" "),
     PROJECT_DIR: ios,
     PODS_ROOT: join(ios, "Pods"),
     CONFIGURATION_BUILD_DIR: output,

@@ -10,6 +10,9 @@ if (!chromiumPath && process.env.CI) {
 
 installIfNeeded();
 
+// Compilers and test runners make much short-lived garbage, which Node's default would collect too often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
 // One worker for each preset, since more would compile the same files again.
 const jest = (preset) => [`jest --selectProjects ${preset} --maxWorkers 1`, { cwd: mobile }];
 

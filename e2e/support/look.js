@@ -11,8 +11,12 @@ export function doubleTextSize(page) {
 }
 
 export async function expectAccessible(page) {
-  // Otherwise axe opens a page of its own each time, which only frames need.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode(page.frames().length === 1).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // Every rule still runs, but what passed is not described.
+    .options({ resultTypes: ["violations"] })
+    // Otherwise axe opens a page of its own each time, which only frames need.
+    .setLegacyMode(page.frames().length === 1)
+    .analyze();
   expect
     .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)))
     .toEqual([]);

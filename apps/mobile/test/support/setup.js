@@ -45,6 +45,13 @@ for (const [name, action] of [
 // React takes a stack for every element that it makes, and Jest asks for a hundred frames of each.
 Error.stackTraceLimit = 12;
 
+// Each of React Native's exports is a getter that calls `require`, which is slow under Jest.
+const reactNative = require("react-native");
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 // Hermes lacks these, so code that needs them must fail here too.
 for (const name of ["PluralRules", "ListFormat", "RelativeTimeFormat", "DisplayNames", "Segmenter"]) delete Intl[name];
 delete Array.prototype.toSorted;
