@@ -1,11 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { availableParallelism } from "node:os";
+import { availableParallelism, constants, setPriority } from "node:os";
 import { commandOptions } from "./run.mjs";
 
 async function runAlone([command, options]) {
   const start = Date.now();
   const child = spawn(command, { ...commandOptions(options), stdio: ["ignore", "pipe", "pipe"] });
+  if (options?.givesWay) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => output.push(chunk));
   const [status] = await once(child, "close");

@@ -16,16 +16,18 @@ process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS 
 // One worker for each preset, since more would compile the same files again.
 const jest = (preset) => [`jest --selectProjects ${preset} --maxWorkers 1`, { cwd: mobile }];
 
-// The longest come first.
+// Jest takes longest, so what has no time limit gives way to it.
+const behind = (command) => [command, { givesWay: true }];
+
 await runInLanes([
   jest("ios"),
   jest("android"),
   ["vitest run --maxWorkers 2"],
-  ...(chromiumPath ? [["node scripts/build-web.mjs"]] : []),
-  ["tsc -p apps/mobile"],
-  ["tsc -p ."],
-  ["eslint . --max-warnings 0"],
-  ["prettier --check --log-level warn ."],
+  ...(chromiumPath ? [behind("node scripts/build-web.mjs")] : []),
+  behind("tsc -p apps/mobile"),
+  behind("tsc -p ."),
+  behind("eslint . --max-warnings 0"),
+  behind("prettier --check --log-level warn ."),
 ]);
 
 if (chromiumPath) {
