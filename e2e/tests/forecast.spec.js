@@ -108,7 +108,11 @@ for (const [now, dates] of [
 
 test("a first load that fails can be tried again", async ({ app, page }) => {
   // Until the tap, so that the app's own retries cannot be what loads it.
-  await page.addInitScript(() => addEventListener("click", () => (window.wasTapped = true), true));
+  // One of those can take the button from under a click, which Playwright then holds back and makes again.
+  await page.addInitScript(() => {
+    const note = ({ target }) => (window.wasTapped ||= target.closest('[aria-label="Try again"]') !== null);
+    document.addEventListener("click", note, true);
+  });
   await page.route("**/conditions?*", async (route) =>
     (await page.evaluate(() => window.wasTapped).catch(() => false))
       ? route.continue()
